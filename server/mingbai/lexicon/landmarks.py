@@ -59,7 +59,7 @@ class Gazetteer:
 
 
 def normalize_name(name: str) -> str:
-    """Return the Han characters, lowercase letters and digits of `name`, without a leading "the"."""
+    """Return the Han characters, lowercase letters and digits of `name`, less a leading "the"."""
     lowercase_name = unicodedata.normalize("NFKD", name).lower()
     return re.sub(r"^\W*the\b|[^a-z0-9\u3400-\u9fff]", "", lowercase_name)
 
