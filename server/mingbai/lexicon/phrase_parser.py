@@ -1,0 +1,196 @@
+"""A chart parser that finds the cheapest reading of one clause as terms and patterns."""
+
+import math
+import re
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import accumulate
+from typing import Generic, TypeVar
+
+import rjieba
+
+from mingbai.chinese import has_han
+from mingbai.lexicon.phrase_patterns import (
+    VALUE_EXPRESSIONS,
+    PartOfSpeech,
+    format_value,
+    get_slot_type,
+)
+from mingbai.lexicon.places import find_places, romanize_name, romanize_place
+from mingbai.lexicon.term_index import TermIndex
+
+EntryT = TypeVar("EntryT")
+
+# A whole term is cheaper than a pattern, and a pattern is cheaper than its parts in sequence.
+TERM_COST = 1.0
+PATTERN_COST = 0.4
+VALUE_SLOT_COST = 0.65
+UNTYPED_SLOT_COST = 0.1
+# Makes a slot end early where the rest of the clause has a reading of its own.
+NESTED_STATEMENT_COST = 0.5
+ROMANIZED_CHARACTER_COST = 0.7
+UNKNOWN_WORD_COST = 1.0
+UNKNOWN_CHARACTER_COST = 1.5
+# Paid on each side of a boundary inside a two-character word, such as 出口 in 进出口.
+WORD_SPLIT_COST = 1.0
+MAX_PATTERN_LENGTH = 24
+
+_LITERAL_PATTERN = re.compile(r"[^\u3400-\u9fff、]+|、")
+_VALUE_PATTERNS = {name: re.compile(VALUE_EXPRESSIONS[name]) for name in ("date", "time")}
+
+
+@dataclass(frozen=True)
+class Rule(Generic[EntryT]):
+    entry: EntryT
+    english: str
+    part_of_speech: PartOfSpeech
+
+
+@dataclass(frozen=True)
+class Node(Generic[EntryT]):
+    """A span of the clause. `english` is None for an unknown word, a template for a pattern."""
+
+    start: int
+    end: int
+    cost: float
+    english: str | None
+    part_of_speech: PartOfSpeech = "noun"
+    entry: EntryT | None = None
+    slots: tuple[tuple[str, tuple["Node[EntryT]", ...]], ...] = ()
+    is_place: bool = False
+
+
+Reading = tuple[float, tuple[Node[EntryT], ...]]
+Pattern = tuple[re.Pattern[str], Rule[EntryT]]
+
+
+class ClauseParser(Generic[EntryT]):
+    def __init__(
+        self, text: str, terms: TermIndex[list[Rule[EntryT]]], patterns: Sequence[Pattern[EntryT]]
+    ) -> None:
+        self._text = text
+        self._patterns = patterns
+        words = rjieba.tag(text)
+        starts = accumulate((len(word) for word, _ in words), initial=0)
+        self._words = [(start, *word) for start, word in zip(starts, words, strict=False)]
+        self._split_indexes = {
+            start + 1 for start, word, _ in self._words if len(word) == 2 and not word.isascii()
+        }
+        self._nodes_by_end: dict[int, list[Node[EntryT]]] = defaultdict(list)
+        # The cheapest reading of each (start, end, slot type).
+        self._readings: dict[tuple[int, int, str], Reading[EntryT]] = {}
+        for node in (*self._create_known_nodes(terms), *self._create_unknown_nodes()):
+            self._nodes_by_end[node.end].append(node)
+
+    def parse_nodes(self) -> tuple[Node[EntryT], ...]:
+        """Return the top-level nodes of the cheapest reading, which cover the whole clause."""
+        for end in sorted(self._nodes_by_end):
+            first_start = max(end - MAX_PATTERN_LENGTH, 0) if self._patterns else end
+            for start in range(end - 1, first_start - 1, -1):
+                self._add_pattern_node(start, end)
+                self._add_readings(start, end)
+            if first_start > 0:
+                self._add_readings(0, end)
+        return self._readings[0, len(self._text), "x"][1]
+
+    def _compute_split_cost(self, start: int, end: int) -> float:
+        return WORD_SPLIT_COST * ((start in self._split_indexes) + (end in self._split_indexes))
+
+    def _create_known_nodes(self, terms: TermIndex[list[Rule[EntryT]]]) -> Iterator[Node[EntryT]]:
+        for start in range(len(self._text)):
+            for match in terms.find_matches_at(self._text, start):
+                cost = TERM_COST + self._compute_split_cost(start, match.end)
+                for rule in match.value:
+                    yield Node(
+                        start, match.end, cost, rule.english, rule.part_of_speech, rule.entry
+                    )
+        for place in find_places(self._text):
+            cost = TERM_COST + self._compute_split_cost(place.start, place.end)
+            cost += ROMANIZED_CHARACTER_COST * place.romanized_length
+            yield Node(place.start, place.end, cost, place.english, is_place=True)
+        for literal in _LITERAL_PATTERN.finditer(self._text):
+            yield Node(*literal.span(), TERM_COST, literal[0].replace("、", ","))
+        for slot_type, pattern in _VALUE_PATTERNS.items():
+            for value in pattern.finditer(self._text):
+                yield Node(*value.span(), TERM_COST, format_value(slot_type, value[0]))
+
+    def _create_unknown_nodes(self) -> Iterator[Node[EntryT]]:
+        characters = [(index, character, "") for index, character in enumerate(self._text)]
+        for start, word, tag in self._words + characters:
+            if all(map(has_han, word)):
+                end = start + len(word)
+                cost = UNKNOWN_WORD_COST + UNKNOWN_CHARACTER_COST * len(word)
+                cost += self._compute_split_cost(start, end)
+                yield Node(start, end, cost, None, "verb" if tag == "v" else "noun")
+
+    def _add_readings(self, start: int, end: int) -> None:
+        """Extend each reading that begins at `start` by a node that ends at `end`."""
+        for node in self._nodes_by_end[end]:
+            if node.start < start:
+                continue
+            is_statement = node.part_of_speech == "statement"
+            if node.start == start:
+                for slot_type in ("x", node.part_of_speech):
+                    self._offer_reading((start, end, slot_type), (0, ()), node)
+                continue
+            slot_types = ["x"] if is_statement else ["x", "verb", node.part_of_speech]
+            for slot_type in slot_types:
+                if prefix := self._readings.get((start, node.start, slot_type)):
+                    self._offer_reading((start, end, slot_type), prefix, node)
+
+    def _offer_reading(
+        self, key: tuple[int, int, str], prefix: Reading[EntryT], node: Node[EntryT]
+    ) -> None:
+        cost = prefix[0] + node.cost
+        if key not in self._readings or cost < self._readings[key][0] - 1e-6:
+            self._readings[key] = (cost, (*prefix[1], node))
+
+    def _add_pattern_node(self, start: int, end: int) -> None:
+        """Add the cheapest pattern of each part of speech that matches exactly this span."""
+        cheapest: dict[PartOfSpeech, Node[EntryT]] = {}
+        costs: dict[PartOfSpeech, float] = defaultdict(lambda: math.inf)
+        for expression, rule in self._patterns:
+            match = expression.fullmatch(self._text, start, end)
+            node = self._create_pattern_node(match, rule) if match else None
+            if node and node.cost < costs[node.part_of_speech]:
+                cheapest[node.part_of_speech] = node
+                costs[node.part_of_speech] = node.cost
+        self._nodes_by_end[end] += cheapest.values()
+
+    def _create_pattern_node(self, match: re.Match[str], rule: Rule[EntryT]) -> Node[EntryT] | None:
+        cost = PATTERN_COST + self._compute_split_cost(*match.span())
+        slots = []
+        for slot_name in match.re.groupindex:
+            reading = self._read_slot(get_slot_type(slot_name), *match.span(slot_name))
+            if reading is None:
+                return None
+            cost += reading[0]
+            slots.append((slot_name, reading[1]))
+        return Node(
+            *match.span(), cost, rule.english, rule.part_of_speech, rule.entry, tuple(slots)
+        )
+
+    def _read_slot(self, slot_type: str, start: int, end: int) -> Reading[EntryT] | None:
+        if slot_type in VALUE_EXPRESSIONS:
+            english = format_value(slot_type, self._text[start:end])
+            return VALUE_SLOT_COST, (Node(start, end, VALUE_SLOT_COST, english),)
+        if slot_type in ("place", "name"):
+            return self._read_name(slot_type, start, end)
+        if slot_type in ("noun", "verb"):
+            return self._readings.get((start, end, slot_type))
+        if (reading := self._readings.get((start, end, "x"))) is None:
+            return None
+        statement_count = sum(node.part_of_speech == "statement" for node in reading[1])
+        return reading[0] + UNTYPED_SLOT_COST + NESTED_STATEMENT_COST * statement_count, reading[1]
+
+    def _read_name(self, slot_type: str, start: int, end: int) -> Reading[EntryT] | None:
+        for node in self._nodes_by_end[end]:
+            if node.start == start and node.is_place:
+                return node.cost, (node,)
+        romanize = romanize_place if slot_type == "place" else romanize_name
+        if (english := romanize(self._text[start:end])) is None:
+            return None
+        cost = TERM_COST + ROMANIZED_CHARACTER_COST * (end - start)
+        cost += self._compute_split_cost(start, end)
+        return cost, (Node(start, end, cost, english, is_place=slot_type == "place"),)
