@@ -1,0 +1,1 @@
+"""The PP-OCR text detection and recognition models."""

@@ -1,0 +1,1 @@
+"""The steps from uploaded bytes to a `Page`."""

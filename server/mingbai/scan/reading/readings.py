@@ -1,0 +1,80 @@
+"""The text of a region, and the reader that recognizes regions in parallel."""
+
+from collections.abc import Iterable, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass, replace
+from functools import cached_property
+
+import numpy as np
+
+from mingbai.inference.ocr.recognizer import Character, TextRecognizer
+from mingbai.inference.ocr.region import Region, crop_region
+from mingbai.inference.ocr.sessions import RgbImage
+
+FAST_STRIP_HEIGHT = 32
+# Bounds the recognizer's memory, whose output has 18,710 values per 8 pixels.
+MAX_STRIP_WIDTH = 3200
+# The share of a region's thickness that is margin, which would waste rows of the strip.
+TRIMMED_MARGIN = 0.12
+
+
+@dataclass(frozen=True, eq=False)
+class Reading:
+    """The characters of `region`: from top to bottom if it is a column, else from left to right."""
+
+    region: Region
+    characters: tuple[Character, ...]
+
+    @cached_property
+    def text(self) -> str:
+        return "".join(character.text for character in self.characters)
+
+    @cached_property
+    def confidence(self) -> float:
+        total = sum(character.confidence for character in self.characters)
+        return total / max(len(self.characters), 1)
+
+    @property
+    def is_vertical(self) -> bool:
+        return self.region.is_column and len(self.characters) > 1
+
+    def locate_character(self, character: Character) -> tuple[float, float]:
+        offset = character.position - 0.5
+        if self.region.is_column:
+            return self.region.locate_point(0, offset * self.region.height)
+        return self.region.locate_point(offset * self.region.width, 0)
+
+
+def crop_strip(image: RgbImage, region: Region, strip_height: int = FAST_STRIP_HEIGHT) -> RgbImage:
+    """Return the pixels of `region` in `strip_height` rows. A column is turned to the left."""
+    length, thickness = region.width, region.height
+    if region.is_column:
+        length, thickness = thickness, length
+    thickness = max(thickness * (1 - TRIMMED_MARGIN), length * strip_height / MAX_STRIP_WIDTH)
+    if region.is_column:
+        return np.rot90(
+            crop_region(image, replace(region, width=thickness), strip_height / thickness)
+        )
+    return crop_region(image, replace(region, height=thickness), strip_height / thickness)
+
+
+class RegionReader:
+    """Recognizes one strip a call at its own width, which is faster than padded batches."""
+
+    def __init__(self, thread_count: int) -> None:
+        self._recognizer = TextRecognizer()
+        self._executor = ThreadPoolExecutor(thread_count, thread_name_prefix="recognizer")
+
+    def read_strips(self, strips: Iterable[RgbImage]) -> list[list[Character]]:
+        return list(self._executor.map(self._recognizer.recognize_strip, strips))
+
+    def read_regions(
+        self, image: RgbImage, regions: Sequence[Region], strip_height: int = FAST_STRIP_HEIGHT
+    ) -> list[Reading]:
+        """Return one reading per region, in the order of `regions`."""
+
+        def read_region(region: Region) -> Reading:
+            characters = self._recognizer.recognize_strip(crop_strip(image, region, strip_height))
+            return Reading(region, tuple(characters))
+
+        return list(self._executor.map(read_region, regions))
