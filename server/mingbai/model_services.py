@@ -1,0 +1,39 @@
+"""The services that hold models. Importing this module imports no model runtime."""
+
+import gc
+from dataclasses import dataclass
+from typing import TYPE_CHECKING
+
+from mingbai.settings import Settings
+
+if TYPE_CHECKING:
+    from mingbai.scan.service import ScanService
+    from mingbai.translation.service import TranslationService
+    from mingbai.translation.speech import SpeechService
+
+
+@dataclass(frozen=True)
+class ModelServices:
+    scan: "ScanService"
+    translation: "TranslationService"
+    speech: "SpeechService"
+
+
+def load_model_services(settings: Settings) -> ModelServices:
+    """Load and warm up every model and lexicon."""
+    from mingbai.scan.service import load_scan_service
+    from mingbai.translation.service import load_translation_service
+    from mingbai.translation.speech import load_speech_service
+
+    model_directory = settings.model_directory
+    translation = load_translation_service(model_directory)
+    services = ModelServices(
+        scan=load_scan_service(model_directory, translation, settings.max_image_pixels),
+        translation=translation,
+        speech=load_speech_service(
+            model_directory, settings.min_audio_seconds, settings.max_audio_seconds
+        ),
+    )
+    # The lexicons live as long as the process; a full collection would traverse them all.
+    gc.freeze()
+    return services
