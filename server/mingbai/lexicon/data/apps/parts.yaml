@@ -1,0 +1,181 @@
+# Words and patterns that are not controls themselves, but compose the English of longer lines.
+# Model-written. The format is described in lexicon/phrases.py.
+
+# Sentences and patterns
+- {zh: "请(先|){verb}", en: "please {verb}."}
+- {zh: "(立即|马上|点击|点此|一键|去){verb}", en: "to {verb}"}
+- {zh: "重新{verb}", en: "to {verb} again"}
+- {zh: "继续{verb}", en: "to continue to {verb}"}
+- {zh: "(确认|确定){verb}", en: "confirm and {verb}"}
+- {zh: "(是否|确定要|确认要|是否要|是否确认){verb}(吗|)", en: "do you want to {verb}"}
+- {zh: "暂不{verb}", en: "do not {verb} now."}
+- {zh: "请勿{verb}", en: "do not {verb}."}
+- {zh: "(无法|不能|不可){verb}", en: "cannot {verb}."}
+- {zh: "正在{verb}", en: "trying to {verb}."}
+- {zh: "{verb}并{verb2}", en: "to {verb} and {verb2}"}
+- {zh: "{x}成功", en: "{x} successful"}
+- {zh: "{x}失败", en: "{x} failed"}
+- {zh: "(暂无|没有){x}", en: "no {x}"}
+- {zh: "我的{x}", en: "my {x}"}
+- {zh: "{x}(详情|明细)", en: "{x} details"}
+- {zh: "{x}记录", en: "{x} history"}
+- {zh: "{x}(须知|规则|说明)", en: "{x} rules and information"}
+- {zh: "{x}管理", en: "manage {x}"}
+- {zh: "{x}查询", en: "search {x}"}
+- {zh: "(暂|)不支持(使用|){x}", en: "{x} not supported."}
+- {zh: "(当前|本次|该笔|本|该|此)(交易|订单)(暂|)不支持(使用|){x}", en: "this transaction does not support {x}."}
+- {zh: "(当前|该|此|本)(商户|商家)(暂|)不支持(使用|){x}", en: "this merchant does not accept {x}."}
+- {zh: "(仅|只)支持{x}", en: "only {x} accepted."}
+- {zh: "{x}(已过期|已失效)", en: "{x} has expired."}
+- {zh: "{x}(错误|有误|不正确)", en: "{x} is incorrect."}
+- {zh: "{x}不能为空", en: "{x} is required."}
+- {zh: "{x}不足", en: "not enough {x}."}
+- {zh: "{x}异常", en: "there is a problem with {x}."}
+- {zh: "{x}超时", en: "{x} timed out."}
+- {zh: "(超出|超过|已达到|已达){x}", en: "you have reached the {x}."}
+- {zh: "请在{x}内(完成|)(支付|付款)", en: "please pay within {x}."}
+- {zh: "请在{x}前(完成|)(支付|付款)", en: "please pay before {x}."}
+- {zh: (超时|逾期|否则)(订单|)(将|)(被|)自动(取消|关闭)(订单|), en: otherwise the order is canceled.}
+- {zh: "是否允许{x}", en: "allow {x}"}
+- {zh: "(想要|想|申请|请求)(访问|获取|使用)(你的|您的|){x}", en: "wants access to your {x}"}
+- {zh: "(你|您)的{x}", en: "your {x}"}
+- {zh: "{place}(到|至){place2}", en: "{place} to {place2}"}
+- {zh: "预计{x}(到达|送达)", en: "estimated arrival {x}"}
+- {zh: "{n}(元|块)", en: "¥{n}"}
+- {zh: "{n}(元|)起", en: "from ¥{n}"}
+- {zh: "{n}人", en: "{n} people"}
+- {zh: "{n}张", en: "{n} ticket(s)"}
+- {zh: "{n}间", en: "{n} room(s)"}
+- {zh: "{n}(件|份)", en: "{n} item(s)"}
+- {zh: "{n}站", en: "{n} stops"}
+- {zh: "{n}米", en: "{n} m"}
+- {zh: "{n}小时", en: "{n} h"}
+- {zh: "{n}秒", en: "{n} s"}
+- {zh: "{n}天", en: "{n} day(s)"}
+- {zh: "{n}分{n2}秒", en: "{n} min {n2} s"}
+- {zh: "{n}条", en: "{n} entries"}
+- {zh: "{n}号桌", en: "table {n}"}
+- {zh: (周|星期)一, en: Monday}
+- {zh: (周|星期)二, en: Tuesday}
+- {zh: (周|星期)三, en: Wednesday}
+- {zh: (周|星期)四, en: Thursday}
+- {zh: (周|星期)五, en: Friday}
+- {zh: (周|星期)六, en: Saturday}
+- {zh: (周|星期)(日|天), en: Sunday}
+- {zh: 请勿重复(支付|付款), en: do not pay again.}
+- {zh: 请(联系|咨询)发卡(行|银行|机构), en: contact the bank that issued your card.}
+- {zh: 发卡(行|银行|机构)拒绝(了|)(该|此|本次|)(交易|), en: the issuing bank declined the transaction.}
+- {zh: (当前|本次|该|)交易存在(安全|)风险, en: the transaction was flagged as a risk.}
+- {zh: 为(了|)(保障|保护|确保)(你的|您的|)(资金|账户)安全, en: for the safety of your money}
+- {zh: 请(更换|换用|使用其他|选择其他|更换其他|尝试其他)(支付|付款)方式(后重试|), en: please use another payment method.}
+- {zh: 请(先|)完成实名认证, en: please complete identity (real-name) verification.}
+- {zh: (请|)完善身份信息, en: complete your identity information.}
+- {zh: (该|)订单已(支付|付款), en: this order is already paid.}
+- {zh: 请确认(微信|)(支付|付款)是否(已|)完成, en: please confirm whether the payment is complete.}
+- {zh: 感谢(您的|你的|)(购买|惠顾|使用|支持), en: thank you.}
+
+# Verbs
+- {zh: 支付|付款, en: to pay}
+- {zh: 登录, en: to log in}
+- {zh: 注册, en: to register}
+- {zh: 输入|填写, en: to enter}
+- {zh: 选择, en: to select}
+- {zh: 添加|新增, en: to add}
+- {zh: 修改|更换|更改, en: to change}
+- {zh: 删除, en: to delete}
+- {zh: 取消, en: to cancel}
+- {zh: 确认, en: to confirm}
+- {zh: 提交, en: to submit}
+- {zh: 查看, en: to view}
+- {zh: 查询|搜索|查找, en: to search}
+- {zh: 获取, en: to get}
+- {zh: 使用, en: to use}
+- {zh: 开启|打开, en: to open}
+- {zh: 开通, en: to activate}
+- {zh: 关闭, en: to close}
+- {zh: 绑定, en: to link}
+- {zh: 验证|核验, en: to verify}
+- {zh: 上传, en: to upload}
+- {zh: 联系, en: to contact}
+- {zh: 申请, en: to request}
+- {zh: 预订|预约, en: to book}
+- {zh: 购买, en: to buy}
+- {zh: 领取, en: to claim}
+- {zh: 扫描|扫码, en: to scan}
+- {zh: 刷新, en: to refresh}
+- {zh: 重试|尝试, en: to try}
+- {zh: 返回, en: to return to}
+- {zh: 进入|前往, en: to go to}
+- {zh: 完成, en: to finish}
+- {zh: 完善, en: to complete}
+- {zh: 同意, en: to agree to}
+- {zh: 授权, en: to authorize}
+- {zh: 分享, en: to share}
+- {zh: 保存, en: to save}
+- {zh: 发送, en: to send}
+- {zh: 出示, en: to show}
+- {zh: 检查|核对, en: to check}
+- {zh: 等待, en: to wait for}
+- {zh: 退出|离开, en: to leave}
+- {zh: 访问, en: to access}
+
+# Nouns and modifiers
+- {zh: 信息, en: information}
+- {zh: 交易, en: transaction}
+- {zh: 商户|卖家, en: merchant}
+- {zh: 用户, en: user}
+- {zh: 好友|朋友, en: friends}
+- {zh: 对方, en: the other party}
+- {zh: 司机, en: driver}
+- {zh: 骑手, en: courier}
+- {zh: 二维码, en: QR code}
+- {zh: 条形码|条码, en: barcode}
+- {zh: 账户|帐户, en: account}
+- {zh: 证件, en: ID document}
+- {zh: 身份, en: identity}
+- {zh: 车票|票, en: ticket}
+- {zh: 列车, en: train}
+- {zh: 车站, en: station}
+- {zh: 房间, en: room}
+- {zh: 菜品, en: dishes}
+- {zh: 费用, en: fee}
+- {zh: 限额, en: limit}
+- {zh: 单笔, en: per-payment}
+- {zh: 单日|每日|当日, en: daily}
+- {zh: (境外|国际|海外)(银行卡|信用卡|卡)|外卡, en: foreign bank cards}
+- {zh: 卡, en: card}
+- {zh: 方式, en: method}
+- {zh: 类型, en: type}
+- {zh: 状态, en: status}
+- {zh: 结果, en: result}
+- {zh: 名称, en: name}
+- {zh: 编号, en: number}
+- {zh: 列表, en: list}
+- {zh: 功能, en: feature}
+- {zh: 权限, en: permission}
+- {zh: 相机|摄像头, en: camera}
+- {zh: 麦克风, en: microphone}
+- {zh: 照片|图片, en: photos}
+- {zh: 语音, en: voice}
+- {zh: 位置信息|地理位置, en: location}
+- {zh: 网络, en: network}
+- {zh: 系统, en: system}
+- {zh: 版本, en: version}
+- {zh: 活动, en: promotions}
+- {zh: 权益, en: benefits}
+- {zh: 协议, en: agreement}
+- {zh: 助手, en: assistant}
+- {zh: 中心, en: center}
+- {zh: 关键词|关键字, en: keyword}
+- {zh: 地点, en: place}
+- {zh: 内容, en: content}
+- {zh: 出发, en: depart}
+- {zh: 到达, en: arrive}
+- {zh: 当前, en: current}
+- {zh: 默认地址, en: default address}
+- {zh: 免费, en: free}
+- {zh: 剩余, en: remaining}
+- {zh: 预计|约, en: about}
+- {zh: 附近的, en: nearby}
+- {zh: 和|及|与, en: and}
+- {zh: 或|或者, en: or}

@@ -1,0 +1,116 @@
+# Forms, reservations and identity checks. Model-written.
+# The format is described in lexicon/app_terms.py.
+- role: field
+  importance: 3
+  terms:
+    - {zh: 姓名|真实姓名|名字, en: full name, explanation: "Type it exactly as in your passport, usually surname first."}
+    - {zh: 证件类型, en: ID document type, explanation: Change this to 护照 (passport). The default is a Chinese ID card.}
+    - {zh: 证件号码|证件号, en: ID document number, explanation: "Type your passport number, after choosing 护照 as the type."}
+    - {zh: 身份证号|身份证号码, en: Chinese ID card number, explanation: A passport number will not fit. Look for 证件类型 to switch to passport.}
+    - {zh: 护照号|护照号码, en: passport number, explanation: Type it with no spaces.}
+    - {zh: 手机号|手机号码|手机|联系电话|联系手机|电话号码|联系方式, en: phone number, explanation: Your mobile number. Change +86 to your own country code if you can.}
+- role: field
+  importance: 2
+  terms:
+    - {zh: 英文姓|姓拼音|姓氏, en: surname, explanation: "Your family name, as in your passport."}
+    - {zh: 英文名|名拼音, en: given names, explanation: "Your first and middle names, as in your passport."}
+    - {zh: 中文姓名|中文名, en: Chinese name, explanation: Type your passport name if you have no Chinese name.}
+    - {zh: 性别, en: gender, explanation: 男 is male and 女 is female.}
+    - {zh: 出生日期|生日, en: date of birth, explanation: "The order is year, month, day."}
+    - {zh: 国籍, en: nationality, explanation: Countries are usually listed by their Chinese names.}
+    - {zh: 证件有效期|有效期至|证件有效期截止日期, en: expiration date, explanation: "The order is year, month, day."}
+    - {zh: 签发地|签发国家, en: place of issue, explanation: The country that issued your passport.}
+    - {zh: 邮箱|电子邮箱|电子邮件|邮箱地址, en: email, explanation: Your email address.}
+    - {zh: 联系人|联系人信息|联系人姓名, en: contact person, explanation: Who to contact about this booking.}
+    - {zh: 紧急联系人, en: emergency contact, explanation: Who to call if something happens to you.}
+    - {zh: 年龄, en: age, explanation: Your age in years.}
+    - {zh: 地址, en: address, explanation: The street address.}
+    - {zh: 详细地址, en: detailed address, explanation: "Street, building and room. Paste your hotel's Chinese address."}
+    - {zh: 所在地区|省市区, en: "province, city and district", explanation: Choose each from the list.}
+    - {zh: 门牌号, en: building and room number, explanation: "For a hotel, add 前台 to leave it at the front desk."}
+    - {zh: 备注|订单备注|留言|买家留言, en: note (remarks), explanation: "A message for the shop. Write it in Chinese, and confirm allergies in person."}
+    - {zh: 日期, en: date, explanation: "The order is year, month, day."}
+    - {zh: 时间, en: time, explanation: Times use the 24-hour clock.}
+    - {zh: 数量|购买数量, en: quantity, explanation: How many you want.}
+    - {zh: 人数, en: number of people, explanation: How many are in your group.}
+    - {zh: 城市|当前城市, en: city, explanation: Tap to choose another city.}
+- role: option
+  importance: 3
+  terms:
+    - {zh: 护照|外国护照|普通护照, en: passport, explanation: Choose this as a foreign visitor.}
+- role: option
+  importance: 2
+  terms:
+    - {zh: 身份证|居民身份证|中国居民身份证|二代身份证, en: Chinese ID card, explanation: Only for Chinese citizens. Choose 护照 (passport) instead.}
+    - {zh: 外国人永久居留身份证, en: foreign permanent resident ID, explanation: Only for holders of a Chinese green card.}
+    - {zh: 港澳居民来往内地通行证|港澳通行证|回乡证, en: Hong Kong and Macao travel permit, explanation: Not for foreign passports.}
+    - {zh: 台湾居民来往大陆通行证|台胞证, en: Taiwan travel permit, explanation: Not for foreign passports.}
+- role: option
+  importance: 1
+  terms:
+    - {zh: 男, en: male, explanation: Selects male.}
+    - {zh: 女, en: female, explanation: Selects female.}
+    - {zh: 先生, en: Mr, explanation: How staff will address you.}
+    - {zh: 女士, en: Ms, explanation: How staff will address you.}
+    - {zh: 成人|成人票, en: adult, explanation: A full-price ticket.}
+    - {zh: 儿童|儿童票, en: child, explanation: Age or height limits apply.}
+    - {zh: 学生|学生票, en: student, explanation: Usually needs a Chinese student card.}
+    - {zh: 老人票|老年票, en: senior ticket, explanation: Bring your passport as proof of age.}
+    - {zh: 优惠票|半价票, en: discounted ticket, explanation: Check that foreign visitors qualify.}
+    - {zh: 设为默认|设为默认地址, en: set as default, explanation: Uses this for future orders.}
+- role: button
+  importance: 3
+  terms:
+    - {zh: 立即预约|预约|去预约|我要预约|马上预约, en: reserve now, explanation: Starts a reservation. Have each visitor's passport ready.}
+    - {zh: 提交预约|确认预约, en: confirm reservation, explanation: Sends your reservation with the details shown., warning: shares_identity}
+    - {zh: 门票预约|参观预约|预约参观|个人预约|散客预约, en: reserve a visit, explanation: Books entry for individual visitors.}
+    - {zh: 购票|立即购票|在线购票|购买门票|门票预订, en: buy tickets, explanation: Opens the dates and ticket types.}
+    - {zh: 添加游客|添加观众|添加参观人|新增游客|添加出行人|新增出行人, en: add a visitor, explanation: Enter each person's name and passport number.}
+- role: button
+  importance: 2
+  terms:
+    - {zh: 团队预约|团体预约, en: group reservation, explanation: For tour groups and schools.}
+    - {zh: 我的预约|预约记录|预约查询, en: my reservations, explanation: Your bookings and their entry codes.}
+    - {zh: 取消预约, en: cancel reservation, explanation: Gives up this booking., warning: cancels}
+    - {zh: 预约须知|购票须知|参观须知|预订须知|购买须知, en: booking rules, explanation: "Covers ID, entry times and refunds."}
+    - {zh: 语音导览|语音讲解, en: audio guide, explanation: "Spoken commentary, sometimes in English."}
+    - {zh: 入园码|入馆码|核销码|预约码, en: entry code, explanation: Show this at the gate with your passport.}
+- role: field
+  importance: 2
+  terms:
+    - {zh: 参观日期|游玩日期|使用日期|预约日期|入园日期, en: visit date, explanation: The ticket works only on this day.}
+    - {zh: 参观时段|预约时段|入园时间|入馆时间|预约时间|场次, en: time slot, explanation: Arrive within this period.}
+    - {zh: 游客信息|观众信息|出行人|出行人信息|参观人, en: visitor details, explanation: Each person needs a name and passport number.}
+- role: option
+  importance: 2
+  terms:
+    - {zh: 上午, en: morning, explanation: A time before noon.}
+    - {zh: 下午, en: afternoon, explanation: A time after noon.}
+    - {zh: 可预约|可订|有余票, en: available, explanation: There are still places.}
+- role: message
+  importance: 3
+  terms:
+    - {zh: 约满|已约满|预约已满, en: fully booked, explanation: Choose another date or time.}
+    - {zh: 闭馆|闭园, en: closed, explanation: It is not open on this date.}
+    - {zh: 预约成功, en: reservation confirmed, explanation: Take a screenshot and bring your passport.}
+    - {zh: 预约失败, en: reservation failed, explanation: Nothing is booked. Check the details and try again.}
+    - {zh: 未放票|暂未开放|未开售, en: not on sale yet, explanation: Come back when booking opens.}
+- role: message
+  importance: 2
+  terms:
+    - {zh: 开放时间|营业时间, en: opening hours, explanation: Times use the 24-hour clock.}
+- role: button
+  importance: 3
+  terms:
+    - {zh: 实名认证|去认证|立即认证|身份认证|身份验证|去实名, en: verify your identity (real name), explanation: Asks for your passport details and often a photo., warning: shares_identity}
+    - {zh: 人脸识别|刷脸验证|开始人脸识别|人脸认证, en: face verification, explanation: Scans your face with the front camera., warning: shares_identity}
+    - {zh: 上传证件|上传护照|上传证件照片, en: upload your ID document, explanation: Sends a photo of your passport's photo page., warning: shares_identity}
+- role: message
+  importance: 2
+  terms:
+    - {zh: 待核验|未核验|核验中, en: identity not verified yet, explanation: "Upload your passport, or show it at a counter."}
+    - {zh: 已通过|已认证|已实名|核验通过, en: verified, explanation: Your identity check has passed.}
+    - {zh: 审核中, en: under review, explanation: Wait for the result.}
+    - {zh: 未通过|审核未通过|认证失败, en: verification failed, explanation: Check that your name and number match your passport.}
+    - {zh: "请输入{x}|输入{x}|请填写{x}|填写{x}|点击输入{x}", en: "enter {x}", explanation: Tap here and type it.}
+    - {zh: "请选择{x}|选择{x}", en: "select {x}", explanation: Tap to choose from a list.}

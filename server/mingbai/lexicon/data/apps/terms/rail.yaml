@@ -1,0 +1,112 @@
+# Train booking, as in 12306. Model-written.
+# The format is described in lexicon/app_terms.py.
+- role: button
+  importance: 3
+  terms:
+    - {zh: 查询车票|车票查询|搜索车票|查询车次|火车票查询, en: search train tickets, explanation: Lists the trains for your stations and date.}
+    - {zh: 添加乘车人|选择乘车人|添加乘客|选择乘客|新增乘客|添加旅客|新增乘车人, en: add or select passenger, explanation: Enter each name and passport number exactly as printed.}
+    - {zh: 候补|候补购票|提交候补|候补下单, en: join the waiting list, explanation: "This train is sold out. You pay now, get a seat if one frees up, and are refunded if none does.", warning: pays}
+    - {zh: 改签, en: change ticket (rebook), explanation: Moves you to another train. A fee or fare difference may apply., warning: cancels}
+    - {zh: 退票, en: refund ticket, explanation: Cancels the ticket. The fee rises near departure., warning: cancels}
+    - {zh: 抢票|去抢票|立即抢票, en: try for a sold-out ticket, explanation: "The agent keeps trying to buy it. A seat is not guaranteed, and extras cost more.", warning: orders}
+    - {zh: 预订|立即预订|订|预定|去预订|立即预定, en: book, explanation: Opens the booking form for this choice.}
+- role: button
+  importance: 2
+  terms:
+    - {zh: 火车票|火车|高铁票|火车高铁, en: train tickets, explanation: Searches and books trains.}
+    - {zh: 变更到站, en: change destination, explanation: Rebooks the ticket to another station., warning: cancels}
+    - {zh: 车站大屏, en: station departure board, explanation: "Live departures, gates and delays."}
+    - {zh: 时刻表|列车时刻表|经停站|经停信息, en: timetable and stops, explanation: Every stop with its times.}
+    - {zh: 正晚点|正晚点查询, en: delay status, explanation: Shows whether a train is on time.}
+    - {zh: 本人车票|我的车票, en: my tickets, explanation: Your tickets. Your passport is what gets you through the gate.}
+    - {zh: 选座|在线选座|选座服务, en: choose seats, explanation: A and F are window seats. C and D are on the aisle.}
+    - {zh: 候补订单, en: waiting list orders, explanation: "These are requests, not tickets."}
+    - {zh: 餐饮特产|订餐, en: order food to your seat, explanation: Meals delivered on the train.}
+- role: button
+  importance: 1
+  terms:
+    - {zh: 汽车票, en: bus tickets, explanation: Long-distance coaches.}
+    - {zh: 船票, en: ferry tickets, explanation: Boats and ferries.}
+    - {zh: 起售时间, en: sale start time, explanation: When tickets for a date go on sale.}
+    - {zh: 票价查询, en: fare search, explanation: Looks up ticket prices.}
+    - {zh: 遗失物品|遗失物品查找, en: lost property, explanation: Reports something left on a train.}
+    - {zh: 重点旅客|重点旅客预约, en: special assistance, explanation: Books help for older or disabled passengers.}
+    - {zh: 临时身份证明|临时身份证, en: temporary ID, explanation: For Chinese citizens who forgot their ID card.}
+    - {zh: 计次定期票, en: multi-ride passes, explanation: For regular commuters.}
+    - {zh: 铁路e卡通, en: rail e-card, explanation: "Scan-and-ride on some short lines, for residents."}
+    - {zh: 报销凭证, en: expense receipt, explanation: "A receipt, not a ticket."}
+    - {zh: 退改说明|退改签规则|退改规则|退改签, en: refund and change rules, explanation: The fees for canceling or changing.}
+    - {zh: 出行服务, en: travel services, explanation: Station and onboard services.}
+    - {zh: 铁路会员, en: railway membership, explanation: The rail loyalty program.}
+    - {zh: 温馨服务, en: passenger help, explanation: Assistance and lost property.}
+- role: field
+  importance: 3
+  terms:
+    - {zh: 出发地|出发站|出发城市|始发站, en: from (departure), explanation: Big cities have several stations. Check the full name.}
+    - {zh: 到达地|到达站|到达城市|终点站, en: To (arrival), explanation: Big cities have several stations. Check the full name.}
+    - {zh: 出发日期|乘车日期, en: departure date, explanation: Tap to pick the day.}
+    - {zh: 乘车人|乘客|旅客|乘客信息|旅客信息, en: passenger, explanation: The name and number must match the passport.}
+- role: field
+  importance: 2
+  terms:
+    - {zh: 车次, en: train number, explanation: "G, D and C trains are high-speed."}
+    - {zh: 出发时间|发车时间|发时, en: departure time, explanation: Times use the 24-hour clock.}
+    - {zh: 到达时间, en: arrival time, explanation: Times use the 24-hour clock.}
+    - {zh: 席别|座席|席别类型|坐席, en: seat class, explanation: 二等座 is the standard class.}
+    - {zh: 旅客类型|优惠类型|票种, en: ticket type, explanation: Choose 成人 for an adult.}
+- role: option
+  importance: 3
+  terms:
+    - {zh: 二等座|二等, en: second class, explanation: The standard seat on high-speed trains.}
+    - {zh: 一等座|一等, en: first class, explanation: "A wider seat, four to a row."}
+    - {zh: 商务座|商务|特等座, en: business class, explanation: "The most expensive seat, which often lies flat."}
+    - {zh: 无座, en: standing (no seat), explanation: You can board but have no seat.}
+    - {zh: 硬座, en: hard seat, explanation: The cheapest seat on slow trains.}
+    - {zh: 硬卧|二等卧, en: hard sleeper, explanation: An open compartment with six bunks.}
+    - {zh: 软卧|一等卧, en: soft sleeper, explanation: A closed compartment with four bunks.}
+    - {zh: 只看高铁/动车|只看高铁|高铁动车|高铁, en: high-speed trains only, explanation: Hides the slow trains.}
+- role: option
+  importance: 2
+  terms:
+    - {zh: 软座, en: soft seat, explanation: A padded seat on slow trains.}
+    - {zh: 动卧, en: high-speed sleeper, explanation: A bunk on an overnight bullet train.}
+    - {zh: 高级软卧, en: deluxe soft sleeper, explanation: A private compartment with two bunks.}
+    - {zh: 动车, en: bullet train (D), explanation: A little slower than a G train.}
+    - {zh: 普通列车|普通车|普速|只看普通车, en: regular trains, explanation: Slower and cheaper trains.}
+    - {zh: 只看有票|有票优先|仅看有票, en: only with tickets available, explanation: Hides sold-out trains.}
+    - {zh: 直达, en: direct, explanation: No change on the way.}
+    - {zh: 中转|换乘|中转换乘, en: transfer (connection), explanation: You change on the way. Allow plenty of time.}
+    - {zh: 单程, en: one way, explanation: A ticket in one direction.}
+    - {zh: 往返, en: round trip, explanation: Tickets there and back.}
+    - {zh: 耗时最短|历时最短|用时最短, en: shortest trip, explanation: Sorts by travel time.}
+    - {zh: 发时最早|最早出发|出发最早, en: earliest departure, explanation: Sorts by departure time.}
+    - {zh: 靠窗|窗, en: window, explanation: A window seat.}
+    - {zh: 过道|靠过道, en: aisle, explanation: An aisle seat.}
+    - {zh: 下铺, en: lower berth, explanation: The bottom bunk.}
+    - {zh: 中铺, en: middle berth, explanation: The middle bunk.}
+    - {zh: 上铺, en: upper berth, explanation: The top bunk.}
+    - {zh: 静音车厢, en: quiet car, explanation: No calls or loud audio.}
+    - {zh: 接受无座, en: accept standing tickets, explanation: You may get a ticket with no seat.}
+- role: message
+  importance: 2
+  terms:
+    - {zh: 有票, en: tickets available, explanation: You can book this class.}
+    - {zh: 无票|售完|已售完, en: sold out, explanation: Try another train or class.}
+    - {zh: 余票, en: tickets left, explanation: How many are still on sale.}
+    - {zh: 检票口, en: boarding gate, explanation: Gates close several minutes before departure.}
+    - {zh: 车厢, en: car, explanation: The number of your train car.}
+    - {zh: 座位号|座位, en: seat, explanation: Your row and seat letter.}
+    - {zh: 历时|耗时, en: trip duration, explanation: The total travel time.}
+    - {zh: 票价, en: fare, explanation: The price for one person.}
+    - {zh: 已出票|出票成功, en: ticket issued, explanation: Your booking is confirmed.}
+    - {zh: 出票中|占座中, en: issuing ticket, explanation: Not confirmed yet. Wait for the result.}
+    - {zh: 出票失败, en: ticket not issued, explanation: You have no ticket. Check the order for a refund.}
+    - {zh: 列车停运|停运, en: train canceled, explanation: Request a refund or another train.}
+    - {zh: 未出行|待出行, en: upcoming trips, explanation: Tickets that you have not used yet.}
+    - {zh: 电子客票, en: e-ticket, explanation: Show your passport at the staffed gate.}
+    - {zh: 复兴号, en: Fuxing train, explanation: The newest type of high-speed train.}
+- role: message
+  importance: 1
+  terms:
+    - {zh: "剩{n}张|余{n}张|仅剩{n}张", en: "{n} tickets left", explanation: Book soon.}
+    - {zh: "{n}车{n2}号", en: "car {n}, seat {n2}", explanation: Your place on the train.}

@@ -1,0 +1,50 @@
+"""The geometry of a phone screenshot: its status bar, its rows and their reading order."""
+
+import re
+from collections.abc import Iterable
+
+from mingbai.chinese import has_han
+from mingbai.scan.page import Page, TextLine
+
+# A fraction of the page width, which unlike the height does not grow in a long screenshot.
+STATUS_BAR_HEIGHT = 0.13
+
+_STATUS_ITEM_PATTERN = re.compile(
+    r"^\W*(?:[上下中]午|晚上|凌晨|傍晚|早上)?\s?\d{1,2}:\d{2}(?!\s?[-~:\d])"
+    r"|中国(?:移动|联通|电信|广电)|无SIM卡|\d%$|[KM]B?/s|\b[45]G\b"
+)
+_STATUS_WORD_PATTERN = re.compile(
+    "[上下中]午|晚上|凌晨|傍晚|早上|中国(?:移动|联通|电信|广电)|无SIM卡|无服务"
+)
+
+
+def find_status_bar(page: Page) -> list[TextLine]:
+    """Return the lines of the clock, carrier and battery row, or none if it is not shown."""
+    top_lines = [line for line in page.lines if line.bottom < STATUS_BAR_HEIGHT * page.width]
+    items = [
+        line
+        for line in top_lines
+        if _STATUS_ITEM_PATTERN.search(line.normalized_text)
+        and not has_han(_STATUS_WORD_PATTERN.sub("", line.normalized_text))
+    ]
+    return [line for line in top_lines if any(is_same_row(line, item) for item in items)]
+
+
+def find_content_lines(page: Page) -> list[TextLine]:
+    status_bar = find_status_bar(page)
+    return [line for line in page.lines if line not in status_bar]
+
+
+def is_same_row(first: TextLine, second: TextLine) -> bool:
+    return abs(first.center_y - second.center_y) < max(first.height, second.height) / 2
+
+
+def group_rows(lines: Iterable[TextLine]) -> list[list[TextLine]]:
+    """Return the rows of `lines` from top to bottom, each from left to right."""
+    rows: list[list[TextLine]] = []
+    for line in sorted(lines, key=lambda line: line.center_y):
+        if rows and is_same_row(rows[-1][0], line):
+            rows[-1].append(line)
+        else:
+            rows.append([line])
+    return [sorted(row, key=lambda line: line.left) for row in rows]
