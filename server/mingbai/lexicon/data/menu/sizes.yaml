@@ -1,0 +1,38 @@
+# Names of the variants of one dish, printed beside a price or above a price column. Model-written.
+# terms: simplified, lowercase spellings. zh: what staff are shown. en: what the traveler is shown.
+# ends_names: the term also ends dish names, so it counts only when it stands apart.
+- {terms: [小, 小份, 细], zh: 小份, en: Small}
+- {terms: [中, 中份], zh: 中份, en: Medium}
+- {terms: [大, 大份], zh: 大份, en: Large}
+- {terms: [特大, 特大份, 加大, 超大], zh: 特大份, en: Extra large}
+- {terms: [例份, 标准, 标准份, 常规], zh: 标准份, en: Regular}
+- {terms: [半份, 半例], zh: 半份, en: Half portion}
+- {terms: [整份, 全份], zh: 整份, en: Full portion}
+- {terms: [半只], zh: 半只, en: Half}
+- {terms: [整只, 全只], zh: 整只, en: Whole}
+- {terms: [小碗], zh: 小碗, en: Small bowl}
+- {terms: [中碗], zh: 中碗, en: Medium bowl}
+- {terms: [大碗], zh: 大碗, en: Large bowl}
+- {terms: [小盘], zh: 小盘, en: Small plate}
+- {terms: [中盘], zh: 中盘, en: Medium plate}
+- {terms: [大盘], zh: 大盘, en: Large plate}
+- {terms: [小锅, 小煲], zh: 小锅, en: Small pot}
+- {terms: [中锅, 中煲], zh: 中锅, en: Medium pot}
+- {terms: [大锅, 大煲], zh: 大锅, en: Large pot}
+- {terms: [小杯], zh: 小杯, en: Small cup}
+- {terms: [中杯], zh: 中杯, en: Medium cup}
+- {terms: [大杯], zh: 大杯, en: Large cup}
+- {terms: [超大杯, 特大杯], zh: 超大杯, en: Extra large cup}
+- {terms: [小瓶], zh: 小瓶, en: Small bottle}
+- {terms: [大瓶], zh: 大瓶, en: Large bottle}
+- {terms: [s], zh: 小, en: Small, ends_names: true}
+- {terms: [m], zh: 中, en: Medium, ends_names: true}
+- {terms: [l], zh: 大, en: Large, ends_names: true}
+- {terms: [一两, 1两], zh: 一两, en: 50 g}
+- {terms: [二两, 2两], zh: 二两, en: 100 g}
+- {terms: [三两, 3两], zh: 三两, en: 150 g}
+- {terms: [四两, 4两], zh: 四两, en: 200 g}
+- {terms: [热], zh: 热, en: Hot, ends_names: true}
+- {terms: [冰, 冷, 冻], zh: 冰, en: Iced, ends_names: true}
+- {terms: [单点, 单品], zh: 单点, en: On its own}
+- {terms: [套餐], zh: 套餐, en: Set meal, ends_names: true}

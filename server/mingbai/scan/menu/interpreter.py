@@ -1,0 +1,118 @@
+"""Builds the scan result of a menu."""
+
+
+from mingbai.chinese import convert_to_pinyin, has_han
+from mingbai.lexicon.dishes import DishLexicon, load_dish_lexicon
+from mingbai.scan.context import ScanContext
+from mingbai.scan.menu.conditions import (
+    SOLD_OUT_PATTERN,
+    find_fee_type,
+    find_menu_notes,
+    find_price_notes,
+)
+from mingbai.scan.menu.items import Item
+from mingbai.scan.menu.layout import analyze_layout
+from mingbai.scan.menu.names import parse_name
+from mingbai.scan.menu.pricing import resolve_pricing
+from mingbai.scan.menu.roles import get_bare_name
+from mingbai.scan.menu.segments import Segment
+from mingbai.scan.menu.summary import build_summary, build_title
+from mingbai.scan.page import Page, TextLine
+from mingbai.scan.schemas import Dish, Fee, Label, ScanResponse
+
+
+def interpret_menu(page: Page, context: ScanContext) -> ScanResponse:
+    """Return the dishes of `page`, or a result with confidence 0 if it has none."""
+    lexicon = load_dish_lexicon()
+    layout = analyze_layout(page, lexicon)
+    if not layout.dishes:
+        summary = "No dishes were found. Move closer, so that the names and prices fill the photo."
+        return ScanResponse(kind="menu", title="No dishes found", summary=summary, confidence=0)
+    headings = {item.heading for item in layout.dishes if item.heading}
+    sections = {heading: _translate_heading(heading, lexicon, context) for heading in headings}
+    items_by_section: dict[str | None, list[Item]] = {}
+    for item in layout.dishes:
+        section = sections[item.heading] if item.heading else None
+        items_by_section.setdefault(section, []).append(item)
+    dishes: list[Dish] = []
+    labels = []
+    for section, items in items_by_section.items():
+        for item in items:
+            dishes.append(_build_dish(item, len(dishes) + 1, section, lexicon))
+            labels.append(_build_label(item, dishes[-1], page))
+    return ScanResponse(
+        kind="menu",
+        title=build_title(dishes),
+        summary=build_summary(dishes, context.preferences),
+        labels=labels,
+        dishes=dishes,
+        confidence=round(page.confidence, 3),
+        fees=_build_fees(layout.fees),
+        notes=find_menu_notes(line.normalized_text for line in page.lines),
+    )
+
+
+def _translate_heading(heading: Segment, lexicon: DishLexicon, context: ScanContext) -> str | None:
+    name = get_bare_name(heading.text)
+    english = (
+        lexicon.translate_section(name)
+        or lexicon.translate_food(name)
+        or context.translate_to_english(name).target
+    )
+    return english[0].upper() + english[1:] if english and not has_han(english) else None
+
+
+def _build_dish(item: Item, number: int, section: str | None, lexicon: DishLexicon) -> Dish:
+    name = parse_name(item.name)
+    details = [name.remark, *(description.text for description in item.descriptions)]
+    description = lexicon.describe_dish(name.printed, "，".join(filter(None, details)))
+    zh = description.corrected_name or name.printed
+    pricing = resolve_pricing(item.prices, name.unit, name.size_list)
+    conditions = " ".join(part.text for part in (item.name, *item.badges, *item.descriptions))
+    pinyin = convert_to_pinyin(zh)
+    return Dish(
+        id=f"dish-{number}",
+        label_number=number,
+        zh=zh,
+        pinyin=pinyin,
+        en=description.en if description.en and not has_han(description.en) else pinyin,
+        section=section,
+        ingredients=list(description.ingredients),
+        cues=list(description.cues),
+        is_recognized=description.is_recognized,
+        price_cny=pricing.amount,
+        price_unit=pricing.unit,
+        variants=pricing.variants,
+        price_notes=pricing.notes + find_price_notes(conditions),
+        is_sold_out=SOLD_OUT_PATTERN.search(conditions) is not None,
+    )
+
+
+def _build_label(item: Item, dish: Dish, page: Page) -> Label:
+    parts = (item.name, *item.price_segments)
+    return Label(
+        n=dish.label_number,
+        box=page.compute_box(TextLine(p.text, p.left, p.top, p.right, p.bottom) for p in parts),
+        original=dish.zh,
+        pinyin=dish.pinyin,
+        translation=dish.en,
+        role="dish",
+    )
+
+
+def _build_fees(items: list[Item]) -> list[Fee]:
+    """Return one fee of each type, preferring a mention that has a price."""
+    fees = {}
+    for item in sorted(items, key=lambda item: bool(item.prices)):
+        fee_type = find_fee_type(get_bare_name(item.name.text))
+        if fee_type is None or "%" in item.name.text:
+            continue
+        price = item.prices[0] if item.prices else None
+        unit = (price and price.unit) or parse_name(item.name).unit
+        fees[fee_type.en] = Fee(
+            zh=fee_type.terms[0],
+            en=fee_type.en,
+            price_cny=price.amount if price else None,
+            price_unit=unit.unit if unit else fee_type.unit,
+        )
+    return list(fees.values())

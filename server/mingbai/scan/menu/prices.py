@@ -1,0 +1,187 @@
+"""Parsing of the price notations in one line of normalized, lowercase text."""
+
+import re
+from dataclasses import dataclass, replace
+
+from mingbai.chinese import has_han
+from mingbai.lexicon.numerals import (
+    CHINESE_NUMERALS,
+    format_number,
+    parse_chinese_amount,
+    parse_chinese_number,
+)
+from mingbai.scan.menu.vocabulary import (
+    PRICE_TIERS,
+    SIZE_REGEX,
+    SIZES,
+    UNIT_REGEX,
+    UNITS,
+    WORDS,
+    PriceTier,
+    Size,
+    Unit,
+    build_alternation,
+)
+from mingbai.scan.schemas import PriceNote
+
+MAX_AMOUNT = 50_000
+# A longer number that touches a name is part of it, as in a vintage or a brand.
+MAX_ATTACHED_AMOUNT = 999
+MARKET_NOTE = PriceNote(kind="market", text="Market price: ask before you order")
+FROM_NOTE = PriceNote(kind="from", text="Starting price: it may be higher")
+
+_NUMERALS = CHINESE_NUMERALS.translate(str.maketrans("", "", "幺万亿"))
+_COUNT = rf"(?:\d{{1,2}}|[{_NUMERALS}]{{1,2}})"
+_MARKET = build_alternation(WORDS["market_price"])
+# Without a slash these units would take the first character of the next name, as in 8元包子.
+_PRICE_PATTERN = re.compile(
+    rf"""
+    (?:\(?(?P<size_before>{SIZE_REGEX})\)?[\s:.]*)??
+    (?:(?P<tier>{build_alternation(PRICE_TIERS)})[\s:]*)?
+    (?:(?P<uniform>{build_alternation(WORDS["uniform_price"])})\s*)?
+    (?:(?:每|/)(?P<unit_before>{UNIT_REGEX})[\s:]*
+      |(?<![^\s(])(?P<count_before>{_COUNT})(?P<counted_before>{UNIT_REGEX})[\s/]*(?=[\d.]+元))?
+    (?:(?P<market>{_MARKET})
+      |(?P<currency>(?:[¥$+]|(?:nt|hk)\$|rmb|cny|(?<![a-z])[yv](?=\d))[\s:.]*)?
+       (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}})?)(?!\d)
+         |(?P<numerals>[{_NUMERALS}]+)(?=[元圆块毛角]))
+       (?:\s*(?P<yuan>[元圆块毛角]|rmb|yuan|¥(?!\s*\d)|\.-(?!\d))
+          (?P<fraction>(?<=[元块])[1-9一二三四五六七八九](?:[毛角]|(?=$|/)))?钱?)?)
+    (?P<from_before>起)?
+    (?:\s*[/每]\s*(?:(?P<size_after>{SIZE_REGEX})|(?P<count>{_COUNT})??\s*(?P<unit>{UNIT_REGEX}))
+      |(?<=[元块])\s*(?P<count_after>{_COUNT})?(?P<counted_after>{UNIT_REGEX})(?![\u3400-\u9fff])
+      |\s*\((?:(?P<size_enclosed>{SIZE_REGEX})|每?(?P<unit_enclosed>{UNIT_REGEX}))\)
+      |\s*(?P<unit_last>[份例位])$)?
+    (?P<from_after>\s*起(?![\u3400-\u9fff]))?
+    """,
+    re.VERBOSE,
+)
+_PRICE_HINT_PATTERN = re.compile(rf"[\d元圆块毛角]|{_MARKET}")
+# Telephone numbers, clock times, dates and long codes.
+_CODE_PATTERN = re.compile(
+    r"1\d\d[ -]\d{4}[ -]\d{4}|0\d{1,3}-\d{6,}|\d{1,2}:\d\d|20\d\d[-./]\d\d?[-./]\d\d?|\d{6,}"
+)
+_MEASURE_PATTERN = re.compile(
+    rf"{build_alternation(WORDS['measure'])}(?![a-z])|{UNIT_REGEX}|[a-z]{{4}}|\+|\s*(?:ml|°|%)"
+)
+_COUNTER_PATTERN = re.compile(rf"(?:{build_alternation(WORDS['counter'])}|[a-z])$")
+_NUMERAL_LINE_PATTERN = re.compile(rf"[{_NUMERALS}]{{2,5}}")
+
+
+@dataclass(frozen=True)
+class Price:
+    """One printed price. `amount` is None for a market price."""
+
+    amount: float | None
+    unit: Unit | None = None
+    size: Size | None = None
+    tier: PriceTier | None = None
+    notes: tuple[PriceNote, ...] = ()
+    # It has a currency or a unit, so it cannot be an item number or a quantity.
+    is_marked: bool = True
+    # It applies to each of several dishes, as in 一律8元.
+    is_uniform: bool = False
+
+
+@dataclass(frozen=True)
+class PriceMatch:
+    start: int
+    end: int
+    price: Price
+
+
+def find_prices(text: str) -> list[PriceMatch]:
+    """Return the prices in `text` from left to right, without quantities, codes and numerals."""
+    if _NUMERAL_LINE_PATTERN.fullmatch(text):
+        amount = parse_chinese_number(text)
+        return [PriceMatch(0, len(text), Price(amount, is_marked=False))] if amount else []
+    if not _PRICE_HINT_PATTERN.search(text):
+        return []
+    masked_text = _CODE_PATTERN.sub(lambda match: "#" * len(match[0]), text)
+    matches = [match for match in _PRICE_PATTERN.finditer(masked_text) if _is_price(match)]
+    return [_convert_match(match, has_siblings=len(matches) > 1) for match in matches]
+
+
+def format_yuan(amount: float) -> str:
+    return f"¥{format_number(amount)}"
+
+
+def _get_group(match: re.Match[str], *names: str) -> str:
+    return next(filter(None, (match[name] for name in names)), "")
+
+
+def _parse_amount(match: re.Match[str]) -> float | None:
+    number = _get_group(match, "digits", "numerals")
+    if match["fraction"] or match["yuan"] in ("毛", "角"):
+        return parse_chinese_amount(number + match["yuan"] + (match["fraction"] or ""))
+    return parse_chinese_number(number)
+
+
+def _is_marked(match: re.Match[str]) -> bool:
+    is_piece_count = match["yuan"] == "块" and _is_attached_to_name(match)
+    marks = ("market", "currency", "yuan", "unit", "tier", "size_after")
+    return bool(_get_group(match, *marks)) and not is_piece_count
+
+
+def _is_attached_to_name(match: re.Match[str]) -> bool:
+    return match.start() > 0 and has_han(match.string[match.start() - 1])
+
+
+def _is_price(match: re.Match[str]) -> bool:
+    if match["market"]:
+        return True
+    amount = _parse_amount(match)
+    if not amount or amount > MAX_AMOUNT:
+        return False
+    before, after = match.string[: match.start()], match.string[match.end() :]
+    is_enclosed = before.rfind("(") > before.rfind(")")
+    if match["numerals"]:
+        return not has_han(after[:1]) and not (is_enclosed and match["yuan"] == "块")
+    if match["yuan"] in ("块", "毛", "角") and (is_enclosed or has_han(after[:1])):
+        return False
+    if match["yuan"] or (match["currency"] and match["currency"] != "+"):
+        return True
+    is_quantity = _MEASURE_PATTERN.match(after) or _COUNTER_PATTERN.search(before)
+    if _is_marked(match):
+        return not is_quantity
+    is_code = re.match(r"0\d", match["digits"]) or (
+        amount > MAX_ATTACHED_AMOUNT and (_is_attached_to_name(match) or has_han(after[:1]))
+    )
+    return not (is_quantity or is_code or is_enclosed)
+
+
+def _build_notes(match: re.Match[str]) -> tuple[PriceNote, ...]:
+    if match["market"]:
+        return (MARKET_NOTE,)
+    return (FROM_NOTE,) if _get_group(match, "from_before", "from_after") else ()
+
+
+def _apply_unit(price: Price, match: re.Match[str]) -> Price:
+    """Return `price` with its unit. A count above 1 makes it a bundle, which is one portion."""
+    unit_names = ("unit", "counted_after", "counted_before", "unit_enclosed", "unit_last")
+    unit = UNITS.get(_get_group(match, *unit_names, "unit_before"))
+    count = parse_chinese_number(_get_group(match, "count", "count_after", "count_before")) or 1
+    if unit is None or count == 1:
+        return replace(price, unit=unit)
+    note = PriceNote(kind="bundle", text=f"One order is for {format_number(count)} {unit.en}")
+    return replace(price, unit=UNITS["份"], notes=(*price.notes, note))
+
+
+def _convert_match(match: re.Match[str], has_siblings: bool) -> PriceMatch:
+    start = match.start()
+    size = SIZES.get(_get_group(match, "size_after", "size_enclosed", "size_before"))
+    if match["size_before"] and start > 0 and match.string[start - 1].isalpha():
+        # A size that touches the name is part of it, unless the line lists several sizes.
+        is_after_price = match.string[start - 1] in "元块"
+        if not is_after_price and (SIZES[match["size_before"]].ends_names or not has_siblings):
+            start = match.end("size_before") + (match.string[start] == "(")
+            size = SIZES.get(_get_group(match, "size_after", "size_enclosed"))
+    price = Price(
+        amount=None if match["market"] else _parse_amount(match),
+        size=size,
+        tier=PRICE_TIERS.get(match["tier"]),
+        notes=_build_notes(match),
+        is_marked=_is_marked(match),
+        is_uniform=bool(match["uniform"]),
+    )
+    return PriceMatch(start, match.end(), _apply_unit(price, match))

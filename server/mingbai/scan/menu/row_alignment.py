@@ -1,0 +1,122 @@
+"""Aligns each column of prices with the names to its left.
+
+Perspective and careless typesetting move a price off its name's row, often by more than half a
+row. The offset changes slowly down a column, so a column is aligned as a whole: the result is the
+top-to-bottom sequence of pairs with the highest total score.
+"""
+
+from dataclasses import dataclass
+
+from mingbai.scan.menu.segments import (
+    Segment,
+    SegmentIndex,
+    compute_misalignment,
+    compute_row_offset,
+    group_into_columns,
+)
+
+MAX_PRICE_ROW_DISTANCE = 4.5
+MAX_OFFSET = 2.2
+# The offset that costs OFFSET_COST grows with the distance from the name to the price.
+BASE_TOLERANCE = 0.7
+TOLERANCE_PER_GAP = 0.05
+OFFSET_COST = 0.25
+GAP_COST = 0.004
+INTERVENING_NAME_COST = 0.3
+OFFSET_CHANGE_COST = 0.4
+MISALIGNMENT_COST = 0.1
+MAX_TRANSITION_COST = 0.5
+# Pairs this many prices apart, or fewer, are compared for offset and alignment.
+LOOKBACK_COUNT = 3
+
+
+@dataclass(frozen=True, eq=False)
+class Pair:
+    name: Segment
+    price: Segment
+    # 1 for a plausible name directly beside its price; lower with each doubt.
+    score: float
+
+
+@dataclass(frozen=True)
+class _Path:
+    total: float
+    pair: Pair
+    previous: "_Path | None"
+
+
+def align_rows(name_costs: dict[Segment, float], prices: list[Segment]) -> list[Pair]:
+    """Return at most one pair for each price. Two columns may claim the same name."""
+    index = SegmentIndex([*name_costs, *prices])
+    return [
+        pair
+        for column in group_into_columns(prices, MAX_PRICE_ROW_DISTANCE)
+        for pair in _find_best_path([_find_candidates(p, index, name_costs) for p in column])
+    ]
+
+
+def _is_between(other: Segment, name: Segment, price: Segment) -> bool:
+    if not (name.right < other.center_x and other.right < price.left + price.font_size / 2):
+        return False
+    fraction = (other.center_x - name.center_x) / (price.center_x - name.center_x)
+    row_y = name.center_y + fraction * (price.center_y - name.center_y)
+    return abs(other.center_y - row_y) < 0.65 * max(name.font_size, other.font_size)
+
+
+def _find_candidates(
+    price: Segment, index: SegmentIndex, name_costs: dict[Segment, float]
+) -> list[Pair]:
+    band = index.find_in_band(price, 3, 3)
+    neighbors = [other for other in band if other.right < price.center_x + price.font_size / 4]
+    candidates = []
+    for name in neighbors:
+        if name.prices:
+            continue
+        font_size = max(name.font_size, price.font_size)
+        gap = max(price.left - name.right, 0) / font_size
+        offset = abs(compute_row_offset(name, price)) / font_size
+        tolerance = BASE_TOLERANCE + TOLERANCE_PER_GAP * gap
+        score = 1 - name_costs[name] - GAP_COST * gap - OFFSET_COST * (offset / tolerance) ** 2
+        if offset > MAX_OFFSET or score <= 0:
+            continue
+        between = [other for other in neighbors if _is_between(other, name, price)]
+        score -= INTERVENING_NAME_COST * len(between)
+        if score > 0 and not any(other.prices for other in between):
+            candidates.append(Pair(name, price, score))
+    return candidates
+
+
+def _compute_transition_cost(upper: Pair, lower: Pair) -> float:
+    font_size = lower.name.font_size
+    change = compute_row_offset(upper.name, upper.price) - compute_row_offset(
+        lower.name, lower.price
+    )
+    misalignment = compute_misalignment(upper.name, lower.name)
+    cost = (OFFSET_CHANGE_COST * abs(change) + MISALIGNMENT_COST * misalignment) / font_size
+    return min(cost, MAX_TRANSITION_COST)
+
+
+def _extend_path(pair: Pair, predecessors: list[_Path]) -> _Path:
+    best = _Path(pair.score, pair, None)
+    for path in predecessors:
+        if path.pair.name.center_y < pair.name.center_y - 0.3 * pair.name.font_size:
+            total = path.total + pair.score - _compute_transition_cost(path.pair, pair)
+            if total > best.total:
+                best = _Path(total, pair, path)
+    return best
+
+
+def _find_best_path(candidates_by_price: list[list[Pair]]) -> list[Pair]:
+    paths_by_price: list[list[_Path]] = []
+    best: list[_Path] = []
+    for candidates in candidates_by_price:
+        recent = [path for paths in paths_by_price[-LOOKBACK_COUNT:] for path in paths]
+        paths = [_extend_path(pair, recent + best) for pair in candidates]
+        paths_by_price.append(paths)
+        best = sorted(best + paths, key=lambda path: path.total)[-1:]
+    pairs = []
+    path = best[0] if best else None
+    while path:
+        pairs.append(path.pair)
+        path = path.previous
+    return pairs

@@ -1,0 +1,126 @@
+"""The unit of layout analysis: a piece of a line that is either text or a price."""
+
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, field, replace
+
+from mingbai.scan.menu.prices import Price
+
+
+@dataclass(eq=False, slots=True)
+class Segment:
+    """Distances that the layout steps compare are in multiples of `font_size`."""
+
+    # `text` is `printed` in simplified, lowercase characters, and has the same length.
+    printed: str
+    text: str
+    left: float
+    top: float
+    right: float
+    bottom: float
+    font_size: float
+    is_vertical: bool = False
+    slope: float = 0.0
+    # Empty for text. Several for a list such as 18/22.
+    prices: tuple[Price, ...] = ()
+    center_x: float = field(init=False)
+    center_y: float = field(init=False)
+
+    def __post_init__(self) -> None:
+        self.center_x = (self.left + self.right) / 2
+        self.center_y = (self.top + self.bottom) / 2
+
+    def transpose(self) -> "Segment":
+        """Return a copy with x and y exchanged, in which a vertical column is a row."""
+        return replace(
+            self, left=self.top, top=self.left, right=self.bottom, bottom=self.right, slope=0.0
+        )
+
+
+def compute_horizontal_gap(first: Segment, second: Segment) -> float:
+    """Return the pixels between the x ranges, negative if they overlap."""
+    return max(first.left, second.left) - min(first.right, second.right)
+
+
+def compute_row_offset(first: Segment, second: Segment) -> float:
+    """Return the pixels by which `second` lies below the row of `first`, allowing for slope."""
+    slope = (first.slope + second.slope) / 2
+    return second.center_y - first.center_y - slope * (second.center_x - first.center_x)
+
+
+def compute_misalignment(first: Segment, second: Segment) -> float:
+    """Return the pixels by which two segments miss a left, centered or right alignment."""
+    return min(
+        abs(first.left - second.left),
+        abs(first.center_x - second.center_x),
+        abs(first.right - second.right),
+    )
+
+
+def merge_segments(segments: Sequence[Segment]) -> Segment:
+    """Return one segment with the concatenated text and the enclosing box of `segments`."""
+    return replace(
+        segments[0],
+        printed="".join(segment.printed for segment in segments),
+        text="".join(segment.text for segment in segments),
+        left=min(segment.left for segment in segments),
+        top=min(segment.top for segment in segments),
+        right=max(segment.right for segment in segments),
+        bottom=max(segment.bottom for segment in segments),
+    )
+
+
+class SegmentIndex:
+    """Segments sorted by y, so that a neighbor query reads a few rows and not the page."""
+
+    def __init__(self, segments: Iterable[Segment]) -> None:
+        self.segments = sorted(segments, key=lambda segment: segment.center_y)
+        self._centers = [segment.center_y for segment in self.segments]
+
+    def find_in_band(self, segment: Segment, above: float, below: float) -> list[Segment]:
+        """Return the others from `above` font sizes over `segment` to `below` under it."""
+        start = bisect_left(self._centers, segment.center_y - above * segment.font_size)
+        end = bisect_right(self._centers, segment.center_y + below * segment.font_size)
+        return [other for other in self.segments[start:end] if other is not segment]
+
+    def find_in_row(self, segment: Segment) -> list[Segment]:
+        return [
+            other
+            for other in self.find_in_band(segment, 1.5, 1.5)
+            if abs(compute_row_offset(segment, other)) < max(segment.font_size, other.font_size) / 2
+        ]
+
+    def find_next_in_row(self, segment: Segment) -> Segment | None:
+        following = [other for other in self.find_in_row(segment) if other.left > segment.center_x]
+        return min(following, key=lambda other: other.left, default=None)
+
+    def find_previous_in_row(self, segment: Segment) -> Segment | None:
+        preceding = [other for other in self.find_in_row(segment) if other.right < segment.center_x]
+        return max(preceding, key=lambda other: other.right, default=None)
+
+    def find_above(self, segment: Segment, max_distance: float) -> Segment | None:
+        """Return the nearest segment over `segment` whose x range overlaps it."""
+        others = self.find_in_band(segment, max_distance, -0.4)
+        return _find_overlapping(segment, reversed(others))
+
+    def find_below(self, segment: Segment, max_distance: float) -> Segment | None:
+        """Return the nearest segment under `segment` whose x range overlaps it."""
+        return _find_overlapping(segment, self.find_in_band(segment, -0.4, max_distance))
+
+
+def _find_overlapping(segment: Segment, others: Iterable[Segment]) -> Segment | None:
+    return next((o for o in others if o.left < segment.right and o.right > segment.left), None)
+
+
+def group_into_columns(segments: Iterable[Segment], max_distance: float) -> list[list[Segment]]:
+    """Return top-to-bottom chains of segments that overlap in x, within `max_distance`."""
+    index = SegmentIndex(segments)
+    columns: list[list[Segment]] = []
+    columns_by_last: dict[Segment | None, list[Segment]] = {}
+    for segment in index.segments:
+        column = columns_by_last.pop(index.find_above(segment, max_distance), [])
+        if not column:
+            columns.append(column)
+        column.append(segment)
+        columns_by_last[segment] = column
+    return columns

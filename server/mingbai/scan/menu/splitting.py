@@ -1,0 +1,141 @@
+"""Step 1: splits each recognized line into text segments and price segments."""
+
+import re
+import statistics
+import unicodedata
+from dataclasses import dataclass
+from itertools import pairwise
+
+from mingbai.chinese import HAN_PATTERN, has_han, normalize_chinese
+from mingbai.scan.menu.prices import Price, find_prices
+from mingbai.scan.menu.segments import Segment
+from mingbai.scan.menu.vocabulary import SIZES
+from mingbai.scan.page import TextLine
+
+# A text box is about this much taller than its characters are wide.
+BOX_HEIGHT_PER_PITCH = 1.35
+# Characters this many times farther apart than the others of a line belong to different names.
+MIN_NAME_GAP_IN_PITCHES = 1.9
+
+_CIRCLED_NUMBER_PATTERN = re.compile("[①-⑳❶-❿]")
+_SPACED_DIGITS_PATTERN = re.compile(r"(?<![\d.])\d(?: \d){1,2}(?![\d.])")
+_ITEM_NUMBER_PATTERN = re.compile(
+    r"\W*(?:[a-z]?\d{1,3}[.、)]|[a-z]\d{1,3}|0\d+)\s*(?=[\u3400-\u9fff])"
+)
+_PRICE_LIST_SEPARATOR_PATTERN = re.compile(r"\s*[-/~|]\s*")
+# From the first letter, digit or bracket to the last: drops bullets and dot leaders.
+_CONTENT_PATTERN = re.compile(r"(?:[^\W_]|\()(?:.*(?:[^\W_]|[)%°]))?")
+_SEPARATOR_PATTERN = re.compile(r"[.·]{3,}|[|:;•●◆★]")
+
+
+@dataclass(frozen=True)
+class _Characters:
+    """A line with one printed character, one normalized character and one center per index."""
+
+    line: TextLine
+    printed: str
+    text: str
+    centers: list[float]
+
+
+def split_line(line: TextLine) -> list[Segment]:
+    """Return the segments of `line` in reading order."""
+    characters = _read_characters(line)
+    item_number = _ITEM_NUMBER_PATTERN.match(characters.text)
+    start = item_number.end() if item_number else 0
+    segments = []
+    for price_start, price_end, prices in _find_price_lists(characters.text, start):
+        segments += _split_text(characters, start, price_start)
+        segments.append(_build_segment(characters, price_start, price_end, prices))
+        start = price_end
+    return segments + _split_text(characters, start, len(characters.text))
+
+
+def _estimate_centers(line: TextLine) -> list[float]:
+    start, length = (line.top, line.height) if line.is_vertical else (line.left, line.width)
+    step = length / max(len(line.text), 1)
+    return [start + step * (index + 0.5) for index in range(len(line.text))]
+
+
+def _read_characters(line: TextLine) -> _Characters:
+    source = _CIRCLED_NUMBER_PATTERN.sub(" ", line.text)
+    centers = line.character_centers or _estimate_centers(line)
+    pairs = [
+        (character, center)
+        for original, center in zip(source, centers, strict=True)
+        for character in unicodedata.normalize("NFKC", original)
+    ]
+    for match in reversed(list(_SPACED_DIGITS_PATTERN.finditer("".join(c for c, _ in pairs)))):
+        digits = pairs[match.start() : match.end() : 2]
+        if all(right - left < 1.2 * line.font_size for (_, left), (_, right) in pairwise(digits)):
+            pairs[match.start() : match.end()] = digits
+    printed = "".join(character for character, _ in pairs)
+    text = "".join(character.lower()[0] for character in normalize_chinese(printed))
+    return _Characters(line, printed, text, [center for _, center in pairs])
+
+
+def _find_price_lists(text: str, offset: int) -> list[tuple[int, int, tuple[Price, ...]]]:
+    """Return (start, end, prices) from index `offset` on, with 18/22 as one list."""
+    lists: list[tuple[int, int, tuple[Price, ...]]] = []
+    for match in find_prices(text[offset:]):
+        start, end = match.start + offset, match.end + offset
+        if lists and _PRICE_LIST_SEPARATOR_PATTERN.fullmatch(text, lists[-1][1], start):
+            lists[-1] = (lists[-1][0], end, (*lists[-1][2], match.price))
+        else:
+            lists.append((start, end, (match.price,)))
+    return lists
+
+
+def _find_name_gaps(characters: _Characters, start: int, end: int) -> list[int]:
+    """Return the indexes from `start` to `end` at which a wide gap or a space starts a name."""
+    indexes = [match.start() for match in HAN_PATTERN.finditer(characters.text, start, end)]
+    steps = [characters.centers[b] - characters.centers[a] for a, b in pairwise(indexes)]
+    if not steps:
+        return []
+    min_gap = MIN_NAME_GAP_IN_PITCHES * statistics.median_low(steps)
+    words = characters.text[start:end].split()
+    is_word_list = all(len(word) >= 3 or word in SIZES for word in words)
+    return [
+        right
+        for (left, right), step in zip(pairwise(indexes), steps, strict=True)
+        if not (between := characters.text[left + 1 : right]).strip()
+        and (step > min_gap or (between and is_word_list))
+    ]
+
+
+def _split_text(characters: _Characters, start: int, end: int) -> list[Segment]:
+    if start >= end:
+        return []
+    separators = _SEPARATOR_PATTERN.finditer(characters.text, start, end)
+    cuts = {start, end, *_find_name_gaps(characters, start, end), *(m.end() for m in separators)}
+    contents = (_CONTENT_PATTERN.search(characters.text, a, b) for a, b in pairwise(sorted(cuts)))
+    return [
+        _build_segment(characters, content.start(), content.end(), ())
+        for content in contents
+        if content and has_han(content[0])
+    ]
+
+
+def _estimate_font_size(characters: _Characters, start: int, end: int) -> float:
+    """Return the box height, limited by the character pitch, which tilt does not inflate."""
+    font_size = characters.line.font_size
+    if end - start >= 3 and len(HAN_PATTERN.findall(characters.text, start, end)) == end - start:
+        pitch = (characters.centers[end - 1] - characters.centers[start]) / (end - start - 1)
+        font_size = min(font_size, pitch * BOX_HEIGHT_PER_PITCH)
+    return max(font_size, 1.0)
+
+
+def _build_segment(
+    characters: _Characters, start: int, end: int, prices: tuple[Price, ...]
+) -> Segment:
+    line = characters.line
+    font_size = _estimate_font_size(characters, start, end)
+    first, last = characters.centers[start], characters.centers[end - 1]
+    low, high = first - 0.4 * font_size, last + 0.4 * font_size
+    if line.is_vertical:
+        box = (line.left, low, line.right, high)
+    else:
+        shift = line.slope * ((first + last) / 2 - line.center_x)
+        box = (low, line.top + shift, high, line.bottom + shift)
+    printed, text = characters.printed[start:end], characters.text[start:end]
+    return Segment(printed, text, *box, font_size, line.is_vertical, line.slope, prices)
