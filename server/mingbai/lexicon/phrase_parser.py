@@ -5,7 +5,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from itertools import accumulate
+from itertools import accumulate, pairwise
 from typing import Generic, TypeVar
 
 import rjieba
@@ -29,6 +29,8 @@ VALUE_SLOT_COST = 0.65
 UNTYPED_SLOT_COST = 0.1
 # Makes a slot end early where the rest of the clause has a reading of its own.
 NESTED_STATEMENT_COST = 0.5
+# Keeps a list inside the scope of its negation: 禁止吸烟、饮食 is one prohibition.
+TRAILING_FRAGMENT_COST = 0.5
 ROMANIZED_CHARACTER_COST = 0.7
 UNKNOWN_WORD_COST = 1.0
 UNKNOWN_CHARACTER_COST = 1.5
@@ -36,7 +38,11 @@ UNKNOWN_CHARACTER_COST = 1.5
 WORD_SPLIT_COST = 1.0
 MAX_PATTERN_LENGTH = 24
 
-_LITERAL_PATTERN = re.compile(r"[^\u3400-\u9fff、]+|、")
+# Text other than Han is read as a whole run, or in tokens if a pattern needs a part of it.
+_LITERAL_PATTERNS = (
+    re.compile(r"[^\u3400-\u9fff、]+"),
+    re.compile(r"[A-Za-z0-9]+(?:[.:,][0-9]+)*|[^\u3400-\u9fff]"),
+)
 _VALUE_PATTERNS = {name: re.compile(VALUE_EXPRESSIONS[name]) for name in ("date", "time")}
 
 
@@ -62,6 +68,7 @@ class Node(Generic[EntryT]):
 
 
 Reading = tuple[float, tuple[Node[EntryT], ...]]
+SlotSpans = dict[str, tuple[int, int]]
 Pattern = tuple[re.Pattern[str], Rule[EntryT]]
 
 
@@ -109,8 +116,9 @@ class ClauseParser(Generic[EntryT]):
             cost = TERM_COST + self._compute_split_cost(place.start, place.end)
             cost += ROMANIZED_CHARACTER_COST * place.romanized_length
             yield Node(place.start, place.end, cost, place.english, is_place=True)
-        for literal in _LITERAL_PATTERN.finditer(self._text):
-            yield Node(*literal.span(), TERM_COST, literal[0].replace("、", ","))
+        for pattern in _LITERAL_PATTERNS:
+            for literal in pattern.finditer(self._text):
+                yield Node(*literal.span(), TERM_COST, literal[0].replace("、", ","))
         for slot_type, pattern in _VALUE_PATTERNS.items():
             for value in pattern.finditer(self._text):
                 yield Node(*value.span(), TERM_COST, format_value(slot_type, value[0]))
@@ -143,6 +151,8 @@ class ClauseParser(Generic[EntryT]):
         self, key: tuple[int, int, str], prefix: Reading[EntryT], node: Node[EntryT]
     ) -> None:
         cost = prefix[0] + node.cost
+        if prefix[1] and prefix[1][-1].part_of_speech == "statement" != node.part_of_speech:
+            cost += TRAILING_FRAGMENT_COST
         if key not in self._readings or cost < self._readings[key][0] - 1e-6:
             self._readings[key] = (cost, (*prefix[1], node))
 
@@ -151,18 +161,22 @@ class ClauseParser(Generic[EntryT]):
         cheapest: dict[PartOfSpeech, Node[EntryT]] = {}
         costs: dict[PartOfSpeech, float] = defaultdict(lambda: math.inf)
         for expression, rule in self._patterns:
-            match = expression.fullmatch(self._text, start, end)
-            node = self._create_pattern_node(match, rule) if match else None
-            if node and node.cost < costs[node.part_of_speech]:
-                cheapest[node.part_of_speech] = node
-                costs[node.part_of_speech] = node.cost
+            if (match := expression.fullmatch(self._text, start, end)) is None:
+                continue
+            for spans in _list_slot_spans(match):
+                node = self._create_pattern_node(match, spans, rule)
+                if node and node.cost < costs[node.part_of_speech]:
+                    cheapest[node.part_of_speech] = node
+                    costs[node.part_of_speech] = node.cost
         self._nodes_by_end[end] += cheapest.values()
 
-    def _create_pattern_node(self, match: re.Match[str], rule: Rule[EntryT]) -> Node[EntryT] | None:
+    def _create_pattern_node(
+        self, match: re.Match[str], spans: SlotSpans, rule: Rule[EntryT]
+    ) -> Node[EntryT] | None:
         cost = PATTERN_COST + self._compute_split_cost(*match.span())
         slots = []
-        for slot_name in match.re.groupindex:
-            reading = self._read_slot(get_slot_type(slot_name), *match.span(slot_name))
+        for slot_name, span in spans.items():
+            reading = self._read_slot(get_slot_type(slot_name), *span)
             if reading is None:
                 return None
             cost += reading[0]
@@ -194,3 +208,17 @@ class ClauseParser(Generic[EntryT]):
         cost = TERM_COST + ROMANIZED_CHARACTER_COST * (end - start)
         cost += self._compute_split_cost(start, end)
         return cost, (Node(start, end, cost, english, is_place=slot_type == "place"),)
+
+
+def _list_slot_spans(match: re.Match[str]) -> list[SlotSpans]:
+    """Return the spans of the slots of `match`, once per division of two adjacent phrase slots."""
+    spans = {slot_name: match.span(slot_name) for slot_name in match.re.groupindex}
+    for first, second in pairwise(spans):
+        has_value = any(get_slot_type(name) in VALUE_EXPRESSIONS for name in (first, second))
+        if spans[first][1] == spans[second][0] and not has_value:
+            start, end = spans[first][0], spans[second][1]
+            return [
+                spans | {first: (start, index), second: (index, end)}
+                for index in range(start + 1, end)
+            ]
+    return [spans]

@@ -2,6 +2,7 @@
 
 import re
 from calendar import month_name
+from collections.abc import Mapping
 from functools import cache
 from typing import Literal
 
@@ -12,6 +13,7 @@ PartOfSpeech = Literal["noun", "verb", "statement"]
 SLOT_PATTERN = re.compile(r"\{([a-z]+\d?)\}")
 
 _GROUP_PATTERN = re.compile(r"\(([^()]*)\)")
+_DEFINITE_PATTERN = re.compile(r"[A-Z][a-z]+ [A-Z0-9]|(?:the|this|your|all|floor) ")
 _DIGITS = r"\d+(?:[.,]\d+)*"
 _NUMERALS = "[零一二两三四五六七八九十百千]+"
 _CLOCK = r"\d{1,2}(?::\d{2}(?::\d{2})?|[点时](?:\d{1,2}分?|半|整)?)"
@@ -22,7 +24,7 @@ VALUE_EXPRESSIONS = {
     "n": rf"{_TOKEN_START}{_DIGITS}(?:[-~]{_DIGITS})?|(?<![一二三四五六七八九十]){_NUMERALS}",
     "time": rf"{_TOKEN_START}{_CLOCK}",
     "date": rf"(?<!\d)(?:{_DAY}|\d{{4}}[-/.]\d{{1,2}}[-/.]\d{{1,2}})",
-    "code": rf"{_TOKEN_START}[A-Za-z0-9*]+(?:[-~/、][A-Za-z0-9]+)*",
+    "code": rf"{_TOKEN_START}(?![A-Za-z]{{4}})[A-Za-z0-9*]+(?:[-~/、][A-Za-z0-9]+)*",
 }
 PHRASE_SLOT_TYPES = ("x", "y", "noun", "verb", "place", "name")
 
@@ -64,6 +66,16 @@ def parse_english(english: str) -> tuple[str, PartOfSpeech]:
     if english.startswith("to "):
         return english.removeprefix("to "), "verb"
     return english, "noun"
+
+
+def fill_slots(template: str, slots: Mapping[str, str]) -> str:
+    """Return `template` with its slots filled, and with number and articles in agreement."""
+    for slot_name, english in slots.items():
+        if english == "1":
+            template = re.sub(rf"(\{{{slot_name}\}} [a-z]{{2,}}[^\Wsu])s\b", r"\1", template)
+        if _DEFINITE_PATTERN.match(english):
+            template = re.sub(rf"\b(?:the|your|this|a) (?=\{{{slot_name}\}})", "", template)
+    return SLOT_PATTERN.sub(lambda slot: slots[slot[1]], template)
 
 
 def format_value(slot_type: str, text: str) -> str:

@@ -29,6 +29,7 @@ from mingbai.lexicon.phrase_patterns import (
     VALUE_EXPRESSIONS,
     compile_pattern,
     expand_alternatives,
+    fill_slots,
     get_slot_type,
     parse_english,
 )
@@ -40,7 +41,7 @@ Translator = Callable[[str], Translation]
 # More words than this in sequence, with no pattern to order them, are only a gloss.
 MAX_COMPOUND_WORD_COUNT = 3
 
-_NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
+NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
 _CLAUSE_DELIMITER_PATTERN = re.compile(
     r"((?:[。;!?()|·•]|(?<!\d)[,:]|[,:](?!\d)|(?<=[\u3400-\u9fff])\.)[ ]*)"
 )
@@ -107,7 +108,7 @@ class PhraseComposer(Generic[EntryT]):
                     templates_by_anchor[anchor].append((index, template, rule))
                 else:
                     rules_by_term[template].append(rule)
-        self._terms = TermIndex(dict(rules_by_term))
+        self.terms = TermIndex(dict(rules_by_term))
         # A pattern is only tried on a clause that contains its longest literal.
         self._anchors = TermIndex(dict(templates_by_anchor))
 
@@ -157,7 +158,7 @@ class PhraseComposer(Generic[EntryT]):
             for index, template in sorted(candidates)
         )
         patterns = [pattern for pattern in expressions if pattern[0].search(clause)]
-        return ClauseParser(clause, self._terms, patterns).parse_nodes()
+        return ClauseParser(clause, self.terms, patterns).parse_nodes()
 
 
 def capitalize_first(text: str) -> str:
@@ -213,9 +214,9 @@ class _EnglishWriter(Generic[EntryT]):
         if node.entry is None:
             return node.english
         match_index = len(self.matches)
-        is_negated = bool(_NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start))
+        is_negated = bool(NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start))
         slots = {name: self._render_nodes(nodes) for name, nodes in node.slots}
-        english = SLOT_PATTERN.sub(lambda slot: slots[slot[1]], node.english)
+        english = fill_slots(node.english, slots)
         if node.part_of_speech == "statement":
             english = capitalize_first(english) if has_han(text[0]) else english
             self._sentence_start = node.end

@@ -1,0 +1,349 @@
+# Entrances, toilets, building interiors, offices and campuses. Model-written.
+# Each group maps Chinese terms to English. Its optional topic is the advice that they call for.
+# docs/signs.md describes the fields and the notation of terms.
+
+- topic:
+    category: facility
+    title: Exit
+    meaning: "This sign points to the way out: {phrase}."
+    steps:
+      - Follow the arrow to leave. If exits have letters or numbers, check which is nearest your destination.
+  terms:
+    "{code}(号|)(出口|出站口|口)|出口{code}": Exit {code}
+    出口|出站口: exit
+    东(出口|出站口|口): East Exit
+    南(出口|出站口|口): South Exit
+    西(出口|出站口|口): West Exit
+    北(出口|出站口|口): North Exit
+    东北(出口|口): Northeast Exit
+    东南(出口|口): Southeast Exit
+    西北(出口|口): Northwest Exit
+    西南(出口|口): Southwest Exit
+
+- topic:
+    category: facility
+    meaning: "This marks a way in: {phrase}."
+    steps:
+      - Go in here. Have any ticket or ID ready.
+  terms:
+    "{code}(号|)(入口|进站口)|入口{code}": Entrance {code}
+    入口(处|)|进口处: entrance
+    "{code}(号|)出入口": Entrance and Exit {code}
+    出入口: entrance and exit
+    正门|大门|主入口: main entrance
+    侧门: side entrance
+    后门: back entrance
+    东门: East Gate
+    南门: South Gate
+    西门: West Gate
+    北门: North Gate
+
+- topic:
+    category: facility
+    meaning: "This tells you how the door works: {phrase}."
+    steps:
+      - Use the door as shown. Ask staff if it does not open.
+  terms:
+    推: Push.
+    拉: Pull.
+    自动门|感应门: automatic door
+    旋转门: revolving door
+    (请|)按(门|)铃: Ring the bell.
+    (请|)(按|按键|按钮|按此)开门|(开门|出门)(按钮|开关|请按): Press to open the door.
+    (请|)刷卡(进入|开门|进门|出入): Tap your card to enter.
+    (请|)敲门: Please knock.
+    门禁: access control
+
+- topic:
+    category: facility
+    meaning: "This points to the toilets: {phrase}."
+    steps:
+      - Look for 男 (men) or 女 (women).
+      - Bring your own tissue. Many public restrooms have none.
+  terms:
+    洗手间|卫生间|厕所|盥洗室: restroom (toilets)
+    公共(厕所|卫生间|洗手间)|公厕: public restroom (toilets)
+    男(洗手间|卫生间|厕所|厕|士洗手间|士卫生间): men's restroom (toilets)
+    女(洗手间|卫生间|厕所|厕|士洗手间|士卫生间): women's restroom (toilets)
+    (无障碍|残疾人)(洗手间|卫生间|厕所|厕位): accessible restroom (toilets)
+    (第三|家庭|亲子)(卫生间|洗手间): family restroom (toilets)
+    蹲(便|位|厕)(器|): squat toilet
+    (坐便|座便)(器|)|马桶: seated toilet
+
+- topic:
+    category: rule
+    meaning: "This is a restroom notice: {phrase}."
+    steps:
+      - Put used paper in the bin if there is one beside the toilet.
+  terms:
+    (便后|用后)(请|)冲(水|洗|厕)|请冲水: Flush after use.
+    (请勿|不要|禁止)(将|把)(手纸|厕纸|卫生纸|纸巾|杂物)(扔|丢|投)(入|进)(马桶|便池)(内|中|): Do not put paper or objects in the toilet.
+    (请将|)(手纸|厕纸|卫生纸)(请|)(扔|丢|投|放|)(入|进)(纸篓|篓|垃圾桶): Put toilet paper in the bin.
+    向前一小步: Step closer.
+    文明一大步: Keep it clean.
+
+- topic:
+    category: rule
+    title: Not drinking water
+    meaning: This water is not safe to drink.
+    steps:
+      - Do not drink it. Use bottled or boiled water.
+  terms:
+    非饮用水|(不可|不能|禁止|请勿|不宜)(直接|)饮用|中水|再生水: "Not drinking water: do not drink."
+
+- topic:
+    category: facility
+    title: Drinking water
+    meaning: This marks a drinking or hot water point.
+    steps:
+      - Bring your own cup, and take care. The water may be boiling.
+  terms:
+    饮用水|直饮水|饮水(处|机|间|点|台): drinking water
+    开水(间|房|处|器|炉|)|热水(间|房)|电茶炉: boiled hot water
+    茶水(间|房|处): tea and water room
+
+- topic:
+    category: facility
+    meaning: "This shows the way between floors: {phrase}."
+    steps:
+      - Follow the arrow. Floor 1 is the ground floor in China.
+  terms:
+    电梯(间|厅|)|直梯|升降梯|客梯: elevator
+    货梯|货运电梯: freight elevator
+    观光电梯: sightseeing elevator
+    无障碍电梯: accessible elevator
+    (自动|电动|)扶梯: escalator
+    楼梯(间|口|)|步梯|步行梯: stairs
+
+- topic:
+    category: facility
+    meaning: "This marks a facility: {phrase}."
+    steps:
+      - Follow the arrow, or ask staff to show you the way.
+  terms:
+    无障碍(通道|坡道|设施)|轮椅(通道|坡道): wheelchair access
+    母婴(室|间|休息室|候车室)|哺乳室: baby care room
+    休息(室|区|处|厅): rest area
+    等候(区|室): waiting area
+    更衣(室|间): changing room
+    试衣(间|室): fitting room
+    淋浴(间|室)|浴室: showers
+    (接待|会客)(室|处|区|中心): reception
+    (手机|)充电(处|区)|共享充电宝: phone charging
+    (免费|)无线(网络|上网): Wi-Fi
+    公用电话: public phone
+    自动(售货|贩卖)机: vending machine
+    (祈祷|礼拜)室: prayer room
+    意见箱: suggestion box
+    信箱|邮箱|信报箱|邮筒: mailbox
+    (公告|宣传|通知|信息|公示)栏: notice board
+
+- topic:
+    category: disruption
+    title: Out of service
+    meaning: "Something here is out of service: {phrase}."
+    steps:
+      - Use another one nearby. Ask staff if you cannot find one.
+  terms:
+    "{noun}(暂停|停止|暂不能|暂时停止)(使用|服务)|{noun}停用": "{noun} out of service."
+    "{noun}(正在维修|维修中|正在检修|检修中|维护中|已坏|已损坏)": "{noun} under repair."
+    (暂停|停止|暂不能|暂时停止)(使用|服务|办理)|停用: Out of service.
+    正在(维修|检修|维护)|(维修|检修|维护)中: Under repair.
+    停水: Water supply cut off.
+    停电: Power cut.
+
+- topic:
+    category: name
+    meaning: "This marks a service room that is for staff only: {phrase}."
+    steps:
+      - Do not go in. It is not open to the public.
+  terms:
+    (配|变|变配|高压配|低压配)电(室|间|房|站|所): electrical power distribution room
+    强电(间|井|室|房): electrical power room
+    弱电(间|井|室|房): low-voltage wiring room
+    (管道|水管|水暖|管|风|电缆)井: utility shaft
+    (设备|机械)(间|室|房): equipment room
+    机房: machine room
+    空调机房|新风机房|风机房: air-conditioning machine room
+    (水|消防)泵房: pump room
+    锅炉房: boiler room
+    (监控|控制|中控)(室|中心): control room
+    (储藏|储物|杂物)(室|间)|仓库|库房: storage room
+    (清洁|保洁|工具|清扫)(间|室): cleaning room
+    (操作|工作)间: workroom
+    厨房|后厨: kitchen
+    值班室: duty room
+
+- topic:
+    category: name
+    meaning: "This marks an office or room: {phrase}."
+    steps:
+      - Ask at reception before you go in. Visitors may need to show a passport.
+  terms:
+    办公(室|区|区域): office
+    办公(楼|大楼)|写字楼: office building
+    会议(室|厅): meeting room
+    会议中心: conference center
+    (报告|演讲)厅: lecture hall
+    多功能(厅|室): multipurpose hall
+    (洽谈|讨论|研讨)室: discussion room
+    (培训|活动)(室|中心): training and activity room
+    (打印|复印|文印)室: copy room
+    (档案|资料)室: records room
+    (收发|传达)室: mail and reception room
+    (总|)经理(室|办公室): manager's office
+    (主任|院长|校长)(室|办公室): director's office
+    财务(部|室|处|科): finance department
+    人事(部|处|科)|人力资源(部|): human resources
+    行政(部|楼|处): administration
+    (销售|市场|营销)部: sales and marketing department
+    (研发|技术)(部|中心): research and development department
+    后勤(部|处|): logistics office
+    物业(管理|服务|)(处|中心|部|): property management
+    管理(处|办公室|中心): management office
+    办事处: branch office
+
+- topic:
+    category: name
+    meaning: "This names a school, campus or research building: {phrase}."
+    steps:
+      - Ask at the gate before you go in. Campuses often need a booking and your passport.
+  terms:
+    大学: university
+    学院: college
+    学校: school
+    (附属|)中学|附中: middle school
+    (附属|)小学|附小: elementary school
+    幼儿园: kindergarten
+    校区|校园: campus
+    研究(院|所): research institute
+    研究(中心|室): research center
+    (中国|)科学院|中科院: Chinese Academy of Sciences
+    (重点|)实验室: laboratory
+    实验(楼|中心): laboratory building
+    教学楼: teaching building
+    教室: classroom
+    自习室: study room
+    图书馆: library
+    阅览室: reading room
+    (学生|)宿舍(楼|): dormitory
+    教务处: academic affairs office
+    研究生院: graduate school
+    礼堂: auditorium
+    清华大学: Tsinghua University
+    北京大学: Peking University
+    培训(学校|机构)|驾校: training school
+
+- topic:
+    category: name
+    meaning: "This names an organization or a building: {phrase}."
+    steps:
+      - Compare the name with your map or address. Ask at the entrance if you need to go in.
+  terms:
+    (股份|)有限(责任|)公司: Co., Ltd
+    公司: company
+    分公司: branch company
+    集团: group
+    总部: headquarters
+    事务所: firm
+    律师事务所: law firm
+    工作室: studio
+    工厂|厂: factory
+    大厦|大楼: building
+    公寓: apartments
+    小区|家园|住宅区: residential compound
+    (科技|产业|工业|软件|创业)园(区|): business park
+    (人民|)政府: government
+    委员会: committee
+    (居民|社区居民)委员会|居委会: neighborhood committee
+    (服务|便民服务|政务服务)(中心|大厅|站): service center
+    管理局|局: bureau
+    协会|学会: association
+    (人民|)法院: court
+    税务(局|所): tax office
+    大使馆: embassy
+    (总|)领事馆: consulate
+    出版社: publishing house
+    电视台: TV station
+    基地: base
+
+- terms:
+    男|男士: men
+    女|女士: women
+    有人: Occupied.
+    无人: unattended
+    门: door
+    门口|门前: doorway
+    窗口: window
+    柜台: counter
+    通道: passage
+    走廊: corridor
+    大厅: hall
+    楼层: floor
+    房间: room
+    空调: air conditioning
+    热水: hot water
+    冷水: cold water
+    洗手液: hand soap
+    (干|烘)手(器|机): hand dryer
+    手纸|厕纸|卫生纸|纸巾: toilet paper
+    轮椅: wheelchair
+    婴儿车: strollers
+    无障碍: accessible
+    洗手: to wash your hands
+    关门: to close the door
+    开门: to open the door
+    上楼: to go upstairs
+    下楼: to go downstairs
+    上行: going up
+    下行: going down
+    消毒|已消毒: disinfected
+    科技: technology
+    技术: technology
+    科学: science
+    工程: engineering
+    计算机: computer
+    软件: software
+    网络: network
+    通信|通讯: telecommunications
+    机械: machinery
+    电气|电力: electric power
+    自动化: automation
+    材料: materials
+    化学|化工: chemistry
+    物理: physics
+    数学: mathematics
+    生物|生命科学: biology
+    航空航天: aeronautics and astronautics
+    理工: science and technology
+    师范: teacher training
+    外国语|外语: foreign languages
+    经济: economics
+    金融: finance
+    贸易|商贸: trade
+    投资: investment
+    发展|开发: development
+    建筑|建设: construction
+    设计: design
+    文化: culture
+    艺术: art
+    教育: education
+    培训: training
+    体育|运动: sports
+    传媒: media
+    广告: advertising
+    研究: research
+    实验: experiment
+    工业: industry
+    农业: agriculture
+    商业: commercial
+    商务: business
+    企业: enterprise
+    单位: organization
+    综合: general
+    会议: meeting
+    办公: office
+    人民: people's
+    中华人民共和国: People's Republic of China
+    亚洲: Asia
+    世界: world

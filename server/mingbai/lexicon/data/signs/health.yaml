@@ -1,0 +1,191 @@
+# Hospitals, pharmacies, medicine labels and food labels. Model-written.
+# Each group maps Chinese terms to English. Its optional topic is the advice that they call for.
+# docs/signs.md describes the fields and the notation of terms.
+
+- topic:
+    category: danger
+    title: Emergency care
+    meaning: This points to emergency medical care.
+    steps:
+      - Go straight here if someone is seriously ill or hurt. Bring their passport.
+      - Call 120 for an ambulance.
+  terms:
+    急诊(科|室|部|中心|楼|入口|): emergency department
+    急救(中心|站|室)|抢救室: emergency first aid
+
+- topic:
+    category: name
+    meaning: "This is a hospital or clinic sign: {phrase}."
+    steps:
+      - Register first at 挂号 (registration) with your passport. You usually pay before each step.
+      - Go to 急诊 (emergency) or call 120 if it is urgent.
+  terms:
+    医院: hospital
+    人民医院: People's Hospital
+    中医(医|)院: traditional Chinese medicine hospital
+    诊所|卫生(院|所|室|站)|(社区|)卫生服务(中心|站): medical clinic
+    医务室|医疗(室|点|站): first aid room
+    门诊(部|楼|大厅|): outpatient clinic
+    发热门诊: fever clinic
+    国际(医疗|门诊)(部|中心|): international clinic
+    住院(部|处|楼)|病(房|区): inpatient ward
+    挂号(处|室|窗口|): registration
+    (导诊|分诊|导医|预检)(台|处): triage desk
+    候诊(区|室|厅): waiting area
+    诊室: consulting room
+    护士站: nurses' station
+    内科: internal medicine
+    外科: surgery
+    儿科: pediatrics
+    妇(产|)科|产科: gynecology and obstetrics
+    骨科: orthopedics
+    眼科: eye clinic
+    (口腔|牙)(科|医院|诊所|门诊)|口腔: dental clinic
+    耳鼻(咽|)喉科: ear, nose and throat
+    皮肤科: dermatology
+    (放射|影像)科: radiology
+    检验科|化验(室|处): laboratory tests
+    (抽|采)血(处|室|): blood tests
+    (输液|注射)(室|区): injection and IV room
+    手术室: operating room
+    超声(科|室)|B超(室|): ultrasound
+    体检(中心|): health checkups
+    取药(处|窗口): medicine pickup
+
+- topic:
+    category: name
+    meaning: "This is a pharmacy: {phrase}."
+    card_id: help-ask-pharmacist
+    steps:
+      - Show the pharmacist the generic name of the medicine you need.
+      - Mention your allergies and any other medicine you take.
+  terms:
+    (大|)药(房|店)|药局|医药(商店|超市): pharmacy (drugstore)
+    同仁堂: Tongrentang pharmacy
+
+- topic:
+    category: danger
+    title: Medicine label
+    meaning: This is a medicine label, translated as printed and not as dosing advice.
+    card_id: help-ask-pharmacist
+    steps:
+      - Confirm the dose with a pharmacist before you take it. A photo can be misread.
+      - Mention your allergies and any other medicine you take.
+  terms:
+    用法(与|及|和|)用量: directions and dose
+    (一|每)(日|天){n}次: "{n} times a day"
+    (一|每)次{n}片: "{n} tablets each time"
+    (一|每)次{n}粒: "{n} capsules each time"
+    (一|每)次{n}(袋|包): "{n} sachets each time"
+    (一|每)次{n}丸: "{n} pills each time"
+    (一|每)次{n}滴: "{n} drops each time"
+    (一|每)次{n}(毫升|ml|mL): "{n} ml each time"
+    (一|每)次{n}(毫克|mg): "{n} mg each time"
+    (一|每)次{n}(克|g): "{n} g each time"
+    (一|每)次半片: half a tablet each time
+    每(隔|){n}小时(一|1)次: once every {n} hours
+    (一|每)(日|天)(不超过|不得超过|最多){n}次|24小时(内|)(不超过|不得超过){n}次: no more than {n} times in 24 hours
+    口服: by mouth
+    外用: for external use
+    (禁止|不可|不得|切勿)(内服|口服): Do not swallow.
+    (饭|餐)前(服用|服|口服): take before meals
+    (饭|餐)后(服用|服|口服): take after meals
+    睡前(服用|服): take at bedtime
+    空腹(服用|服): take on an empty stomach
+    (温|)开水(冲|送)服: take with warm water
+    (请|)遵医嘱: as directed by a doctor
+    处方药: prescription medicine
+    非处方药: over-the-counter medicine
+    适应症|功能主治: used for
+    不良反应|副作用: side effects
+    禁忌(症|): do not use if
+    "{noun}禁用": Must not be used by {noun}.
+    "{noun}慎用": Use with caution in {noun}.
+    国药准字: drug approval number
+
+- terms:
+    对{noun}过敏(者|的人): people allergic to {noun}
+    过敏(者|体质者): people with allergies
+    过敏: allergy
+    本品: this product
+    患者|病人: patients
+    哺乳期(妇女|): breastfeeding women
+    婴幼儿|婴儿: infants
+    医生|医师: doctor
+    药师: pharmacist
+    处方: prescription
+    药品|药物|医药: medicine
+    中药: traditional Chinese medicine
+    西药: Western medicine
+    医保(定点|): public health insurance
+    医疗: medical
+    健康: health
+    卫生: hygiene
+    感冒: cold
+    发热|发烧: fever
+    咳嗽: cough
+    头痛: headache
+    疼痛: pain
+    腹泻: diarrhea
+    高血压: high blood pressure
+    心脏病: heart disease
+    布洛芬: ibuprofen
+    对乙酰氨基酚: acetaminophen (paracetamol)
+    阿司匹林: aspirin
+    阿莫西林: amoxicillin
+    青霉素: penicillin
+    头孢: cephalosporin
+    氯雷他定: loratadine
+    胶囊: capsules
+    缓释: extended-release
+    颗粒: granules
+    "{n}片": "{n} tablets"
+    "{n}粒": "{n} capsules"
+    "{n}毫克": "{n} mg"
+    "{n}毫升": "{n} ml"
+    "{n}克": "{n} g"
+    (不超过|不得超过){noun}: no more than {noun}
+    超过{noun}: more than {noun}
+    (饭|餐)前: before meals
+    (饭|餐)后: after meals
+    服用|服药: to take medicine
+    就医|就诊: to see a doctor
+    规格: size
+    有效期(至|): valid until
+    生产日期: production date
+    保质期: shelf life
+    净含量: net contents
+    (贮藏|贮存|储存)(条件|方法|): storage
+    冷藏(保存|): keep refrigerated
+    产地: place of origin
+    生产(商|厂家|企业): manufacturer
+    (产品|食品|药品|通用)名称|品名: product name
+    配料(表|)|原料|原辅料|成(分|份): ingredients
+    (致敏|过敏)(原|物质|源)(信息|提示|): allergen information
+    营养成分(表|): nutrition facts
+    能量: energy
+    蛋白质: protein
+    脂肪: fat
+    碳水化合物: carbohydrate
+    钠: sodium
+    (含有|含){x}: contains {x}
+    可能含有{x}: may contain {x}
+    "{noun}(及其|)制品": "{noun} products"
+    (此|本|该|)生产(线|设备)(也|还|同时)(加工|生产|处理)(含有|){x}: made on equipment that also handles {x}
+    食品添加剂: food additives
+    (食用|食品用|)香精: flavoring
+    白砂糖: sugar
+    食用盐|食盐: salt
+    植物油: vegetable oil
+    小麦粉: wheat flour
+    麸质: gluten
+    谷物: grains
+    (全脂|脱脂|)(乳|奶)粉: milk powder
+    乳制品|奶制品: dairy products
+    坚果: tree nuts
+    花生(仁|): peanuts
+    大豆: soybeans
+    芝麻: sesame
+    鸡蛋|蛋类: egg
+    甲壳(类|纲类)(动物|): crustaceans
+    水: water

@@ -1,0 +1,364 @@
+# Fire equipment, hazards and rules of conduct. Model-written.
+# Each group maps Chinese terms to English. Its optional topic is the advice that they call for.
+# docs/signs.md describes the fields and the notation of terms.
+
+- topic:
+    category: facility
+    title: Emergency exit
+    meaning: This marks an emergency exit or evacuation route.
+    steps:
+      - Note where it is. Follow the green signs in a fire or other emergency.
+      - Use the normal exit otherwise. This door may set off an alarm.
+  terms:
+    (安全|紧急|应急|疏散|消防|逃生)出口|太平门: emergency exit
+    (安全|紧急|应急|疏散|逃生|紧急疏散|消防疏散|安全疏散)通道: emergency escape route
+    (疏散|安全|消防|逃生)楼梯: emergency stairs
+    (消防|安全|紧急|应急|消防安全|)疏散(示意图|图|指示图|路线图|平面图)|逃生(路线图|图|示意图): evacuation map
+    (应急|紧急|)避难(场所|所|层|间): emergency shelter
+    (紧急|应急|疏散)集合(点|地点): emergency assembly point
+    逃生(窗|口|门): escape hatch
+    安全门: safety door
+
+- topic:
+    category: facility
+    meaning: "This marks firefighting or emergency equipment: {phrase}."
+    steps:
+      - Use it only in an emergency. Keep the space in front of it clear.
+      - Call 119 if you see a fire.
+  terms:
+    (室内|室外|地下|)(消火栓|消防栓)(箱|): fire hydrant
+    (干粉|手提式|二氧化碳|)灭火器(箱|放置点|存放处|): fire extinguisher
+    消防(水带|软管|卷盘|软管卷盘): fire hose
+    消防(器材|设施|设备|箱): firefighting equipment
+    (火警|火灾|消防|手动|手动火灾)(报警|警报)(按钮|器|装置|): fire alarm
+    火警(电话|): fire emergency number
+    消防电话: fire phone
+    (消防|喷淋|)水泵接合器: fire department connection
+    消防电梯: firefighters' elevator
+    防火卷帘(门|): fire shutter
+    消防(控制室|中控室|值班室): fire control room
+    (微型|)消防站|消防(队|中队|支队): fire station
+    灭火毯: fire blanket
+    (排烟|送风)口: smoke vent
+    应急(照明|灯): emergency lighting
+    (安全|应急|逃生)锤: emergency hammer
+    (防毒|防烟|消防)面(具|罩): smoke mask
+
+- topic:
+    category: facility
+    meaning: "This marks emergency equipment: {phrase}."
+    steps:
+      - Use it only in a real emergency. Misuse can be fined.
+      - Call 120 for an ambulance or 110 for the police.
+  terms:
+    紧急(停止|停车|制动|停机)(按钮|装置|阀|)|急停(按钮|): emergency stop
+    紧急(呼叫|求助|报警|对讲|通话)(按钮|装置|器|)|一键报警|求助按钮: emergency call button
+    紧急(开门|解锁)(装置|手柄|按钮|): emergency door release
+    自动体外除颤(器|仪): defibrillator (AED)
+    急救(箱|包): first aid kit
+    救生(衣|圈): life-saving equipment
+    (报警|匪警)电话: police emergency number
+    (急救|救援)电话: emergency phone number
+    紧急(情况|)(时|下)(使用|按下|请按): Use in an emergency.
+    非紧急情况(请勿|严禁|禁止)(使用|触动|操作): Do not use except in an emergency.
+
+- topic:
+    category: rule
+    title: Keep clear for fire access
+    meaning: This door or route is for fire safety and must not be blocked.
+    steps:
+      - Do not park or leave luggage here.
+      - Close any fire door behind you.
+  terms:
+    消防(车|)(通道|车道): fire lane
+    (常闭|常闭式|常开|)防火门: fire door
+    (请|)保持(通道|)畅通: Keep clear.
+    (请|)保持(关闭|常闭)(状态|): Keep closed.
+    (禁止|严禁|请勿)(占用|堵塞|阻塞): Do not block.
+
+- topic:
+    category: rule
+    title: No elevator in a fire
+    meaning: If there is a fire, use the stairs and not the elevator.
+    steps:
+      - Find the nearest stairs now, so that you know the way.
+  terms:
+    (如遇|遇|发生|)(火灾|火警)(时|)(请勿|严禁|禁止|不要)(使用|乘坐|乘)电梯: Do not use the elevator in a fire.
+
+- topic:
+    category: rule
+    title: No smoking
+    meaning: Smoking is not allowed here.
+    steps:
+      - Do not smoke or vape here. You can be fined.
+      - Look for 吸烟区 (smoking area) if you want to smoke.
+  terms:
+    (禁止|严禁|请勿|请不要|不准|不得)(吸烟|抽烟)|禁烟: No smoking.
+    (无烟|禁烟|非吸烟)(区|区域|场所|楼层|餐厅|房|单位|校园): no-smoking area
+    吸烟有害健康: Smoking harms your health.
+
+- topic:
+    category: facility
+    title: Smoking area
+    meaning: This marks a place where smoking is allowed.
+    steps:
+      - Smoke only inside the marked area.
+  terms:
+    吸烟(区|室|处|点): smoking area
+
+- topic:
+    category: danger
+    title: Fire risk
+    meaning: There is a fire risk here, so flames and smoking are forbidden.
+    steps:
+      - Do not smoke or use a lighter.
+      - Call 119 if you see a fire.
+  terms:
+    (严禁|禁止)(烟火|明火|火种|用火|带火种): No smoking or open flames.
+    (当心|小心|注意)(火灾|防火)|防火重点(部位|单位): "Caution: fire hazard."
+    (森林|护林)防火: Prevent forest fires.
+    (禁止|严禁)燃放(烟花爆竹|鞭炮): No fireworks.
+    (当心|小心)爆炸: "Caution: explosion hazard."
+
+- topic:
+    category: danger
+    title: Electrical hazard
+    meaning: There is a danger of electric shock here.
+    steps:
+      - Keep away and do not touch the equipment.
+  terms:
+    (有电|高压|高压电)危险: "Danger: high voltage electricity."
+    (当心|小心|注意|防止)(触电|有电): "Caution: risk of electric shock."
+    高压(电|): high voltage
+    (配电|电表|电源|控制|开关)(箱|柜): electrical cabinet
+    变压器: electrical transformer
+    (下有|地下)(电缆|光缆): Buried cable.
+    (禁止|严禁)合闸: Do not switch on.
+
+- topic:
+    category: danger
+    title: Slippery floor
+    meaning: The floor here may be wet and slippery.
+    steps:
+      - Walk slowly and hold any handrail.
+  terms:
+    (小心|当心|注意)(地滑|路滑)|(地面|路面)湿滑|地滑: "Caution: wet, slippery floor."
+    (小心|当心|谨防|注意)(滑倒|滑跌|摔倒|跌倒|防滑): Be careful not to slip or fall.
+    (雨天|雪天|雨雪天)路滑: Slippery when wet.
+    (正在|)清洁(进行|)中|正在(清洁|保洁|打扫): Cleaning in progress.
+
+- topic:
+    category: danger
+    title: Watch your step
+    meaning: There is a step, gap or uneven surface here.
+    steps:
+      - Watch your feet, and lift wheeled luggage.
+  terms:
+    (小心|当心|注意)(台阶|脚下|楼梯|阶梯|绊倒|脚下安全): "Caution: watch your step."
+    (请|)(小心|当心|注意)(站台|列车与站台|列车与站台之间的|脚下|)(间隙|空隙|缝隙): Mind the gap.
+
+- topic:
+    category: danger
+    title: Watch your head
+    meaning: There is a low ceiling or beam here.
+    steps:
+      - Duck as you pass.
+  terms:
+    (小心|当心|注意)(碰头|撞头|头部): "Caution: watch your head."
+
+- topic:
+    category: danger
+    title: Deep water
+    meaning: The water here is dangerous.
+    steps:
+      - Stay out of the water and keep children back from the edge.
+  terms:
+    水深危险|深水区: "Danger: deep water."
+    (小心|当心|谨防)(落水|溺水): "Caution: risk of drowning."
+    (禁止|严禁|请勿)(游泳|下水|戏水): No swimming.
+    (禁止|严禁|请勿)(滑冰|上冰): Keep off the ice.
+
+- topic:
+    category: danger
+    meaning: "This is a safety warning: {phrase}."
+    steps:
+      - Take care here. Keep children close and stay behind any barrier.
+  terms:
+    (小心|当心|注意|谨防)(夹手|夹伤|门夹): "Caution: keep hands clear of the door."
+    (小心|当心|注意|谨防)(烫伤|烫手|高温|开水): "Caution: hot."
+    (小心|当心|注意)玻璃: "Caution: glass."
+    (小心|当心|注意)(落石|滚石): "Caution: falling rocks."
+    (小心|当心|注意)(落物|坠物|高空坠物): "Caution: falling objects."
+    (小心|当心|注意)(坠落|跌落): "Caution: risk of falling."
+    (小心|当心|注意)(车辆|来车|来往车辆): Watch for vehicles.
+    油漆未干: Wet paint.
+    内有(恶犬|猛犬)|(小心|当心)(有狗|恶犬): Beware of the dog.
+    (当心|小心)(电离|)辐射: "Caution: radiation."
+    (当心|小心)中毒|有毒|剧毒: "Caution: poison."
+    小心轻放|易碎(物品|品|): "Fragile: handle with care."
+    (禁止|严禁|请勿)(攀爬|攀登|翻越): No climbing.
+    (禁止|严禁|请勿)(倚靠|依靠)(车门|屏蔽门|): Do not lean on it.
+    (禁止|严禁|请勿)靠近: Keep away.
+    (禁止|严禁|请勿)跳下(站台|): Do not jump onto the tracks.
+    (禁止|严禁|请勿)(扒门|强行上下车|抢上抢下): Do not force the doors.
+
+- topic:
+    category: danger
+    title: Construction work
+    meaning: There is construction work here.
+    steps:
+      - Keep out of the work area and follow the detour.
+  terms:
+    (正在|前方|道路|前方道路)施工|施工中: Construction work ahead.
+    施工(现场|重地|区域|工地)|工地: construction site
+    (进入施工现场|)(必须|请)(戴|佩戴)安全帽: Hard hats must be worn.
+
+- topic:
+    category: rule
+    title: No entry
+    meaning: The public may not go in here.
+    steps:
+      - Do not go in. Look for another entrance, or ask staff the way.
+  terms:
+    (禁止|严禁|请勿|不得|谢绝)(入内|进入)|禁入: No entry.
+    (禁止|严禁)(通行|穿行)|此路不通: "No entry: no way through."
+    (闲人|闲杂人等|闲杂人员)(免进|免入|莫入|止步|勿入)|非(请|公)(勿|莫)(入|进): "No entry: staff only."
+    非(工作|本单位|本公司|专业)人员(请勿|禁止|不得|严禁|谢绝)(入内|进入)|非工作人员(止步|免进|勿入): "No entry: staff only."
+    (游客|顾客|旅客|乘客|宾客|观众|游人)止步|谢绝参观: No entry for visitors.
+    止步: "Stop: do not enter."
+    未经(许可|允许|批准|授权): without permission
+    员工(通道|专用|入口|专用通道): Staff only.
+    "{noun}重地": "Restricted area: {noun}."
+    军事(禁区|管理区): restricted military area
+
+- topic:
+    category: rule
+    title: No photos
+    meaning: Photography is restricted here.
+    steps:
+      - Put your camera away, or ask staff what you may photograph.
+  terms:
+    (禁止|严禁|请勿|谢绝)(拍照|摄影|拍摄|照相): No photography.
+    (禁止|严禁|请勿|谢绝)(录像|摄像): No filming.
+    (禁止|严禁|请勿)(使用|放飞|)无人机|禁飞区: No drones.
+
+- topic:
+    category: rule
+    title: No flash
+    meaning: Flash photography is not allowed here.
+    steps:
+      - Turn off your flash before you take a photo.
+  terms:
+    (禁止|严禁|请勿)(使用|开|用|开启)闪光灯|(请|)关闭闪光灯: No flash photography.
+
+- topic:
+    category: rule
+    meaning: "This sign asks you to follow a rule: {phrase}."
+    steps:
+      - Follow this rule. Ask staff if you are unsure whether it applies to you.
+  terms:
+    (禁止|严禁|请勿)(触摸|触碰|用手触摸): Do not touch.
+    (禁止|严禁|请勿)(饮食|进食): No eating or drinking.
+    (禁止|严禁|请勿)(大声|高声|)喧哗|(请|)保持安静|肃静: "Keep quiet: no noise."
+    (禁止|严禁|请勿|不要)(乱扔|乱丢|乱倒|倾倒|随地乱扔)(垃圾|杂物|废弃物|果皮纸屑): No littering.
+    (禁止|严禁|请勿|不要)(随地|)吐痰: No spitting.
+    (禁止|严禁|请勿)(践踏|踩踏)(草坪|草地|绿地|花草|)|(请|)(爱护|保护)(草坪|绿地|小草): Keep off the grass.
+    (请|)爱护(花草|树木|花草树木|绿化): Take care of the plants.
+    (禁止|严禁|请勿)(采摘|攀折)(花木|花草|): Do not pick the plants.
+    (禁止|严禁|请勿)(投喂|喂食|投食)(动物|): Do not feed the animals.
+    (禁止|严禁|请勿)(钓鱼|垂钓): No fishing.
+    (禁止|严禁|请勿)(涂写|刻画|乱写乱画|乱涂乱画): No graffiti.
+    (禁止|严禁|请勿|谢绝)(携带|带)宠物(入内|)|(禁止|请勿)遛狗: No pets.
+    (谢绝|禁止|请勿)(自带|外带)(酒水|食品|食物|饮料): No outside food or drink.
+    (请|)随手关门: Close the door behind you.
+    (请|)随手关灯|人走灯灭: Turn off the lights when you leave.
+    (请|)节约用水|珍惜水资源: Save water.
+    (请|)节约用电: Save electricity.
+    (请|)(节约|珍惜)粮食|光盘行动|(杜绝|拒绝)浪费: Do not waste food.
+    (请|)节约用纸: Save paper.
+    (请|)保持(清洁|卫生|整洁|环境卫生): Keep this place clean.
+    (请|)(爱护|保护)环境: Protect the environment.
+    (请|)爱护(公物|公共设施|公共财物): Take care of public property.
+    (请|)(脱鞋|换鞋)(入内|): Take off your shoes.
+    (请|)(佩戴|戴好|戴)口罩: Wear a face mask.
+    (请|)(系好|系上|系)安全带: Fasten your seat belt.
+    (请|)(紧握|握紧|抓紧|扶好|握好)扶手|(请|)站稳扶好: Hold the handrail.
+    (请|)靠右(站立|行走|通行|行): Keep right.
+    (请|)(关闭手机|将手机调至静音|将手机静音): Silence your phone.
+    (请|)(自觉|依次|有序)排队: Please wait in line.
+    (请|)在(一米|黄|安全|白|黄色安全|白色安全)线(外|以外|后|以内|内)(排队|)(等候|候车): Wait behind the line.
+    先下后上: Let passengers off first.
+    (儿童|小孩)(须|需|必须)(由|有)(成人|家长)(陪同|陪伴|看护): Children must be with an adult.
+    (来访|访客|来客|外来人员)(请|)登记: Visitors must sign in.
+    (请|)出示证件: Show your ID.
+
+- topic:
+    category: rule
+    title: Look after your belongings
+    meaning: This is a reminder to keep your belongings with you.
+    steps:
+      - Keep your phone, wallet and passport where you can see them.
+  terms:
+    (请|)(妥善|)(保管|看管|带|携带|照看)(好|)(您的|自己的|)(随身|贵重|个人|随身携带的)(物品|财物): Look after your belongings.
+    (小心|当心|谨防)(扒手|小偷|扒窃|被盗)|注意防盗: Beware of pickpockets.
+    (谨防|小心|警惕|防范)(电信|网络|)诈骗: Beware of scams.
+
+- topic:
+    category: facility
+    title: Security cameras
+    meaning: This area is under video surveillance.
+    steps:
+      - Carry on as normal. The sign only tells you about the cameras.
+  terms:
+    (您已进入|)(24小时|)(视频|电子|图像|)(监控|采集)(区域|区|范围|中)|内有监控|(视频|电子)监控: "Video surveillance area: security cameras in use."
+
+- terms:
+    吸烟|抽烟: to smoke
+    拍照|摄影|拍摄: to take photos
+    录像|摄像: to film
+    饮食|进食: to eat or drink
+    饮酒|喝酒: to drink alcohol
+    喧哗|大声喧哗: to make noise
+    游泳: to swim
+    钓鱼|垂钓: to fish
+    烧烤: barbecue
+    露营: to camp
+    报警: to call the police
+    疏散|撤离: to evacuate
+    逃生: to escape
+    灭火: to put out a fire
+    击碎|敲碎|打碎: to break
+    消防: fire safety
+    防火: fire prevention
+    火灾: fire
+    地震: earthquake
+    明火|烟火: open flames
+    易燃(物品|品|物|): flammable items
+    易爆(物品|品|物|): explosives
+    易燃易爆(物品|品|危险品|): flammable or explosive items
+    危险(品|物品): dangerous goods
+    违禁(品|物品): prohibited items
+    管制(刀具|器具)|刀具: knives
+    打火机: lighters
+    火柴: matches
+    液体|液态物品: liquids
+    电子烟: e-cigarettes
+    烟头|烟蒂: cigarette butts
+    闪光灯: flash
+    三脚架: tripods
+    自拍杆: selfie sticks
+    无人机: drones
+    口罩: face mask
+    安全帽: hard hat
+    头盔: helmet
+    扶手: handrail
+    护栏|栏杆|围栏: railing
+    玻璃: glass
+    台阶: steps
+    按钮: button
+    开关: switch
+    电源: power supply
+    燃气|天然气|煤气: gas
+    管道: pipeline
+    施工: construction work
+    人人有责: It is everyone's responsibility.

@@ -1,0 +1,364 @@
+# Shop fronts, restaurants, banks and other businesses. Model-written.
+# Each group maps Chinese terms to English. Its optional topic is the advice that they call for.
+# docs/signs.md describes the fields and the notation of terms.
+
+- topic:
+    category: name
+    meaning: "This is a bank or cash service: {phrase}."
+    steps:
+      - Look for your card's logo on the ATM. Not every machine takes foreign cards.
+      - Bring your passport to change money at the counter.
+  terms:
+    银行: bank
+    中国银行: Bank of China
+    (中国|)工商银行: Industrial and Commercial Bank of China (ICBC)
+    (中国|)建设银行: China Construction Bank
+    (中国|)农业银行: Agricultural Bank of China
+    交通银行: Bank of Communications
+    招商银行: China Merchants Bank
+    (中国|)邮政储蓄(银行|): Postal Savings Bank of China
+    中信银行: China CITIC Bank
+    (中国|)光大银行: China Everbright Bank
+    (中国|)民生银行: China Minsheng Bank
+    (上海浦东发展|浦发)银行: Shanghai Pudong Development Bank
+    兴业银行: Industrial Bank
+    平安银行: Ping An Bank
+    华夏银行: Huaxia Bank
+    (广发|广东发展)银行: China Guangfa Bank
+    汇丰(银行|): HSBC Bank
+    (农村商业|农商)银行|(农村|)信用社: rural commercial bank
+    自助银行(服务|): self-service bank (ATM)
+    (自动|自助)(取款|柜员|存取款|提款)机|取款机|存取款一体机: ATM
+    (外币|货币)兑换(处|点|): currency exchange
+    储蓄所: savings bank
+    支行|分行|分理处: bank branch
+
+- topic:
+    category: name
+    meaning: "This is a place to eat or drink: {phrase}."
+    steps:
+      - Ask for the menu (菜单) and scan it to see dishes and prices.
+      - Tell staff about any allergy before you order.
+  terms:
+    餐厅|餐馆|饭馆|酒家|酒楼|菜馆|食府|饭庄|餐饮: restaurant
+    饭店: restaurant or hotel
+    中餐(厅|): Chinese restaurant
+    西餐(厅|): Western restaurant
+    快餐(店|厅|): fast food restaurant
+    自助餐(厅|): buffet restaurant
+    茶餐厅: Hong Kong-style cafe
+    食堂: cafeteria
+    美食(城|广场|街): food court
+    小吃(店|街|城|): snack shop
+    面馆|面庄: noodle restaurant
+    火锅(店|城|): hot pot restaurant
+    烧烤(店|城)|烤肉(店|)|烤串: barbecue restaurant
+    饺子(馆|店): dumpling restaurant
+    包子(铺|店): steamed bun shop
+    粥(店|铺): congee restaurant
+    烤鸭店: roast duck restaurant
+    家常菜: home-style cooking
+    川菜(馆|): Sichuan cuisine
+    湘菜(馆|): Hunan cuisine
+    粤菜(馆|): Cantonese cuisine
+    东北菜: Northeastern cuisine
+    (日本|日式)料理|日料: Japanese restaurant
+    (韩国|韩式)料理: Korean restaurant
+    素食(馆|餐厅|): vegetarian restaurant
+    咖啡(厅|馆|店|屋): coffee shop (cafe)
+    茶(馆|楼|室|社|艺): teahouse
+    奶茶(店|)|茶饮: milk tea shop
+    酒吧: bar
+    (面包|蛋糕|西饼|糕点)(店|房|屋|坊)|烘焙(坊|): bakery
+    甜品(店|站|): dessert shop
+    麦当劳: McDonald's
+    肯德基: KFC
+    必胜客: Pizza Hut
+    汉堡王: Burger King
+    星巴克(咖啡|): Starbucks Coffee
+    瑞幸(咖啡|): Luckin Coffee
+    海底捞: Haidilao hot pot
+    全聚德: Quanjude roast duck
+    蜜雪冰城: Mixue ice cream and tea
+    沙县小吃: Shaxian snacks
+
+- topic:
+    category: name
+    title: Halal food
+    meaning: This place says that it serves halal food.
+    steps:
+      - Look for the halal certificate, and confirm with staff.
+  terms:
+    清真(餐厅|食品|饭店|): halal
+
+- topic:
+    category: name
+    meaning: "This is a shop: {phrase}."
+    steps:
+      - Go in if it has what you need. Most shops take Alipay, WeChat Pay or cash.
+  terms:
+    商店|商铺|店铺|商行|店: shop
+    超市: supermarket
+    便利店|小卖(部|店): convenience store
+    商场|商城|购物(中心|广场): shopping mall
+    百货(商场|大楼|商店|公司|): department store
+    专卖(店|): specialty store
+    旗舰店: flagship store
+    连锁(店|): chain store
+    分店: branch store
+    市场: market
+    (菜|农贸)市场: food market
+    批发市场: wholesale market
+    夜市: night market
+    书店|书城|书屋: bookstore
+    新华书店: Xinhua Bookstore
+    报刊亭|报亭: newsstand
+    文具(店|)|文化用品|办公用品: stationery and office supplies
+    眼镜(店|城|行|): eyeglasses shop
+    (鲜|)花店: flower shop
+    水果(店|超市): fruit shop
+    烟酒(店|行|超市|)|名烟名酒: tobacco and liquor shop
+    茶(庄|叶店|行): tea shop
+    五金(店|): hardware store
+    (服装|服饰|时装)(店|): clothing store
+    鞋(店|城|业): shoe store
+    珠宝(店|行|)|金店|首饰: jewelry store
+    (礼品|纪念品|文创)(店|商店): gift shop
+    (土|)特产(店|): local specialties
+    (电器|家电)(城|商场|): electrical appliances
+    (电脑|电子|数码)(城|广场|市场): electronics market
+    家(具|居)(城|店|广场|): furniture store
+    (福利|体育|中国福利|中国体育|)彩票: lottery
+    家乐福: Carrefour
+    沃尔玛: Walmart
+    屈臣氏: Watsons
+    宜家(家居|): IKEA
+    优衣库: Uniqlo
+    全家便利店: FamilyMart
+    罗森: Lawson
+    苏宁(电器|易购): Suning electronics
+    国美(电器|): Gome electronics
+
+- topic:
+    category: name
+    meaning: "This business offers a service: {phrase}."
+    steps:
+      - Ask the price before you agree to anything.
+  terms:
+    理发(店|)|美发(店|厅|)|发廊|发型|造型: hair salon (barber)
+    美容(院|店|): beauty salon
+    美甲: nail salon
+    按摩|推拿: massage
+    足疗|足浴: foot massage
+    洗浴(中心|)|桑拿: bathhouse
+    (洗衣|干洗)(店|房|): laundry and dry cleaning
+    照相馆|影楼|冲印|快照: photo studio
+    图文(快印|)|快印|(打印|复印)店: print and copy shop
+    网(吧|咖): internet cafe
+    健身(房|中心|俱乐部|会所|): gym and fitness
+    俱乐部|会所: club
+    (电|)影(院|城): movie theater (cinema)
+    旅行社: travel agency
+    (房地产|地产|房产|置业)(中介|): real estate
+    售楼(处|中心): property sales office
+    保险(公司|): insurance
+    证券(公司|): securities
+    典当(行|): pawnshop
+    (汽车维修|汽修)(厂|店|): car repair
+    洗车(店|行|): car wash
+    加油站: gas station
+    中国石化: Sinopec gas station
+    中国石油: PetroChina gas station
+    (维修|售后|售后服务)(中心|站|点|部): repair center
+    快递(站|点|柜|)|速递: express delivery
+    物流: logistics
+    邮局|邮政(局|所|支局|): post office
+    中国邮政: China Post
+    开锁|配钥匙: locksmith
+    家政(服务|): housekeeping service
+
+- topic:
+    category: name
+    meaning: "This is a mobile phone carrier: {phrase}."
+    steps:
+      - Bring your passport to buy a SIM card. Larger branches are more likely to register it.
+  terms:
+    中国移动(通信|): China Mobile
+    中国联通: China Unicom
+    中国电信: China Telecom
+    营业厅: service hall
+
+- topic:
+    category: facility
+    title: Pay here
+    meaning: This shows where or how to pay.
+    card_id: payment-scan-my-code
+    steps:
+      - Have your payment code or cash ready. Check the amount before you confirm.
+  terms:
+    收银(台|处|)|收款(台|处)|(结账|付款|缴费|收费)(处|台|窗口): cashier (checkout)
+    自助(收银|结账|缴费)(机|区|): self-checkout
+    (请|)扫码(支付|付款|缴费): Scan the QR code to pay.
+
+- topic:
+    category: rule
+    title: Order by QR code
+    meaning: Orders here are placed by scanning a QR code.
+    card_id: payment-order-without-code
+    steps:
+      - Scan the code with WeChat or Alipay.
+      - Ask staff to take your order if it does not work.
+  terms:
+    (请|)扫码(点餐|点单|下单): Scan the QR code to order.
+
+- topic:
+    category: facility
+    meaning: "This is a promotion: {phrase}."
+    steps:
+      - Confirm the final price before you pay. 8折 means that you pay 80%, not that you get 80% off.
+  terms:
+    (全场|低至|){n}折(起|优惠|): "discount: pay {n} tenths of the price"
+    满{n}(元|)减{n2}(元|): "{n2} yuan off when you spend {n}"
+    买一(送|赠)一: Buy one, get one free.
+    (第二件|第二杯)半价: Second one half price.
+    特价|特惠|特卖: special price
+    促销|优惠|打折|折扣|大减价: sale discount
+    清仓|甩卖|清仓处理: clearance sale
+    (盛大|隆重|)开业: grand opening
+    新品(上市|): new arrivals
+
+- topic:
+    category: name
+    meaning: "This is an advertisement: {phrase}."
+    steps:
+      - Carry on. It asks nothing of visitors.
+  terms:
+    招聘|诚聘|招工: Now hiring.
+    (房屋|旺铺|店铺|)(出租|招租): for rent
+    (旺铺|店铺|)转让|出售: for sale
+    招商|招商加盟|加盟: business partners wanted
+    招生: now enrolling
+    广告位(招租|): advertising space
+
+- topic:
+    category: facility
+    title: Opening hours
+    meaning: This shows when the place is open.
+    steps:
+      - Check the days and times before you plan your visit. They use the 24-hour clock.
+  terms:
+    (营业|开放|开馆|开园|服务|办公|工作|参观)时间: opening hours
+    24小时(营业|服务|开放): Open 24 hours.
+    (正在|正常|照常)(营业|开放)|营业中: Open.
+    (闭馆|闭园|关门|闭店)时间: closing time
+    "{time}停止(入馆|入园|入场|入内|检票入园|检票入馆)": Last entry at {time}.
+    "{time}停止售票": Ticket sales stop at {time}.
+    停止(入馆|入园|入场)(时间|): last entry
+    停止售票(时间|): ticket sales stop
+    "{time}(闭馆|闭园|关门|清场)": Closes at {time}.
+    "{time}(开馆|开园|开门)": Opens at {time}.
+
+- topic:
+    category: disruption
+    title: Closed
+    meaning: This place is closed, at least at some times.
+    steps:
+      - Check the printed dates and times. Come back when it reopens.
+      - Ask staff about a refund if you already have a ticket.
+  terms:
+    "{noun}(暂停|停止|暂不|不对外|暂不对外|暂停对外)(营业|开放)": "{noun} closed."
+    "{noun}(临时|暂时|已|将|)(关闭|封闭|闭馆|闭园|停业|歇业|闭店)": "{noun} closed."
+    (暂停|暂不|暂不对外|暂停对外)(营业|开放)|(临时|暂时)(关闭|封闭|闭馆|闭园|停业): Temporarily closed.
+    停止(营业|开放)|(已|)(关闭|封闭|闭馆|闭园|停业|歇业|闭店|打烊)|休息中: Closed.
+    (不对外|未)开放: Not open to the public.
+    (内部|店面|正在)装修|装修中: Closed for renovation.
+
+- terms:
+    (恢复|重新)(开放|营业): reopens
+    本店: this shop
+    商品|产品: goods
+    会员: members
+    发票: invoice
+    小票: receipt
+    批发: wholesale
+    零售: retail
+    销售|经销: sales
+    代理: agent
+    专业: professional
+    精品: boutique
+    时尚: fashion
+    品牌: brand
+    进口: imported
+    进出口: import and export
+    正宗: authentic
+    老字号|中华老字号: time-honored brand
+    特色: specialty
+    风味: flavor
+    美食: food
+    早餐|早点: breakfast
+    午餐: lunch
+    晚餐: dinner
+    外卖|外送: takeout and delivery
+    订餐: meal orders
+    点餐(处|区|台|): order here
+    取餐(处|区|口|台|): food pickup
+    餐具回收(处|): tray return
+    包间|包厢|雅间: private room
+    咖啡: coffee
+    茶|茶叶: tea
+    水果: fruit
+    蔬菜: vegetables
+    海鲜: seafood
+    生鲜: fresh food
+    面包: bread
+    蛋糕: cake
+    冷饮: cold drinks
+    鲜花: flowers
+    男装: menswear
+    女装: womenswear
+    童装: children's clothing
+    内衣: underwear
+    箱包|皮具: bags
+    化妆品: cosmetics
+    日用品|日用百货|生活用品: household goods
+    玩具: toys
+    图书: books
+    音像: audio and video
+    钟表: watches
+    工艺品: handicrafts
+    礼品: gifts
+    电脑: computer
+    笔记本(电脑|): laptop
+    数码: digital products
+    配件: accessories
+    耗材: supplies
+    建材: building materials
+    装饰|装修: decoration
+    维修|修理: repair
+    回收: recycling
+    租赁: rental
+    打印: printing
+    复印: photocopying
+    传真: fax
+    名片: business cards
+    养生|保健: health care
+    娱乐: entertainment
+    休闲: leisure
+    购物: shopping
+    生活: life
+    理财: wealth management
+    贷款: loans
+    存款: deposits
+    取款: cash withdrawal
+    业务: services
+    微软: Microsoft
+    联想: Lenovo
+    华为: Huawei
+    银联: UnionPay
+    售完|售罄|卖完: Sold out.
+    (概不|恕不|不予)退换|不退不换: No returns or exchanges.
+    谢绝(还价|议价): Fixed prices.
+    先(付款|买单|付费)后(用餐|消费|取餐): Pay first.
+    取号: to take a number
+    结账|买单: to pay the bill
+    用餐|就餐: to dine

@@ -1,0 +1,390 @@
+# Sentence patterns, values and common words. Model-written.
+# Each group maps Chinese terms to English. Its optional topic is the advice that they call for.
+# docs/signs.md describes the fields and the notation of terms.
+
+- topic:
+    category: rule
+    meaning: "This sign says that something is not allowed here: {phrase}."
+    steps:
+      - Follow this rule. Ask staff if you are unsure whether it applies to you.
+  terms:
+    (请勿|切勿|勿|请不要|不要|不得|不准|不许|不可|严禁|禁止|谢绝|不允许){verb}: Do not {verb}.
+    (严禁|禁止|谢绝|不准){noun}: No {noun}.
+    (请勿|切勿|请不要|不要|不得|不许){x}: Do not {x}.
+    "{noun}(请勿|切勿|不得|不准|不许|不可|严禁|禁止|谢绝){verb}": "{noun}: do not {verb}."
+    "{noun}(禁止|不得|严禁|请勿|谢绝)(入内|进入)|{noun}(止步|免进|莫入|禁入)|(禁止|严禁|谢绝){noun}(入内|进入)": No entry for {noun}.
+    "{noun}(禁止|不得|严禁)(通行|驶入)|(禁止|严禁){noun}(通行|驶入)|{noun}禁行": "{noun} may not pass."
+    "{noun}(禁止|不得|严禁|不可)(携带|带入)": "{noun} may not be brought in."
+    "{noun}(禁止|不得|严禁|不可)托运": "{noun} may not go in checked baggage."
+    (请勿|不要|不得|严禁|禁止)(将|把){noun}{verb}: "{noun}: do not {verb}."
+    (请勿|不要|不得|严禁|禁止)在{noun}{verb}: Do not {verb} at the {noun}.
+    (请勿|不要|不得|严禁|禁止)向{noun}{verb}: Do not {verb} into the {noun}.
+    (请勿|不要|不得|严禁|禁止)(携带|带){noun}(入内|进入|进站|上车|乘车|入园|入馆): Do not bring in {noun}.
+    非{noun}(请勿|禁止|不得|严禁|勿){verb}: Do not {verb}, except for {noun}.
+    非{noun}(请勿|禁止|不得|严禁|谢绝)(入内|进入)|非{noun}(止步|免进|莫入|勿入): No entry except for {noun}.
+    (仅限|只限|仅供){noun}(使用|通行|)|{noun}专用: "{noun} only."
+    禁止|严禁|不准: Prohibited.
+
+- topic:
+    category: danger
+    meaning: "This is a safety warning: {phrase}."
+    steps:
+      - Take care here. Keep children close and stay behind any barrier.
+  terms:
+    (小心|当心|谨防){noun}: Beware of {noun}.
+    (小心|当心){verb}: Be careful not to {verb}.
+    "{noun}危险": "Danger: {noun}."
+    危险: Danger.
+    小心|当心|警告|警示: Caution.
+    注意安全|请注意安全|安全第一: Take care and stay safe.
+    危险(区域|地带|区): danger zone
+
+- terms:
+    (请您|请|敬请|请各位旅客|请旅客们|请旅客|请乘客|请游客|请顾客|请大家){verb}: Please {verb}.
+    请{noun}{verb}: "{noun}: please {verb}."
+    请{x}: Please {x}.
+    (到|至|前往|去|移步){noun}{verb}: to go to the {noun} to {verb}
+    (到|前往|去|移步|移步至){noun}: to go to the {noun}
+    (在|于){noun}{verb}: to {verb} at the {noun}
+    (从|由|经){noun}{verb}: to {verb} via the {noun}
+    (凭|持|用){noun}{verb}: to {verb} with your {noun}
+    (将|把){noun}{verb}: to {verb} {noun}
+    (按|按照|根据){noun}{verb}: to {verb} according to the {noun}
+    (向|与){noun}(联系|咨询): to contact the {noun}
+    (主动|自觉|及时|妥善|耐心|自行|务必){verb}: to {verb}
+    (有序|依次|按顺序|按序){verb}: to {verb} in turn
+    提前{verb}: to {verb} in advance
+    提前{n}分钟{verb}: to {verb} {n} minutes early
+    提前{n}小时{verb}: to {verb} {n} hours early
+    提前{n}天{verb}: to {verb} {n} days in advance
+    (立即|尽快|马上|抓紧时间){verb}: to {verb} right away
+    先{verb}(后|再){verb2}: to {verb} first, then {verb2}
+    "{verb}(并|并且){verb2}": to {verb} and {verb2}
+    "{verb}(或|或者){verb2}": to {verb} or {verb2}
+    免费{verb}: to {verb} for free
+    (必须|须|需|需要|均需|均须){verb}: You must {verb}.
+    "{noun}(必须|须|需|需要|均需|均须|应){verb}": "{noun} must {verb}."
+    "{noun}请{verb}": "{noun}: please {verb}."
+    (如需|若需|需要){verb}请{verb2}|{verb}请{verb2}: To {verb}, please {verb2}.
+    (无需|无须|不必|不用|不需要|免){verb}: No need to {verb}.
+    (不能|无法|不可以|暂不能|暂时无法){verb}: You cannot {verb}.
+    (可以|可|允许){verb}: You can {verb}.
+    "{noun}(可以|可){verb}": "{noun} can {verb}."
+    (建议|建议您){verb}: You are advised to {verb}.
+    (如需|若需){verb}: if you need to {verb}
+    (如需|若需){noun}: if you need {noun}
+    (如遇|如有|如果|若|如发生|遇|如){x}: in case of {x}
+    "{verb}(前|之前)": before you {verb}
+    "{verb}(后|之后)": after you {verb}
+    "{verb}时": when you {verb}
+    "{noun}时|{noun}期间": during {noun}
+    (因|由于){x}(原因|影响|需要|)|受{x}影响: due to {x}
+    (为了|为){verb}: in order to {verb}
+    (以免|以防|防止){x}: to prevent {x}
+    (不含|不包含|不包括){x}: does not include {x}
+    (不支持|暂不支持|不接受|不收){x}: "{x} not accepted."
+    (不提供|暂不提供|恕不提供){x}: "{x} not provided."
+    (不设|没有|未设){noun}: There is no {noun}.
+    无{noun}: no {noun}
+    非{noun}: non-{noun}
+    未{verb}: did not {verb}
+    (未|没有){verb}的{noun}: "{noun} who did not {verb}"
+    不{verb}: does not {verb}
+    (内有|设有|此处有){noun}: "{noun} here."
+    "{noun}除外|除{noun}外": except {noun}
+    "{noun}(内|里|内部)": "{noun} interior"
+    "{noun}外": outside the {noun}
+    "{noun}(旁|附近)": near the {noun}
+    "{noun}对面": opposite the {noun}
+    "{noun}的{noun2}": "{noun} {noun2}"
+    "{verb}的{noun}": "{noun} who {verb}"
+    以{noun}为准: Go by the {noun}.
+    注意{noun}: Watch for {noun}.
+    欢迎{verb}: You are welcome to {verb}.
+    (欢迎光临|欢迎来到|欢迎您来到|欢迎进入){noun}|{noun}欢迎您: Welcome to {noun}.
+    "{n}(楼|层)": floor {n}
+    (地下|负){n}(楼|层): basement level {n}
+    "{code}层": level {code}
+    "{n}号楼|{n}(栋|幢)": Building {n}
+    "{code}(栋|座)": Building {code}
+    "{n}单元": Unit {n}
+    "{code}区": Zone {code}
+    "{code}室|{code}(号|)房间": Room {code}
+    "{n}号": No. {n}
+    第{n}: No. {n}
+    "{n}号窗口": Window {n}
+    "{code}(号|)柜台": Counter {code}
+    "{n}号门": Gate {n}
+    "{n}米": "{n} m"
+    "{n}(公里|千米)": "{n} km"
+    "{n}(厘米|公分)": "{n} cm"
+    "{n}(公斤|千克)": "{n} kg"
+    "{n}吨": "{n} tons"
+    "{n}元": "{n} yuan"
+    "{n}元/(小时|时)|每小时{n}元": "{n} yuan per hour"
+    "{n}元/(人|位)|每(人|位){n}元": "{n} yuan per person"
+    "{n}元/(天|日)|每(天|日){n}元": "{n} yuan per day"
+    "{n}元/次|每次{n}元": "{n} yuan each time"
+    "{n}元起": from {n} yuan
+    "{n}分钟": "{n} minutes"
+    "{n}(小时|个小时)": "{n} hours"
+    "{n}小时{n2}(分|分钟)": "{n} hours {n2} minutes"
+    24小时: 24-hour
+    "{n}天": "{n} days"
+    "{n}个月": "{n} months"
+    "{n}人": "{n} people"
+    "{n}(岁|周岁)": age {n}
+    "{n}(岁|周岁)以下": under age {n}
+    "{n}(岁|周岁)以上": over age {n}
+    "{noun}以下": under {noun}
+    "{noun}以上": over {noun}
+    "{noun}以内": within {noun}
+    (约|大约){noun}: about {noun}
+    (自|从|){date}起: from {date}
+    (自|从|){time}起: from {time}
+    (自|从|){date}(起|)(至|到|-|~|—){date2}: from {date} to {date2}
+    (自|从|){time}(至|到|—){time2}: from {time} to {time2}
+    "{time}(前|之前|以前)": before {time}
+    "{time}(后|之后|以后)": after {time}
+    (至|截至|截止到){date}: until {date}
+    "{noun}(至|到){noun2}": "{noun} to {noun2}"
+    即日起: from today
+    今(日|天): today
+    明(日|天): tomorrow
+    当(日|天): same day
+    次日: next day
+    每(日|天): daily
+    全天: all day
+    全年: all year
+    上午|早上: morning
+    中午: noon
+    下午: afternoon
+    晚上|晚间: evening
+    夜间: night
+    (周|星期)一: Monday
+    (周|星期)二: Tuesday
+    (周|星期)三: Wednesday
+    (周|星期)四: Thursday
+    (周|星期)五: Friday
+    (周|星期)六: Saturday
+    (周|星期)(日|天): Sunday
+    每{noun}: every {noun}
+    周末|双休日: weekends
+    工作日: weekdays
+    (法定|国家法定|)节假日: public holidays
+    春节: Spring Festival
+    国庆节|国庆: National Day
+    旺季: high season
+    淡季: low season
+    高峰(期|时段|): peak hours
+    和|及|与|以及: and
+    或|或者: or
+    等: etc
+    本{noun}|此{noun}|该{noun}: this {noun}
+    各{noun}|所有{noun}|一切{noun}: all {noun}
+    您的{noun}|你的{noun}: your {noun}
+    其他|其它: other
+    此处|这里|在此|在此处: here
+    前方: ahead
+    前方{n}米: "{n} m ahead"
+    左侧|左边: left side
+    右侧|右边: right side
+    两侧: both sides
+    楼上: upstairs
+    楼下: downstairs
+    对面: opposite
+    东侧: east side
+    西侧: west side
+    南侧: south side
+    北侧: north side
+    东: East
+    南: South
+    西: West
+    北: North
+    室内: indoor
+    室外|户外: outdoor
+    地下: underground
+    地面: ground level
+    内部: internal
+    外来: outside
+    临时: temporary
+    紧急|应急: emergency
+    公共|公用: public
+    自助: self-service
+    自动: automatic
+    人工: staffed
+    免费: free
+    国际: international
+    国内: domestic
+    国家: national
+    专用: reserved
+    有效: valid
+    指定: designated
+    电子: electronic
+    原件: original
+    现场: on-site
+    区域: area
+    中心: center
+    服务: service
+    管理: management
+    安全: safety
+    信息: information
+    系统: system
+    设备|设施: equipment
+    物品: items
+    时间: time
+    日期: date
+    地点: location
+    地址: address
+    (联系|咨询|服务|)电话|(服务|咨询|客服|)热线: phone
+    (投诉|监督|举报)(电话|热线): complaints phone
+    姓名: name
+    价格|价目表|收费标准: prices
+    费用: fee
+    押金: deposit
+    现金: cash
+    银行卡: bank card
+    信用卡: credit card
+    微信: WeChat
+    支付宝: Alipay
+    二维码: QR code
+    小程序: mini program
+    公众号: official WeChat account
+    官网|官方网站: official website
+    手机: cell phone
+    密码: password
+    旅客|乘客: passengers
+    游客|观众: visitors
+    顾客|客户: customers
+    宾客|客人|住客: guests
+    行人: pedestrians
+    儿童|小孩: children
+    成人|成年人: adults
+    未成年人: minors
+    老人|老年人: seniors
+    孕妇: pregnant women
+    残疾人: people with disabilities
+    学生: students
+    人员: people
+    (工作|服务|车站工作|现场工作)人员|员工|服务员: staff
+    外来人员|无关人员|闲杂人员|闲杂人等: unauthorized people
+    宠物|犬类|犬只: pets
+    行李: luggage
+    大件行李: large luggage
+    (随身|个人)(物品|财物|携带物品): belongings
+    贵重物品: valuables
+    食品|食物: food
+    饮料|饮品: drinks
+    垃圾: trash
+    杂物: objects
+    天气: weather
+    恶劣天气: severe weather
+    台风: typhoon
+    暴雨: heavy rain
+    暴雪|大雪: heavy snow
+    大雾: fog
+    大风: strong wind
+    雷雨|雷电: thunderstorms
+    (设备|)故障: equipment failure
+    (设备|)(检修|维护|维保): maintenance
+    升级|改造|升级改造: upgrades
+    调整: adjustment
+    活动: event
+    疑问|问题: questions
+    紧急情况: emergency
+    帮助: help
+    指示|指引|引导: directions
+    广播: announcements
+    公告|通告|告示: notice
+    通知: notice
+    (温馨|友情|)提示: Please note.
+    注意|请注意: Attention.
+    注意事项|须知: things to know
+    规定|守则|制度: rules
+    (尊敬的|各位|亲爱的){noun}(朋友们|朋友|们|): dear {noun}
+    (由此|因此|)(给您|给大家|)(带来|造成)(的|)不便|不便之处: Sorry for the inconvenience.
+    (敬请|请您|请|望)(谅解|理解|见谅): Thank you for understanding.
+    (谢谢|感谢)(您的|)(合作|配合|理解与配合|理解与支持|理解和支持): Thank you for your cooperation.
+    谢谢: Thank you.
+    欢迎光临|欢迎您|欢迎: Welcome.
+    (谢谢|感谢)(惠顾|光临)|欢迎(再次|下次)光临: Thank you for coming.
+    一路平安|(祝您|)旅途愉快|一路顺风: Have a safe trip.
+    特此(通知|公告): End of notice.
+    (恢复时间|开放时间|)另行(通知|公告): Wait for further notice.
+    后果自负|责任自负: At your own risk.
+    违者罚款|违者必(究|罚): Violators will be penalized.
+    (违者|)罚款{n}元: "Fine: {n} yuan."
+    概不负责: No responsibility accepted.
+    进入|入内: to enter
+    通行|通过: to pass through
+    离开: to leave
+    使用: to use
+    携带: to carry
+    带入: to bring in
+    出示: to show
+    准备好|准备|备好: to get ready
+    保管好|保管|看管好|照看好|看好|看护好: to look after
+    带好|带齐|拿好|携带好: to take
+    保持: to keep
+    爱护|保护: to protect
+    遵守: to obey
+    配合: to cooperate with
+    接受: to accept
+    听从|服从: to follow
+    留意|关注: to watch for
+    联系: to contact
+    咨询|询问: to ask
+    拨打|致电: to call
+    办理: to arrange
+    领取: to collect
+    购买: to buy
+    选择: to choose
+    更换: to change
+    等候|等待|稍候|稍等: to wait
+    排队: to line up
+    排队(等候|等待): to wait in line
+    登记: to register
+    扫码|扫描二维码|扫一扫: to scan the QR code
+    扫描|扫: to scan
+    刷: to scan
+    刷卡: to tap your card
+    刷脸: to scan your face
+    付款|支付|缴费|付费|交费: to pay
+    按|按下|按压: to press
+    打开|开启: to open
+    关好|关掉|关上: to close
+    走|改走: to use
+    停留|逗留: to linger
+    靠近: to come near
+    远离: to keep away from
+    触摸|触碰|碰触|触动|动手: to touch
+    攀爬|攀登: to climb
+    翻越: to climb over
+    跨越|穿越|横穿|穿行: to cross
+    倚靠|依靠|扶靠: to lean
+    奔跑|追逐|追逐打闹|嬉戏打闹|打闹: to run or play
+    拥挤|推挤: to push
+    跳下: to jump down
+    坐卧|躺卧: to sit or lie down
+    堆放: to pile up
+    放置|摆放|存放: to place
+    占用|占道: to occupy
+    堵塞|阻挡|遮挡: to block
+    移动|挪用: to move
+    损坏|破坏: to damage
+    张贴: to post
+    乱扔|乱丢|丢弃|乱倒|倾倒|扔|丢|抛: to throw away
+    投入|放入|扔入|丢入: to put in
+    乞讨: to beg
+    摆摊|摆摊设点|兜售: to sell goods
+    推销: to solicit
+    饮用: to drink
+    食用: to eat
+    佩戴|戴: to wear
+    操作: to operate
+    打扰: to disturb
+    参观|游览: to visit
+    休息: to rest
+    试穿: to try on
+    品尝|试吃: to taste
+    充电: to charge

@@ -1,0 +1,116 @@
+"""Reading of departure and arrival boards, one service a row."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from mingbai.lexicon.phrases import Translator
+from mingbai.lexicon.places import romanize_place
+from mingbai.lexicon.signs import load_sign_lexicon
+from mingbai.scan.page import TextLine
+from mingbai.scan.sign.advice import Advice
+from mingbai.scan.sign.rows import group_rows
+from mingbai.scan.sign.tickets import FLIGHT_NUMBER, TRAIN_NUMBER
+
+MIN_ROW_COUNT = 2
+
+_SERVICE_PATTERN = re.compile(f"(?:{TRAIN_NUMBER}|{FLIGHT_NUMBER})(?=次?(?: |$))")
+_CLOCK_PATTERN = re.compile(r"\d{1,2}:\d{2}")
+_CELL_TEMPLATES = {
+    "检票口": "Gate {}",
+    "登机口": "Gate {}",
+    "站台": "Platform {}",
+    "候车室": "Waiting room {}",
+    "柜台": "Counter {}",
+    "始发": "From {}",
+    "终到": "To {}",
+    "终点": "To {}",
+    "目的地": "To {}",
+}
+_CELL_BOUNDARY_PATTERN = re.compile(
+    r"\s+|(?<=\d{2}:\d{2})|(?<=[\u3400-\u9fff])(?=\d{2}:)|(?<=^[A-Z]\d)(?=[\u3400-\u9fff])"
+    r"|(?<=\d{3})(?=[\u3400-\u9fff]{2})(?!分钟)"
+)
+_STATUS_PATTERNS = {
+    "delayed": re.compile("晚点|延误"),
+    "canceled": re.compile("停运|取消"),
+    "boarding now": re.compile("(?:正在|开始)(?:检票|登机)"),
+}
+
+
+@dataclass(frozen=True)
+class BoardRow:
+    lines: tuple[TextLine, ...]
+    service_number: str
+    # The other cells in English, from left to right.
+    details: str
+
+
+def read_board_rows(lines: Sequence[TextLine], translate_to_english: Translator) -> list[BoardRow]:
+    """Return one row per train or flight, or an empty list if `lines` are not a board."""
+    headings = [line for line in lines if line.normalized_text.startswith(tuple(_CELL_TEMPLATES))]
+    board_rows = []
+    for row in group_rows(lines):
+        cells = [
+            (text, line)
+            for line in row
+            for text in _CELL_BOUNDARY_PATTERN.split(line.normalized_text)
+            if text
+        ]
+        number = _SERVICE_PATTERN.match(cells[0][0]) if cells else None
+        if number and any(_CLOCK_PATTERN.fullmatch(text) for text, _ in cells):
+            details = (
+                _get_template(text, line, headings).format(
+                    _translate_cell(text, translate_to_english)
+                )
+                for text, line in cells[1:]
+            )
+            board_rows.append(BoardRow(tuple(row), number[0], " · ".join(details)))
+    return board_rows if len(board_rows) >= MIN_ROW_COUNT else []
+
+
+def build_board_advice(rows: Sequence[BoardRow]) -> Advice:
+    is_rail = re.fullmatch(TRAIN_NUMBER, rows[0].service_number) is not None
+    service = "train" if is_rail else "flight"
+    remarks = ""
+    for status, pattern in _STATUS_PATTERNS.items():
+        numbers = [
+            row.service_number
+            for row in rows
+            if any(pattern.search(line.normalized_text) for line in row.lines)
+        ]
+        remarks += f"; {status}: {', '.join(numbers)}" if numbers else ""
+    return Advice(
+        title=f"{service.capitalize()} information board",
+        summary=f"This board lists {len(rows)} {service}s{remarks}.",
+        steps=(
+            f"Find your {service} by its number. The destination shown may be past your stop.",
+            "Go to your gate when boarding starts. It closes before the departure time.",
+            "Check the board again before you board. Gates and times can change.",
+        ),
+        card_id="help-find-gate",
+    )
+
+
+def _get_template(text: str, line: TextLine, headings: Sequence[TextLine]) -> str:
+    """Return the template of the column that `line` is in, if `text` is its only cell."""
+    if text != line.normalized_text:
+        return "{}"
+    templates = (
+        template
+        for heading in headings
+        if heading.bottom < line.center_y and heading.left < line.center_x < heading.right
+        for prefix, template in _CELL_TEMPLATES.items()
+        if heading.normalized_text.startswith(prefix)
+    )
+    return next(templates, "{}")
+
+
+def _translate_cell(text: str, translate_to_english: Translator) -> str:
+    """Translate one cell. Text that no term matches is the name of an unlisted station."""
+    composer = load_sign_lexicon().composer
+    composition = composer.compose_english(text, translate_to_english)
+    is_name = composition.coverage < 1 and not any(
+        p.search(text) for p in _STATUS_PATTERNS.values()
+    )
+    return (romanize_place(text) if is_name else None) or composition.english

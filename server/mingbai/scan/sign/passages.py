@@ -1,0 +1,166 @@
+"""Division of a sign into translated passages."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from functools import partial
+
+from mingbai.chinese import has_han
+from mingbai.lexicon.dictionary import load_dictionary
+from mingbai.lexicon.dishes import load_dish_lexicon
+from mingbai.lexicon.phrases import Composition, Translator, capitalize_first
+from mingbai.lexicon.places import romanize_name
+from mingbai.lexicon.signs import SignEntry, load_sign_lexicon
+from mingbai.scan.page import Page, TextLine
+from mingbai.scan.paragraphs import Paragraph, join_paragraphs
+from mingbai.translation.schemas import Translation
+
+# Distances are in multiples of the font size.
+MAX_FRAGMENT_GAP = 3.0
+MAX_CAPTION_GAP = 1.0
+MAX_FRAGMENT_LENGTH = 6
+MIN_ISOLATED_CONFIDENCE = 0.8
+
+_ENGLISH_WORD_PATTERN = re.compile(r"[a-z]{3,}", re.IGNORECASE)
+_TRAILING_ENGLISH_PATTERN = re.compile(
+    r"(?<![\w.:/@-](?<![\u3400-\u9fff]))[A-Za-z]{4}[A-Za-z '!.,&-]*$"
+)
+
+
+@dataclass(frozen=True)
+class Passage:
+    paragraph: Paragraph
+    composition: Composition[SignEntry]
+    # The English that a bilingual sign prints with this paragraph.
+    printed_english: str = ""
+    # The term that the paragraph was read as, if one character was misrecognized.
+    corrected_text: str | None = None
+
+    @property
+    def text(self) -> str:
+        return self.paragraph.normalized_text
+
+    @property
+    def english(self) -> str:
+        """The translation, followed by the printed English where that says something else."""
+        english = self.composition.english
+        english = english if english.startswith(("www", "http")) else capitalize_first(english)
+        words, printed_words = (
+            set(_ENGLISH_WORD_PATTERN.findall(text.lower()))
+            for text in (english, self.printed_english)
+        )
+        is_redundant = printed_words <= words or (
+            not self.composition.is_word_by_word and not printed_words.isdisjoint(words)
+        )
+        return english if is_redundant else f"{english} ({self.printed_english})"
+
+
+def read_passages(page: Page, translate_to_english: Translator) -> list[Passage]:
+    """Return the passages of `page` from top to bottom, without stray marks."""
+    paragraphs = _join_fragments(join_paragraphs(page.lines))
+    passages = [translate_paragraph(paragraph, translate_to_english) for paragraph in paragraphs]
+    passages = _attach_captions(passages)
+    return [passage for passage in passages if not _is_noise(passage)] or passages
+
+
+def translate_paragraph(paragraph: Paragraph, translate_to_english: Translator) -> Passage:
+    lexicon = load_sign_lexicon()
+    text, printed_english = paragraph.normalized_text.strip(), ""
+    if has_han(text) and (caption := _TRAILING_ENGLISH_PATTERN.search(text)):
+        text, printed_english = text[: caption.start()], caption[0]
+    composition = lexicon.composer.compose_english(text)
+    if not composition.is_word_by_word:
+        return Passage(paragraph, composition, printed_english)
+    corrected_text = lexicon.correct_term(text) if composition.coverage < 1 else None
+    is_name = any(m.entry.topic and m.entry.topic.category == "name" for m in composition.matches)
+    translate = partial(_translate_unknown_text, translate_to_english, is_name)
+    composition = lexicon.composer.compose_english(corrected_text or text, translate)
+    return Passage(paragraph, composition, printed_english, corrected_text)
+
+
+def _translate_unknown_text(
+    translate_to_english: Translator, is_name: bool, text: str
+) -> Translation:
+    """Translate `text`, but spell out a business name rather than gloss its characters."""
+    translation = translate_to_english(text)
+    if translation.method != "gloss":
+        return translation
+    pairs = (text[index : index + 2] for index in range(len(text) - 1))
+    has_word = any(map(load_dictionary().has_word, pairs))
+    english = load_dish_lexicon().translate_food(text) if len(text) > 1 else None
+    if english is None and is_name and not has_word:
+        english = romanize_name(text)
+    return translation.model_copy(update={"target": english}) if english else translation
+
+
+def _join_fragments(paragraphs: Sequence[Paragraph]) -> list[Paragraph]:
+    """Join nearby short paragraphs that form one term, such as 安全 and 出口 around an icon."""
+    joined: list[Paragraph] = []
+    for paragraph in paragraphs:
+        for index, other in enumerate(joined):
+            if term := _join_as_term(other, paragraph) or _join_as_term(paragraph, other):
+                joined[index] = term
+                break
+        else:
+            joined.append(paragraph)
+    return joined
+
+
+def _join_as_term(first: Paragraph, second: Paragraph) -> Paragraph | None:
+    last_line, line = first.lines[-1], second.lines[0]
+    if max(len(last_line.text), len(line.text)) > MAX_FRAGMENT_LENGTH:
+        return None
+    is_in_order = line.left > last_line.center_x or line.top > last_line.center_y
+    if not is_in_order or _compute_gap(last_line, line) > MAX_FRAGMENT_GAP * line.font_size:
+        return None
+    text = (first.normalized_text + second.normalized_text).replace(" ", "")
+    return Paragraph(first.lines + second.lines) if load_sign_lexicon().has_term(text) else None
+
+
+def _attach_captions(passages: Sequence[Passage]) -> list[Passage]:
+    """Move each line of English words into the Chinese passage that it is printed against."""
+    result = dict(enumerate(passages))
+    chinese_indexes = [index for index, passage in result.items() if has_han(passage.text)]
+    for index, caption in enumerate(passages):
+        if has_han(caption.text) or not _is_caption_text(caption.text) or not chinese_indexes:
+            continue
+        line = caption.paragraph.lines[0]
+        gap, owner_index = min(
+            (_compute_caption_gap(passages[other].paragraph, line), other)
+            for other in chinese_indexes
+        )
+        if gap <= MAX_CAPTION_GAP:
+            owner = result[owner_index]
+            printed_english = f"{owner.printed_english} {caption.text}".strip()
+            result[owner_index] = replace(owner, printed_english=printed_english)
+            del result[index]
+    return list(result.values())
+
+
+def _is_caption_text(text: str) -> bool:
+    return bool(_ENGLISH_WORD_PATTERN.search(text)) and not re.search(r"\d{3}|www|\.c[no]", text)
+
+
+def _compute_caption_gap(paragraph: Paragraph, line: TextLine) -> float:
+    """Return the distance in font sizes. English usually follows its Chinese, so above is far."""
+    gap = min(_compute_gap(own_line, line) for own_line in paragraph.lines) / paragraph.font_size
+    return gap + MAX_CAPTION_GAP / 2 if line.center_y < paragraph.lines[0].top else gap
+
+
+def _compute_gap(first: TextLine, second: TextLine) -> float:
+    return max(
+        first.left - second.right,
+        second.left - first.right,
+        first.top - second.bottom,
+        second.top - first.bottom,
+        0,
+    )
+
+
+def _is_noise(passage: Passage) -> bool:
+    """Return whether `passage` is probably an arrow, a logo or a texture that was read as text."""
+    characters = re.findall(r"\w", passage.text)
+    is_uncertain = passage.paragraph.lines[0].confidence < MIN_ISOLATED_CONFIDENCE
+    if has_han(passage.text):
+        return len(characters) == 1 and (is_uncertain or passage.composition.coverage == 0)
+    return not characters or is_uncertain
