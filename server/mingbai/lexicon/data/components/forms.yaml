@@ -1,0 +1,265 @@
+# Staples, vessels, Western food, desserts and drinks. Model-written.
+# Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
+- role: staple
+  cues: "gluten"
+  seasoning: "~soy ?meat ?egg ?sesame"
+  entries:
+    - 面 面条 | noodle(s)
+    - 汤面 | noodle soup | ~meat ?pork
+    - 拌面 捞面 干拌面 干面 干捞面 | tossed noodle(s) | ?peanut ?pork
+    - 炒面 | fried noodle(s) | ?shellfish ?pork
+    - 焖面 | braised noodle(s) | ?pork
+    - 烩面 | braised wide noodle(s) | ~meat
+    - 拉面 | hand-pulled noodle(s)
+    - 刀削面 削面 | knife-cut noodle(s)
+    - 手擀面 | hand-rolled noodle(s)
+    - 扯面 宽面 裤带面 板面 | wide noodle(s)
+    - 细面 挂面 龙须面 线面 面线 | thin noodle(s)
+    - 凉面 冷面 | cold noodle(s) | ~sesame ?peanut
+    - 盖面 盖浇面 | _ over noodles
+    - 伊面 | e-fu noodle(s) | ~egg
+    - 方便面 泡面 公仔面 出前一丁 即食面 | instant noodle(s)
+    - 乌冬 乌冬面 乌龙面 | udon | ?fish
+    - 荞麦面 荞面 饸饹 饸饹面 | buckwheat noodle(s)
+    - 面片 揪片 面叶 | noodle piece(s)
+    - 面疙瘩 疙瘩 麻食 | dough dumpling(s)
+    - 炒饼 炒饼丝 | stir-fried pancake strips
+- role: staple
+  seasoning: "~soy ?gluten ?meat"
+  entries:
+    - 粉 米粉 米线 米丝 濑粉 | rice noodle(s) | ?pork ?peanut
+    - 汤粉 | rice noodle soup | ~meat ?pork ?peanut
+    - 炒粉 炒米粉 炒米线 | fried rice noodle(s) | ?egg ?shellfish
+    - 拌粉 捞粉 干拌粉 | tossed rice noodle(s) | ~peanut ?sesame ?pork
+    - 河粉 河 粿条 粄条 沙河粉 | flat rice noodle(s)
+    - 炒河粉 炒河 炒粿条 | fried flat rice noodle(s) | ?egg ?shellfish
+    - 土豆粉 | potato noodle(s) | ?sesame ?peanut
+    - 肠粉 拉肠 | rice noodle roll(s) | ?egg ?peanut ?sesame ?shellfish
+    - 饵丝 饵块 | Yunnan rice cake | ?pork
+    - 炒饭 | fried rice | ~egg ?pork
+    - 盖饭 盖浇饭 盖码饭 烩饭 碟头饭 丼 丼饭 | _ over rice
+    - 拌饭 | mixed rice | ?egg ?sesame
+    - 煲仔饭 煲饭 砂锅饭 | clay pot rice | ?pork ?shellfish ?sesame
+    - 焖饭 | braised rice
+    - 泡饭 汤饭 | rice in soup
+    - 便当 盒饭 快餐 | bento | ?egg ?pork
+- role: staple
+  cues: "~gluten"
+  seasoning: "~soy ?pork ?egg ?sesame ?shellfish"
+  entries:
+    - 饺子 饺 水饺 | dumpling(s)
+    - 蒸饺 | steamed dumpling(s)
+    - 煎饺 | pan-fried dumpling(s)
+    - 锅贴 | potsticker(s)
+    - 馄饨 云吞 扁食 扁肉 小馄饨 大馄饨 | wonton(s) | ~pork
+    - 抄手 | Sichuan wonton(s) | ~pork ?spicy
+    - 包子 蒸包 大包 | steamed bun(s)
+    - 汤包 灌汤包 小笼 小笼包 | soup dumpling(s) | ~pork
+    - 生煎 生煎包 煎包 水煎包 | pan-fried bun(s) | ~pork
+    - 烧卖 烧麦 稍麦 | shumai | ~pork
+    - 馅饼 盒子 合子 | stuffed pancake(s)
+    - 春卷 | spring roll(s)
+- role: staple
+  entries:
+    - 饭 | _ with rice
+    - 米饭 白饭 白米饭 | steamed rice
+    - 饭团 | rice ball | ?soy ?sesame ?egg
+    - 粥 稀饭 | congee
+    - 年糕 | rice cake(s)
+    - 粽 粽子 | sticky rice dumpling | ?pork ?soy ?peanut
+    - 粑 粑粑 粿 | rice cake | ?pork
+    - 包 | bun(s) | ~gluten ?pork ?dairy ?egg
+    - 馒头 馍 馍馍 | steamed bun(s) | ~gluten ?dairy
+    - 夹馍 夹饼 | flatbread sandwich | ~gluten ?soy ?pork
+    - 饼 大饼 烙饼 薄饼 | pancake | ~gluten ?egg ?sesame ?pork
+    - 煎饼 | crepe | ~gluten ~egg ?soy ?sesame
+    - 烧饼 火烧 锅盔 | baked flatbread | ~gluten ~sesame ?pork
+    - 卷饼 | wrap | ~gluten ?egg ?soy
+    - 馕 烤馕 | naan | ~gluten ?sesame ?dairy
+    - 寿司 手卷 军舰 | sushi | ?fish ?soy ?gluten ?egg ?sesame
+- role: vessel
+  seasoning: "?meat"
+  entries:
+    - 汤 例汤 靓汤 炖汤 煲汤 老火汤 | soup | ?pork ?sesame
+    - 羹 | thick soup | ?egg ?sesame ?pork
+    - 煲 钵 煲仔 | casserole | ~soy ~gluten ?shellfish ?alcohol
+    - 锅 锅仔 小锅 一锅 | pot | ?soy ?gluten
+    - 火锅 暖锅 边炉 打边炉 | hot pot | ?soy ?gluten ?spicy
+    - 锅底 汤底 底料 | hot pot base | ~meat ?soy ?gluten ?pork ?beef
+    - 香锅 | spicy stir-fry pot | ~spicy ~soy ~gluten ~sesame ?peanut
+    - 串 串串 串烧 | skewer(s) | ?spicy ?sesame ?soy ?gluten
+    - 烤串 | grilled skewer(s) | ~spicy ?sesame ?soy ?gluten
+    - 炸串 | fried skewer(s) | ~spicy ~gluten ?sesame ?soy
+- role: vessel
+  entries:
+    - 套餐 套 餐 定食 组合 | _ set meal
+    - 拼盘 盘 大拼 大拼盘 | platter
+    - 双拼 | two-item platter
+    - 三拼 | three-item platter
+    - 碗 | bowl
+    - 盅 | cup
+    - 桶 | bucket
+    - 卷 | roll(s) | ?gluten ?egg
+    - 刺身 鱼生 生鱼片 | sashimi | ~fish ?shellfish ?soy ?gluten
+    - 天妇罗 | tempura | ~gluten ~egg
+    - 小吃 小食 | snack(s)
+    - 点心 | dim sum | ?gluten ?pork
+    - 杂烩 什锦烩 | medley | ?meat
+    - 早餐 | breakfast
+    - 午餐 | lunch
+    - 晚餐 | dinner
+- role: western
+  entries:
+    - 沙拉 色拉 沙律 | salad | ?egg ?dairy ?sesame
+    - 汉堡 堡 汉堡包 | burger | ~gluten ~egg ~meat ?dairy ?sesame ?soy
+    - 三明治 三文治 帕尼尼 | sandwich | ~gluten ?egg ?dairy
+    - 披萨 比萨 匹萨 批萨 | pizza | ~gluten ~dairy ?pork
+    - 意面 意大利面 意粉 意式面 | spaghetti | gluten ?dairy ?egg
+    - 通心粉 通粉 | macaroni | ~gluten ?dairy
+    - 千层面 | lasagna | gluten ~dairy ~beef ?egg
+    - 焗饭 | baked rice | ~dairy ?egg ?gluten
+    - 牛排 牛扒 | steak | beef ?dairy ?soy ?gluten
+    - 西冷 西冷牛排 沙朗 沙朗牛排 | sirloin steak | beef ?dairy ?soy ?gluten
+    - 菲力 菲力牛排 | filet steak | beef ?dairy ?soy ?gluten
+    - 肉眼 眼肉 肉眼牛排 眼肉牛排 肋眼 | rib-eye steak | beef ?dairy ?soy ?gluten
+    - 战斧 战斧牛排 | tomahawk steak | beef ?dairy
+    - t骨 t骨牛排 | T-bone steak | beef ?dairy
+    - 热狗 | hot dog | ~gluten ~pork ?egg ?dairy
+    - 塔可 | taco(s) | ?gluten ?dairy
+    - 薯条 炸薯条 | French fries | ?gluten
+    - 薯角 薯格 | potato wedge(s) | ?gluten
+    - 薯饼 | hash brown(s) | ?gluten
+    - 薯片 | potato chip(s) | ?gluten ?dairy
+    - 炸鸡 | fried chicken | meat ~gluten ?egg ?dairy ?soy ?alcohol
+    - 欧姆蛋 蛋卷 奄列 | omelet | egg ?dairy ?gluten
+- role: dessert
+  cues: "~gluten ~egg ~dairy"
+  entries:
+    - 蛋糕 | cake | egg
+    - 面包 餐包 欧包 软欧 | bread | gluten
+    - 吐司 土司 多士 | toast
+    - 可颂 牛角包 羊角包 | croissant
+    - 贝果 | bagel | ?sesame
+    - 法棍 | baguette
+    - 曲奇 饼干 | cookie(s) | ?tree_nut
+    - 挞 塔 | tart
+    - 蛋挞 | egg tart | egg ?pork
+    - 派 | pie
+    - 泡芙 | cream puff(s)
+    - 华夫 华夫饼 窝夫 | waffle
+    - 松饼 | pancake(s)
+    - 班戟 可丽饼 | crepe
+    - 千层 千层蛋糕 | mille crepe cake
+    - 舒芙蕾 | soufflé
+    - 甜甜圈 | doughnut
+    - 司康 | scone
+    - 麦芬 玛芬 | muffin
+    - 布朗尼 | brownie | ?tree_nut
+    - 慕斯 | mousse | ?meat
+    - 酥 酥饼 | pastry | ?pork ?sesame
+    - 月饼 | mooncake | ?peanut ?pork ?tree_nut ?sesame
+- role: dessert
+  entries:
+    - 糕 糕点 | cake | ?gluten ?egg
+    - 布丁 布甸 | pudding | ~dairy ~egg
+    - 果冻 | jelly
+    - 冰淇淋 冰激凌 冰淇凌 雪糕 | ice cream | ~dairy ?egg
+    - 圣代 新地 | sundae | ~dairy ?peanut
+    - 甜筒 | ice cream cone | ~dairy ~gluten
+    - 刨冰 绵绵冰 雪花冰 | shaved ice | ?dairy
+    - 冰棍 冰棒 | ice pop | ?dairy
+    - 冰粉 | ice jelly | ?peanut ?sesame
+    - 汤圆 元宵 | sweet rice ball(s) | ~sesame ?peanut ?pork
+    - 小丸子 小圆子 | mini rice ball(s)
+    - 麻薯 大福 糯米糍 | mochi | ?dairy ?peanut
+    - 糍粑 | sticky rice cake | ?soy ?sesame ?peanut
+    - 西米露 | sago dessert | ~dairy
+    - 糖水 甜汤 | sweet soup
+    - 糊 | sweet paste
+    - 膏 | jelly
+    - 甜品 甜点 | dessert | ?dairy ?egg ?gluten
+- role: drink
+  entries:
+    - 茶 茗茶 茶饮 | tea
+    - 红茶 | black tea
+    - 绿茶 | green tea
+    - 白茶 | white tea
+    - 黑茶 | dark tea
+    - 花茶 | flower tea
+    - 乌龙 乌龙茶 青茶 | oolong tea
+    - 普洱 普洱茶 | pu-erh tea
+    - 龙井 龙井茶 | Longjing tea
+    - 铁观音 | Tieguanyin oolong tea
+    - 大红袍 | Da Hong Pao oolong tea
+    - 碧螺春 | Biluochun green tea
+    - 毛尖 毛峰 | Maojian green tea
+    - 金骏眉 | Jin Jun Mei black tea
+    - 正山小种 | Lapsang souchong tea
+    - 四季春 | Four Seasons oolong tea
+    - 鸭屎香 单丛 单枞 | Dancong oolong tea
+    - 伯爵 伯爵茶 | Earl Grey tea
+    - 果茶 水果茶 | fruit tea
+    - 冰茶 | iced tea
+    - 凉茶 | herbal tea
+    - 奶茶 乳茶 鲜奶茶 牛乳茶 轻乳茶 | milk tea | dairy
+    - 奶绿 | green milk tea | dairy
+    - 奶青 | oolong milk tea | dairy
+    - 奶 牛奶 鲜奶 牛乳 鲜乳 纯牛奶 鲜牛奶 厚乳 | milk | dairy
+    - 羊奶 | goat milk | dairy
+    - 酸奶 优格 优酪乳 酸乳 | yogurt | dairy
+    - 乳酸菌 养乐多 益力多 多多 益菌多 | Yakult | dairy
+    - 奶昔 | milkshake | dairy
+    - 豆浆 豆奶 豆乳 | soy milk | soy
+    - 椰奶 椰汁 | coconut milk | ?dairy
+    - 椰子水 椰水 | coconut water
+    - 咖啡 啡 | coffee | ?dairy
+    - 黑咖啡 黑咖 | black coffee
+    - 美式咖啡 | Americano
+    - 浓缩 浓缩咖啡 意式浓缩 | espresso
+    - 拿铁 拿铁咖啡 那提 | latte | ~dairy
+    - 卡布奇诺 卡布其诺 | cappuccino | ~dairy
+    - 摩卡 | mocha | ~dairy
+    - 玛奇朵 玛琪朵 | macchiato | ~dairy
+    - 澳白 馥芮白 | flat white | ~dairy
+    - 欧蕾 | au lait | dairy
+    - 星冰乐 | Frappuccino | ~dairy
+    - 冰沙 沙冰 思慕雪 | smoothie | ?dairy
+    - 汁 | juice
+    - 果汁 | juice
+    - 露 饮 饮料 饮品 | drink
+    - 特饮 特调 | special drink | ?dairy ?alcohol
+    - 水 | water
+    - 矿泉水 | mineral water
+    - 纯净水 | purified water
+    - 开水 白开水 热水 | hot water
+    - 苏打 苏打水 汽水 梳打 | soda
+    - 气泡水 气泡 | sparkling water
+    - 可乐 | cola
+    - 雪碧 | Sprite
+- role: drink
+  cues: "alcohol"
+  entries:
+    - 酒 酒水 | liquor
+    - 啤酒 啤 | beer | ~gluten
+    - 扎啤 生啤 鲜啤 | draft beer | ~gluten
+    - 精酿 精酿啤酒 | craft beer | ~gluten
+    - 黑啤 | dark beer | ~gluten
+    - 白啤 | wheat beer | gluten
+    - 白酒 烧酒 | baijiu liquor | ?gluten
+    - 红酒 红葡萄酒 干红 | red wine
+    - 葡萄酒 | wine
+    - 白葡萄酒 干白 | white wine
+    - 米酒 | rice wine
+    - 清酒 | sake
+    - 果酒 | fruit wine
+    - 梅酒 梅子酒 青梅酒 | plum wine
+    - 香槟 起泡酒 | sparkling wine
+    - 鸡尾酒 | cocktail
+    - 威士忌 | whisky
+    - 白兰地 | brandy
+    - 伏特加 | vodka
+    - 朗姆 朗姆酒 | rum
+    - 金酒 | gin
+    - 龙舌兰 | tequila
+    - 莫吉托 莫希托 | mojito
+    - 百利甜 | Baileys | ~dairy

@@ -1,0 +1,233 @@
+# Meat, poultry and their parts. Model-written.
+# Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
+- role: animal
+  cues: "pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 猪 猪肉 大肉 豚 豚肉 | pork
+    - 黑猪 黑猪肉 黑毛猪 黑豚 | black pork
+    - 土猪 土猪肉 | farm pork
+    - 乳猪 | suckling pig
+    - 野猪 | wild boar
+- role: protein
+  cues: "pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 五花肉 五花 猪五花 三层肉 花肉 花腩 腩肉 五花腩 | pork belly
+    - 猪蹄 猪手 猪脚 蹄花 猪爪 元蹄 | pork trotter(s)
+    - 肘子 肘 猪肘 蹄膀 蹄髈 肘花 圆蹄 | pork knuckle
+    - 猪耳 猪耳朵 耳朵 耳丝 耳片 顺风 顺风耳 耳叶 | pig ear(s)
+    - 猪头肉 猪脸 拱嘴 | pig head meat
+    - 猪颈肉 松板肉 松阪肉 松阪猪 | pork neck
+    - 梅花肉 梅肉 梅头肉 前腿肉 | pork shoulder
+    - 猪扒 猪排 大排 | pork chop | ?egg
+    - 猪红 猪血 血旺 旺子 | pork blood curd | blood
+    - 血肠 米血 猪血糕 | blood sausage | blood
+    - 猪润 猪肝 | pork liver
+    - 猪肚 | pork tripe
+    - 肥肠 大肠 猪大肠 肠头 粉肠 生肠 小肠 | pork intestine(s)
+    - 腰花 猪腰 腰片 | pork kidney
+    - 脑花 猪脑 | pork brain
+    - 猪杂 猪什 下水 | pork offal
+    - 猪油 大油 荤油 | lard
+    - 油渣 猪油渣 脂渣 | pork crackling(s)
+    - 肉皮 猪皮 皮肚 | pork rind
+    - 皮冻 肉皮冻 猪皮冻 | pork aspic
+    - 叉烧 叉烧肉 | char siu pork | ~soy ~gluten ~alcohol ?honey ?shellfish
+    - 烧肉 烧腩 烧腩仔 | crispy roast pork
+    - 扣肉 | steamed pork belly | ~soy ~gluten ~alcohol
+    - 白肉 | sliced boiled pork
+    - 酥肉 | crispy fried pork | ~egg ~gluten
+    - 咸肉 | salted pork
+    - 腊肉 腊猪肉 | cured pork
+    - 腊肠 腊味肠 广式腊肠 | Chinese sausage | ~alcohol
+    - 猪骨 筒骨 大骨 棒骨 筒子骨 大骨头 骨棒 龙骨 脊骨 扇骨 大棒骨 | pork bone(s)
+- role: protein
+  cues: "meat ~pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 瘦肉 精肉 | lean pork
+    - 肥肉 | fatty pork
+    - 鲜肉 | pork
+    - 卤肉 | braised pork | ~soy ~gluten ~alcohol
+    - 酱肉 | soy-braised pork | ~soy ~gluten
+    - 熏肉 烟熏肉 | smoked pork
+    - 烤肉 | grilled meat | ?beef ?sesame
+    - 臊子 哨子 绍子 肉臊 肉燥 | minced pork | ~soy ~gluten
+    - 肉酱 | meat sauce | ?beef
+    - 杂酱 炸酱 | minced pork sauce | ~soy ~gluten
+    - 腊味 | cured meat(s) | ~alcohol
+    - 烧腊 烧味 | Cantonese roast meat(s) | ~soy ~gluten
+    - 卤味 卤菜 卤货 | soy-braised meat(s) | ~soy ~gluten ?beef
+    - 贡丸 | pork ball(s)
+    - 丸子 圆子 | meatball(s) | ?egg ?beef
+    - 黄喉 | aorta | ?beef
+    - 脆骨 软骨 月牙骨 | cartilage
+    - 蹄筋 | tendon(s) | ?beef
+    - 杂碎 | offal | ?beef
+    - 肉松 | pork floss | ~soy ?fish
+    - 荤 荤菜 | meat dish(es) | ?beef
+- role: protein
+  cues: "meat ~pork"
+  seasoning: "?soy ?gluten"
+  entries:
+    - 火腿 云腿 金华火腿 宣威火腿 火腿片 | ham
+    - 火腿肠 王中王 | ham sausage | ?soy
+    - 培根 烟肉 烟熏培根 | bacon
+    - 香肠 肉肠 红肠 肠仔 脆皮肠 亲亲肠 台湾肠 | sausage(s)
+    - 烤肠 | grilled sausage
+    - 淀粉肠 | starch sausage | ~soy
+    - 午餐肉 餐肉 | luncheon meat
+    - 萨拉米 莎乐美 意式香肠 | salami | ?beef
+- role: animal
+  cues: "beef"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 牛 牛肉 | beef
+    - 黄牛 黄牛肉 | yellow beef
+    - 牦牛 牦牛肉 | yak
+    - 和牛 | Wagyu beef
+    - 安格斯 安格斯牛 安格斯牛肉 | Angus beef
+    - 小牛 小牛肉 牛仔肉 | veal
+- role: protein
+  cues: "beef"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 肥牛 肥牛片 | sliced fatty beef
+    - 肥牛卷 牛肉卷 | beef roll(s)
+    - 雪花牛 雪花牛肉 雪花肥牛 | marbled beef
+    - 牛腩 坑腩 | beef brisket
+    - 牛腱 牛腱子 牛展 腱子肉 腱子 金钱腱 | beef shank
+    - 牛柳 | beef tenderloin | ?egg ?shellfish
+    - 牛仔骨 牛小排 | beef short rib(s)
+    - 牛肋条 牛肋 肋条 | beef rib finger(s)
+    - 牛筋 牛蹄筋 板筋 牛板筋 | beef tendon
+    - 毛肚 牛肚 千层肚 金钱肚 | beef tripe
+    - 百叶肚 牛百叶 牛柏叶 | beef omasum
+    - 牛杂 | beef offal
+    - 牛尾 | oxtail
+    - 牛鞭 | beef pizzle
+    - 牛丸 牛肉丸 牛筋丸 | beef ball(s) | ?pork
+    - 吊龙 | beef loin
+    - 匙柄 匙仁 上脑 | beef chuck
+    - 胸口油 胸口捞 | brisket fat
+    - 牛肉干 干巴 | beef jerky
+    - 牛油 | beef tallow or butter | ?dairy
+- role: animal
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 鸡 鸡肉 | chicken
+    - 土鸡 走地鸡 柴鸡 笨鸡 草鸡 跑山鸡 散养鸡 | free-range chicken
+    - 仔鸡 子鸡 童子鸡 小鸡 嫩鸡 | spring chicken
+    - 公鸡 小公鸡 | rooster
+    - 老鸡 老母鸡 母鸡 | hen
+    - 乌鸡 竹丝鸡 乌骨鸡 | black chicken
+    - 三黄鸡 清远鸡 | yellow chicken
+    - 火鸡 | turkey
+    - 鸭 鸭肉 鸭子 老鸭 仔鸭 水鸭 麻鸭 番鸭 | duck
+    - 鹅 鹅肉 大鹅 老鹅 狮头鹅 | goose
+    - 鸽 鸽子 老鸽 | pigeon
+    - 乳鸽 | squab
+    - 鹌鹑 | quail
+    - 羊 羊肉 羔羊 滩羊 肥羊 | lamb
+    - 山羊 黑山羊 | goat
+    - 兔 兔肉 兔子 仔兔 | rabbit
+    - 驴 驴肉 | donkey
+    - 马肉 | horse meat
+    - 狗肉 香肉 | dog meat
+    - 鹿 鹿肉 | venison
+    - 骆驼 驼肉 | camel
+    - 蛇 蛇肉 水蛇 | snake
+    - 蛙 田鸡 石蛙 美蛙 | frog
+    - 牛蛙 | bullfrog
+    - 甲鱼 水鱼 鳖 团鱼 | soft-shell turtle
+    - 鳄鱼 | crocodile
+- role: protein
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 滑鸡 | tender chicken | ?shellfish
+    - 凤爪 鸡爪 鸡脚 鸡爪子 | chicken feet
+    - 鸡翅 鸡翼 翅中 鸡翅中 鸡中翅 中翅 鸡中翼 全翅 凤翼 鸡翅膀 | chicken wing(s)
+    - 翅尖 鸡翅尖 | chicken wing tip(s)
+    - 翅根 鸡翅根 | chicken drumette(s)
+    - 鸡腿 琵琶腿 鸡髀 手枪腿 | chicken leg(s)
+    - 鸡腿肉 | chicken thigh
+    - 鸡胸 鸡胸肉 鸡脯 鸡脯肉 | chicken breast
+    - 鸡柳 | chicken strip(s) | ?egg
+    - 鸡排 鸡扒 | chicken cutlet | ?egg
+    - 鸡杂 | chicken giblet(s)
+    - 鸡架 | chicken frame
+    - 掌中宝 鸡脆骨 鸡软骨 | chicken cartilage
+    - 骨肉相连 | chicken and cartilage skewer(s)
+    - 郡肝 菌肝 郡花 | gizzard(s)
+    - 鸭掌 | duck feet
+    - 鹅掌 | goose feet
+    - 鹅肝 | goose liver
+    - 鸭血 | duck blood curd | blood ?pork
+    - 鸡血 | chicken blood curd | blood
+    - 羊血 | lamb blood curd | blood
+    - 血 血豆腐 红豆腐 | blood curd | blood ?pork
+    - 羊排 | lamb chop(s)
+    - 羊蝎子 | lamb spine
+    - 羊杂 羊杂碎 | lamb offal
+    - 羊肉卷 肥羊卷 羔羊卷 | sliced lamb roll(s)
+    - 羊油 | lamb fat
+    - 蚕蛹 | silkworm pupae | ?shellfish
+    - 蜂蛹 | bee pupae | ?shellfish
+    - 知了 金蝉 知了猴 | cicada(s) | ?shellfish
+    - 蚂蚱 | grasshopper(s) | ?shellfish
+    - 蝎子 | scorpion(s) | ?shellfish
+- role: ingredient
+  cues: "meat"
+  entries:
+    - 鸡精 鸡粉 鸡汁 | chicken seasoning | ?egg
+    - 高汤 骨汤 老汤 肉汤 大骨汤 | bone broth | ~pork
+    - 明胶 吉利丁 | gelatin | ?pork ?beef
+    - 雪蛤 | snow frog jelly
+    - 阿胶 | donkey-hide gelatin
+- role: part
+  cues: "meat ~pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 肉 | _ / pork
+    - 肉块 | _ chunk(s) / pork chunk(s)
+    - 排骨 小排 肋排 仔排 子排 精排 肉排 寸骨 排条 | _ rib(s) / pork rib(s)
+    - 骨 骨头 | _ bone(s) / pork rib(s)
+    - 肝 肝尖 | _ liver / pork liver
+    - 肚 肚丝 肚条 肚片 肚尖 | _ tripe / pork tripe | ?beef
+    - 肠 | _ intestine(s) / sausage
+    - 腰 腰子 | _ kidney / kidney
+    - 肺 | _ lung / pork lung
+    - 舌 口条 脷 | _ tongue / tongue | ?beef
+    - 蹄 | _ trotter(s) / trotter(s)
+    - 腩 | _ belly / brisket | ?beef
+    - 脑 | _ brain / brain
+    - 筋 | _ tendon / tendon | ?beef
+- role: part
+  cues: "meat ~pork"
+  seasoning: "?soy ?gluten ?alcohol ?egg"
+  entries:
+    - 肉丝 | shredded _ / shredded pork
+    - 肉片 | sliced _ / sliced pork
+    - 肉丁 肉粒 | diced _ / diced pork
+    - 肉末 肉沫 肉碎 肉糜 肉馅 | minced _ / minced pork
+    - 肉丸 肉圆 肉丸子 | _ meatball(s) / pork meatball(s)
+    - 肉饼 | _ patty / pork patty
+    - 肉段 | _ piece(s) / battered pork
+    - 里脊 里脊肉 | _ tenderloin / pork tenderloin
+- role: part
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 肉串 | _ skewer(s) / meat skewer(s) | ?pork ?beef
+    - 翅 翼 翅膀 | _ wing(s) / chicken wing(s)
+    - 腿 | _ leg(s) / leg meat | ?pork
+    - 爪 脚 掌 | _ feet / feet | ?pork
+    - 胗 肫 肾 | _ gizzard(s) / gizzard(s)
+    - 脖 脖子 颈 | _ neck / neck
+    - 胸 胸肉 | _ breast / breast meat
+    - 锁骨 | _ collarbone / duck collarbone
+    - 下巴 | _ jaw / duck jaw
+    - 骨髓 | _ marrow / bone marrow | ?beef ?pork

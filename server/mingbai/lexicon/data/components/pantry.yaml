@@ -1,0 +1,191 @@
+# Fruit, nuts, grains, dairy, sweets and condiments. Model-written.
+# Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
+- role: ingredient
+  entries:
+    - 水果 果 鲜果 果肉 果粒 杂果 | fruit
+    - 苹果 青苹果 | apple
+    - 梨 雪梨 鸭梨 秋梨 凤水梨 | pear
+    - 桃 桃子 蜜桃 水蜜桃 白桃 黄桃 桃桃 | peach
+    - 杏 | apricot
+    - 李子 西梅 梅 梅子 话梅 青梅 乌梅 酸梅 | plum
+    - 杨梅 | bayberry
+    - 樱桃 车厘子 | cherry
+    - 草莓 士多啤梨 | strawberry
+    - 蓝莓 | blueberry
+    - 树莓 覆盆子 | raspberry
+    - 蔓越莓 | cranberry
+    - 莓 莓果 莓莓 浆果 | berry
+    - 桑葚 桑椹 | mulberry
+    - 黑加仑 | blackcurrant
+    - 葡萄 提子 红提 | grape
+    - 青提 | green grape
+    - 葡萄干 | raisin(s)
+    - 橙 橙子 香橙 鲜橙 柳橙 柳丁 甜橙 | orange
+    - 橘 橘子 桔 桔子 柑 柑橘 蜜桔 | tangerine
+    - 金桔 金橘 | kumquat
+    - 柚 柚子 蜜柚 | pomelo
+    - 西柚 葡萄柚 红柚 | grapefruit
+    - 柠檬 柠 鲜柠 香柠 | lemon
+    - 青柠 青柠檬 莱姆 | lime
+    - 香蕉 | banana
+    - 芒果 芒 芒芒 香芒 | mango
+    - 菠萝 凤梨 | pineapple
+    - 菠萝蜜 | jackfruit
+    - 西瓜 | watermelon
+    - 哈密瓜 蜜瓜 香瓜 甜瓜 | cantaloupe
+    - 木瓜 | papaya
+    - 猕猴桃 奇异果 | kiwi
+    - 火龙果 | dragon fruit
+    - 百香果 百香 | passion fruit
+    - 荔枝 | lychee
+    - 龙眼 桂圆 | longan
+    - 榴莲 榴梿 | durian
+    - 山竹 | mangosteen
+    - 石榴 | pomegranate
+    - 芭乐 番石榴 | guava
+    - 杨桃 | star fruit
+    - 枇杷 | loquat
+    - 柿子 | persimmon
+    - 无花果 | fig
+    - 山楂 | hawthorn
+    - 甘蔗 竹蔗 | sugarcane
+    - 油柑 | Indian gooseberry
+    - 黄皮 | wampee
+    - 沙棘 | sea buckthorn
+    - 牛油果 鳄梨 酪梨 | avocado
+    - 橄榄 | olive(s)
+    - 椰子 椰 生椰 椰肉 椰青 椰蓉 椰丝 | coconut
+    - 椰浆 椰乳 厚椰 厚椰乳 | coconut milk
+    - 椰果 | coconut jelly
+    - 红枣 枣 大枣 蜜枣 枣泥 | red date(s)
+    - 枸杞 杞子 | goji berry(ies)
+    - 莲子 莲蓉 | lotus seed(s)
+    - 银耳 雪耳 | snow fungus
+    - 桃胶 | peach gum
+    - 燕窝 | bird's nest
+    - 芦荟 | aloe
+    - 白果 银杏 | ginkgo nut(s)
+    - 瓜子 葵花籽 | sunflower seed(s)
+    - 南瓜籽 | pumpkin seed(s)
+    - 奇亚籽 | chia seed(s)
+    - 红豆 赤豆 蜜豆 小豆 | red bean(s)
+    - 豆沙 红豆沙 | red bean paste
+    - 绿豆 | mung bean(s)
+    - 芋泥 | taro paste | ?dairy
+    - 芋圆 | taro ball(s)
+    - 珍珠 波霸 粉圆 波波 啵啵 | boba
+    - 西米 | sago
+    - 仙草 | grass jelly
+    - 寒天 爱玉 茶冻 脆波波 | jelly
+    - 爆爆珠 | popping boba
+    - 桂花 | osmanthus
+    - 玫瑰 玫瑰花 | rose
+    - 茉莉 茉莉花 茉香 | jasmine
+    - 菊花 杭白菊 胎菊 | chrysanthemum
+    - 樱花 | cherry blossom
+    - 洛神花 | hibiscus
+    - 栀子 | gardenia
+    - 金银花 | honeysuckle
+    - 罗汉果 | monk fruit
+    - 陈皮 | dried tangerine peel
+    - 人参 参 花旗参 党参 | ginseng
+    - 当归 | angelica root
+    - 黄芪 | astragalus
+    - 天麻 | gastrodia root
+    - 茯苓 | poria
+    - 石斛 | dendrobium
+    - 川贝 | fritillary bulb
+    - 香草 | vanilla
+    - 肉桂 桂皮 | cinnamon
+    - 肉豆蔻 豆蔻 | nutmeg
+    - 八角 | star anise
+    - 抹茶 | matcha
+    - 可可 可可粉 | cocoa | ?dairy
+    - 糖 白糖 砂糖 白砂糖 蔗糖 | sugar
+    - 冰糖 | rock sugar
+    - 红糖 黑糖 | brown sugar
+    - 焦糖 | caramel | ?dairy
+    - 麦芽糖 糖浆 | syrup
+    - 果酱 | jam
+    - 盐 食盐 食用盐 | salt
+    - 海盐 | sea salt
+    - 醋 陈醋 香醋 米醋 | vinegar | ?gluten
+    - 胡椒 胡椒粉 白胡椒 | pepper
+    - 花椒 | Sichuan pepper
+    - 味精 | MSG
+    - 油 | oil
+    - 植物油 食用油 调和油 色拉油 | vegetable oil | ?soy ?peanut
+    - 菜籽油 | rapeseed oil
+    - 橄榄油 | olive oil
+    - 淀粉 生粉 玉米淀粉 木薯粉 | starch
+    - 米 大米 香米 稻米 | rice
+    - 糯米 江米 糯米粉 | sticky rice
+    - 黑米 紫米 血糯米 | black rice
+    - 糙米 | brown rice
+    - 小米 黄米 | millet
+    - 薏米 薏仁 | Job's tears
+    - 藜麦 | quinoa
+    - 高粱 | sorghum
+    - 玉米面 玉米粉 棒子面 | cornmeal
+    - 荞麦 | buckwheat | ?gluten
+    - 杂粮 五谷 粗粮 谷物 | multigrain | ~gluten
+    - 燕麦 麦片 燕麦片 | oat(s) | ~gluten
+    - 燕麦奶 | oat milk | ~gluten
+    - 面粉 小麦 小麦粉 全麦 麦 麦香 澄粉 | wheat | gluten
+    - 大麦 青稞 麦芽 | barley | gluten
+    - 黑麦 | rye | gluten
+    - 面包糠 面包屑 | breadcrumbs | gluten
+    - 薄脆 馓子 | fried dough crisp(s) | ~gluten
+    - 奥利奥 | Oreo | ~gluten ~soy ?dairy
+    - 巧克力 朱古力 生巧 黑巧 | chocolate | ~dairy ?soy ?tree_nut
+    - 蜂蜜 蜜糖 蜂王浆 | honey | honey
+    - 花生 花生米 花仁 花生仁 落花生 长生果 花生碎 | peanut(s) | peanut
+    - 花生酱 | peanut butter | peanut
+    - 花生油 | peanut oil | peanut
+    - 芝麻 白芝麻 | sesame | sesame
+    - 黑芝麻 | black sesame | sesame
+    - 香油 芝麻油 麻油 | sesame oil | sesame
+    - 芝麻酱 | sesame paste | sesame ?peanut
+    - 果仁 五仁 干果 | mixed nut(s) | tree_nut ~peanut ?sesame
+    - 酱油 生抽 老抽 酿造酱油 | soy sauce | soy ~gluten
+    - 豆油 大豆油 | soybean oil | soy
+    - 豆瓣酱 郫县豆瓣 | chili bean paste | ~soy ~gluten spicy
+    - 甜面酱 面酱 | sweet bean sauce | gluten ~soy
+    - 黄豆酱 大酱 黄酱 豆酱 | soybean paste | soy ~gluten
+    - 味噌 味增 | miso | soy ?gluten ?fish
+    - 腐乳 豆腐乳 南乳 | fermented tofu | soy ?alcohol ?gluten
+    - 鱼露 | fish sauce | fish
+    - 番茄酱 | ketchup
+    - 辣椒酱 辣酱 | chili sauce | spicy ?soy ?gluten
+    - 辣椒油 油辣子 | chili oil | spicy ?sesame ?peanut
+    - 蛋黄酱 美乃滋 沙拉酱 千岛酱 | mayonnaise | ~egg ?soy
+    - 蘸料 调料 小料 酱料 蘸水 油碟 味碟 干碟 蘸酱 | dipping sauce | ~soy ~gluten ~sesame ?peanut ?shellfish ?spicy
+    - 料酒 黄酒 绍酒 绍兴酒 | rice wine | alcohol ?gluten
+    - 酒酿 醪糟 甜酒 | fermented rice | alcohol
+    - 酒精 食用酒精 | alcohol | alcohol
+- role: ingredient
+  cues: "tree_nut"
+  entries:
+    - 坚果 树坚果 | nut(s) | ?peanut
+    - 核桃 核桃仁 桃仁 胡桃 | walnut(s)
+    - 腰果 | cashew(s)
+    - 杏仁 巴旦木 扁桃仁 | almond(s)
+    - 松子 松仁 | pine nut(s)
+    - 榛子 榛果 | hazelnut(s)
+    - 开心果 | pistachio(s)
+    - 夏威夷果 夏果 | macadamia(s)
+    - 碧根果 山核桃 | pecan(s)
+    - 板栗 栗子 栗 | chestnut(s)
+- role: ingredient
+  cues: "dairy"
+  entries:
+    - 奶油 忌廉 淡奶油 鲜奶油 稀奶油 | cream
+    - 黄油 | butter
+    - 芝士 奶酪 起司 乳酪 干酪 起士 马苏里拉 芝芝 | cheese
+    - 炼乳 炼奶 | condensed milk
+    - 奶盖 奶霜 雪顶 | milk foam
+    - 奶粉 乳粉 乳清 乳清粉 乳制品 奶制品 乳糖 酪蛋白 乳 生牛乳 | milk
+    - 植脂末 奶精 | creamer
+    - 奶黄 流沙 卡仕达 吉士 | custard | ~egg
+    - 奶皮 奶皮子 奶豆腐 乳扇 乳饼 | milk curd
+    - 酥油 | yak butter

@@ -1,0 +1,212 @@
+# Methods, flavors, sauces and cuts. Model-written.
+# Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
+- role: method
+  seasoning: "~soy ~gluten ?shellfish ?meat"
+  entries:
+    - 炒 现炒 生炒 快炒 热炒 | stir-fried
+- role: method
+  cues: "~soy ~gluten"
+  entries:
+    - 小炒 | stir-fried | ~spicy ?shellfish ?pork
+    - 爆 爆炒 火爆 生爆 油爆 炝炒 | quick-fried | ?alcohol ?shellfish ?spicy
+    - 滑炒 滑溜 溜 熘 | sautéed | ?egg ?alcohol
+    - 焦溜 焦熘 | crisp-fried _ in sauce | ?egg
+    - 干煸 煸 | dry-fried | ~spicy ?pork ?alcohol
+    - 干炒 | dry-fried | ?shellfish
+    - 干锅 | dry pot | ~spicy ?pork ?alcohol ?shellfish ?sesame
+    - 铁板 | sizzling | ?shellfish ?sesame
+    - 红烧 | braised _ in soy sauce | ~alcohol ?shellfish
+    - 红焖 黄焖 焖 焖烧 | braised | ~alcohol ?shellfish
+    - 油焖 | oil-braised | ?alcohol
+    - 烧 家烧 烧制 㸆 | braised | ?alcohol ?shellfish
+    - 干烧 | dry-braised | ~spicy ~alcohol ?pork
+    - 酱烧 酱焖 | soy-braised | ?alcohol
+    - 酱爆 | stir-fried _ in bean sauce | ?alcohol ?sesame
+    - 葱爆 | stir-fried _ with scallions | ~alcohol ?sesame
+    - 葱烧 | braised _ with scallions | ~alcohol ?shellfish
+    - 芫爆 | stir-fried _ with cilantro | ~alcohol ?sesame
+    - 卤 卤水 卤制 卤汁 现卤 老卤 卤香 | soy-braised | ~alcohol ?meat
+    - 水煮 | poached _ in chili oil | ~spicy ?alcohol ?egg ?sesame
+    - 回锅 | twice-cooked | ~spicy ~pork ?alcohol
+    - 啫啫 生啫 啫 | sizzling clay pot | ~alcohol ~shellfish ?peanut ?sesame
+    - 粉蒸 | steamed _ with rice flour | ~alcohol ?spicy
+    - 白灼 | blanched | ?shellfish ?alcohol
+    - 凉拌 冷拌 拌 生拌 手拍 | cold | ~sesame ?peanut ?spicy ?shellfish
+    - 炝 炝拌 | chili-tossed | ~spicy ?sesame
+    - 油泼 | hot oil-splashed | ~spicy ?sesame
+    - 油淋 | _ with hot oil and soy sauce | ?shellfish
+    - 冒 | spicy poached | ~spicy ?beef ?sesame ?peanut
+    - 生腌 | raw marinated | ~alcohol ?fish ?spicy
+    - 三杯 | three-cup | ~alcohol ~sesame
+    - 照烧 | teriyaki | ~alcohol ?honey ?sesame
+    - 蒲烧 | kabayaki-glazed | ~alcohol ?sesame
+    - 地锅 铁锅 铁锅炖 柴火 | iron pot | ?alcohol ?pork
+- role: method
+  entries:
+    - 清炒 素炒 | stir-fried | ?meat ?shellfish ?soy ?gluten
+    - 蒸 现蒸 笼仔 笼蒸 | steamed
+    - 清蒸 | steamed | ~soy ~gluten ?alcohol
+    - 炖 煨 慢炖 熬 焗炖 | stewed | ?soy ?gluten ?alcohol ?meat
+    - 清炖 | stewed _ in clear broth | ?alcohol
+    - 烩 | braised | ?soy ?gluten ?meat
+    - 煮 白煮 清水 白水 汆 氽 烫 焯 灼 | boiled
+    - 涮 | instant-boiled | ?sesame ?peanut
+    - 煎 香煎 干煎 生煎制 | pan-fried
+    - 炸 油炸 现炸 香炸 | deep-fried | ?gluten ?egg
+    - 干炸 酥炸 脆炸 软炸 | crispy fried | ~gluten ~egg
+    - 香酥 酥脆 脆皮 香脆 | crispy | ?gluten ?egg
+    - 吉列 | breaded | ~gluten ~egg
+    - 锅塌 | egg-battered | egg ~gluten ?soy
+    - 烤 现烤 烘烤 香烤 烘 | roasted
+    - 炭烤 碳烤 炭烧 碳烧 烧烤 炙烤 炙 火炙 炭火 | grilled | ?soy ?gluten ?sesame ?spicy
+    - 焗 | baked | ?dairy
+    - 盐焗 | salt-baked | ?sesame
+    - 熏 烟熏 | smoked
+    - 腌 腌制 渍 | pickled
+    - 腊 风干 | cured
+    - 醉 酒醉 熟醉 | drunken | alcohol ~soy ~gluten
+    - 糟 香糟 糟卤 糟溜 糟熘 | _ in rice wine sauce | alcohol ?gluten
+    - 白切 白斩 | poached | ?soy ?gluten ?sesame
+    - 盐水 | salted | ?alcohol
+    - 手撕 | hand-torn
+    - 手抓 | hand-held
+    - 酿 | stuffed | ?pork
+    - 拔丝 | candied | ?egg ?gluten
+    - 砂锅 沙锅 瓦煲 瓦罐 土钵 | clay pot | ?soy ?gluten ?meat
+    - 石锅 | stone pot | ?soy ?gluten ?sesame
+    - 汽锅 | steam pot
+    - 锡纸 | foil-baked | ?soy ?gluten ?shellfish
+    - 纸包 | paper-wrapped | ?soy ?gluten
+    - 竹筒 | bamboo tube
+    - 木桶 | wooden bucket
+    - 虎皮 | blistered | ~soy ~gluten
+    - 冰镇 | chilled
+    - 鲜榨 现榨 | freshly squeezed
+    - 现磨 | freshly ground
+    - 手打 | hand-pounded
+    - 手擀 | hand-rolled
+    - 手冲 | pour-over
+    - 冷萃 冷泡 | cold brew
+- role: flavor
+  cues: "~soy ~gluten"
+  entries:
+    - 鱼香 | _ in spicy garlic sauce | ~spicy ?pork ?alcohol
+    - 宫保 宫爆 | kung pao | ~peanut ~spicy ~alcohol ?tree_nut
+    - 麻婆 | mapo | ~spicy ~pork ?beef
+    - 麻辣 | spicy Sichuan | spicy ?sesame ?peanut
+    - 香辣 鲜辣 辣炒 辣爆 劲辣 | spicy | spicy ?sesame ?peanut
+    - 酸辣 | hot and sour | spicy ?sesame
+    - 糊辣 煳辣 | _ with scorched chilies | spicy ?peanut
+    - 红油 | _ in chili oil | spicy ~sesame ?peanut
+    - 口水 | mouthwatering _ in chili sauce | ~spicy ~sesame ~peanut
+    - 怪味 棒棒 | _ in spicy sesame sauce | ~spicy ~sesame ~peanut
+    - 椒麻 | _ in Sichuan pepper sauce | ~spicy ?sesame
+    - 藤椒 青花椒 | _ with green Sichuan pepper | ~spicy
+    - 泡椒 | _ with pickled chilies | spicy ?alcohol
+    - 剁椒 | _ with chopped chilies | spicy ?alcohol ?shellfish
+    - 双椒 | _ with two peppers | spicy
+    - 擂椒 烧椒 | _ with charred chilies | spicy ?sesame
+    - 糖醋 酸甜 | sweet and sour | ?sesame ?alcohol
+    - 咕噜 咕咾 古老 | sweet and sour | ~egg
+    - 醋溜 醋熘 | stir-fried _ with vinegar | ?spicy
+    - 老醋 | _ in aged vinegar | ?sesame ?peanut
+    - 蚝油 蚝皇 | _ in oyster sauce | shellfish
+    - 鲍汁 | _ in abalone sauce | shellfish ~meat ?pork
+    - 豉汁 豆豉 豉椒 | _ in black bean sauce | soy ?shellfish ?alcohol
+    - 豉油 豉油皇 | _ in soy sauce | soy
+    - 酱香 酱汁 酱味 浓汁 | _ in savory sauce | ?alcohol ?shellfish
+    - 京酱 | _ in sweet bean sauce | ?alcohol
+    - 豆瓣 | _ in chili bean sauce | ~spicy
+    - 黑椒 黑胡椒 | black pepper | ?shellfish ?dairy
+    - 沙茶 | _ in shacha sauce | ~fish ~shellfish ~peanut ?sesame
+    - 沙爹 沙嗲 | satay | ~peanut ?shellfish ?fish
+    - xo酱 xo | _ in XO sauce | ~shellfish ~pork ~spicy
+    - 海鲜酱 | _ in hoisin sauce | ?sesame ?shellfish
+    - 捞汁 | _ in chilled spicy dressing | ~shellfish ~spicy ?sesame ?fish
+    - 葱油 | _ with scallion oil | ?pork
+    - 姜葱 葱姜 | _ with ginger and scallions | ?alcohol ?shellfish
+    - 蜜汁 | honey-glazed | ~honey ?alcohol ?sesame
+    - 烧汁 | _ in barbecue sauce | ?alcohol
+    - 五香 | five-spice
+    - 十三香 | thirteen-spice | ?spicy ?alcohol
+    - 老干妈 | _ with chili crisp | spicy ?peanut
+    - 奥尔良 新奥尔良 | New Orleans-style | ?honey ?spicy
+    - 蒜泥 | _ with garlic sauce | ?sesame ?spicy
+    - 麻酱 | _ with sesame sauce | sesame ~peanut
+    - 油醋 油醋汁 和风汁 | _ with vinaigrette | ?sesame
+- role: flavor
+  entries:
+    - 蒜蓉 蒜茸 | _ with garlic | ?soy ?gluten ?shellfish
+    - 蒜香 金蒜 | garlic | ?soy ?gluten
+    - 葱香 | scallion
+    - 姜汁 | ginger
+    - 辣 辣味 辣的 | spicy | spicy
+    - 麻 麻香 | numbing | ?sesame ~spicy
+    - 甜辣 | sweet and spicy | spicy ?soy ?gluten
+    - 椒盐 | salt and pepper | ?egg ?gluten
+    - 孜然 | cumin | ~spicy ?sesame
+    - 咖喱 咖哩 | curry | ~spicy ?gluten ?dairy ?peanut
+    - 避风塘 | typhoon shelter _ with fried garlic | ~gluten ?spicy ?egg ?soy
+    - 金沙 | _ with salted egg yolk | ~egg ?dairy
+    - 芙蓉 | _ with egg white | ~egg
+    - 上汤 | _ in superior broth | ~meat ~pork ~egg ?shellfish
+    - 清汤 | _ in clear broth | ~meat ?pork
+    - 浓汤 白汤 奶汤 | _ in rich broth | ~meat ?pork ?dairy
+    - 金汤 | _ in golden broth | ~meat ~spicy
+    - 红汤 | _ in spicy broth | ~spicy ~meat ~soy ~gluten ?beef
+    - 酸汤 | _ in sour broth | ~spicy ?meat ?fish
+    - 原汤 原汁 | _ in its own broth | ?meat
+    - 冬阴功 冬阴 | tom yum | ~shellfish ~fish ~spicy ?dairy
+    - 茄汁 | _ in tomato sauce
+    - 白汁 白酱 | _ in cream sauce | ~dairy ~gluten
+    - 青酱 | pesto | ~tree_nut ~dairy
+    - 芥末 芥辣 山葵 | wasabi | ~spicy ?soy ?gluten
+    - 奶香 | milky | dairy
+    - 椰香 | coconut
+    - 荷香 | lotus leaf
+    - 茶香 | tea-scented
+    - 酒香 | wine-scented | alcohol
+    - 花雕 | _ in Huadiao wine | alcohol ?gluten
+    - 橙汁味 橙香 | orange
+    - 药膳 | herbal | ?alcohol
+    - 腐乳汁 | _ in fermented tofu sauce | soy ?alcohol
+    - 香料 | spiced
+- role: cut
+  seasoning: "?egg"
+  entries:
+    - 丝 | shredded _ / shreds
+    - 片 | sliced _ / slices
+    - 丁 粒 | diced _
+    - 球 | _ ball(s) / ball(s)
+    - 丸 | _ ball(s) / ball(s) | ?egg ?pork ?fish
+    - 滑 | _ paste
+    - 柳 | _ strip(s)
+    - 排 扒 | _ steak / cutlet | ?meat
+- role: cut
+  entries:
+    - 块 段 | _ chunk(s)
+    - 条 | _ strip(s)
+    - 末 碎 沫 蓉 茸 | minced _
+    - 泥 | mashed _
+    - 干 | dried _
+    - 头 | _ head
+    - 尾 | _ tail
+    - 心 | _ heart(s)
+    - 皮 | _ skin
+    - 杂 | _ offal
+    - 根 | _ root
+    - 叶 | _ leaves
+    - 苗 芽 尖 | _ shoot(s)
+    - 花 | _ flower(s)
+    - 仁 | shelled _
+    - 籽 | _ roe
+    - 须 | _ tentacle(s)
+    - 圈 | _ ring(s)
+    - 棒 | _ stick(s)
+    - 架 | _ frame
+    - 夹 盒 合 | stuffed _ fritter(s) | ~gluten ~pork ?egg
+    - 冻 | _ jelly
+    - 酱 | _ sauce / sauce | ?soy ?gluten
+    - 馅 | _ filling
+    - 味 口味 | _
+    - 子 仔 儿 | _

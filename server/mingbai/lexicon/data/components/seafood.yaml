@@ -1,0 +1,142 @@
+# Fish, crustaceans and mollusks. Model-written.
+# Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
+- role: animal
+  cues: "fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 鱼 鱼肉 鲜鱼 活鱼 河鱼 海鱼 江鱼 鱼儿 | fish
+    - 草鱼 鲩鱼 皖鱼 脆肉鲩 鲩 | grass carp
+    - 鲤鱼 | carp
+    - 鲫鱼 鲫 | crucian carp
+    - 鲢鱼 白鲢 | silver carp
+    - 花鲢 胖头鱼 鳙鱼 雄鱼 | bighead carp
+    - 青鱼 | black carp
+    - 鲮鱼 | dace
+    - 鲈鱼 海鲈鱼 鲈 | sea bass
+    - 鳜鱼 桂鱼 桂花鱼 | mandarin fish
+    - 黑鱼 乌鱼 生鱼 财鱼 | snakehead fish
+    - 鲶鱼 鲇鱼 江团 清江鱼 鮰鱼 塘鲺 | catfish
+    - 黄辣丁 黄骨鱼 昂刺鱼 黄颡鱼 嘎鱼 黄鸭叫 汪刺鱼 | yellow catfish
+    - 武昌鱼 鳊鱼 | bream
+    - 罗非鱼 福寿鱼 吴郭鱼 | tilapia
+    - 黄鱼 黄花鱼 大黄鱼 小黄鱼 | yellow croaker
+    - 带鱼 | ribbonfish
+    - 刀鱼 | knife fish
+    - 鲳鱼 金鲳鱼 平鱼 金鲳 银鲳 | pomfret
+    - 鲅鱼 马鲛鱼 马鲛 青花鱼 鲭鱼 | mackerel
+    - 石斑 石斑鱼 斑鱼 龙趸 老虎斑 青斑 | grouper
+    - 东星斑 | coral trout
+    - 多宝鱼 | turbot
+    - 比目鱼 鲽鱼 偏口鱼 | flounder
+    - 龙利鱼 龙利 | sole
+    - 巴沙鱼 | basa fish
+    - 鳕鱼 银鳕鱼 | cod
+    - 三文鱼 鲑鱼 三文 | salmon
+    - 金枪鱼 吞拿鱼 鲔鱼 吞拿 | tuna
+    - 鳟鱼 虹鳟 虹鳟鱼 | trout
+    - 鲟鱼 | sturgeon
+    - 鲷鱼 鲷 加吉鱼 | sea bream
+    - 秋刀鱼 | Pacific saury
+    - 沙丁鱼 | sardine(s)
+    - 多春鱼 柳叶鱼 | capelin
+    - 凤尾鱼 鳀鱼 | anchovy(ies)
+    - 银鱼 白饭鱼 吻仔鱼 | whitebait
+    - 白鱼 白水鱼 翘嘴鱼 刁子鱼 | whitefish
+    - 鲥鱼 | shad
+    - 虱目鱼 | milkfish
+    - 九肚鱼 豆腐鱼 龙头鱼 | Bombay duck fish
+    - 耗儿鱼 剥皮鱼 马面鱼 | filefish
+    - 笋壳鱼 | marble goby
+    - 河豚 | pufferfish
+    - 鳗鱼 鳗 河鳗 海鳗 白鳝 | eel
+    - 鳝鱼 黄鳝 鳝 长鱼 | swamp eel
+    - 泥鳅 | loach
+- role: protein
+  cues: "fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 鱼片 | fish fillet(s) | ?egg
+    - 鱼柳 鱼排 鱼扒 | fish fillet | ?egg
+    - 鱼头 | fish head
+    - 鱼丸 鱼蛋 鱼圆 | fish ball(s) | ?egg ?pork
+    - 鱼豆腐 | fish tofu | ~soy ?egg
+    - 鱼饼 鱼糕 甜不辣 竹轮 鱼板 | fish cake | ?egg
+    - 鱼肚 花胶 鱼泡 鱼鳔 鱼胶 | fish maw
+    - 鱼翅 | shark fin
+    - 鱼籽 鱼子 飞鱼籽 明太子 | fish roe
+    - 鱼子酱 鱼籽酱 | caviar
+    - 咸鱼 | salted fish
+    - 鱼干 小鱼干 火焙鱼 | dried fish
+    - 杂鱼 小杂鱼 | assorted fish
+    - 木鱼花 柴鱼 鲣鱼 | bonito flakes
+    - 蟹棒 蟹柳 蟹肉棒 蟹足棒 | crab stick(s) | ~shellfish ?egg ?gluten
+- role: animal
+  cues: "shellfish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 虾 鲜虾 虾子 海虾 活虾 白虾 青虾 | shrimp
+    - 大虾 明虾 对虾 基围虾 九节虾 罗氏虾 竹节虾 | prawn(s)
+    - 虎虾 黑虎虾 老虎虾 | tiger prawn(s)
+    - 河虾 小河虾 | river shrimp
+    - 甜虾 北极虾 | sweet shrimp
+    - 龙虾 大龙虾 澳龙 波龙 波士顿龙虾 小青龙 | lobster
+    - 小龙虾 | crayfish
+    - 皮皮虾 濑尿虾 虾蛄 虾爬子 琵琶虾 | mantis shrimp
+    - 蟹 螃蟹 海蟹 河蟹 花蟹 蟳 | crab
+    - 大闸蟹 毛蟹 六月黄 | hairy crab
+    - 梭子蟹 | swimming crab
+    - 青蟹 肉蟹 膏蟹 | mud crab
+    - 帝王蟹 | king crab
+    - 面包蟹 | brown crab
+    - 软壳蟹 | soft-shell crab
+    - 鱿鱼 鲜鱿 鱿 枪乌贼 小管 透抽 中卷 | squid
+    - 墨鱼 乌贼 花枝 目鱼 墨斗鱼 | cuttlefish
+    - 章鱼 八爪鱼 八带 | octopus
+    - 鲍鱼 鲍 鲜鲍 鲍仔 鲍鱼仔 | abalone
+    - 扇贝 带子 元贝 鲜贝 | scallop(s)
+    - 生蚝 蚝 牡蛎 海蛎 海蛎子 蚵仔 蚵 蚝仔 | oyster(s)
+    - 蛤蜊 花甲 花蛤 蛤 蚬 蚬子 文蛤 白蛤 白贝 蛤仔 嘎啦 | clam(s)
+    - 蛏子 蛏 圣子 竹蛏 圣子皇 | razor clam(s)
+    - 青口 青口贝 贻贝 淡菜 海虹 | mussel(s)
+    - 北极贝 | surf clam(s)
+    - 象拔蚌 | geoduck
+    - 蚌 河蚌 | freshwater mussel(s)
+    - 血蛤 毛蚶 蚶 | cockle(s)
+    - 螺 螺蛳 田螺 石螺 螺丝 | river snail(s)
+    - 海螺 花螺 响螺 香螺 角螺 | sea snail(s)
+    - 蜗牛 | snail(s)
+    - 贝 贝类 贝壳 | shellfish
+- role: protein
+  cues: "shellfish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 虾仁 虾球 | shrimp | ?egg
+    - 虾滑 虾胶 | shrimp paste | ?egg ?fish ?pork
+    - 虾丸 | shrimp ball(s) | ?egg ?fish
+    - 虾尾 龙虾尾 小龙虾尾 | crayfish tail(s)
+    - 蟹肉 | crab meat
+    - 蟹黄 蟹粉 蟹膏 秃黄油 | crab roe | ?egg
+    - 蟹籽 蟹子 | crab roe | ~fish
+    - 鱿鱼须 | squid tentacle(s)
+    - 墨鱼仔 目鱼仔 | baby cuttlefish
+    - 海瓜子 | baby clam(s)
+    - 甲壳类 甲壳纲 甲壳 | crustacean(s)
+    - 软体动物 | mollusk(s)
+    - 海鲜 海味 海产 海产品 | seafood | ~fish
+    - 河鲜 | river seafood | ~fish
+- role: protein
+  cues: "?shellfish ?fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 海参 辽参 刺参 | sea cucumber | ~shellfish
+    - 海胆 | sea urchin | ~shellfish
+    - 海蜇 海蜇头 海蜇皮 蜇头 蜇皮 | jellyfish | ?sesame
+    - 海肠 | sea worm(s)
+    - 三鲜 | three delicacies | ~shellfish ~pork ~egg
+- role: ingredient
+  cues: "shellfish"
+  entries:
+    - 虾米 海米 虾皮 开洋 金钩 虾干 樱花虾 | dried shrimp
+    - 虾籽 | shrimp roe
+    - 干贝 瑶柱 | dried scallop
+    - 虾酱 虾膏 | fermented shrimp paste

@@ -1,0 +1,210 @@
+# Vegetables, mushrooms, tofu and eggs. Model-written.
+# Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
+- role: ingredient
+  seasoning: "?soy ?gluten"
+  entries:
+    - 菜 蔬菜 蔬 素菜 | vegetable(s)
+    - 时蔬 时菜 时令蔬菜 | seasonal vegetable(s)
+    - 杂菜 杂蔬 什菜 | mixed vegetable(s)
+    - 青菜 绿叶菜 | green vegetable(s)
+    - 野菜 山野菜 | wild greens
+    - 白菜 大白菜 黄芽白 绍菜 | Chinese cabbage
+    - 小白菜 油菜 上海青 小油菜 青江菜 小青菜 小棠菜 鸡毛菜 奶白菜 瓢儿白 | bok choy
+    - 娃娃菜 | baby cabbage
+    - 包菜 卷心菜 圆白菜 高丽菜 莲花白 莲白 甘蓝 包心菜 大头菜 椰菜 牛心菜 | cabbage
+    - 紫甘蓝 | red cabbage
+    - 羽衣甘蓝 | kale
+    - 菜心 菜苔 菜薹 菜芯 菜胆 | choy sum
+    - 芥兰 芥蓝 | Chinese broccoli
+    - 芥菜 盖菜 | mustard greens
+    - 菠菜 | spinach
+    - 生菜 西生菜 罗马生菜 | lettuce
+    - 油麦菜 莜麦菜 麦菜 凤尾 a菜 | leaf lettuce
+    - 空心菜 通菜 蕹菜 通心菜 藤藤菜 | water spinach
+    - 苋菜 | amaranth greens
+    - 茼蒿 蒿子秆 蒿子杆 皇帝菜 | crown daisy
+    - 芦蒿 藜蒿 | artemisia stem(s)
+    - 荠菜 | shepherd's purse
+    - 马兰头 | Indian aster greens
+    - 西洋菜 | watercress
+    - 木耳菜 | Malabar spinach
+    - 苦菊 苦苣 | endive
+    - 芝麻菜 | arugula
+    - 冰草 | ice plant
+    - 蕨菜 | fiddlehead fern(s)
+    - 香椿 | Chinese toon
+    - 折耳根 鱼腥草 | houttuynia root
+    - 贡菜 | dried celtuce
+    - 儿菜 | mustard bud(s)
+    - 草头 | clover greens
+    - 红薯叶 地瓜叶 番薯叶 苕尖 | sweet potato leaves
+    - 豆苗 豌豆尖 豌豆苗 | pea shoot(s)
+    - 韭菜 韭 | Chinese chive(s)
+    - 韭黄 | yellow chive(s)
+    - 韭菜花 韭苔 | chive stem(s)
+    - 芹菜 西芹 香芹 水芹 芹 | celery
+    - 蒜苗 青蒜 | garlic sprout(s)
+    - 蒜苔 蒜薹 蒜台 蒜心 | garlic scape(s)
+    - 洋葱 圆葱 葱头 | onion(s)
+    - 大葱 京葱 | leek(s)
+    - 西兰花 西蓝花 青花菜 | broccoli
+    - 花菜 菜花 花椰菜 椰菜花 松花菜 | cauliflower
+    - 黄花菜 金针菜 | daylily bud(s)
+    - 茄子 茄 矮瓜 | eggplant
+    - 番茄 西红柿 蕃茄 鲜茄 | tomato(es)
+    - 圣女果 小番茄 | cherry tomato(es)
+    - 青椒 菜椒 圆椒 | green pepper(s)
+    - 彩椒 甜椒 灯笼椒 红椒 | bell pepper(s)
+    - 土豆 马铃薯 洋芋 薯仔 薯 小土豆 | potato(es)
+    - 红薯 地瓜 番薯 甘薯 山芋 蜜薯 | sweet potato
+    - 紫薯 | purple sweet potato
+    - 芋头 芋 香芋 芋艿 芋儿 芋仔 | taro
+    - 山药 淮山 铁棍山药 | Chinese yam
+    - 莲藕 藕 莲菜 | lotus root
+    - 藕带 藕尖 | lotus stem(s)
+    - 萝卜 白萝卜 | radish
+    - 胡萝卜 红萝卜 甘笋 | carrot(s)
+    - 甜菜 甜菜根 红菜头 | beet(s)
+    - 笋 竹笋 春笋 冬笋 鲜笋 笋尖 笋子 罗汉笋 脆笋 | bamboo shoot(s)
+    - 笋干 干笋 烟笋 | dried bamboo shoot(s)
+    - 莴笋 青笋 莴苣 | celtuce
+    - 芦笋 | asparagus
+    - 茭白 | water bamboo
+    - 马蹄 荸荠 | water chestnut(s)
+    - 菱角 | water caltrop(s)
+    - 百合 | lily bulb(s)
+    - 秋葵 | okra
+    - 牛蒡 | burdock
+    - 黄瓜 青瓜 小黄瓜 | cucumber
+    - 冬瓜 | winter melon
+    - 南瓜 金瓜 | pumpkin
+    - 苦瓜 凉瓜 | bitter melon
+    - 丝瓜 胜瓜 | luffa
+    - 西葫芦 角瓜 小瓜 节瓜 | zucchini
+    - 佛手瓜 | chayote
+    - 瓜 | melon
+    - 玉米 粟米 苞米 玉米粒 甜玉米 | corn
+    - 玉米笋 | baby corn
+    - 四季豆 芸豆 刀豆 扁豆 豆角 | green bean(s)
+    - 豇豆 长豆角 | long bean(s)
+    - 干豆角 干豇豆 | dried long bean(s)
+    - 荷兰豆 | snow pea(s)
+    - 豌豆 青豆 甜豆 | pea(s)
+    - 蚕豆 胡豆 | fava bean(s)
+    - 鹰嘴豆 | chickpea(s)
+    - 豆 豆子 | bean(s) | ?soy
+    - 豆芽 绿豆芽 银芽 豆芽菜 | bean sprout(s) | ?soy
+    - 黄豆芽 | soybean sprout(s) | soy
+    - 毛豆 | edamame | soy
+    - 海带 海带丝 海带结 昆布 海带苗 | kelp
+    - 紫菜 海苔 海草 海藻 裙带菜 海白菜 苔菜 发菜 | seaweed
+    - 魔芋 蒟蒻 魔芋丝 | konjac
+    - 蘑菇 菇 菌 菌菇 菌子 蘑 鲜菇 口蘑 白蘑菇 鲜蘑 | mushroom(s)
+    - 杂菌 什菌 杂菇 | mixed mushroom(s)
+    - 野菌 山菌 野生菌 山珍 野山菌 | wild mushroom(s)
+    - 香菇 冬菇 花菇 北菇 | shiitake mushroom(s)
+    - 金针菇 金菇 金针 | enoki mushroom(s)
+    - 杏鲍菇 鲍鱼菇 | king oyster mushroom(s)
+    - 平菇 秀珍菇 蚝菇 | oyster mushroom(s)
+    - 茶树菇 | tea tree mushroom(s)
+    - 草菇 | straw mushroom(s)
+    - 鸡腿菇 | shaggy mane mushroom(s)
+    - 蟹味菇 海鲜菇 白玉菇 | beech mushroom(s)
+    - 猴头菇 | lion's mane mushroom(s)
+    - 滑子菇 滑菇 | nameko mushroom(s)
+    - 鹿茸菇 鹿茸菌 | antler mushroom(s)
+    - 榛蘑 | hazel mushroom(s)
+    - 牛肝菌 | porcini
+    - 羊肚菌 | morel(s)
+    - 鸡枞 鸡枞菌 | termite mushroom(s)
+    - 鸡油菌 | chanterelle(s)
+    - 松茸 | matsutake
+    - 松露 黑松露 | truffle
+    - 竹荪 竹笙 | bamboo fungus
+    - 木耳 黑木耳 云耳 | wood ear mushroom(s)
+    - 虫草花 虫草 | cordyceps
+    - 酸菜 | pickled cabbage
+    - 泡菜 辣白菜 | kimchi | ~spicy ?fish ?shellfish
+    - 咸菜 腌菜 小菜 酱菜 | pickle(s)
+    - 榨菜 | pickled mustard stem
+    - 雪菜 雪里蕻 雪里红 | pickled mustard greens
+    - 梅菜 梅干菜 霉干菜 干菜 芽菜 冬菜 盐菜 | preserved mustard greens
+    - 外婆菜 | Hunan preserved vegetables | ~spicy ?pork
+    - 榄菜 橄榄菜 | olive vegetable
+    - 酸豆角 酸豇豆 | pickled long bean(s)
+    - 酸笋 | pickled bamboo shoot(s)
+    - 萝卜干 菜脯 | dried radish
+    - 酸萝卜 | pickled radish
+    - 酸黄瓜 | pickled cucumber
+    - 粉丝 冬粉 | glass noodle(s)
+    - 粉条 宽粉 红薯粉 苕粉 川粉 | sweet potato noodle(s)
+    - 粉皮 拉皮 苕皮 | starch sheet(s)
+    - 蕨根粉 | fern root noodle(s)
+    - 锅巴 | crispy rice
+- role: ingredient
+  cues: "spicy"
+  seasoning: "?soy ?gluten"
+  entries:
+    - 辣椒 椒 鲜椒 辣子 海椒 | chili pepper(s)
+    - 尖椒 杭椒 线椒 螺丝椒 二荆条 青尖椒 | hot green pepper(s)
+    - 小米椒 小米辣 朝天椒 | bird's eye chili(es)
+    - 干辣椒 干椒 | dried chili(es)
+    - 野山椒 山椒 | pickled wild chili(es)
+- role: ingredient
+  entries:
+    - 葱 小葱 香葱 葱花 青葱 | scallion(s)
+    - 姜 生姜 姜丝 老姜 | ginger
+    - 仔姜 子姜 嫩姜 | young ginger
+    - 蒜 大蒜 蒜头 蒜子 蒜片 | garlic
+    - 香菜 芫荽 芫茜 | cilantro
+    - 茴香 | fennel
+    - 紫苏 | perilla
+    - 薄荷 | mint
+    - 罗勒 九层塔 | basil
+    - 香茅 | lemongrass
+    - 迷迭香 | rosemary
+    - 荷叶 | lotus leaf
+- role: ingredient
+  cues: "soy"
+  seasoning: "?gluten"
+  entries:
+    - 豆腐 水豆腐 嫩豆腐 老豆腐 内酯豆腐 白豆腐 | tofu
+    - 冻豆腐 | frozen tofu
+    - 油豆腐 豆泡 豆腐泡 豆卜 | tofu puff(s)
+    - 豆干 香干 豆腐干 干子 熏干 茶干 | dried tofu
+    - 豆皮 豆腐皮 油豆皮 腐皮 响铃卷 | tofu skin
+    - 千张 百叶 干豆腐 百页 百叶结 | tofu sheet(s)
+    - 干丝 豆腐丝 | shredded tofu
+    - 腐竹 支竹 枝竹 | tofu stick(s)
+    - 千页豆腐 千叶豆腐 | springy tofu | ?egg
+    - 豆花 | soft tofu
+    - 素鸡 | soy mock chicken
+    - 素鸭 素鹅 素烧鹅 | soy mock duck
+    - 素肉 植物肉 人造肉 素火腿 素牛肉 素虾 素鱼 素肠 | mock meat | ~gluten ?egg
+    - 黄豆 大豆 豆类 豆制品 大豆蛋白 大豆磷脂 | soybean(s)
+    - 黑豆 | black soybean(s)
+    - 纳豆 | natto
+- role: ingredient
+  cues: "gluten"
+  entries:
+    - 面筋 油面筋 烤麸 麸质 谷朊粉 | wheat gluten
+- role: protein
+  cues: "egg"
+  entries:
+    - 蛋 鸡蛋 土鸡蛋 蛋类 全蛋 蛋液 鸡子 蛋制品 玉子 | egg(s)
+    - 蛋花 | egg drop
+    - 蛋黄 | egg yolk
+    - 蛋清 | egg white
+    - 煎蛋 荷包蛋 太阳蛋 | fried egg
+    - 炒蛋 滑蛋 炒鸡蛋 | scrambled egg(s)
+    - 蒸蛋 水蛋 蛋羹 鸡蛋羹 蒸水蛋 炖蛋 | steamed egg | ?soy ?gluten ?sesame
+    - 溏心蛋 温泉蛋 流心蛋 | soft-boiled egg
+    - 卤蛋 | soy-braised egg | ~soy ~gluten
+    - 皮蛋 松花蛋 变蛋 | century egg
+    - 咸蛋 咸鸭蛋 | salted duck egg
+    - 咸蛋黄 | salted egg yolk
+    - 鸭蛋 | duck egg(s)
+    - 鹅蛋 | goose egg(s)
+    - 鹌鹑蛋 | quail egg(s)
+    - 鸽蛋 鸽子蛋 | pigeon egg(s)
+    - 日本豆腐 玉子豆腐 鸡蛋豆腐 | egg tofu | ?soy

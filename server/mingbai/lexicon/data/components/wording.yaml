@@ -1,0 +1,256 @@
+# Adjectives, places, marketing words, sizes and function words. Model-written.
+# Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
+- role: adjective
+  entries:
+    - 鲜 新鲜 生鲜 | fresh
+    - 生 | raw
+    - 熟 | cooked
+    - 活 鲜活 | live
+    - 大 | large
+    - 小 | small
+    - 中 | medium
+    - 迷你 | mini
+    - 老 | aged
+    - 嫩 鲜嫩 滑嫩 嫩滑 香滑 | tender
+    - 脆 爽脆 | crispy
+    - 软 | soft
+    - 糯 软糯 | sticky
+    - 厚 厚切 | thick-cut
+    - 薄 薄切 | thin
+    - 肥 | fatty
+    - 瘦 | lean
+    - 全 整 整只 原只 | whole
+    - 野 野生 | wild
+    - 土 | country-style
+    - 纯 | pure
+    - 浓 | rich
+    - 清 | light
+    - 甜 香甜 | sweet
+    - 酸 | sour
+    - 咸 | salted
+    - 苦 | bitter
+    - 臭 | stinky
+    - 热 | hot
+    - 温 | warm
+    - 冷 凉 | cold
+    - 冰 冰爽 冰冻 | iced
+    - 红 | red
+    - 白 | white
+    - 黑 | black
+    - 黄 | yellow
+    - 青 绿 | green
+    - 紫 | purple
+    - 金 黄金 金丝 | golden
+    - 双 双层 双份 双倍 | double
+    - 无骨 去骨 脱骨 | boneless
+    - 带皮 | skin-on
+    - 带骨 | bone-in
+    - 有机 | organic
+    - 深海 | deep-sea
+    - 高山 | highland
+    - 水晶 | crystal
+    - 翡翠 | jade
+    - 雪花 | snowflake
+    - 爆浆 流心 熔岩 | molten
+    - 多肉 | pulpy
+    - 蜜 | honeyed | ?honey
+    - 素 纯素 全素 斋 素食 | vegetarian
+    - 什锦 杂锦 综合 混合 缤纷 | assorted
+    - 八宝 | eight-treasure | ?peanut ?tree_nut
+    - 五彩 七彩 三色 多彩 | colorful
+    - 双色 | two-color
+    - 三丝 | three-shred | ?pork ?egg ?soy
+- role: modifier
+  entries:
+    - 招牌 | signature
+    - 特色 特制 | special
+    - 秘制 私房 独家 秘方 | house special
+    - 精品 精选 优选 甄选 臻选 极品 顶级 特级 上等 一品 精制 优质 特选 严选 | premium
+    - 经典 | classic
+    - 传统 古法 古早 古早味 老式 怀旧 | traditional
+    - 正宗 地道 | authentic
+    - 家常 家乡 家常味 | home-style
+    - 农家 乡村 农家乐 山村 乡里 | farmhouse
+    - 田园 | garden
+    - 手工 手作 纯手工 | handmade
+    - 自制 自家制 | homemade
+    - 现做 现包 现切 鲜切 | freshly made
+    - 风味 | specialty
+    - 原味 | original
+    - 香 飘香 浓香 鲜香 清香 奇香 | fragrant
+    - 美味 可口 | tasty
+    - 爽口 清爽 | refreshing
+    - 开胃 | appetizing
+    - 养生 营养 健康 滋补 | nourishing
+    - 时令 当季 季节 | seasonal
+    - 每日 今日 | daily
+    - 新品 新 | new
+    - 人气 热门 网红 爆款 热销 | popular
+    - 推荐 | recommended
+    - 主厨 厨师 | chef's
+    - 豪华 至尊 尊享 | deluxe
+    - 超级 霸王 巨无霸 霸气 | super
+    - 超值 特价 特惠 实惠 | value
+    - 儿童 | kids'
+    - 单人 一人 | single
+    - 双人 二人 | two-person
+    - 家庭 | family
+    - 商务 | business
+    - 外婆 阿婆 奶奶 姥姥 | Grandma's
+    - 妈妈 | Mom's
+    - 皇家 宫廷 御品 御膳 | imperial
+    - 江湖 | rustic
+    - 渔家 | fisherman's
+    - 清真 | halal
+    - 低脂 | low-fat
+    - 低卡 轻食 | light
+    - 进口 | imported
+    - 本地 | local
+    - 川味 川式 四川 川 川香 巴蜀 蜀香 川北 | Sichuan-style
+    - 重庆 山城 渝 | Chongqing
+    - 成都 | Chengdu
+    - 乐山 | Leshan
+    - 自贡 | Zigong
+    - 宜宾 | Yibin
+    - 万州 | Wanzhou
+    - 湘味 湘式 湖南 湘 湘西 | Hunan-style
+    - 长沙 | Changsha
+    - 常德 | Changde
+    - 广式 粤式 广东 广州 广味 | Cantonese
+    - 港式 香港 | Hong Kong-style
+    - 澳门 | Macau
+    - 潮汕 潮州 潮式 | Chaoshan
+    - 客家 | Hakka
+    - 顺德 | Shunde
+    - 湛江 | Zhanjiang
+    - 台式 台湾 | Taiwanese
+    - 北京 老北京 京味 京式 | Beijing
+    - 天津 | Tianjin
+    - 上海 老上海 本帮 沪式 | Shanghai
+    - 杭州 杭式 | Hangzhou
+    - 西湖 | West Lake
+    - 苏式 苏州 | Suzhou
+    - 南京 金陵 | Nanjing
+    - 扬州 淮扬 | Yangzhou
+    - 无锡 | Wuxi
+    - 宁波 | Ningbo
+    - 绍兴 | Shaoxing
+    - 温州 | Wenzhou
+    - 江南 | Jiangnan
+    - 太湖 | Lake Tai
+    - 千岛湖 | Qiandao Lake
+    - 安徽 徽州 徽式 | Anhui
+    - 福建 闽南 闽式 | Fujian
+    - 福州 | Fuzhou
+    - 厦门 | Xiamen
+    - 沙县 | Shaxian
+    - 江西 | Jiangxi
+    - 南昌 | Nanchang
+    - 湖北 | Hubei
+    - 武汉 | Wuhan
+    - 河南 | Henan
+    - 山东 鲁味 | Shandong
+    - 青岛 | Qingdao
+    - 大连 | Dalian
+    - 东北 | Northeastern
+    - 哈尔滨 | Harbin
+    - 山西 | Shanxi
+    - 陕西 陕北 | Shaanxi
+    - 西安 | Xi'an
+    - 岐山 | Qishan
+    - 兰州 | Lanzhou
+    - 西北 | Northwestern
+    - 宁夏 | Ningxia
+    - 新疆 西域 | Xinjiang
+    - 内蒙 内蒙古 蒙古 草原 | Mongolian
+    - 西藏 藏式 | Tibetan
+    - 云南 滇味 | Yunnan
+    - 傣味 | Dai-style
+    - 贵州 黔味 | Guizhou
+    - 广西 | Guangxi
+    - 桂林 | Guilin
+    - 柳州 | Liuzhou
+    - 海南 | Hainan
+    - 中式 中华 中国 | Chinese
+    - 西式 | Western-style
+    - 日式 日本 和风 | Japanese
+    - 北海道 | Hokkaido
+    - 韩式 韩国 | Korean
+    - 泰式 泰国 | Thai
+    - 越南 越式 | Vietnamese
+    - 新加坡 星洲 | Singapore
+    - 南洋 马来 | Malaysian
+    - 印度 | Indian
+    - 印尼 | Indonesian
+    - 锡兰 | Ceylon
+    - 阿萨姆 | Assam
+    - 意式 意大利 | Italian
+    - 法式 法国 | French
+    - 美式 美国 | American
+    - 英式 | English
+    - 德式 德国 | German
+    - 俄式 | Russian
+    - 西班牙 | Spanish
+    - 墨西哥 | Mexican
+    - 巴西 | Brazilian
+    - 土耳其 | Turkish
+    - 澳洲 | Australian
+    - 新西兰 | New Zealand
+    - 挪威 | Norwegian
+    - 夏威夷 | Hawaiian
+    - 凯撒 | Caesar | ~egg ~dairy ?fish ?gluten
+    - 的 之 式 制 型 款 品 精 等 |
+- role: size
+  entries:
+    - 大份 大碗 大杯 大盘装 大号 | large
+    - 中份 中碗 中杯 | medium
+    - 小份 小碗 小杯 小号 | small
+    - 超大杯 特大 | extra large
+    - 半份 半只 | half
+    - 例 例牌 份 每份 单份 标准 | regular
+    - 位 每位 位上 | per person
+    - 只 个 每只 每个 件 | each
+    - 斤 每斤 | per 500 g
+    - 扎 壶 | pitcher
+    - 瓶 瓶装 | bottle
+    - 罐 听 罐装 听装 | can
+    - 杯 | cup
+    - 微辣 小辣 少辣 | mildly spicy | spicy
+    - 中辣 | medium spicy | spicy
+    - 特辣 重辣 变态辣 加辣 | extra spicy | spicy
+    - 不辣 免辣 | not spicy
+    - 无糖 | sugar-free
+    - 少糖 半糖 低糖 | less sugar
+    - 去冰 | no ice
+    - 少冰 | less ice
+    - 常温 | room temperature
+    - 时价 | market price
+    - 任选 自选 可选 | your choice
+    - 外卖 打包 外带 | takeout
+- role: connector
+  entries:
+    - 配 佐 伴 搭配 加 带 送 附 含 内含 含有 | with
+    - 和 与 及 以及 拼 + ＆ | and
+    - 或 或者 | or
+- role: negation
+  entries:
+    - 不含 不含有 未添加 不添加 不加 不放 不要 没有 无 免 走 | without
+- role: caution
+  entries:
+    - 可能含有 可能含 可能带有 可能存在 生产线 生产设备 同一设备 该设备 也加工 也生产 亦加工 还加工 | may contain
+- role: nonfood
+  entries:
+    - 酒店 酒楼 酒家 酒吧 | hotel
+    - 饭店 饭馆 餐厅 餐馆 菜馆 面馆 饭庄 茶楼 茶餐厅 食堂 小吃店 | restaurant
+    - 菜单 菜谱 菜牌 价目表 餐牌 | menu
+    - 表面 方面 里面 外面 上面 下面 前面 后面 对面 背面 正面 侧面 页面 全面 面积 地面 | side
+    - 包装 包括 包含 包间 包厢 红包 包邮 钱包 背包 | package
+    - 蛋白质 高蛋白 | protein
+    - 肉质 | texture
+    - 乳化剂 乳酸 | additive
+    - 电话 地址 热线 | contact
+    - 欢迎 光临 谢谢 | welcome
+    - 加工 加盟 加油 | service
+    - 水平 水分 | level
+    - 如果 结果 效果 | result
+    - 派送 派对 | delivery

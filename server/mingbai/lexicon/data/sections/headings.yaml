@@ -1,0 +1,105 @@
+# Section headings of menus. Model-written.
+# Format: `names | English`. See docs/lexicon.md.
+- 凉菜 冷菜 冷盘 凉拌菜 冷碟 凉碟 凉盘 冷荤 | cold dishes
+- 热菜 热炒 热盘 | hot dishes
+- 炒菜 小炒 现炒 | stir-fries
+- 家常菜 家常小炒 | home-style dishes
+- 特色菜 特色 特色菜品 特色美食 | specialties
+- 招牌菜 招牌 镇店之宝 必点 必点菜 招牌必点 | signature dishes
+- 推荐 推荐菜 推荐菜品 店长推荐 本店推荐 今日推荐 特别推荐 招牌推荐 特色推荐 | recommended
+- 主厨推荐 厨师推荐 厨师精选 | chef's recommendations
+- 新品 新菜 新品上市 新品推荐 | new items
+- 热销 热卖 人气 热销榜 人气推荐 爆款 | best sellers
+- 特价菜 特价 今日特价 优惠 折扣 | specials
+- 时令菜 季节限定 当季限定 | seasonal dishes
+- 私房菜 | house specialties
+- 农家菜 土菜 | farmhouse dishes
+- 下饭菜 | dishes to go with rice
+- 下酒菜 | bar snacks
+- 前菜 头盘 开胃菜 餐前小食 开胃小菜 | appetizers
+- 主菜 大菜 硬菜 主餐 | main courses
+- 配菜 小菜 副食 | side dishes
+- 荤菜 肉类 肉菜 荤类 肉食 | meat dishes
+- 素菜 素食 素类 | vegetable dishes
+- 蔬菜 时蔬 青菜 时令蔬菜 | vegetables
+- 海鲜 海产 水产 生猛海鲜 | seafood
+- 河鲜 | river fish and seafood
+- 家禽 禽类 | poultry
+- 菌菇 菌类 | mushrooms
+- 豆制品 | tofu products
+- 丸滑 丸类 丸子类 滑类 | meatballs and pastes
+- 汤 汤类 汤品 汤羹 靓汤 炖汤 羹汤 炖品 汤菜 老火靓汤 | soups
+- 主食 主食类 | staples
+- 饭类 米饭类 | rice dishes
+- 盖饭 盖浇饭 盖码饭 | rice bowls
+- 炒饭 | fried rice
+- 煲仔饭 | clay pot rice
+- 面类 面食 面条 | noodles
+- 粉类 | rice noodles
+- 粉面 面粉类 粉面类 | noodles and rice noodles
+- 粥类 粥品 粥 | congee
+- 粥粉面饭 粥粉面 | congee, noodles and rice
+- 面点 | buns and pastries
+- 点心 早茶 茶点 蒸点 | dim sum
+- 饺子类 水饺类 | dumplings
+- 饼类 | pancakes and flatbreads
+- 小吃 小食 零食 小点 | snacks
+- 炸物 炸品 炸货 | fried snacks
+- 烧烤 烤物 烤类 | barbecue
+- 烤串 串类 串烧 | skewers
+- 烧腊 烧味 | Cantonese roasts
+- 卤味 卤菜 卤水 | soy-braised dishes
+- 蒸菜 | steamed dishes
+- 炖菜 | stews
+- 烧菜 | braised dishes
+- 干锅 | dry pots
+- 铁板 | sizzling dishes
+- 砂锅 煲仔 煲类 | clay pots
+- 火锅 | hot pot
+- 锅底 汤底 | hot pot bases
+- 涮菜 涮品 | hot pot ingredients
+- 蘸料 调料 酱料 | dipping sauces
+- 加料 小料 配料 加配 浇头 加菜 | add-ons
+- 套餐 套餐类 | set meals
+- 单点 单品 | à la carte
+- 早餐 早点 | breakfast
+- 午餐 | lunch
+- 晚餐 | dinner
+- 夜宵 宵夜 | late-night food
+- 下午茶 | afternoon tea
+- 甜品 甜点 甜食 糖水 | desserts
+- 糕点 西点 烘焙 | cakes and pastries
+- 水果 | fruit
+- 沙拉 色拉 | salads
+- 轻食 简餐 | light meals
+- 西餐 | Western dishes
+- 披萨 比萨 | pizza
+- 意面 | pasta
+- 汉堡 | burgers
+- 刺身 | sashimi
+- 寿司 | sushi
+- 饮料 饮品 酒水 酒水饮料 | drinks
+- 软饮 软饮料 碳酸饮料 | soft drinks
+- 冷饮 冻饮 冰饮 | cold drinks
+- 热饮 | hot drinks
+- 特饮 特调 | special drinks
+- 茶饮 茶类 茗茶 纯茶 原叶茶 | tea
+- 奶茶 | milk tea
+- 果茶 水果茶 鲜果茶 | fruit tea
+- 咖啡 | coffee
+- 果汁 鲜榨果汁 | juices
+- 冰沙 沙冰 | smoothies
+- 酒类 | alcoholic drinks
+- 啤酒 | beer
+- 白酒 | baijiu liquor
+- 红酒 葡萄酒 | wine
+- 洋酒 烈酒 | spirits
+- 鸡尾酒 | cocktails
+- 川菜 | Sichuan dishes
+- 湘菜 | Hunan dishes
+- 粤菜 | Cantonese dishes
+- 鲁菜 | Shandong dishes
+- 东北菜 | Northeastern dishes
+- 本帮菜 | Shanghai dishes
+- 菜品 菜肴 菜式 美食 佳肴 | dishes
+- 其他 其它 | other items

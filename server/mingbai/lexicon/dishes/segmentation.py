@@ -1,0 +1,61 @@
+"""Segmentation of a food name into the fewest and longest terms."""
+
+import re
+from itertools import groupby
+
+from mingbai.lexicon.dishes.terms import Term
+from mingbai.lexicon.term_index import TermIndex
+
+_TERM_COST = 10
+# Two terms of two characters beat one of three and one of one: 红烧 肉丸, not 红烧肉 丸.
+_SINGLE_CHARACTER_COST = 12
+_ORNAMENT_COST = 16
+_UNKNOWN_CHARACTER_COST = 30
+_LITERAL_PATTERN = re.compile(r"[a-z0-9à-ÿ]+(?:[.'%-][a-z0-9]+)*%?")
+
+
+def segment_text(text: str, index: TermIndex[Term]) -> list[Term]:
+    """Return the cheapest sequence of terms that spells the normalized `text`.
+
+    Of two sequences with one cost, the one with the longer last term wins, since the head of a
+    Chinese name is at its end.
+    """
+    costs = [0] + [_UNKNOWN_CHARACTER_COST * (len(text) + 1)] * len(text)
+    last_terms: dict[int, Term] = {}
+    for start in range(len(text)):
+        for term in _find_candidates(text, start, index):
+            end = start + len(term.text)
+            cost = costs[start] + _get_cost(term)
+            if cost < costs[end]:
+                costs[end], last_terms[end] = cost, term
+    terms = []
+    end = len(text)
+    while end:
+        terms.append(last_terms[end])
+        end -= len(last_terms[end].text)
+    return _join_unknown_terms(terms[::-1])
+
+
+def _find_candidates(text: str, start: int, index: TermIndex[Term]) -> list[Term]:
+    candidates = [match.value for match in index.find_matches_at(text, start)]
+    if candidates and len(candidates[0].text) == 1:
+        return candidates
+    if literal := _LITERAL_PATTERN.match(text, start):
+        return [*candidates, Term(literal.group(), "literal", literal.group())]
+    character = text[start]
+    return [*candidates, Term(character, "unknown" if character.isalpha() else "separator")]
+
+
+def _get_cost(term: Term) -> int:
+    if term.role == "unknown":
+        return _UNKNOWN_CHARACTER_COST
+    if len(term.text) > 1:
+        return _TERM_COST
+    return _ORNAMENT_COST if term.role == "ornament" else _SINGLE_CHARACTER_COST
+
+
+def _join_unknown_terms(terms: list[Term]) -> list[Term]:
+    joined: list[Term] = []
+    for is_unknown, run in groupby(terms, key=lambda term: term.role == "unknown"):
+        joined += [Term("".join(term.text for term in run), "unknown")] if is_unknown else run
+    return joined

@@ -1,0 +1,65 @@
+"""The meaning of one term of a food name, and the roles that a term can have."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from typing import Literal
+
+from mingbai.lexicon.dishes.cues import CueMap, merge_cues
+
+DishRole = Literal["dish", "staple", "western", "dessert", "drink"]
+Role = Literal[
+    DishRole,
+    "animal",
+    "protein",
+    "ingredient",
+    "vessel",
+    "part",
+    "cut",
+    "method",
+    "flavor",
+    "adjective",
+    "modifier",
+    "ornament",
+    "size",
+    "connector",
+    "negation",
+    "caution",
+    "nonfood",
+    "literal",
+    "separator",
+    "unknown",
+]
+
+# A form is the head of a name: the noodles of "beef noodles".
+FORM_ROLES = frozenset({"staple", "western", "dessert", "drink", "vessel"})
+MAIN_ROLES = frozenset({"dish", "animal", "protein"})
+NOUN_ROLES = FORM_ROLES | MAIN_ROLES | {"ingredient"}
+# These tell what the food is; a vessel such as "pot" or "set meal" does not.
+CONTENT_ROLES = NOUN_ROLES - {"vessel"}
+UNSEASONED_ROLES = frozenset({"western", "dessert", "drink"})
+
+SLOT = "_"
+
+
+@dataclass(frozen=True)
+class Term:
+    text: str
+    role: Role
+    # May hold a SLOT for the words that it modifies, and a plural ending such as "(s)".
+    english: str = ""
+    # The reading of a part or a cut that follows nothing to attach to.
+    standalone_english: str = ""
+    cues: CueMap = field(default_factory=dict)
+    # What a Chinese kitchen adds when it cooks this in a savory dish.
+    seasoning_cues: CueMap = field(default_factory=dict)
+    ingredients: tuple[str, ...] = ()
+    is_named_dish: bool = False
+
+
+def collect_cues(terms: Sequence[Term]) -> CueMap:
+    """Return the cues of a food that is named by `terms`, with its seasoning if it is savory."""
+    cue_maps = [term.cues for term in terms]
+    noun_roles = [term.role for term in terms if term.role in CONTENT_ROLES]
+    if not noun_roles or noun_roles[-1] not in UNSEASONED_ROLES:
+        cue_maps += [term.seasoning_cues for term in terms]
+    return merge_cues(cue_maps)

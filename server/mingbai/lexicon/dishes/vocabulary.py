@@ -1,0 +1,98 @@
+"""Construction of terms from the data files. A named dish derives its cues from its recipe."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, replace
+
+from mingbai.lexicon.dishes.cues import CueMap, cap_cues, merge_cues, parse_cues, split_marker
+from mingbai.lexicon.dishes.entries import ComponentGroup, DishGroup, Line, normalize_name
+from mingbai.lexicon.dishes.inflection import make_plural, remove_slot
+from mingbai.lexicon.dishes.segmentation import segment_text
+from mingbai.lexicon.dishes.terms import CONTENT_ROLES, UNSEASONED_ROLES, Term
+from mingbai.lexicon.loading import load_entries
+from mingbai.lexicon.term_index import TermIndex
+
+_READING_SEPARATOR = " / "
+
+
+@dataclass(frozen=True)
+class Vocabulary:
+    dishes: Mapping[str, Term]
+    # Components and dishes. A name that is both is a component here, and a dish only on its own.
+    index: TermIndex[Term]
+
+
+def load_vocabulary() -> Vocabulary:
+    components = {
+        term.text: term
+        for group in load_entries("components/*.yaml", ComponentGroup)
+        for line in group.entries
+        for term in _build_components(line, group)
+    }
+    component_index = TermIndex(components)
+    dishes = {
+        term.text: term
+        for group in load_entries("dishes/*.yaml", DishGroup)
+        for line in group.entries
+        for term in _build_dishes(line, group, component_index)
+    }
+    return Vocabulary(dishes, TermIndex(dishes | components))
+
+
+def _build_components(line: Line, group: ComponentGroup) -> list[Term]:
+    english, _, standalone_english = line.english.partition(_READING_SEPARATOR)
+    cues = parse_cues(f"{group.cues} {line.details}")
+    seasoning_cues = parse_cues(group.seasoning)
+    ingredient = make_plural(standalone_english or remove_slot(english))
+    is_ingredient = group.role in CONTENT_ROLES or group.role == "part"
+    ingredients = (ingredient,) if is_ingredient else ()
+    return [
+        Term(name, group.role, english, standalone_english, cues, seasoning_cues, ingredients)
+        for name in line.names
+    ]
+
+
+def _build_dishes(line: Line, group: DishGroup, components: TermIndex[Term]) -> list[Term]:
+    cue_maps: list[CueMap] = []
+    ingredients: list[str] = []
+    for word in normalize_name(f"{line.details} {group.recipe}").split():
+        name, likelihood = split_marker(word)
+        if name not in components.values_by_term:
+            raise ValueError(f"Unknown component {name!r} in the recipe of {line.names[0]!r}")
+        component = components.values_by_term[name]
+        if likelihood == "possible":
+            cue_maps.append(cap_cues(component.cues, "possible"))
+            continue
+        cue_maps.append(cap_cues(component.cues, "usual"))
+        ingredients += component.ingredients
+        if group.role not in UNSEASONED_ROLES:
+            cue_maps.append(component.seasoning_cues)
+    dish = Term(
+        text="",
+        role=group.role,
+        english=line.english,
+        cues=merge_cues(cue_maps),
+        ingredients=tuple(dict.fromkeys(ingredients)),
+        is_named_dish=True,
+    )
+    return [
+        replace(dish, text=name, cues=_add_name_cues(dish.cues, segment_text(name, components)))
+        for name in line.names
+    ]
+
+
+def _add_name_cues(recipe_cues: CueMap, name_terms: list[Term]) -> CueMap:
+    """Return `recipe_cues` with the cues of the methods and flavors in `name_terms`.
+
+    An ingredient in the name only raises a usual cue to named, since a name can be figurative:
+    驴打滚 has no donkey. One-character methods are too ambiguous to inherit from.
+    """
+    inherited_cues = [
+        term.cues for term in name_terms if term.role in ("method", "flavor") and len(term.text) > 1
+    ]
+    confirmed_cues: CueMap = {
+        tag: likelihood
+        for term in name_terms
+        for tag, likelihood in term.cues.items()
+        if likelihood == "named" and recipe_cues.get(tag) == "usual"
+    }
+    return merge_cues([recipe_cues, confirmed_cues, *inherited_cues])
