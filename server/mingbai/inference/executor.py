@@ -4,7 +4,7 @@ import asyncio
 import threading
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from starlette.types import Receive
 
@@ -38,9 +38,10 @@ class BoundedExecutor:
         future.add_done_callback(lambda _: self._capacity.release())
         result = asyncio.wrap_future(future)
         disconnection = asyncio.create_task(_wait_for_disconnect(receive))
+        awaited: list[asyncio.Future[Any]] = [result, disconnection]
         try:
             await asyncio.wait(
-                [result, disconnection],
+                awaited,
                 timeout=self._max_queue_seconds,
                 return_when=asyncio.FIRST_COMPLETED,
             )
