@@ -1,5 +1,8 @@
 """Image classification with Google's landmarks_classifier_asia_V1."""
 
+# LiteRT is marked as typed, but its interpreter has no annotations.
+# mypy: allow-untyped-calls
+
 import csv
 import logging
 import threading
@@ -55,7 +58,10 @@ class LandmarkClassifier:
         with self._lock:
             self._interpreter.set_tensor(self._input["index"], np.asarray(resized_image)[None])
             self._interpreter.invoke()
-            return np.asarray(self._interpreter.get_tensor(self._output["index"])[0], np.float32)
+            output = self._interpreter.get_tensor(self._output["index"])[0]
+        # A scale of 0 marks a tensor that is not quantized.
+        scale, zero_point = self._output["quantization"]
+        return np.asarray((output.astype(np.float32) - zero_point) * (scale or 1), np.float32)
 
 
 def load_landmark_classifier(model_directory: Path) -> LandmarkClassifier | None:

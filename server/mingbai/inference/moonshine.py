@@ -1,5 +1,6 @@
 """English speech recognition with the Moonshine weights that ship in its wheel."""
 
+import os
 import threading
 
 from moonshine_voice import ModelArch, Transcriber, get_model_path
@@ -14,7 +15,11 @@ class MoonshineRecognizer:
     model_name = "moonshine-tiny-en"
 
     def __init__(self) -> None:
-        self._transcriber = Transcriber(get_model_path("tiny-en"), ModelArch.TINY)
+        # The default thread pool spin-waits on every core, which slows concurrent scans.
+        os.environ["MOONSHINE_ORT_SINGLE_THREAD"] = "1"
+        self._transcriber = Transcriber(
+            get_model_path("tiny-en"), ModelArch.TINY, options={"return_audio_data": "false"}
+        )
         self._lock = threading.Lock()
 
     def transcribe_samples(self, samples: Samples) -> str:

@@ -1,17 +1,36 @@
-"""The gazetteer of well-known sites, and its lookup by name, image label and position."""
+"""The gazetteer of well-known sites, and its lookup by name and position."""
 
 import math
 import re
 import unicodedata
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
 from typing import NamedTuple
 
 from pydantic import Field
+from rapidfuzz.distance import Levenshtein
 
+from mingbai.chinese import normalize_chinese
 from mingbai.lexicon.loading import LexiconEntry, load_entries
 
 METERS_PER_DEGREE = 111_195
+# Characters of a name other than its city and its generic ending. With fewer, one changed
+# character often gives another real place: 北海公园 and 北山公园, 大慈恩寺 and 大报恩寺.
+MIN_DISTINCTIVE_LENGTH = 4
+GENERIC_ENDING_PATTERN = re.compile(
+    r"((国家)?(森林|遗址)?公园|博物[馆院]|纪念[馆碑]|旅游区|古[城镇街]|石窟|长城|瀑布|大[佛厦街院]"
+    r"|[禅古]?寺|[庙塔宫殿门山湖楼阁])$"
+)
+# Variant forms that calligraphers write and OCR returns, and that OpenCC does not simplify.
+VARIANT_CHARACTERS = str.maketrans(
+    "関楽蔵寳舘峯寜甯淸靑髙眞徳歳団児黒菓", "关乐藏宝馆峰宁宁清青高真德岁团儿黑果"
+)
+
+
+class City(NamedTuple):
+    en: str
+    zh: str
 
 
 class Area(NamedTuple):
@@ -21,64 +40,98 @@ class Area(NamedTuple):
     longitude: float
     radius_meters: float
 
+    def compute_distance(self, latitude: float, longitude: float) -> float:
+        """Return meters from the edge, negative inside, in an equirectangular projection."""
+        north = latitude - self.latitude
+        east = (longitude - self.longitude) * math.cos(math.radians(self.latitude))
+        return METERS_PER_DEGREE * math.hypot(north, east) - self.radius_meters
+
 
 class Site(LexiconEntry):
     """One landmark. `data/landmarks/beijing.yaml` describes the fields."""
 
     en: str
     zh: str
-    city: str
-    areas: tuple[Area, ...] = Field(min_length=1)
+    city: City
+    areas: tuple[Area, ...] = ()
     names: tuple[str, ...] = ()
     shared_names: tuple[str, ...] = ()
+    part_of: str | None = None
     history: str
     etiquette: tuple[str, ...] = Field(min_length=2)
 
-    def compute_distance(self, latitude: float, longitude: float) -> float:
-        """Return the distance in meters from the center of the nearest area."""
-        return min(_compute_distance(area, latitude, longitude) for area in self.areas)
+    def is_within(self, max_meters: float, latitude: float, longitude: float) -> bool:
+        return any(area.compute_distance(latitude, longitude) <= max_meters for area in self.areas)
+
+    def list_names(self) -> tuple[str, ...]:
+        return (self.en, self.zh, *self.names, *self.shared_names)
+
+    def list_identifying_names(self) -> Iterator[str]:
+        """Yield the site's unique names, and each of its names qualified with its city."""
+        for name in self.list_names():
+            if name not in self.shared_names:
+                yield name
+            if name.isascii():
+                yield from (f"{self.city.en} {name}", f"{name} {self.city.en}")
+            else:
+                yield self.city.zh + name
 
 
 @dataclass(frozen=True)
 class Gazetteer:
+    """The keys of the dictionaries are results of `normalize_name`."""
+
     sites: tuple[Site, ...]
-    # Keyed by `normalize_name`. One of these names identifies its site without other evidence.
     sites_by_name: dict[str, Site]
-    # Names that also exist elsewhere, which need the city or the position as well.
+    sites_by_distinctive_name: dict[str, Site]
     sites_by_shared_name: dict[str, list[Site]]
 
+    def find_site_by_misread_name(self, key: str) -> Site | None:
+        """Return the site of a distinctive name that has one inner character wrong or missing."""
+        sites = [
+            site
+            for name, site in self.sites_by_distinctive_name.items()
+            if MIN_DISTINCTIVE_LENGTH <= len(key) <= len(name)
+            and (key[0], key[-1]) == (name[0], name[-1])
+            and Levenshtein.distance(key, name) == 1
+        ]
+        return sites[0] if len({site.en for site in sites}) == 1 else None
+
     def find_site_at(self, latitude: float, longitude: float) -> Site | None:
-        """Return the site of the smallest area that contains the position."""
+        """Return the site of the smallest area that contains the position, then the nearest."""
         matches = [
             (area.radius_meters, distance, site)
             for site in self.sites
             for area in site.areas
-            if (distance := _compute_distance(area, latitude, longitude)) <= area.radius_meters
+            if (distance := area.compute_distance(latitude, longitude)) <= 0
         ]
         return min(matches, key=lambda match: match[:2])[2] if matches else None
 
 
 def normalize_name(name: str) -> str:
-    """Return the Han characters, lowercase letters and digits of `name`, less a leading "the"."""
-    lowercase_name = unicodedata.normalize("NFKD", name).lower()
+    """Return the simplified Han, lowercase letters and digits of `name`, less a leading "the"."""
+    # One character at a time: OpenCC converts 乾 differently depending on its neighbors.
+    simplified_name = "".join(map(normalize_chinese, name.translate(VARIANT_CHARACTERS)))
+    lowercase_name = unicodedata.normalize("NFKD", simplified_name).lower()
     return re.sub(r"^\W*the\b|[^a-z0-9\u3400-\u9fff]", "", lowercase_name)
 
 
-def _compute_distance(area: Area, latitude: float, longitude: float) -> float:
-    """Return meters in an equirectangular projection, which is accurate at the scale of a city."""
-    longitude_offset = (longitude - area.longitude) * math.cos(math.radians(area.latitude))
-    return METERS_PER_DEGREE * math.hypot(latitude - area.latitude, longitude_offset)
+def _is_distinctive(name: str, site: Site) -> bool:
+    stem = GENERIC_ENDING_PATTERN.sub("", name.removeprefix(site.city.zh))
+    return not name.isascii() and len(stem) >= MIN_DISTINCTIVE_LENGTH
 
 
 @cache
 def load_gazetteer() -> Gazetteer:
     sites = tuple(load_entries("landmarks/*.yaml", Site))
-    sites_by_name: dict[str, Site] = {}
+    sites_by_name = {
+        normalize_name(name): site for site in sites for name in site.list_identifying_names()
+    }
+    sites_by_distinctive_name = {
+        name: site for name, site in sites_by_name.items() if _is_distinctive(name, site)
+    }
     sites_by_shared_name: dict[str, list[Site]] = {}
     for site in sites:
         for name in site.shared_names:
             sites_by_shared_name.setdefault(normalize_name(name), []).append(site)
-        for name in (site.en, site.zh, *site.names):
-            if name not in site.shared_names:
-                sites_by_name[normalize_name(name)] = site
-    return Gazetteer(sites, sites_by_name, sites_by_shared_name)
+    return Gazetteer(sites, sites_by_name, sites_by_distinctive_name, sites_by_shared_name)

@@ -6,7 +6,7 @@ from pathlib import Path
 from typing import Protocol
 
 from mingbai.errors import ApiError
-from mingbai.inference.audio import Samples, decode_audio
+from mingbai.inference.audio import Samples, amplify_quiet_audio, decode_audio
 from mingbai.inference.moonshine import MoonshineRecognizer
 from mingbai.inference.sense_voice import SenseVoiceRecognizer, is_sense_voice_usable
 from mingbai.translation.schemas import Direction
@@ -47,7 +47,7 @@ class SpeechService:
                 "The Mandarin speech model is not installed.",
                 MODEL_UNAVAILABLE_RETRY_SECONDS,
             )
-        text = recognizer.transcribe_samples(samples)
+        text = recognizer.transcribe_samples(amplify_quiet_audio(samples))
         # A recognizer can return only punctuation for a cough or a click.
         return text if re.search(r"\w", text) else ""
 
