@@ -5,14 +5,13 @@ from collections.abc import Iterator
 
 from mingbai.lexicon.dishes.entries import Misreading
 from mingbai.lexicon.dishes.segmentation import segment_text
-from mingbai.lexicon.dishes.terms import CONTENT_ROLES, Term
+from mingbai.lexicon.dishes.terms import CONTENT_ROLES, UNLISTED_ROLES, Term
 from mingbai.lexicon.dishes.vocabulary import Vocabulary
 from mingbai.lexicon.loading import load_entries
 
 _MIN_WILDCARD_NAME_LENGTH = 4
 _MAX_CORRECTED_LENGTH = 20
 _WILDCARD = "\0"
-_DOUBTFUL_ROLES = frozenset({"unknown", "ornament"})
 
 
 class NameCorrector:
@@ -56,7 +55,7 @@ class NameCorrector:
             candidate = _replace_at(name, index, character)
             candidate_terms = segment_text(candidate, self._index)
             term = _get_term_at(candidate_terms, index)
-            is_word = len(term.text) > 1 and term.role not in _DOUBTFUL_ROLES
+            is_word = len(term.text) > 1 and term.role not in UNLISTED_ROLES
             if is_word and len(candidate_terms) <= len(terms):
                 yield candidate
         if _get_term_at(terms, index).role == "unknown":
@@ -86,5 +85,5 @@ def _find_doubtful_indexes(terms: list[Term]) -> list[int]:
     return [
         index
         for index, term in enumerate(_list_terms_by_character(terms))
-        if term.role == "unknown" or (term.role == "ornament" and len(term.text) == 1)
+        if term.role in UNLISTED_ROLES
     ]

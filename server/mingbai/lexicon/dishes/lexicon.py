@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from functools import cache
 
 from mingbai.chinese import has_han
+from mingbai.lexicon.dictionary import Dictionary, load_dictionary
 from mingbai.lexicon.dishes.attachment import attach_dependents
 from mingbai.lexicon.dishes.composition import compose_english
 from mingbai.lexicon.dishes.correction import NameCorrector
@@ -53,7 +54,8 @@ class _Reading:
 class DishLexicon:
     """Immutable after construction, so threads can share it."""
 
-    def __init__(self, vocabulary: Vocabulary) -> None:
+    def __init__(self, vocabulary: Vocabulary, dictionary: Dictionary) -> None:
+        self._dictionary = dictionary
         self._vocabulary = vocabulary
         self._corrector = NameCorrector(vocabulary)
         self._section_translator = SectionTranslator(vocabulary.index)
@@ -119,7 +121,8 @@ class DishLexicon:
         quantities: list[str] = []
         if name not in self._vocabulary.index.values_by_term:
             name, quantities = extract_quantities(name)
-        terms = translate_unknown_words(self._segment_name(_remove_han_spacing(name)))
+        terms = self._segment_name(_remove_han_spacing(name))
+        terms = translate_unknown_words(terms, self._dictionary)
         terms, denied_cues = apply_negations(attach_dependents(terms))
         sizes = [Term("", "size", quantity) for quantity in quantities]
         return _Reading(apply_cautions(terms) + sizes, denied_cues)
@@ -145,7 +148,7 @@ class DishLexicon:
 
 @cache
 def load_dish_lexicon() -> DishLexicon:
-    return DishLexicon(load_vocabulary())
+    return DishLexicon(load_vocabulary(), load_dictionary())
 
 
 def _extract_bare_name(text: str) -> str:

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from mingbai.lexicon.dishes.terms import CONTENT_ROLES, NOUN_ROLES, Term
+from mingbai.lexicon.dishes.terms import CONTENT_ROLES, FORM_ROLES, NOUN_ROLES, Term
 
 _UNCOUNTED_ROLES = frozenset({"separator", "literal"})
 _FOOD_ROLES = NOUN_ROLES | {"part", "cut", "method", "flavor"}
@@ -14,10 +14,15 @@ _NO_FOOD_FACTOR = 0.35
 
 
 def is_understood(terms: Sequence[Term], notes: Sequence[Sequence[Term]] = ()) -> bool:
-    """Return whether `terms` or its `notes` name a food, and no word of `terms` is unknown."""
+    """Return whether `terms` or its `notes` name a food, and no word may hide an ingredient."""
+    roles = [term.role for term in terms if term.role not in _UNCOUNTED_ROLES]
     all_terms = [*terms, *(term for note in notes for term in note)]
-    has_content = any(term.role in CONTENT_ROLES for term in all_terms)
-    return has_content and not any(term.role in ("unknown", "nonfood") for term in terms)
+    foods = [term for term in all_terms if term.role in CONTENT_ROLES]
+    if not foods or "unknown" in roles or "nonfood" in roles:
+        return False
+    # An ornament stands for an ingredient if it is the head, or if it alone qualifies a form.
+    has_filling = any(food.is_named_dish or food.role not in FORM_ROLES for food in foods)
+    return "ornament" not in roles or (has_filling and roles[-1] != "ornament")
 
 
 def score_terms(terms: Sequence[Term]) -> float:

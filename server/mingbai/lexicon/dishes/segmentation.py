@@ -1,7 +1,6 @@
 """Segmentation of a food name into the fewest and longest terms."""
 
 import re
-from itertools import groupby
 
 from mingbai.lexicon.dishes.terms import Term
 from mingbai.lexicon.term_index import TermIndex
@@ -33,7 +32,7 @@ def segment_text(text: str, index: TermIndex[Term]) -> list[Term]:
     while end:
         terms.append(last_terms[end])
         end -= len(last_terms[end].text)
-    return _join_unknown_terms(terms[::-1])
+    return terms[::-1]
 
 
 def _find_candidates(text: str, start: int, index: TermIndex[Term]) -> list[Term]:
@@ -52,10 +51,3 @@ def _get_cost(term: Term) -> int:
     if len(term.text) > 1:
         return _TERM_COST
     return _ORNAMENT_COST if term.role == "ornament" else _SINGLE_CHARACTER_COST
-
-
-def _join_unknown_terms(terms: list[Term]) -> list[Term]:
-    joined: list[Term] = []
-    for is_unknown, run in groupby(terms, key=lambda term: term.role == "unknown"):
-        joined += [Term("".join(term.text for term in run), "unknown")] if is_unknown else run
-    return joined

@@ -37,6 +37,8 @@ NOUN_ROLES = FORM_ROLES | MAIN_ROLES | {"ingredient"}
 # These tell what the food is; a vessel such as "pot" or "set meal" does not.
 CONTENT_ROLES = NOUN_ROLES - {"vessel"}
 UNSEASONED_ROLES = frozenset({"western", "dessert", "drink"})
+# The data files give no English for these. An ornament is known not to be an ingredient.
+UNLISTED_ROLES = frozenset({"unknown", "ornament"})
 
 SLOT = "_"
 

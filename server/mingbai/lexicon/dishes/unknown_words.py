@@ -1,17 +1,75 @@
-"""English for the words of a name that the dish lexicon lacks."""
+"""English for the words of a name that the dish lexicon lacks: the dictionary, or else pinyin."""
 
-from dataclasses import replace
+from collections.abc import Iterator
+from itertools import groupby
 
+import rjieba
 from pypinyin import lazy_pinyin
 
-from mingbai.lexicon.dishes.terms import Term
+from mingbai.lexicon.dictionary import Dictionary
+from mingbai.lexicon.dishes.cues import merge_cues
+from mingbai.lexicon.dishes.terms import UNLISTED_ROLES, Term
+
+_MAX_WORD_LENGTH = 4
+_MAX_SENSE_WORD_COUNT = 2
+# jieba's tags for adjectives, adverbs, idioms, numerals, places, times and verbs: not ingredients.
+_NON_INGREDIENT_TAGS = frozenset({"a", "ad", "an", "b", "d", "i", "l", "m", "ns", "t", "v", "z"})
 
 
-def translate_unknown_words(terms: list[Term]) -> list[Term]:
-    """Return `terms` with English for each unknown term."""
-    return [
-        replace(term, english="".join(lazy_pinyin(term.text, errors="ignore")).capitalize())
-        if term.role == "unknown"
-        else term
-        for term in terms
-    ]
+def translate_unknown_words(terms: list[Term], dictionary: Dictionary) -> list[Term]:
+    """Return `terms` with English for each unknown term and ornament."""
+    translated: list[Term] = []
+    for is_unlisted, run in groupby(_merge_words(terms, dictionary), key=_needs_pinyin):
+        translated += [_romanize_terms(list(run))] if is_unlisted else run
+    return translated
+
+
+def _merge_words(terms: list[Term], dictionary: Dictionary) -> Iterator[Term]:
+    """Yield `terms`, with the characters that spell a dictionary word as one term."""
+    start = 0
+    while start < len(terms):
+        runs = (terms[start : start + length] for length in range(_MAX_WORD_LENGTH, 1, -1))
+        word_terms = next((run for run in runs if _is_word(run, dictionary)), None)
+        yield _translate_word(word_terms, dictionary) if word_terms else terms[start]
+        start += len(word_terms) if word_terms else 1
+
+
+def _is_word(terms: list[Term], dictionary: Dictionary) -> bool:
+    return (
+        len(terms) > 1
+        and any(term.role in UNLISTED_ROLES for term in terms)
+        and all(len(term.text) == 1 for term in terms)
+        and dictionary.has_word(_join_text(terms))
+    )
+
+
+def _translate_word(terms: list[Term], dictionary: Dictionary) -> Term:
+    """Return `terms` as one word that keeps their cues. It is unknown if it may be a food."""
+    word = _join_text(terms)
+    sense = dictionary.get_english(word) or ""
+    is_usable = sense.isascii() and len(sense.split()) <= _MAX_SENSE_WORD_COUNT
+    cues = merge_cues(term.cues for term in terms)
+    is_harmless = all(term.role != "unknown" for term in terms) or all(
+        tag in _NON_INGREDIENT_TAGS for _, tag in rjieba.tag(word)
+    )
+    english = sense if is_usable else ""
+    return Term(word, "ornament" if is_harmless and not cues else "unknown", english, cues=cues)
+
+
+def _needs_pinyin(term: Term) -> bool:
+    return term.role in UNLISTED_ROLES and not term.english
+
+
+def _romanize_terms(terms: list[Term]) -> Term:
+    text = _join_text(terms)
+    syllables = [syllable for syllable in lazy_pinyin(text, errors="ignore") if syllable.isascii()]
+    return Term(
+        text,
+        "unknown" if any(term.role == "unknown" for term in terms) else "ornament",
+        ("" if len(syllables) <= 2 else " ").join(syllables).title(),
+        cues=merge_cues(term.cues for term in terms),
+    )
+
+
+def _join_text(terms: list[Term]) -> str:
+    return "".join(term.text for term in terms)

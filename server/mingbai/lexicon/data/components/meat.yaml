@@ -231,3 +231,49 @@
     - 锁骨 | _ collarbone / duck collarbone
     - 下巴 | _ jaw / duck jaw
     - 骨髓 | _ marrow / bone marrow | ?beef ?pork
+- role: ingredient
+  cues: "beef"
+  entries:
+    - 牛脂 | beef tallow
+- role: protein
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 鸡块 | chicken piece(s)
+    - 鸡丁 鸡粒 | diced chicken | ?egg
+    - 鸡丝 | shredded chicken
+    - 鸡球 | boneless chicken | ?egg
+    - 鸡胗 鸡肫 | chicken gizzard(s)
+    - 鸭肠 | duck intestine(s)
+    - 鹅肠 | goose intestine(s)
+    - 板鸭 | pressed duck
+    - 羊腿 羊棒骨 | leg of lamb
+    - 羊腩 | lamb brisket
+    - 羊鞭 羊宝 羊蛋 | lamb offal
+- role: protein
+  cues: "beef"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 牛舌 | beef tongue
+    - 牛肉粒 牛粒 | beef cube(s)
+    - 牛肋排 牛排骨 牛肋骨 | beef rib(s)
+    - 板腱 牡蛎肉 | beef top blade
+- role: protein
+  cues: "pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 猪柳 | pork patty
+    - 猪尾 猪尾巴 | pig tail
+    - 猪软骨 | pork cartilage
+    - 咸蹄 咸猪手 | salted pork trotter
+- role: protein
+  cues: "meat ~pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 拆骨肉 | pork off the bone
+    - 风肉 风干肉 | air-dried pork
+    - 酸肉 | fermented pork
+    - 小肉 碎肉 | minced pork
+    - 锅烧 脆哨 脆臊 | crispy pork
+    - 大肠头 | pork intestine
+    - 肉肉 | meat

@@ -189,3 +189,34 @@
     - 奶黄 流沙 卡仕达 吉士 | custard | ~egg
     - 奶皮 奶皮子 奶豆腐 乳扇 乳饼 | milk curd
     - 酥油 | yak butter
+- role: ingredient
+  entries:
+    - 酵母 酵母粉 | yeast
+    - 食品添加剂 添加剂 防腐剂 香精 色素 | additive(s)
+    - 香辛料 | spice(s)
+    - 葡萄糖 果糖 果葡糖浆 | glucose syrup
+    - 麦芽糊精 | maltodextrin
+    - 棕榈油 棕榈 | palm oil
+    - 玉米油 | corn oil
+    - 葵花籽油 | sunflower oil
+    - 起酥油 | shortening | ?soy ?pork
+    - 人造奶油 人造黄油 | margarine | ?dairy ?soy
+    - 代可可脂 可可脂 | cocoa butter
+    - 磷脂 卵磷脂 | lecithin | ~soy ?egg
+    - 蛋白 蛋白粉 | protein | ?egg ?soy ?dairy
+    - 咖啡因 | caffeine
+    - 枫糖 | maple syrup
+    - 太妃 太妃糖 | toffee | ~dairy
+    - 黑醋 | black vinegar | ?gluten
+    - 南杏 北杏 南北杏 | apricot kernel(s) | tree_nut
+    - 巴西坚果 鲍鱼果 | Brazil nut(s) | tree_nut
+    - 薰衣草 | lavender
+    - 接骨木 | elderflower
+    - 佛手柑 | bergamot
+    - 莲雾 | wax apple
+    - 红毛丹 | rambutan
+    - 罗望子 酸角 | tamarind
+    - 刺梨 | chestnut rose
+    - 马蹄爆爆珠 | water chestnut boba
+    - 亚麻籽 | flaxseed
+    - 椰子油 | coconut oil

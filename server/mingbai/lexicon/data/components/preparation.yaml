@@ -51,7 +51,7 @@
     - 烩 | braised | ?soy ?gluten ?meat
     - 煮 白煮 清水 白水 汆 氽 烫 焯 灼 | boiled
     - 涮 | instant-boiled | ?sesame ?peanut
-    - 煎 香煎 干煎 生煎制 | pan-fried
+    - 煎 香煎 干煎 | pan-fried
     - 炸 油炸 现炸 香炸 | deep-fried | ?gluten ?egg
     - 干炸 酥炸 脆炸 软炸 | crispy fried | ~gluten ~egg
     - 香酥 酥脆 脆皮 香脆 | crispy | ?gluten ?egg
@@ -167,7 +167,7 @@
     - 茶香 | tea-scented
     - 酒香 | wine-scented | alcohol
     - 花雕 | _ in Huadiao wine | alcohol ?gluten
-    - 橙汁味 橙香 | orange
+    - 橙香 | orange
     - 药膳 | herbal | ?alcohol
     - 腐乳汁 | _ in fermented tofu sauce | soy ?alcohol
     - 香料 | spiced

@@ -140,3 +140,39 @@
     - 虾籽 | shrimp roe
     - 干贝 瑶柱 | dried scallop
     - 虾酱 虾膏 | fermented shrimp paste
+- role: animal
+  cues: "fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 马友 马友鱼 午鱼 | threadfin
+    - 红衫鱼 | golden threadfin bream
+    - 鮸鱼 米鱼 | brown croaker
+    - 梅童鱼 | baby croaker
+    - 鮟鱇鱼 安康鱼 | monkfish
+    - 鳐鱼 老板鱼 | skate
+    - 鲨鱼 | shark
+    - 旗鱼 剑鱼 | swordfish
+    - 鰤鱼 油甘鱼 | yellowtail
+    - 鲱鱼 希鲮鱼 | herring
+    - 明太鱼 | pollock
+    - 梭鱼 鲻鱼 乌头鱼 | mullet
+    - 沙尖鱼 | whiting
+    - 跳跳鱼 | mudskipper
+    - 钳鱼 叉尾鱼 梭边鱼 凌波鱼 湄公鱼 | catfish
+    - 雅鱼 裂腹鱼 | snow trout
+    - 稻花鱼 禾花鱼 | paddy carp
+- role: animal
+  cues: "shellfish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 牡丹虾 | spot prawn(s)
+    - 红虾 | red shrimp
+    - 沼虾 | river prawn(s)
+    - 鳌虾 | langoustine(s)
+    - 雪蟹 松叶蟹 长脚蟹 | snow crab
+    - 赤贝 | ark shell
+    - 鸟贝 | cockle(s)
+    - 泥螺 | mud snail(s)
+    - 钉螺 辣螺 东风螺 | sea snail(s)
+    - 沙白 黄蚬 黄蚬子 油蛤 | clam(s)
+    - 海兔 笔管 笔管鱼 | baby squid

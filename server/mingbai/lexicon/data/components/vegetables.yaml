@@ -14,7 +14,7 @@
     - 包菜 卷心菜 圆白菜 高丽菜 莲花白 莲白 甘蓝 包心菜 大头菜 椰菜 牛心菜 | cabbage
     - 紫甘蓝 | red cabbage
     - 羽衣甘蓝 | kale
-    - 菜心 菜苔 菜薹 菜芯 菜胆 | choy sum
+    - 菜心 菜苔 菜芯 菜胆 | choy sum
     - 芥兰 芥蓝 | Chinese broccoli
     - 芥菜 盖菜 | mustard greens
     - 菠菜 | spinach
@@ -208,3 +208,49 @@
     - 鹌鹑蛋 | quail egg(s)
     - 鸽蛋 鸽子蛋 | pigeon egg(s)
     - 日本豆腐 玉子豆腐 鸡蛋豆腐 | egg tofu | ?soy
+- role: ingredient
+  seasoning: "?soy ?gluten"
+  entries:
+    - 莼菜 | water shield
+    - 蒲菜 | cattail shoot(s)
+    - 南瓜藤 南瓜尖 南瓜苗 | pumpkin shoot(s)
+    - 龙须菜 佛手瓜苗 | chayote shoot(s)
+    - 菜苗 快菜 杭白菜 | young greens
+    - 塔菜 乌塌菜 | tatsoi
+    - 红菜苔 | purple choy sum
+    - 春菜 | spring greens
+    - 田七苗 穿心莲 养心菜 紫背天葵 血皮菜 | herbal greens
+    - 沙葱 | wild onion(s)
+    - 藠头 荞头 | Chinese onion(s)
+    - 干葱 红葱头 红葱 | shallot(s)
+    - 油葱 油葱酥 | fried shallot(s)
+    - 黑蒜 | black garlic
+    - 欧芹 | parsley
+    - 莳萝 | dill
+    - 百里香 | thyme
+    - 沙姜 | sand ginger
+    - 木姜子 | litsea
+    - 荆芥 | lemon basil
+    - 苤蓝 | kohlrabi
+    - 芜菁 | turnip
+    - 慈菇 茨菇 | arrowhead bulb(s)
+    - 粉葛 葛根 | kudzu root
+    - 木薯 | cassava
+    - 凉薯 | jicama
+    - 芡实 鸡头米 | fox nut(s)
+    - 瓠瓜 瓠子 蒲瓜 葫芦 | bottle gourd
+    - 贝贝南瓜 | kabocha squash
+    - 白芸豆 腰豆 红腰豆 眉豆 | kidney bean(s)
+    - 油豆角 | flat bean(s)
+    - 抱子甘蓝 | Brussels sprout(s)
+    - 槐花 | locust blossom(s)
+    - 霸王花 剑花 | night-blooming cereus
+    - 石耳 地皮菜 地衣 | rock lichen
+    - 海木耳 石花菜 鹿角菜 海葡萄 | sea vegetable(s)
+    - 姬菇 姬松茸 舞茸 松菇 红菇 青头菌 干巴菌 见手青 绣球菌 | mushroom(s)
+    - 雪莲果 | yacon
+    - 玉兰片 | dried bamboo slice(s)
+    - 腊八豆 | fermented soybean(s) | soy ~spicy
+    - 豆渣 | okara | soy
+    - 五指毛桃 | hairy fig root
+    - 沙参 玉竹 麦冬 土茯苓 鸡骨草 黄精 杜仲 甘草 药材 | Chinese herb(s)

@@ -254,3 +254,116 @@
     - 水平 水分 | level
     - 如果 结果 效果 | result
     - 派送 派对 | delivery
+- role: modifier
+  entries:
+    - 金牌 王牌 | gold medal
+    - 老字号 百年 | time-honored
+    - 祖传 | family recipe
+    - 老坛 | crock-aged
+    - 老街 街头 路边 | street-style
+    - 大排档 | food stall
+    - 山野 深山 | mountain
+    - 农场 牧场 | farm
+    - 生态 天然 原生态 | natural
+    - 水乡 | water town
+    - 海派 | Shanghai-style
+    - 官府 | court-style
+    - 下饭 | savory
+    - 一口 | bite-size
+    - 一品香 满口香 香喷喷 | aromatic
+    - 大盆 盆盆 | big bowl
+    - 功夫 工夫 | kung fu
+    - 富贵 | fortune
+    - 吉祥 如意 | lucky
+    - 状元 | champion
+    - 贵妃 | imperial concubine's
+    - 东坡 | Dongpo
+    - 毛氏 毛家 | Mao-style
+    - 叫花 | beggar's
+    - 馋嘴 | spicy | ~spicy
+    - 跳水 | quick-poached | ~spicy
+    - 沸腾 | sizzling chili oil | ~spicy
+    - 过桥 | crossing-the-bridge
+    - 太极 | yin-yang
+    - 双味 | two-flavor
+    - 多味 | multi-flavor
+    - 川西 川南 川东 蜀 | Sichuan
+    - 粤 岭南 南粤 | Cantonese
+    - 京 | Beijing
+    - 港 | Hong Kong
+    - 湘潭 | Xiangtan
+    - 衡阳 | Hengyang
+    - 浏阳 | Liuyang
+    - 攸县 | Youxian
+    - 洞庭 | Dongting
+    - 遵义 | Zunyi
+    - 贵阳 | Guiyang
+    - 花溪 | Huaxi
+    - 昆明 | Kunming
+    - 大理 | Dali
+    - 丽江 | Lijiang
+    - 南宁 | Nanning
+    - 梅州 | Meizhou
+    - 汕头 | Shantou
+    - 佛山 | Foshan
+    - 中山 | Zhongshan
+    - 深圳 | Shenzhen
+    - 清远 | Qingyuan
+    - 荔浦 | Lipu
+    - 潮 | Chaoshan
+    - 泉州 | Quanzhou
+    - 莆田 | Putian
+    - 台南 | Tainan
+    - 台北 | Taipei
+    - 舟山 | Zhoushan
+    - 台州 | Taizhou
+    - 嘉兴 | Jiaxing
+    - 金华 | Jinhua
+    - 镇江 | Zhenjiang
+    - 徐州 | Xuzhou
+    - 盱眙 | Xuyi
+    - 阳澄湖 | Yangcheng Lake
+    - 黄山 | Huangshan
+    - 淮南 | Huainan
+    - 襄阳 | Xiangyang
+    - 洪湖 | Honghu
+    - 潜江 | Qianjiang
+    - 洛阳 | Luoyang
+    - 开封 | Kaifeng
+    - 济南 | Jinan
+    - 淄博 | Zibo
+    - 胶东 | Jiaodong
+    - 沂蒙 | Yimeng
+    - 潼关 | Tongguan
+    - 汉中 | Hanzhong
+    - 青海 | Qinghai
+    - 延边 | Yanbian
+    - 锦州 | Jinzhou
+    - 长白山 | Changbai Mountain
+    - 黄河 | Yellow River
+    - 长江 | Yangtze
+    - 东海 | East China Sea
+    - 云贵 | Yunnan-Guizhou
+    - 苗家 苗寨 | Miao-style
+    - 土家 | Tujia-style
+    - 北方 | northern
+    - 南方 | southern
+    - 欧式 | European
+    - 葡式 | Portuguese
+    - 地中海 | Mediterranean
+    - 东南亚 | Southeast Asian
+    - 纽约 | New York
+    - 加州 | California
+    - 瑞士 | Swiss
+    - 比利时 | Belgian
+    - 丹麦 | Danish
+    - 希腊 | Greek
+    - 热带 | tropical
+    - 王 皇 系列 类 风格 风 版 装 款式 做法 用 以 为 是 有 可 另 选 各 每 一份 一 起 |
+- role: ornament
+  entries:
+    - 张 李 刘 陈 杨 赵 吴 周 徐 孙 马 朱 胡 郭 何 高 林 罗 郑 梁 谢 宋 唐 许 韩 冯 邓 曹 彭 曾 肖 田 董 袁 潘 于 蒋 蔡 余 杜 程 苏 魏 吕 任 沈 姚 卢 崔 钟 谭 陆 汪 范 廖 贾 夏 韦 方 邹 孟 秦 邱 尹 薛 雷 侯 史 陶 黎 贺 顾 毛 郝 邵 万 钱 严 武 戴 莫 孔 向 |
+    - 记 氏 家 府 阿 哥 姐 嫂 妈 婆 爷 叔 娘 妹 公 师 傅 乡 村 庄 坊 轩 阁 居 堂 苑 园 楼 城 都 州 街 巷 寨 门 |
+    - 东 南 西 北 山 江 湖 海 溪 泉 云 天 星 月 阳 光 春 秋 冬 雪 霜 雨 火 石 竹 松 木 古 |
+    - 福 禄 寿 喜 财 吉 祥 旺 发 富 贵 顺 安 康 乐 美 好 妙 奇 绝 神 仙 御 帝 尊 圣 秘 特 真 正 极 至 超 爽 劲 满 多 情 恋 爱 梦 缘 心动 彩 银 锦 翠 碧 香妃 |
+    - 二 三 四 五 六 七 八 九 十 百 千 两 上 下 手 口 色 原 本 自 现 |

@@ -1,0 +1,162 @@
+# Tea shop drinks, coffee, soft drinks and alcohol. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: drink
+  entries:
+    - 珍珠奶茶 波霸奶茶 | bubble milk tea | 红茶 牛奶 珍珠
+    - 丝袜奶茶 港式奶茶 | Hong Kong milk tea | 红茶 牛奶
+    - 鸳鸯 鸳鸯奶茶 | coffee with milk tea | 咖啡 红茶 牛奶
+    - 冻柠茶 | iced lemon tea | 红茶 柠檬
+    - 冻柠乐 | iced cola with lemon | 可乐 柠檬
+    - 咸柠七 | salted lime soda | 青柠 汽水
+    - 柠檬水 | lemonade | 柠檬 糖 ?蜂蜜
+    - 柠蜜 | honey lemon drink | 柠檬 蜂蜜
+    - 柚子茶 | citron tea | 柚子 蜂蜜
+    - 红豆冰 | iced red bean drink | 红豆 牛奶
+    - 阿华田 | Ovaltine | 麦芽 牛奶 可可 ?黄豆 ?蛋
+    - 好立克 | Horlicks | 麦芽 牛奶
+    - 美禄 | Milo | 麦芽 牛奶 可可
+    - 热巧克力 热可可 | hot chocolate | 巧克力 牛奶
+    - 脏脏茶 | brown sugar boba milk | 牛奶 黑糖 珍珠
+    - 三兄弟 奶茶三兄弟 | milk tea with boba, pudding and grass jelly | 奶茶 珍珠 布丁 仙草
+    - 多肉葡萄 | grape tea with cheese foam | 葡萄 绿茶 奶盖
+    - 芝芝莓莓 | strawberry tea with cheese foam | 草莓 绿茶 奶盖
+    - 满杯百香果 | passion fruit tea | 百香果 绿茶 椰果
+    - 满杯红柚 | grapefruit tea | 西柚 绿茶
+    - 百香果双响炮 | passion fruit tea with boba and jelly | 百香果 绿茶 珍珠 椰果
+    - 伯牙绝弦 | jasmine green milk tea | 绿茶 茉莉 牛奶
+    - 幽兰拿铁 | black tea latte with cream and pecans | 红茶 奶油 碧根果
+    - 酥油茶 | yak butter tea | 茶 酥油
+    - 甜茶 | Tibetan sweet milk tea | 红茶 牛奶
+    - 咸奶茶 | salty milk tea | 茶 牛奶 ?小米
+    - 擂茶 | pounded tea with nuts and seeds | 茶 花生 芝麻 ?黄豆 ?核桃
+    - 八宝茶 三泡台 三炮台 | eight-treasure tea | 茶 红枣 桂圆 枸杞 ?芝麻 ?核桃
+    - 盖碗茶 | tea in a lidded bowl | 茶
+    - 功夫茶 工夫茶 | gongfu tea | 乌龙茶
+    - 大麦茶 | barley tea | 大麦
+    - 苦荞茶 | buckwheat tea | 荞麦
+    - 玄米茶 | brown rice green tea | 绿茶 糙米
+    - 冬瓜茶 | winter melon drink | 冬瓜 糖
+    - 香片 碧潭飘雪 | jasmine tea | 绿茶 茉莉
+    - 竹叶青 | Zhuyeqing green tea or liquor | 绿茶 ?白酒
+    - 六安瓜片 | Lu'an Guapian green tea | 绿茶
+    - 太平猴魁 | Taiping Houkui green tea | 绿茶
+    - 白毫银针 | Silver Needle white tea | 白茶
+    - 白牡丹 | White Peony tea | 白茶
+    - 寿眉 | Shoumei white tea | 白茶
+    - 祁门红茶 祁红 | Keemun black tea | 红茶
+    - 滇红 | Yunnan black tea | 红茶
+    - 东方美人 | Oriental Beauty oolong tea | 乌龙茶
+    - 冻顶乌龙 | Dong Ding oolong tea | 乌龙茶
+    - 小青柑 | pu-erh tea in a green tangerine | 普洱 陈皮
+    - 菊普 | chrysanthemum pu-erh tea | 普洱 菊花
+    - 酸梅汤 酸梅汁 | sour plum drink | 乌梅 山楂 桂花
+    - 杏皮水 杏皮茶 | dried apricot drink | 杏
+    - 玉米汁 | corn juice | 玉米 ?牛奶
+    - 米浆 | rice and peanut milk | 米 花生
+    - 核桃露 六个核桃 | walnut milk | 核桃 ?花生 ?牛奶
+    - 杏仁露 露露 | almond milk | 杏仁
+    - 唯怡 唯怡豆奶 | Weiyi nut and soy milk | 花生 黄豆 核桃
+    - 五谷豆浆 | multigrain soy milk | 豆浆 五谷 ?花生 ?芝麻
+    - 维他奶 | Vitasoy soy milk | 豆浆 ?牛奶
+    - 旺仔 旺仔牛奶 | Want Want sweet milk | 牛奶
+    - 营养快线 | Nutri-Express milk drink | 牛奶 果汁
+    - ad钙奶 | AD calcium milk drink | 牛奶
+    - 王老吉 | Wanglaoji herbal tea | 凉茶
+    - 加多宝 | JDB herbal tea | 凉茶
+    - 和其正 | Heqizheng herbal tea | 凉茶
+    - 可口可乐 | Coca-Cola | 可乐
+    - 百事 百事可乐 | Pepsi | 可乐
+    - 零度 零度可乐 | Coke Zero | 可乐
+    - 健怡 健怡可乐 | Diet Coke | 可乐
+    - 芬达 | Fanta | 汽水
+    - 美年达 | Mirinda | 汽水
+    - 七喜 | 7UP | 汽水
+    - 北冰洋 | Arctic Ocean orange soda | 汽水 橘子
+    - 冰峰 | Ice Peak orange soda | 汽水
+    - 大窑 | Dayao soda | 汽水
+    - 健力宝 | Jianlibao sports soda | 汽水 ?蜂蜜
+    - 元气森林 | Chi Forest sparkling water | 气泡水
+    - 红牛 | Red Bull | 饮料
+    - 脉动 | Mizone sports drink | 饮料
+    - 东鹏特饮 | Eastroc energy drink | 饮料
+    - 宝矿力 | Pocari Sweat | 饮料
+    - 果粒橙 美汁源 | Minute Maid orange juice | 橙 果汁
+    - 鲜橙多 | orange drink | 橙 果汁
+    - 冰红茶 | iced black tea | 红茶 糖
+    - 农夫山泉 | Nongfu Spring water | 水
+    - 怡宝 | C'estbon water | 水
+    - 百岁山 | Ganten mineral water | 水
+    - 依云 | Evian water | 水
+    - 巴黎水 | Perrier | 气泡水
+    - 汤力水 | tonic water | 汽水
+    - 干姜水 | ginger ale | 汽水 姜
+    - 沙士 | sarsaparilla soda | 汽水
+    - 格瓦斯 | kvass | 麦芽 ?酒精
+    - 美式 | Americano | 黑咖啡
+    - 冰美式 | iced Americano | 黑咖啡
+    - 生椰拿铁 | coconut latte | 咖啡 椰浆 ?牛奶
+    - 燕麦拿铁 | oat latte | 咖啡 燕麦奶 ?牛奶
+    - 酱香拿铁 | baijiu latte | 咖啡 牛奶 白酒
+    - 爱尔兰咖啡 | Irish coffee | 咖啡 威士忌 奶油
+    - 脏咖啡 dirty | dirty coffee | 咖啡 牛奶
+    - 康宝蓝 | espresso con panna | 咖啡 奶油
+    - 蓝山 蓝山咖啡 | Blue Mountain coffee | 咖啡
+    - 曼特宁 | Mandheling coffee | 咖啡
+    - 耶加雪菲 | Yirgacheffe coffee | 咖啡
+    - 青岛啤酒 | Tsingtao beer | 啤酒
+    - 雪花啤酒 | Snow beer | 啤酒
+    - 勇闯天涯 | Snow Brave the World beer | 啤酒
+    - 燕京 燕京啤酒 | Yanjing beer | 啤酒
+    - 哈啤 哈尔滨啤酒 | Harbin beer | 啤酒
+    - 珠江啤酒 | Pearl River beer | 啤酒
+    - 崂山啤酒 | Laoshan beer | 啤酒
+    - 乌苏 大乌苏 | Wusu beer | 啤酒
+    - 纯生 | draft-style beer | 啤酒
+    - 原浆 | unfiltered brew | 啤酒
+    - 百威 | Budweiser | 啤酒
+    - 喜力 | Heineken | 啤酒
+    - 嘉士伯 | Carlsberg | 啤酒
+    - 科罗娜 | Corona | 啤酒
+    - 乐堡 | Tuborg | 啤酒
+    - 福佳 福佳白 | Hoegaarden | 啤酒
+    - 朝日 | Asahi | 啤酒
+    - 麒麟啤酒 | Kirin beer | 啤酒
+    - 健力士 | Guinness | 啤酒
+    - 菠萝啤 | pineapple shandy | 啤酒 菠萝
+    - 茅台 茅台酒 | Moutai baijiu | 白酒
+    - 五粮液 | Wuliangye baijiu | 白酒
+    - 二锅头 | Erguotou baijiu | 白酒
+    - 牛栏山 | Niulanshan baijiu | 白酒
+    - 泸州老窖 | Luzhou Laojiao baijiu | 白酒
+    - 剑南春 | Jiannanchun baijiu | 白酒
+    - 汾酒 | Fenjiu baijiu | 白酒
+    - 郎酒 小郎酒 | Langjiu baijiu | 白酒
+    - 洋河 海之蓝 天之蓝 梦之蓝 | Yanghe baijiu | 白酒
+    - 西凤酒 | Xifeng baijiu | 白酒
+    - 古井贡 | Gujing Gong baijiu | 白酒
+    - 江小白 | Jiangxiaobai baijiu | 白酒
+    - 老白干 | Laobaigan baijiu | 白酒
+    - 劲酒 | Jing herbal liquor | 白酒
+    - 女儿红 加饭酒 花雕酒 | Shaoxing rice wine | 黄酒
+    - 稠酒 | thick sweet rice wine | 米酒
+    - 马奶酒 | fermented mare's milk | 牛奶 酒精
+    - 真露 | Jinro soju | 烧酒
+    - 锐澳 | Rio premixed cocktail | 鸡尾酒
+    - 长岛冰茶 | Long Island iced tea | 伏特加 朗姆酒 金酒 可乐
+    - 玛格丽特 | margarita | 龙舌兰 青柠
+    - 金汤力 | gin and tonic | 金酒
+    - 血腥玛丽 | Bloody Mary | 伏特加 番茄 ?鳀鱼
+    - 自由古巴 | Cuba libre | 朗姆酒 可乐
+    - 马天尼 马提尼 | martini | 金酒
+    - 大都会 | cosmopolitan | 伏特加 蔓越莓
+    - 尼格罗尼 | Negroni | 金酒
+    - 威士忌酸 | whiskey sour | 威士忌 柠檬 蛋清
+    - 白俄罗斯 | White Russian | 伏特加 奶油
+    - 椰林飘香 | piña colada | 朗姆酒 菠萝 椰浆 ?奶油
+    - 龙舌兰日出 | tequila sunrise | 龙舌兰 橙
+    - 桑格利亚 | sangria | 红酒 水果
+    - 嗨棒 | highball | 威士忌 苏打
+    - 赤霞珠 | Cabernet Sauvignon | 红酒
+    - 霞多丽 | Chardonnay | 白葡萄酒
+    - 长相思 | Sauvignon Blanc | 白葡萄酒
+    - 雷司令 | Riesling | 白葡萄酒

@@ -1,0 +1,85 @@
+# Shanghai, Jiangsu, Zhejiang, Anhui, Hubei, Jiangxi, Fujian and Taiwanese dishes. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 红烧肉 | braised pork belly | 五花肉 冰糖 料酒 ?蛋
+    - 东坡肉 | Dongpo braised pork belly | 五花肉 黄酒
+    - 东坡肘子 | Dongpo braised pork knuckle | 肘子 黄酒 ?豆瓣酱
+    - 狮子头 | lion's head pork meatballs | 猪肉 蛋 马蹄 料酒 ?蟹粉
+    - 梅菜扣肉 梅干菜扣肉 | steamed pork belly with preserved greens | 五花肉 梅菜 料酒 ?蚝油
+    - 樱桃肉 | sweet glazed pork cubes | 猪肉 糖 料酒 ?蛋
+    - 荔枝肉 | Fujian sweet and sour pork | 猪肉 马蹄 醋 料酒
+    - 无锡排骨 | Wuxi sweet braised ribs | 排骨 糖 黄酒
+    - 酱方 | soy-braised pork belly square | 五花肉 黄酒
+    - 万三蹄 | Zhouzhuang braised pork knuckle | 肘子 黄酒
+    - 草头圈子 | braised pork intestine with clover greens | 大肠 草头 白酒
+    - 酒香草头 | clover greens with liquor | 草头 白酒
+    - 八宝鸭 | duck stuffed with sticky rice | 鸭 糯米 火腿 虾米 板栗 料酒
+    - 八宝辣酱 | diced meat and peanuts in chili bean sauce | 猪肉 花生 虾仁 豆干 豆瓣酱
+    - 四喜烤麸 | braised wheat gluten with peanuts | 烤麸 花生 木耳 香菇 ?香油
+    - 熏鱼 爆鱼 | sweet soy-glazed fried fish | 鱼 糖 黄酒
+    - 响油鳝糊 鳝糊 | eel shreds with sizzling oil | 鳝鱼 蒜 黄酒 香油 ?猪油
+    - 软兜长鱼 软兜 | stir-fried swamp eel | 鳝鱼 蒜 黄酒 ?猪油
+    - 红烧划水 划水 | braised fish tail | 鱼 黄酒 ?猪油
+    - 松鼠桂鱼 松鼠鳜鱼 松鼠鱼 | sweet and sour mandarin fish | 桂鱼 番茄酱 松仁 蛋 ?虾仁
+    - 菊花鱼 | sweet and sour fried fish | 鱼 番茄酱 蛋
+    - 西湖醋鱼 | West Lake fish in vinegar sauce | 草鱼 醋 黄酒
+    - 叫花鸡 叫化鸡 叫化童鸡 | beggar's chicken baked in lotus leaf | 鸡 荷叶 黄酒 ?猪肉 ?虾仁
+    - 干炸响铃 炸响铃 | fried tofu skin rolls | 豆皮 猪肉 ?蛋
+    - 油焖笋 油焖春笋 | braised bamboo shoots | 笋 糖 ?香油
+    - 油爆虾 | quick-fried river shrimp | 河虾 糖 黄酒
+    - 醉虾 呛虾 | raw drunken shrimp | 虾 白酒
+    - 醉蟹 呛蟹 | raw drunken crab | 蟹 黄酒
+    - 酱鸭 | soy-braised duck | 鸭 黄酒
+    - 臭鳜鱼 臭桂鱼 | braised fermented mandarin fish | 鳜鱼 猪肉 辣椒 料酒
+    - 毛豆腐 | pan-fried fermented tofu | 豆腐 辣椒酱
+    - 胡适一品锅 一品锅 | layered meat and vegetable pot | 五花肉 鸡肉 蛋 豆腐 笋干
+    - 李鸿章杂烩 | stew of mixed meats and seafood | 鸡肉 火腿 海参 鱼肚 蛋
+    - 地锅鸡 | iron pot chicken with flatbread | 鸡肉 饼 辣椒 料酒
+    - 三杯鸡 | three-cup chicken | 鸡肉 米酒 香油 罗勒 ?猪油
+    - 藜蒿炒腊肉 | stir-fried cured pork with artemisia | 腊肉 藜蒿 辣椒
+    - 沔阳三蒸 | steamed pork, fish and vegetables | 五花肉 鱼 蔬菜 米
+    - 珍珠丸子 珍珠圆子 糯米丸子 | pork meatballs coated in sticky rice | 猪肉 糯米 蛋
+    - 糍粑鱼 | pan-fried cured fish | 鱼 干辣椒 料酒 ?芝麻
+    - 佛跳墙 | Buddha jumps over the wall seafood stew | 鲍鱼 海参 花胶 火腿 鸡肉 黄酒 鸽蛋
+    - 姜母鸭 | duck with ginger and rice wine | 鸭 姜 米酒 香油
+    - 醉排骨 | fried pork ribs in tangy sauce | 排骨 醋 料酒 芝麻酱
+    - 南煎肝 | Fuzhou stir-fried pork liver | 猪肝 料酒 香油
+    - 封肉 同安封肉 | braised pork with chestnuts | 五花肉 板栗 虾米 香菇
+    - 五香卷 鸡卷 | five-spice pork roll | 猪肉 豆皮 马蹄 ?鱼 ?蛋
+    - 海蛎煎 蚵仔煎 蚝烙 蚝仔烙 | oyster omelet | 生蚝 蛋 淀粉 ?猪油 ?鱼露 ?花生
+    - 土笋冻 | sea worm jelly | 海肠 醋 ?花生酱
+    - 盐酥鸡 | Taiwanese popcorn chicken | 鸡肉 罗勒 米酒 ?蛋
+    - 苍蝇头 | minced pork with chive stems | 猪肉 韭菜花 豆豉 辣椒
+    - 客家小炒 | Hakka stir-fried pork, squid and tofu | 五花肉 鱿鱼 豆干 芹菜
+    - 麻油鸡 | sesame oil chicken | 鸡肉 麻油 米酒
+    - 菜脯蛋 | dried radish omelet | 蛋 菜脯
+    - 五更肠旺 | spicy pork intestine and duck blood | 肥肠 鸭血 豆瓣酱 酸菜
+    - 小炒皇 小炒王 | stir-fried chives with dried seafood | 韭菜花 鱿鱼 虾米 腰果 银鱼
+    - 烫干丝 | blanched shredded tofu | 干丝 虾米 香油 ?花生
+    - 面筋塞肉 | gluten puffs stuffed with pork | 面筋 猪肉 ?蛋
+    - 百叶包 百叶包肉 千张包 | tofu sheet rolls with pork | 百叶 猪肉 ?虾米
+- role: dish
+  entries:
+    - 腌笃鲜 | salted and fresh pork soup with bamboo shoots | 咸肉 五花肉 笋 百叶结 黄酒
+    - 大煮干丝 煮干丝 | shredded tofu in chicken broth | 干丝 鸡肉 火腿 虾仁
+    - 文思豆腐 | fine-shredded tofu soup | 豆腐 火腿 鸡肉 香菇
+    - 平桥豆腐 | Pingqiao tofu soup | 豆腐 鸡肉 虾米 ?蛋 ?鱼 ?猪油
+    - 蟹黄豆腐 蟹粉豆腐 | tofu with crab roe sauce | 豆腐 蟹黄 咸蛋黄 ?火腿
+    - 肴肉 水晶肴肉 | jellied pork terrine | 肘子 皮冻
+    - 盐水鸭 | Nanjing salted duck | 鸭 花椒
+    - 龙井虾仁 | shrimp with Longjing tea | 虾仁 龙井 蛋清 料酒
+    - 水晶虾仁 清炒虾仁 | stir-fried shrimp | 虾仁 蛋清 料酒
+    - 醉鸡 | drunken chicken | 鸡肉 黄酒
+    - 扣三丝 | steamed ham, chicken and bamboo shreds | 火腿 鸡肉 笋
+    - 蜜汁火方 | honey-glazed ham | 火腿 蜂蜜 莲子 ?松仁
+    - 刀板香 | steamed salted pork | 咸肉 笋
+    - 霸王别姬 | soft-shell turtle and chicken stew | 甲鱼 鸡 火腿 料酒
+    - 芙蓉鸡片 | chicken slices with egg white | 鸡肉 蛋清 ?火腿 ?猪油
+    - 蛋饺 | egg dumplings with pork | 蛋 猪肉 ?虾仁
+    - 马兰头香干 香干马兰头 | Indian aster greens with dried tofu | 马兰头 香干 香油
+    - 荷塘小炒 荷塘月色 | stir-fried lotus root and vegetables | 藕 荷兰豆 木耳 胡萝卜 ?蚝油
+    - 太湖三白 | Lake Tai whitefish, whitebait and shrimp | 白鱼 银鱼 虾 ?蛋
+    - 鱼面 | fish noodles | 鱼 淀粉 ?面粉
+    - 肉燕 太平燕 | Fuzhou pork-skin wontons | 猪肉 淀粉 ?虾米 ?蛋 ?鱼

@@ -1,0 +1,62 @@
+# Fast food and dishes from other cuisines. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: western
+  entries:
+    - 香辣鸡腿堡 | spicy chicken burger | 鸡肉 面包 蛋黄酱 辣 芝麻
+    - 巨无霸 | Big Mac | 牛肉 面包 芝士 蛋黄酱 芝麻
+    - 皇堡 | Whopper | 牛肉 面包 蛋黄酱 芝麻
+    - 吉士汉堡 芝士汉堡 | cheeseburger | 牛肉 面包 芝士 ?芝麻
+    - 麦香鱼 | Filet-O-Fish | 鱼 面包 芝士 蛋黄酱
+    - 麦香鸡 | McChicken | 鸡肉 面包 蛋黄酱 芝麻
+    - 麦乐鸡 上校鸡块 | chicken nuggets | 鸡肉 面粉 ?蛋 ?牛奶 ?黄豆
+    - 原味鸡 吮指原味鸡 | original recipe fried chicken | 鸡肉 面粉 ?蛋 ?牛奶
+    - 全家桶 | family bucket of fried chicken | 鸡肉 面粉 ?蛋 ?牛奶 ?黄豆
+    - 鸡肉卷 老北京鸡肉卷 | chicken wrap | 鸡肉 面粉 甜面酱 蛋黄酱
+    - 汉堡 汉堡包 | hamburger | 面包 牛肉 蛋黄酱 ?鸡肉 ?芝士 ?芝麻 ?猪肉
+    - 猪扒包 | pork chop bun | 猪扒 面包 酱油
+    - 总汇三明治 公司三明治 俱乐部三明治 | club sandwich | 面包 鸡肉 培根 蛋 ?芝士
+    - 洋葱圈 | onion rings | 洋葱 面粉 ?蛋 ?牛奶
+    - 炸鱼薯条 | fish and chips | 鱼 土豆 面粉 蛋 ?啤酒
+    - 凯撒沙拉 | Caesar salad | 生菜 芝士 蛋黄酱 面包 培根 鳀鱼
+    - 考伯沙拉 | Cobb salad | 鸡肉 培根 蛋 牛油果 芝士
+    - 尼斯沙拉 | Niçoise salad | 金枪鱼 蛋 土豆 橄榄
+    - 希腊沙拉 | Greek salad | 番茄 黄瓜 芝士 橄榄
+    - 华尔道夫沙拉 | Waldorf salad | 苹果 西芹 核桃 蛋黄酱
+    - 土豆沙拉 | potato salad | 土豆 蛋黄酱 ?火腿 ?牛奶
+    - 水果沙拉 | fruit salad | 水果 蛋黄酱 ?酸奶
+    - 奶油蘑菇汤 | cream of mushroom soup | 蘑菇 奶油 面粉 ?鸡精 ?培根
+    - 南瓜浓汤 | cream of pumpkin soup | 南瓜 奶油 ?面粉 ?鸡精
+    - 法式洋葱汤 | French onion soup | 洋葱 牛肉 芝士 面包 葡萄酒
+    - 周打汤 蛤蜊浓汤 | clam chowder | 蛤蜊 奶油 面粉 培根
+    - 肉酱意面 意大利肉酱面 肉酱意粉 | spaghetti Bolognese | 意面 牛肉 番茄 芝士 ?猪肉 ?红酒
+    - 卡邦尼 卡博纳拉 奶油培根意面 | spaghetti carbonara | 意面 培根 蛋 奶油
+    - 玛格丽特披萨 | Margherita pizza | 披萨 番茄 芝士 罗勒
+    - 夏威夷披萨 | Hawaiian pizza | 披萨 火腿 菠萝
+    - 至尊披萨 超级至尊披萨 | supreme pizza | 披萨 香肠 牛肉 青椒
+    - 意式烩饭 | risotto | 米 芝士 黄油 葡萄酒 ?鸡精
+    - 西班牙海鲜饭 | paella | 米 虾 青口 鱿鱼 ?鱼 ?香肠 ?葡萄酒
+    - 惠灵顿牛排 | beef Wellington | 牛肉 面粉 黄油 蛋 火腿
+    - 汉堡排 汉堡肉 | hamburger steak | 牛肉 猪肉 蛋 面包糠 ?牛奶
+    - 班尼迪克蛋 | eggs Benedict | 蛋 面包 火腿 黄油
+    - 英式早餐 美式早餐 | full cooked breakfast | 蛋 培根 香肠 吐司
+    - 德国猪肘 德式猪肘 | German pork knuckle | 猪肘 酸菜 ?啤酒
+    - 法式焗蜗牛 | baked snails in garlic butter | 蜗牛 黄油 蒜
+    - 可乐饼 | potato croquette | 土豆 面包糠 蛋 ?猪肉 ?牛肉 ?牛奶
+    - 炸猪排 | breaded pork cutlet | 猪排 面包糠 蛋 ?酱油 ?料酒
+    - 唐扬鸡块 唐扬鸡 | Japanese fried chicken | 鸡肉 酱油 料酒 蛋
+    - 加州卷 | California roll | 米饭 蟹棒 牛油果 蛋黄酱 芝麻
+    - 波奇饭 | poke bowl | 米饭 三文鱼 酱油 芝麻 ?虾 ?蛋
+    - 韩式炸鸡 | Korean fried chicken | 鸡肉 面粉 酱油 辣椒酱 ?芝麻 ?花生 ?蛋 ?牛奶
+    - 泰式炒河粉 泰式炒粉 | pad thai | 河粉 虾 蛋 花生 鱼露 豆腐
+    - 青木瓜沙拉 | green papaya salad | 木瓜 花生 鱼露 虾米 辣椒
+    - 打抛猪 打抛猪肉 | Thai basil minced pork | 猪肉 罗勒 鱼露 蚝油 辣椒
+    - 越南河粉 火车头河粉 | pho | 河粉 牛肉 鱼露 豆芽
+    - 越南春卷 | Vietnamese spring rolls | 米 虾 猪肉 鱼露 花生
+    - 叻沙 | laksa | 米粉 虾 椰浆 鱼饼 辣椒 油豆腐 ?坚果
+    - 椰浆饭 | nasi lemak | 米饭 椰浆 鱼干 花生 蛋 辣椒 虾酱
+    - 印尼炒饭 | nasi goreng | 米饭 蛋 虾酱 鸡肉 酱油 ?花生
+    - 葡国鸡 | Macanese coconut curry chicken | 鸡肉 椰浆 土豆 咖喱 ?香肠 ?蛋
+    - 马介休球 | salt cod fritters | 鳕鱼 土豆 蛋 ?面粉
+    - 玉米片 | nachos | 玉米 芝士 ?牛肉
+    - 鹰嘴豆泥 | hummus | 鹰嘴豆 芝麻酱
+    - 沙威玛 | shawarma | 鸡肉 面粉 蛋黄酱 ?芝麻 ?牛肉

@@ -1,0 +1,93 @@
+# Beijing, Shandong, northeastern and northwestern dishes. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 北京烤鸭 片皮鸭 | Peking duck | 鸭 薄饼 甜面酱 大葱 ?蜂蜜
+    - 烤鸭 | roast duck | 鸭 甜面酱 ?蜂蜜
+    - 京酱肉丝 | shredded pork in sweet bean sauce | 猪肉 甜面酱 大葱 豆皮 料酒 ?蛋 ?香油
+    - 木须肉 木樨肉 苜蓿肉 | moo shu pork | 猪肉 蛋 木耳 黄瓜 料酒 ?香油
+    - 醋溜木须 | stir-fried egg and meat with vinegar | 蛋 羊肉 醋 ?牛肉 ?猪肉 ?香油
+    - 合菜 炒合菜 | stir-fried bean sprouts, chives and noodles | 豆芽 韭菜 粉丝 蛋 ?猪肉
+    - 合菜戴帽 合菜盖帽 | stir-fried vegetables under an omelet | 豆芽 蛋 粉丝 猪肉
+    - 爆肚 | quick-boiled tripe with sesame sauce | 毛肚 芝麻酱 ?羊肉
+    - 卤煮 卤煮火烧 | stewed pork offal with flatbread | 肥肠 猪杂 火烧 豆腐 腐乳
+    - 炒肝 | pork liver and intestine stew | 猪肝 肥肠 蒜
+    - 炸灌肠 灌肠 | fried starch slices with garlic | 淀粉 蒜 猪油
+    - 麻豆腐 | fried mung bean pulp | 绿豆 羊油 雪菜 黄豆
+    - 它似蜜 | sweet stir-fried lamb | 羊肉 甜面酱 糖 ?香油
+    - 涮羊肉 铜锅涮肉 涮肉 | instant-boiled lamb hot pot | 羊肉 芝麻酱 腐乳 ?牛肉
+    - 炙子烤肉 | Beijing griddled meat | 羊肉 牛肉 大葱 香油
+    - 葱爆羊肉 | stir-fried lamb with scallions | 羊肉 大葱 料酒 ?香油
+    - 九转大肠 | braised pork intestines in sweet brown sauce | 大肠 糖 醋 料酒
+    - 葱烧海参 | braised sea cucumber with scallions | 海参 大葱 高汤 料酒 ?蚝油
+    - 糖醋里脊 | sweet and sour pork tenderloin | 猪肉 蛋 面粉 番茄酱 料酒 ?芝麻
+    - 糖醋排骨 糖醋小排 | sweet and sour pork ribs | 排骨 糖 醋 芝麻 料酒
+    - 糖醋鲤鱼 | sweet and sour carp | 鲤鱼 面粉 醋 料酒 ?蛋
+    - 四喜丸子 | four braised pork meatballs | 猪肉 蛋 马蹄 料酒
+    - 把子肉 | soy-braised pork belly slab | 五花肉 料酒
+    - 坛子肉 坛肉 | crock-braised pork belly | 五花肉 料酒 ?蛋
+    - 扒鸡 德州扒鸡 | Dezhou braised chicken | 鸡 五香
+    - 烧鸡 道口烧鸡 | soy-braised whole chicken | 鸡 五香 ?蜂蜜
+    - 黄焖鸡 | braised chicken with mushrooms | 鸡肉 香菇 青椒 料酒 ?蚝油
+    - 炒鸡 临沂炒鸡 枣庄辣子鸡 | stir-fried chicken with peppers | 鸡肉 尖椒 料酒
+    - 爆三样 溜三样 熘三样 | quick-fried pork, liver and kidney | 猪肉 猪肝 腰花 料酒
+    - 全家福 | stew of mixed meats and seafood | 丸子 虾 鹌鹑蛋 海参 鱼丸 蘑菇
+    - 烩三鲜 烧三鲜 | braised meatballs, shrimp and pork rind | 丸子 虾 肉皮 ?鱼丸 ?蛋
+    - 锅包肉 锅爆肉 | crispy sweet and sour pork | 猪肉 淀粉 醋 料酒 ?蛋
+    - 溜肉段 熘肉段 | battered pork in savory sauce | 猪肉 青椒 ?蛋
+    - 地三鲜 | sautéed potato, eggplant and green pepper | 土豆 茄子 青椒 ?蚝油
+    - 小鸡炖蘑菇 | stewed chicken with mushrooms | 鸡肉 榛蘑 粉条 料酒
+    - 猪肉炖粉条 | stewed pork with sweet potato noodles | 五花肉 粉条 白菜 料酒
+    - 杀猪菜 | pork and blood sausage stew with pickled cabbage | 五花肉 血肠 酸菜
+    - 乱炖 东北乱炖 大丰收炖菜 | Northeastern pork and vegetable stew | 猪肉 土豆 豆角 茄子 玉米
+    - 大烩菜 烩菜 大锅菜 熬菜 | pork, cabbage and noodle stew | 五花肉 白菜 粉条 豆腐
+    - 一锅出 | pork rib and bean stew with corn cakes | 排骨 豆角 土豆 玉米面
+    - 酱骨架 酱大骨 酱骨头 酱脊骨 | soy-braised pork bones | 猪骨 黄豆酱 料酒
+    - 得莫利炖鱼 | stewed carp with tofu and noodles | 鲤鱼 豆腐 粉条 五花肉
+    - 尖椒干豆腐 | tofu sheets with hot green peppers | 干豆腐 尖椒 ?猪肉
+    - 渍菜粉 | pickled cabbage with noodles | 酸菜 粉条 猪肉
+    - 大拉皮 东北大拉皮 五彩拉皮 | cold starch noodles with sesame sauce | 拉皮 黄瓜 芝麻酱 ?猪肉 ?蛋 ?辣椒油
+    - 蘸酱菜 大丰收 | raw vegetables with bean paste | 蔬菜 黄豆酱 ?蛋 ?猪肉
+    - 老虎菜 | cilantro, cucumber and chili salad | 香菜 黄瓜 尖椒 香油 ?花生
+    - 大拌菜 | mixed vegetable salad | 生菜 彩椒 花生 ?芝麻
+    - 乾隆白菜 | cold cabbage in sesame sauce | 白菜 芝麻酱 蜂蜜
+    - 过油肉 | oil-seared pork with wood ear | 猪肉 木耳 蒜苔 蛋 ?牛肉
+    - 大盘鸡 | big plate chicken with potatoes | 鸡肉 土豆 辣椒 面条 ?啤酒
+    - 葫芦鸡 | Xi'an crispy whole chicken | 鸡 料酒
+    - 带把肘子 | braised pork knuckle on the bone | 肘子 腐乳 料酒
+    - 条子肉 | steamed pork belly strips | 五花肉 ?蜂蜜
+    - 金边白菜 | seared cabbage with chilies | 白菜 干辣椒 ?猪油
+    - 酱牛肉 | soy-braised beef | 牛腱 五香 料酒
+    - 酱肘子 | soy-braised pork knuckle | 肘子 料酒
+    - 八珍豆腐 | tofu with seafood and meat | 豆腐 虾仁 鱿鱼 鸡肉 ?火腿 ?鱼肚
+    - 老爆三 | quick-fried meat, liver and kidney | 肉 猪肝 腰花 ?羊肉 ?牛肉
+    - 独面筋 | braised wheat gluten | 面筋 ?虾仁 ?猪肉
+    - 贴饼子熬小鱼 | stewed small fish with corn cakes | 鱼 玉米面
+    - 鱼头泡饼 | braised fish head with flatbread | 鱼头 烙饼 料酒 ?五花肉
+    - 鲤鱼焙面 | sweet and sour carp with fried noodles | 鲤鱼 面条 醋
+    - 牡丹燕菜 洛阳燕菜 | shredded radish in rich broth | 萝卜 蛋 火腿 ?虾米
+    - 焖子 | pan-fried starch jelly | 淀粉 芝麻酱 蒜 ?虾酱 ?猪肉
+    - 扒肉条 | braised sliced meat | 牛肉 ?羊肉 ?猪肉
+    - 小碗牛肉 | braised beef in a small bowl | 牛肉 料酒
+- role: dish
+  entries:
+    - 芥末墩 | cabbage rolls in mustard | 白菜 芥末
+    - 豆汁 豆汁儿 | fermented mung bean drink | 绿豆
+    - 炸咯吱 咯吱盒 | fried mung bean crisps | 绿豆 ?面粉
+    - 干炸丸子 | deep-fried pork meatballs | 猪肉 蛋 黄豆酱
+    - 赛螃蟹 | scrambled egg imitating crab | 蛋 姜 醋 ?鱼 ?蟹 ?料酒
+    - 汆白肉 酸菜白肉 | pork belly with pickled cabbage | 五花肉 酸菜 粉丝 ?血肠
+    - 手抓羊肉 手把肉 手扒肉 手抓肉 | boiled lamb on the bone | 羊肉 蒜
+    - 烤全羊 | whole roast lamb | 羊 孜然 ?蛋 ?面粉
+    - 羊肉串 红柳烤肉 红柳大串 | lamb skewers | 羊肉 孜然 ?蛋
+    - 馕包肉 | braised lamb on naan | 羊肉 馕 辣椒
+    - 馕坑肉 | tandoor-roasted lamb | 羊肉 孜然 蛋 面粉
+    - 胡辣羊蹄 | spicy lamb trotters | 羊肉 辣椒
+    - 皮辣红 | onion, pepper and tomato salad | 洋葱 尖椒 番茄
+    - 松仁玉米 金玉满堂 | sweet corn with pine nuts | 玉米 松仁 胡萝卜 ?牛奶 ?虾仁
+    - 松仁小肚 | pork sausage with pine nuts | 猪肉 松仁 ?香油
+    - 茄盒 炸茄盒 | fried eggplant stuffed with pork | 茄子 猪肉 蛋 面粉
+    - 藕盒 藕夹 炸藕盒 | fried lotus root stuffed with pork | 藕 猪肉 蛋 面粉
+    - 素丸子 萝卜丸子 | fried vegetable balls | 萝卜 面粉 ?蛋 ?豆腐
+    - 小葱拌豆腐 | cold tofu with scallions | 豆腐 葱 香油

@@ -1,0 +1,109 @@
+# Sichuan, Chongqing, Hunan and southwestern dishes. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 宫保鸡丁 宫爆鸡丁 | kung pao chicken | 鸡肉 花生 干辣椒 料酒 ?蛋 ?香油
+    - 宫保虾球 宫保虾仁 | kung pao shrimp | 虾仁 花生 干辣椒 ?腰果
+    - 鱼香肉丝 | shredded pork in spicy garlic sauce | 猪肉 木耳 笋 豆瓣酱 料酒 ?蛋
+    - 鱼香茄子 鱼香茄条 | eggplant in spicy garlic sauce | 茄子 猪肉 豆瓣酱
+    - 鱼香茄子煲 | spicy garlic eggplant casserole | 茄子 猪肉 咸鱼 豆瓣酱
+    - 麻婆豆腐 | mapo tofu | 豆腐 猪肉 豆瓣酱 花椒 ?牛肉 ?香油
+    - 家常豆腐 | home-style braised tofu | 豆腐 青椒 木耳 豆瓣酱 ?猪肉 ?蚝油
+    - 熊掌豆腐 | pan-fried tofu in chili bean sauce | 豆腐 猪肉 豆瓣酱
+    - 回锅肉 | twice-cooked pork | 五花肉 蒜苗 豆瓣酱 料酒
+    - 盐煎肉 | salt-fried pork with garlic sprouts | 猪肉 蒜苗 豆瓣酱
+    - 夫妻肺片 | sliced beef and offal in chili sauce | 牛肉 牛杂 辣椒油 花生 芝麻
+    - 蚂蚁上树 | glass noodles with minced pork | 粉丝 猪肉 豆瓣酱 ?牛肉
+    - 口水鸡 | mouthwatering chicken in chili sauce | 鸡肉 辣椒油 花生 芝麻 料酒
+    - 棒棒鸡 | shredded chicken in spicy sesame sauce | 鸡肉 芝麻酱 辣椒油 花生
+    - 钵钵鸡 | cold chicken skewers in chili oil | 鸡肉 蔬菜 辣椒油 芝麻 ?花生
+    - 辣子鸡 辣子鸡丁 歌乐山辣子鸡 | spicy fried chicken with dried chilies | 鸡肉 干辣椒 花椒 芝麻 料酒 ?花生 ?蛋
+    - 烧鸡公 | spicy braised rooster | 鸡肉 豆瓣酱 料酒
+    - 芋儿鸡 | spicy braised chicken with taro | 鸡肉 芋头 豆瓣酱
+    - 泉水鸡 | spicy spring water chicken | 鸡肉 辣椒 蘑菇
+    - 花椒鸡 | chicken with Sichuan pepper | 鸡肉 花椒 辣椒
+    - 椒麻鸡 | chicken in Sichuan pepper sauce | 鸡肉 花椒 辣椒 大葱 ?芝麻
+    - 水煮肉片 水煮肉 | sliced pork in hot chili oil | 猪肉 豆芽 豆瓣酱 蛋清 料酒
+    - 水煮牛肉 | sliced beef in hot chili oil | 牛肉 豆芽 豆瓣酱 蛋清 料酒
+    - 水煮鱼 水煮鱼片 沸腾鱼 | fish fillets in hot chili oil | 鱼 豆芽 豆瓣酱 蛋清 料酒 ?芝麻
+    - 毛血旺 | duck blood and tripe in chili broth | 鸭血 毛肚 午餐肉 豆芽 豆瓣酱 ?鳝鱼 ?鱿鱼 ?芝麻
+    - 冒菜 | spicy poached vegetables and meat | 蔬菜 肉 豆皮 豆瓣酱 ?牛油 ?芝麻 ?花生 ?鱼丸
+    - 麻辣烫 | malatang spicy soup | 蔬菜 丸子 豆腐 辣椒油 芝麻酱 ?鱼丸 ?虾丸 ?牛奶
+    - 麻辣拌 | spicy tossed vegetables and meatballs | 蔬菜 丸子 芝麻酱 辣椒油 花生 ?鱼丸
+    - 麻辣香锅 | spicy stir-fry pot | 蔬菜 肉 干辣椒 芝麻 花生 ?虾 ?牛肉 ?鱼丸
+    - 串串香 | spicy hot pot skewers | 肉 蔬菜 辣椒 牛油 香油 ?花生
+    - 蒜泥白肉 李庄白肉 | sliced pork with garlic sauce | 五花肉 蒜 辣椒油 ?芝麻
+    - 咸烧白 烧白 | steamed pork belly with preserved greens | 五花肉 芽菜 料酒
+    - 粉蒸肉 米粉肉 | steamed pork with rice flour | 五花肉 米 豆瓣酱 料酒
+    - 灯影牛肉 | paper-thin spicy beef | 牛肉 辣椒油 芝麻
+    - 冷吃兔 | cold spicy diced rabbit | 兔 干辣椒 芝麻
+    - 冷吃牛肉 | cold spicy beef strips | 牛肉 干辣椒 芝麻
+    - 跳水蛙 跳水牛蛙 馋嘴蛙 馋嘴牛蛙 | bullfrog in spicy broth | 牛蛙 泡椒 仔姜 ?蛋
+    - 跳水鱼 | poached fish with pickled chilies | 鱼 泡椒
+    - 美蛙鱼头 | frog and fish head hot pot | 蛙 鱼头 豆瓣酱 ?牛油
+    - 冷锅鱼 | spicy fish pot | 鱼 豆瓣酱 ?花生 ?蛋
+    - 太安鱼 | braised fish in chili bean sauce | 鱼 豆瓣酱 ?蛋 ?猪油
+    - 烤鱼 万州烤鱼 诸葛烤鱼 | grilled fish | 鱼 蔬菜 豆瓣酱 花生 芝麻 料酒
+    - 樟茶鸭 | tea-smoked duck | 鸭 料酒 ?香油
+    - 甜皮鸭 | sweet-skinned duck | 鸭 麦芽糖 ?蜂蜜 ?芝麻
+    - 魔芋烧鸭 | braised duck with konjac | 鸭 魔芋 豆瓣酱 ?啤酒
+    - 锅巴肉片 | sliced pork over crispy rice | 猪肉 锅巴 木耳 ?蛋
+    - 肝腰合炒 | stir-fried pork liver and kidney | 猪肝 腰花 泡椒 料酒
+    - 干煸四季豆 干煸豆角 干煸芸豆 | dry-fried green beans | 四季豆 猪肉 干辣椒 ?虾米
+    - 虎皮青椒 虎皮尖椒 | blistered green peppers | 尖椒 醋 ?猪肉 ?蚝油
+    - 手撕包菜 手撕白菜 干锅包菜 | stir-fried hand-torn cabbage | 包菜 干辣椒 ?五花肉 ?蚝油 ?料酒
+    - 干锅花菜 大盆花菜 有机花菜 | dry pot cauliflower | 花菜 五花肉 辣椒 ?蚝油
+    - 川北凉粉 伤心凉粉 凉粉 | cold starch jelly in chili sauce | 淀粉 辣椒油 花生 ?芝麻
+    - 蘸水豆花 | soft tofu with chili dip | 豆花 辣椒油 ?芝麻 ?花生
+    - 酸汤肥牛 金汤肥牛 | fatty beef in hot and sour broth | 肥牛 金针菇 泡椒 料酒
+    - 酸汤鱼 | fish in sour soup | 鱼 番茄 辣椒 ?猪油
+    - 酸菜鱼 | fish with pickled cabbage | 鱼 酸菜 泡椒 蛋清 料酒 ?芝麻 ?猪油
+    - 番茄鱼 | fish fillets in tomato broth | 鱼 番茄 蛋清
+    - 狼牙土豆 | spicy crinkle-cut potatoes | 土豆 辣椒 ?芝麻 ?花生
+    - 剁椒鱼头 | steamed fish head with chopped chilies | 鱼头 剁椒 料酒 ?猪油
+    - 双色鱼头 鸳鸯鱼头 | steamed fish head with red and green chilies | 鱼头 剁椒 料酒
+    - 小炒肉 农家小炒肉 湖南小炒肉 | stir-fried pork with chili peppers | 五花肉 尖椒 豆豉 料酒
+    - 辣椒炒肉 | stir-fried pork with chili peppers | 猪肉 尖椒 豆豉 ?蚝油
+    - 小炒黄牛肉 | stir-fried yellow beef with chilies | 牛肉 小米椒 香菜 蚝油
+    - 一碗香 农家一碗香 | stir-fried pork, egg and chili peppers | 猪肉 蛋 尖椒 ?蚝油
+    - 毛氏红烧肉 | Chairman Mao's braised pork belly | 五花肉 辣椒 料酒
+    - 东安鸡 东安子鸡 | Dong'an vinegar chicken | 鸡肉 醋 辣椒 ?香油
+    - 左宗棠鸡 左公鸡 | General Tso's chicken | 鸡肉 辣椒 蛋 ?芝麻
+    - 血鸭 永州血鸭 莲花血鸭 | stir-fried duck in duck blood | 鸭 鸭血 辣椒 料酒
+    - 腊味合蒸 | steamed assorted cured meats | 腊肉 鸡肉 鱼干 豆豉 辣椒
+    - 口味虾 麻小 | spicy crayfish | 小龙虾 辣椒 啤酒
+    - 口味蛇 | spicy braised snake | 蛇 辣椒 料酒
+    - 金钱蛋 | fried egg slices with chilies | 蛋 辣椒 豆豉
+    - 擂椒皮蛋 擂辣椒皮蛋 | pounded peppers with century egg | 皮蛋 尖椒 ?茄子 ?香油
+    - 酱板鸭 | spicy pressed duck | 鸭 辣椒 料酒
+    - 臭豆腐 | stinky tofu | 豆腐 辣椒酱 ?芝麻 ?虾酱
+    - 三下锅 | Hunan three-ingredient pot | 腊肉 肥肠 豆腐 辣椒
+    - 啤酒鸭 | beer-braised duck | 鸭 啤酒 辣椒
+    - 啤酒鱼 | beer-braised fish | 鱼 啤酒 番茄 辣椒 ?蚝油
+    - 柠檬鸭 | duck with pickled lemon | 鸭 柠檬 辣椒
+    - 黑三剁 | minced pork with pickled turnip | 猪肉 咸菜 辣椒
+    - 红三剁 | minced pork with tomato and peppers | 猪肉 番茄 尖椒
+    - 大救驾 | stir-fried rice cake with ham and egg | 饵块 火腿 蛋 番茄
+    - 老奶洋芋 | mashed potatoes with scallions and chili | 土豆 葱 辣椒 ?猪油
+    - 鬼鸡 | cold chicken with lime and chili | 鸡肉 青柠 辣椒
+    - 舂鸡脚 | pounded chicken feet salad | 鸡脚 青柠 辣椒 花生 ?鱼露
+    - 包浆豆腐 | grilled soft-centered tofu | 豆腐 辣椒 ?花生 ?芝麻
+    - 丝娃娃 | vegetable rice-paper wraps | 蔬菜 面粉 辣椒 黄豆 ?花生 ?油渣
+    - 夺夺粉 | Guizhou sour hot pot | 粉条 辣椒 肉
+    - 大刀耳片 | thin-sliced pig ear in chili oil | 猪耳 辣椒油 芝麻 ?花生
+    - 火爆双脆 爆双脆 油爆双脆 | quick-fried tripe and gizzard | 猪肚 郡肝 料酒
+    - 豆花鱼 | fish with soft tofu in chili broth | 鱼 豆花 豆瓣酱 ?花生 ?蛋
+    - 陈皮牛肉 | beef with dried tangerine peel | 牛肉 陈皮 干辣椒 ?芝麻
+    - 坨坨肉 | Yi-style pork chunks | 猪肉 辣椒
+- role: dish
+  entries:
+    - 开水白菜 | Chinese cabbage in clear chicken broth | 白菜 鸡肉 火腿 ?干贝 ?料酒
+    - 鸡豆花 | chicken curd in clear broth | 鸡肉 蛋清 火腿
+    - 甜烧白 | sweet pork belly with sticky rice | 五花肉 糯米 豆沙 ?芝麻 ?花生
+    - 小酥肉 | crispy fried pork strips | 猪肉 蛋 面粉 花椒 料酒
+    - 老妈蹄花 | stewed pork trotter with white beans | 猪蹄 芸豆 ?辣椒油
+    - 跷脚牛肉 翘脚牛肉 | Leshan beef and offal soup | 牛肉 牛杂 包菜 ?辣椒 ?花生
+    - 汽锅鸡 | steam pot chicken | 鸡肉 姜 ?火腿
+    - 泡椒凤爪 | chicken feet with pickled chilies | 凤爪 野山椒
+    - 酸辣土豆丝 | hot and sour shredded potatoes | 土豆 辣椒 醋 ?酱油

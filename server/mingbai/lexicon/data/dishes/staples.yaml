@@ -1,0 +1,192 @@
+# Noodles, rice, dumplings, breads, breakfast and street food. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: staple
+  recipe: "酱油"
+  entries:
+    - 担担面 | dan dan noodles | 面条 猪肉 芝麻酱 花生 辣椒油
+    - 重庆小面 小面 | Chongqing spicy noodles | 面条 辣椒油 花生 芝麻 猪油
+    - 豌杂面 豌杂 | noodles with peas and minced pork | 面条 豌豆 猪肉 辣椒油 ?花生 ?芝麻
+    - 杂酱面 | noodles with minced pork sauce | 面条 猪肉 豆瓣酱 ?花生 ?芝麻
+    - 炸酱面 | noodles with pork and soybean paste | 面条 猪肉 黄豆酱 黄瓜 ?蛋 ?料酒 ?香油
+    - 燃面 宜宾燃面 | Yibin spicy dry noodles | 面条 花生 芝麻 芽菜 辣椒油 ?猪油 ?核桃
+    - 甜水面 | thick noodles in sweet chili sauce | 面条 芝麻酱 花生 辣椒油
+    - 素椒杂酱面 素椒面 | dry spicy noodles with minced pork | 面条 猪肉 辣椒油 芝麻酱
+    - 铺盖面 | wide sheet noodles in broth | 面条 豌豆 高汤
+    - 肠旺面 | noodles with pork intestine and blood | 面条 肥肠 猪血 蛋 辣椒油
+    - 鸡丝凉面 | cold noodles with shredded chicken | 面条 鸡肉 芝麻酱 花生 辣椒油
+    - 凉面 | cold noodles | 面条 黄瓜 芝麻酱 ?花生 ?辣椒油
+    - 热干面 | hot dry noodles with sesame paste | 面条 芝麻酱 萝卜干 ?辣椒油 ?高汤
+    - 麻酱面 麻酱拌面 | noodles with sesame paste | 面条 芝麻酱 花生酱 黄瓜
+    - 打卤面 | noodles with thick gravy | 面条 猪肉 蛋 木耳 黄花菜 ?虾米 ?香油
+    - 阳春面 光面 | plain noodle soup | 面条 葱 猪油
+    - 清汤面 | noodles in clear broth | 面条 高汤 ?蛋 ?香油
+    - 素面 | plain noodles | 面条 青菜 ?高汤 ?香油
+    - 葱油拌面 葱油面 | scallion oil noodles | 面条 葱 ?虾米 ?猪油
+    - 片儿川 | noodles with pork, bamboo and pickled greens | 面条 猪肉 笋 雪菜
+    - 拌川 | Hangzhou stir-fried noodles | 面条 猪肉 韭黄 豆干
+    - 奥灶面 | Kunshan noodle soup | 面条 鱼 鸭 高汤
+    - 三虾面 | noodles with shrimp, roe and tomalley | 面条 虾 虾籽 ?猪油
+    - 虾爆鳝面 | noodles with shrimp and fried eel | 面条 虾仁 鳝鱼 猪油
+    - 焖肉面 大肉面 | noodles with braised pork belly | 面条 五花肉 料酒
+    - 辣肉面 | noodles with spicy diced pork | 面条 猪肉 豆瓣酱
+    - 锅盖面 | Zhenjiang noodle soup | 面条 高汤 香干 ?香油
+    - 两面黄 | crispy pan-fried noodles | 面条 猪肉 虾仁 ?蛋
+    - 沙茶面 | noodles in shacha peanut soup | 面条 沙茶 花生酱 豆腐 ?猪杂
+    - 面线糊 | thin noodle porridge | 面线 高汤 虾米 ?大肠 ?蛋 ?料酒
+    - 担仔面 | Tainan noodles with pork and shrimp | 面条 肉燥 虾 ?卤蛋
+    - 卤面 | noodles braised with pork | 面条 猪肉 豆角 ?海鲜 ?蛋
+    - 沙县拌面 飘香拌面 | noodles with peanut sauce | 面条 花生酱 猪油
+    - 臊子面 哨子面 | noodles with minced pork in sour broth | 面条 猪肉 蛋 豆腐 辣椒油
+    - 油泼面 油泼扯面 | noodles with sizzling chili oil | 面条 辣椒 蒜 ?芝麻
+    - biangbiang面 裤带扯面 | biangbiang wide noodles | 面条 辣椒 猪肉 番茄 蛋
+    - 三合一面 | noodles with pork, tomato-egg and chili oil | 面条 猪肉 番茄 蛋 辣椒油
+    - 蘸水面 | wide noodles with dipping broth | 面条 番茄 蛋 辣椒油 ?猪肉
+    - 浆水面 | noodles in fermented vegetable broth | 面条 芹菜 ?辣椒油
+    - 刀削面 | knife-cut noodles | 面条 猪肉 ?牛肉 ?蛋 ?香油
+    - 剔尖 剔尖面 | Shanxi hand-flicked noodles | 面条 猪肉 ?蛋
+    - 猫耳朵 | cat's ear pasta | 面粉 蔬菜 ?猪肉 ?虾仁 ?蛋
+    - 莜面栲栳栳 栲栳栳 莜面窝窝 莜面 | steamed oat noodle rolls | 燕麦 番茄 ?羊肉 ?蛋
+    - 莜面鱼鱼 | hand-rolled oat noodles | 燕麦 蔬菜 ?羊肉
+    - 烩面 | Henan wide noodles in lamb broth | 面条 羊肉 千张 海带 ?鹌鹑蛋 ?牛肉 ?香油
+    - 焖面 豆角焖面 | braised noodles with green beans | 面条 豆角 猪肉
+    - 板面 安徽板面 | wide noodles in spicy beef broth | 面条 牛肉 辣椒 ?卤蛋
+    - 炝锅面 | noodles in seared broth | 面条 白菜 猪肉 ?蛋
+    - 拉条子 新疆拌面 | Xinjiang noodles with stir-fried topping | 面条 羊肉 番茄 辣椒 ?牛肉 ?蛋
+    - 丁丁炒面 | fried diced noodles | 面条 牛肉 番茄 辣椒 ?羊肉
+    - 炮仗面 炒炮仗 | fried short noodles | 面条 牛肉 辣椒
+    - 朝鲜冷面 延吉冷面 韩式冷面 | Korean cold noodles | 荞麦面 牛肉 蛋 泡菜 芝麻
+    - 烤冷面 | grilled cold noodle sheets | 面粉 蛋 火腿肠 辣椒酱 ?芝麻
+    - 豚骨拉面 | tonkotsu ramen | 面条 猪骨 叉烧 蛋 ?芝麻 ?柴鱼
+    - 火鸡面 | Korean extra-spicy instant noodles | 方便面 辣椒酱 鸡精 芝麻 ?芝士
+    - 凉皮 面皮 酿皮 擀面皮 | cold wheat noodles | 面粉 面筋 黄瓜 辣椒油 芝麻酱 ?花生
+    - 米皮 热米皮 | rice noodle sheets with chili oil | 米 豆芽 辣椒油 ?芝麻
+    - 牛筋面 | chewy wheat noodles with chili oil | 面粉 辣椒油 芝麻酱 ?花生
+    - 酸辣粉 | hot and sour sweet potato noodles | 红薯粉 花生 黄豆 辣椒油 芝麻 ?猪肉
+    - 肥肠粉 | sweet potato noodles with pork intestine | 红薯粉 肥肠 辣椒油 黄豆
+    - 螺蛳粉 螺丝粉 | river snail rice noodles | 米粉 螺蛳 酸笋 花生 腐竹 猪骨 辣椒油 ?蛋
+    - 桂林米粉 卤菜粉 | Guilin rice noodles | 米粉 猪肉 牛肉 花生 黄豆 酸豆角
+    - 老友粉 | sour and spicy rice noodles with pork | 米粉 猪肉 酸笋 豆豉 辣椒
+    - 过桥米线 | crossing-the-bridge rice noodles | 米线 鸡肉 猪肉 鹌鹑蛋 豆皮 ?鱼片 ?鱿鱼
+    - 小锅米线 | small pot rice noodles with minced pork | 米线 猪肉 酸菜 辣椒油
+    - 豆花米线 | rice noodles with soft tofu | 米线 豆花 花生 猪肉 辣椒油
+    - 南昌拌粉 | Nanchang tossed rice noodles | 米粉 花生 萝卜干 香油 辣椒 ?猪油
+    - 新疆炒米粉 | Xinjiang spicy fried rice noodles | 米粉 豆瓣酱 芹菜 ?牛肉 ?鸡肉
+    - 花甲粉 | glass noodles with clams | 花甲 粉丝 蒜 辣椒 ?花生
+    - 原汤粉 | rice noodles in bone broth | 米粉 高汤
+    - 三鲜粉 | rice noodles with pork and offal | 米粉 猪肉 猪肝 ?虾 ?蛋
+    - 锅边糊 鼎边糊 | rice sheet soup with seafood | 米 蛤蜊 虾米 ?鱼露 ?猪肉
+    - 扬州炒饭 | Yangzhou fried rice | 米饭 蛋 火腿 虾仁 豌豆
+    - 什锦炒饭 | assorted fried rice | 米饭 蛋 火腿 蔬菜 ?虾仁
+    - 酱油炒饭 | soy sauce fried rice | 米饭 蛋 ?猪油
+    - 卤肉饭 肉燥饭 鲁肉饭 | braised pork rice | 米饭 五花肉 卤蛋 料酒 ?虾米
+    - 黄焖鸡米饭 | braised chicken with rice | 鸡肉 米饭 香菇 青椒 ?蚝油
+    - 猪油拌饭 猪油捞饭 | rice with lard and soy sauce | 米饭 猪油
+    - 石锅拌饭 韩式拌饭 | bibimbap | 米饭 蔬菜 蛋 辣椒酱 香油 ?牛肉
+    - 牛丼 | beef rice bowl | 米饭 肥牛 洋葱 料酒 ?蛋 ?柴鱼
+    - 亲子丼 亲子饭 | chicken and egg rice bowl | 米饭 鸡肉 蛋 料酒 柴鱼
+    - 鳗鱼饭 | grilled eel rice | 米饭 鳗鱼 料酒 ?芝麻 ?蛋
+    - 咖喱饭 | curry rice | 米饭 咖喱 土豆 胡萝卜 ?肉 ?牛肉
+    - 油饭 | savory sticky rice | 糯米 猪肉 虾米 香菇 香油
+    - 糯米饭 | sticky rice with toppings | 糯米 ?腊肠 ?花生 ?虾米
+    - 饭包 | lettuce wrap with rice and potato | 米饭 土豆 生菜 蛋 花生
+    - 三鲜豆皮 | sticky rice in an egg and bean crepe | 糯米 蛋 猪肉 豆干 笋 ?虾仁
+    - 肉粽 咸肉粽 鲜肉粽 | sticky rice dumpling with pork | 糯米 五花肉 ?咸蛋黄 ?花生 ?虾米
+    - 饺子 水饺 | boiled dumplings | 面粉 猪肉 白菜 ?蛋 ?虾 ?香油
+    - 三鲜饺子 三鲜水饺 | pork, shrimp and egg dumplings | 面粉 猪肉 虾 蛋 韭菜 香油
+    - 素饺子 素水饺 素三鲜饺子 素三鲜水饺 | vegetable dumplings | 面粉 蔬菜 蛋 香油 ?虾皮
+    - 钟水饺 | pork dumplings in sweet chili oil | 面粉 猪肉 辣椒油 芝麻 ?蛋
+    - 酸汤水饺 | dumplings in hot and sour soup | 面粉 猪肉 辣椒油 虾皮 芝麻 ?牛肉
+    - 锅贴 | potstickers | 面粉 猪肉 香油 ?牛肉 ?蛋 ?虾
+    - 煎饺 | pan-fried dumplings | 面粉 猪肉 ?香油 ?蛋 ?虾
+    - 蒸饺 柳叶蒸饺 | steamed dumplings | 面粉 猪肉 ?香油 ?蛋 ?虾 ?花生酱
+    - 红油抄手 龙抄手 老麻抄手 | pork wontons in chili oil | 面粉 猪肉 辣椒油 蛋 芝麻
+    - 馄饨 云吞 | wontons | 面粉 猪肉 虾皮 紫菜 ?蛋 ?香油
+    - 小笼包 小笼汤包 南翔小笼 | steamed pork soup dumplings | 面粉 猪肉 皮冻 料酒 ?香油 ?蟹粉
+    - 生煎 生煎包 生煎馒头 | pan-fried pork buns | 面粉 猪肉 皮冻 芝麻 料酒
+    - 包子 | steamed stuffed buns | 面粉 猪肉 ?蛋 ?香油 ?虾皮
+    - 肉包 肉包子 鲜肉包 | steamed pork buns | 面粉 猪肉 ?香油 ?蚝油
+    - 菜包 素包 素菜包 素包子 菜包子 | steamed vegetable buns | 面粉 青菜 香菇 ?香油 ?蛋 ?猪油 ?虾皮
+    - 狗不理 狗不理包子 | Tianjin steamed pork buns | 面粉 猪肉 香油
+    - 三丁包 | buns with chicken, pork and bamboo | 面粉 鸡肉 猪肉 笋 ?虾籽
+    - 破酥包 | flaky steamed buns | 面粉 猪油 火腿
+    - 刈包 割包 | pork belly bun with peanuts | 面粉 五花肉 花生 酸菜
+    - 韭菜盒子 韭菜合子 | chive and egg pockets | 面粉 韭菜 蛋 虾皮 香油
+    - 肉夹馍 腊汁肉夹馍 | braised pork flatbread sandwich | 馍 猪肉 料酒 ?牛肉
+    - 菜夹馍 | vegetable flatbread sandwich | 馍 蔬菜 辣椒油 ?蛋
+    - 驴肉火烧 驴火 | donkey meat flatbread sandwich | 驴肉 面粉 ?青椒
+    - 褡裢火烧 | long pan-fried pork dumplings | 面粉 猪肉 香油
+    - 门钉肉饼 | pan-fried beef buns | 面粉 牛肉 香油
+    - 香河肉饼 京东肉饼 | layered meat pancake | 面粉 猪肉 大葱 ?牛肉 ?香油
+    - 肉龙 懒龙 | steamed pork roll | 面粉 猪肉 ?香油
+    - 胡椒饼 | baked pepper pork bun | 面粉 猪肉 葱 芝麻
+    - 锅盔 军屯锅盔 | crispy stuffed flatbread | 面粉 猪肉 芝麻 ?牛肉 ?蛋
+    - 煎饼果子 煎饼馃子 杂粮煎饼 | jianbing egg crepe | 绿豆 蛋 薄脆 甜面酱 芝麻 ?辣椒酱 ?火腿肠 ?花生酱
+    - 鸡蛋灌饼 | egg-filled pancake | 面粉 蛋 生菜 甜面酱 ?火腿肠
+    - 酱香饼 | flatbread with savory sauce | 面粉 豆瓣酱 芝麻
+    - 土家饼 掉渣饼 | flaky flatbread with minced pork | 面粉 猪肉 芝麻
+    - 春饼 | thin pancakes with fillings | 面粉 豆芽 蛋 猪肉
+    - 润饼 | fresh spring roll | 面粉 蔬菜 猪肉 花生 蛋 ?虾
+    - 春卷 炸春卷 | fried spring rolls | 面粉 包菜 猪肉 ?虾 ?蛋 ?香油
+    - 豆腐脑 老豆腐脑 | savory tofu pudding | 豆花 木耳 ?蛋 ?高汤 ?虾皮 ?香油 ?辣椒油
+    - 咸豆浆 | savory soy milk | 豆浆 虾皮 榨菜 面粉 ?香油
+    - 锅巴菜 嘎巴菜 | crepe strips in gravy | 绿豆 芝麻酱 腐乳
+    - 大肠包小肠 | pork sausage in sticky rice sausage | 香肠 糯米 花生
+    - 碗粿 | savory steamed rice pudding | 米 猪肉 咸蛋黄 虾米
+    - 肉圆仔 彰化肉圆 | translucent pork dumpling | 淀粉 猪肉 笋
+    - 章鱼小丸子 章鱼烧 | takoyaki octopus balls | 章鱼 面粉 蛋 木鱼花 蛋黄酱 ?牛奶
+    - 大阪烧 | okonomiyaki | 面粉 蛋 包菜 培根 木鱼花 ?虾
+    - 烤面筋 | grilled wheat gluten | 面筋 孜然 芝麻
+    - 烤苕皮 | grilled sweet potato sheet | 苕皮 酸豆角 辣椒 ?花生 ?芝麻
+    - 辣条 | spicy wheat gluten strips | 面筋 辣椒 ?芝麻
+    - 蛋烘糕 | filled egg pancake | 面粉 蛋 ?奶油 ?肉松 ?花生 ?芝麻
+- role: staple
+  entries:
+    - 兰州拉面 兰州牛肉面 兰州牛肉拉面 | Lanzhou hand-pulled beef noodles | 面条 牛肉 萝卜 辣椒油
+    - 牛肉面 | beef noodle soup | 面条 牛肉 ?豆瓣酱 ?芝麻
+    - 羊肉泡馍 | lamb soup with crumbled flatbread | 羊肉 馍 粉丝 ?牛肉
+    - 泡馍 | soup with crumbled flatbread | 馍 羊肉 牛肉 粉丝
+    - 葫芦头 葫芦头泡馍 | pork intestine soup with flatbread | 肥肠 馍 粉丝
+    - 手抓饭 抓饭 | lamb pilaf | 米饭 羊肉 胡萝卜 葡萄干
+    - 烤包子 | baked lamb buns | 面粉 羊肉 洋葱 ?蛋 ?芝麻 ?牛肉
+    - 薄皮包子 | thin-skinned lamb dumplings | 面粉 羊肉 洋葱
+    - 糌粑 | roasted barley dough | 青稞 酥油
+    - 蛋炒饭 鸡蛋炒饭 | egg fried rice | 米饭 蛋 葱 ?酱油 ?火腿
+    - 蛋包饭 | omelet rice | 米饭 蛋 番茄酱 ?火腿 ?鸡肉 ?牛奶
+    - 菠萝饭 菠萝炒饭 | pineapple fried rice | 米饭 菠萝 蛋 虾仁 ?腰果 ?火腿 ?鱼露
+    - 菜饭 咸饭 | rice with greens and salted pork | 米饭 青菜 咸肉 猪油
+    - 竹筒饭 | rice cooked in bamboo | 糯米 ?腊肉 ?花生
+    - 紫菜包饭 | kimbap | 米饭 紫菜 蛋 火腿 香油 ?蟹棒
+    - 粢饭 粢饭团 | sticky rice roll with fried dough | 糯米 面粉 肉松 榨菜 ?蛋 ?芝麻
+    - 粢饭糕 | fried rice cake | 糯米
+    - 辣炒年糕 韩式炒年糕 | spicy Korean rice cakes | 年糕 辣椒酱 鱼饼 酱油 ?芝麻
+    - 白粥 清粥 | plain congee | 米
+    - 小米粥 | millet porridge | 小米
+    - 八宝粥 腊八粥 | eight-treasure porridge | 糯米 红豆 花生 红枣 莲子 ?核桃 ?大麦
+    - 美龄粥 | soy milk and yam porridge | 豆浆 山药 糯米
+    - 棒子面粥 玉米糊 大碴粥 玉米糁 | cornmeal porridge | 玉米面
+    - 油条 | fried dough stick | 面粉 ?蛋 ?豆油 ?牛奶
+    - 油饼 糖油饼 | fried flatbread | 面粉 ?蛋 ?豆油
+    - 焦圈 | crispy fried dough ring | 面粉
+    - 麻花 | fried dough twist | 面粉 ?芝麻 ?蛋 ?花生 ?牛奶
+    - 面窝 | fried rice and soybean ring | 米 黄豆 芝麻
+    - 油墩子 萝卜丝饼 | fried radish cake | 萝卜 面粉 ?虾 ?猪油 ?蛋
+    - 花卷 | steamed scallion roll | 面粉 葱
+    - 银丝卷 | steamed silver thread roll | 面粉 ?猪油 ?牛奶
+    - 金银馒头 | steamed and fried buns with condensed milk | 面粉 炼乳
+    - 窝头 窝窝头 | steamed cornmeal buns | 玉米面 ?面粉 ?黄豆
+    - 贴饼子 玉米饼 | corn cakes | 玉米面 ?面粉 ?蛋 ?牛奶
+    - 葱油饼 葱花饼 | scallion pancake | 面粉 葱 ?猪油 ?芝麻 ?蛋
+    - 手抓饼 | flaky pancake | 面粉 蛋 ?火腿 ?黄油 ?甜面酱
+    - 千层饼 | layered flatbread | 面粉 芝麻 ?猪油
+    - 鸡蛋饼 蛋饼 | egg pancake | 面粉 蛋 葱 ?火腿 ?牛奶
+    - 糊塌子 | zucchini and egg pancake | 西葫芦 蛋 面粉
+    - 荷叶饼 | folded steamed buns | 面粉 ?牛奶
+    - 飞饼 印度飞饼 | roti | 面粉 黄油 ?蛋
+    - 白吉馍 | plain flatbread | 面粉
+    - 麻酱烧饼 糖火烧 | sesame paste flatbread | 面粉 芝麻酱
+    - 蟹壳黄 | baked sesame pastry | 面粉 芝麻 猪油 葱
+    - 面茶 | millet porridge with sesame paste | 小米 芝麻酱
+    - 油茶 | savory flour tea | 面粉 花生 芝麻 ?牛油 ?核桃 ?猪油
+    - 洋芋擦擦 | steamed grated potato | 土豆 面粉 辣椒 ?肉
+    - 烤红薯 烤地瓜 | roasted sweet potato | 红薯
+    - 五谷丰登 杂粮拼盘 | steamed corn, yam and peanut platter | 玉米 红薯 山药 花生 南瓜

@@ -1,0 +1,138 @@
+# Chinese sweets, pastries and desserts. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dessert
+  entries:
+    - 驴打滚 | sticky rice rolls with soybean flour | 糯米 豆沙 黄豆
+    - 豌豆黄 | sweet pea cake | 豌豆 糖
+    - 艾窝窝 | sticky rice balls with sweet filling | 糯米 芝麻 核桃 ?面粉
+    - 芸豆卷 | white bean rolls | 豆 豆沙 ?芝麻
+    - 糖葫芦 冰糖葫芦 | candied hawthorn skewer | 山楂 糖 ?芝麻 ?核桃
+    - 糖耳朵 蜜麻花 | syrup-soaked fried dough | 面粉 麦芽糖 ?蜂蜜
+    - 蜜三刀 | syrup-soaked sesame pastry | 面粉 麦芽糖 芝麻
+    - 炸糕 耳朵眼炸糕 | fried sticky rice cake with red bean | 糯米 豆沙 ?面粉
+    - 切糕 | dense nut and fruit cake | 核桃 红枣 糯米 ?花生 ?芝麻
+    - 萨其马 沙琪玛 | sachima egg pastry | 面粉 蛋 麦芽糖 ?芝麻 ?牛奶 ?蜂蜜
+    - 茯苓饼 | poria wafer | 茯苓 面粉 蜂蜜 核桃 芝麻
+    - 三不粘 三不沾 | sweet egg yolk custard | 蛋黄 糖 猪油
+    - 雪衣豆沙 | red bean paste in fried meringue | 豆沙 蛋清 面粉
+    - 拔丝地瓜 拔丝红薯 | candied sweet potato | 红薯 糖 ?芝麻
+    - 粘豆包 | sticky millet buns with red bean | 黄米 红豆
+    - 甑糕 镜糕 | steamed sticky rice with dates | 糯米 红枣 ?芝麻 ?花生
+    - 柿子饼 | fried persimmon cake | 柿子 面粉 ?核桃 ?芝麻 ?猪油
+    - 八宝饭 | eight-treasure sticky rice pudding | 糯米 豆沙 红枣 猪油 ?核桃 ?花生
+    - 糯米藕 桂花糯米藕 桂花糖藕 蜜汁莲藕 | lotus root stuffed with sticky rice | 藕 糯米 桂花 ?蜂蜜
+    - 心太软 | red dates stuffed with sticky rice | 红枣 糯米 ?蜂蜜
+    - 青团 | green sticky rice balls | 糯米 豆沙 ?猪油 ?澄粉 ?咸蛋黄
+    - 定胜糕 | steamed rice cake with red bean | 米 豆沙
+    - 桂花糕 | osmanthus cake | 糯米 桂花 ?蜂蜜
+    - 绿豆糕 | mung bean cake | 绿豆 ?黄油 ?香油 ?猪油
+    - 梅花糕 海棠糕 | griddled red bean cake | 面粉 豆沙 ?猪油 ?芝麻 ?松仁
+    - 条头糕 | sticky rice roll with red bean | 糯米 豆沙
+    - 云片糕 | sliced rice cake | 糯米 ?核桃 ?芝麻 ?猪油
+    - 发糕 | steamed sponge cake | 米 面粉 ?蛋
+    - 米糕 白糖糕 伦教糕 | steamed rice cake | 米 糖
+    - 马拉糕 | Cantonese steamed sponge cake | 面粉 蛋 ?猪油 ?牛奶
+    - 马蹄糕 | water chestnut cake | 马蹄 糖
+    - 钵仔糕 | steamed bowl pudding | 米 红豆 ?澄粉
+    - 枣糕 | red date cake | 红枣 面粉 蛋 ?核桃 ?牛奶 ?芝麻
+    - 千层糕 千层油糕 | steamed layer cake | 面粉 猪油 ?蛋
+    - 酒酿圆子 酒酿小圆子 醪糟汤圆 酒酿丸子 | rice balls in sweet fermented rice | 酒酿 糯米 ?蛋 ?芝麻
+    - 牛奶鸡蛋醪糟 | fermented rice with milk and egg | 醪糟 牛奶 蛋 花生 芝麻
+    - 赖汤圆 宁波汤圆 | black sesame rice balls | 糯米 黑芝麻 猪油 ?花生
+    - 红糖糍粑 | fried sticky rice cakes with brown sugar | 糯米 红糖 黄豆 ?芝麻 ?花生
+    - 三大炮 | sticky rice balls with soybean flour | 糯米 黄豆 红糖 芝麻
+    - 糖油果子 | caramelized sesame rice balls | 糯米 红糖 芝麻
+    - 糖油粑粑 | sticky rice cakes in syrup | 糯米 红糖
+    - 叶儿粑 | leaf-wrapped sticky rice cake | 糯米 猪肉 ?芝麻 ?花生
+    - 凉糕 | cold rice pudding with brown sugar | 米 红糖
+    - 凉虾 | rice jelly drops in syrup | 米 红糖
+    - 麻团 麻球 煎堆 芝麻球 麻圆 | fried sesame balls | 糯米 芝麻 豆沙 ?花生 ?澄粉
+    - 开口笑 笑口枣 | fried sesame dough balls | 面粉 芝麻 蛋
+    - 南瓜饼 | pumpkin cakes | 南瓜 糯米 ?芝麻 ?面包糠
+    - 豆沙包 | red bean buns | 面粉 豆沙 ?猪油 ?牛奶
+    - 奶黄包 | custard buns | 面粉 蛋 牛奶 黄油
+    - 流沙包 | molten salted egg custard buns | 面粉 咸蛋黄 黄油 牛奶
+    - 莲蓉包 寿桃 寿桃包 | lotus paste buns | 面粉 莲蓉 ?花生油 ?咸蛋黄
+    - 糖三角 | steamed sugar buns | 面粉 红糖 ?芝麻
+    - 核桃包 | walnut buns | 面粉 核桃 牛奶 ?花生
+    - 菠萝包 | sweet crusted bun | 面粉 黄油 蛋 ?猪油
+    - 菠萝油 | sweet crusted bun with butter | 面粉 黄油 蛋 ?猪油
+    - 鸡尾包 | coconut cocktail bun | 面粉 椰蓉 黄油 蛋 芝麻
+    - 猪仔包 | crusty bread roll | 面粉 ?黄油
+    - 西多士 法兰西多士 | Hong Kong French toast | 面包 蛋 花生酱 黄油
+    - 鸡蛋仔 | egg waffle | 面粉 蛋 牛奶
+    - 葡挞 葡式蛋挞 | Portuguese egg tart | 面粉 蛋 奶油 黄油
+    - 老婆饼 | winter melon pastry | 面粉 冬瓜 猪油 芝麻 蛋
+    - 老公饼 | savory flaky pastry | 面粉 猪油 花生 芝麻 腐乳
+    - 蛋黄酥 | salted egg yolk pastry | 面粉 咸蛋黄 豆沙 猪油 黄油 芝麻
+    - 凤梨酥 | pineapple shortcake | 面粉 凤梨 黄油 蛋
+    - 榴莲酥 | durian pastry | 面粉 榴莲 黄油 蛋 ?猪油 ?芝麻
+    - 桃酥 | crumbly walnut cookie | 面粉 核桃 蛋 猪油 ?芝麻
+    - 蝴蝶酥 | palmier | 面粉 黄油
+    - 荷花酥 | lotus-shaped pastry | 面粉 猪油 莲蓉 ?蛋
+    - 雪花酥 | marshmallow nougat crisp | 饼干 奶粉 坚果 花生 明胶
+    - 牛轧糖 | nougat | 花生 奶粉 蛋清 ?杏仁
+    - 龙须酥 龙须糖 | dragon's beard candy | 麦芽糖 花生 芝麻 ?黄豆 ?面粉
+    - 牛舌饼 | salt and pepper pastry | 面粉 芝麻 猪油 ?花生
+    - 鲜花饼 | rose pastry | 面粉 玫瑰 猪油 ?蜂蜜 ?花生
+    - 太阳饼 | maltose pastry | 面粉 麦芽糖 猪油 牛奶
+    - 杏仁饼 | almond cookies | 绿豆 杏仁 猪油 ?花生
+    - 五仁月饼 | mixed nut mooncake | 面粉 五仁 芝麻 蛋 ?猪油
+    - 鲜肉月饼 | pork mooncake | 面粉 猪肉 猪油 酱油
+    - 蛋散 | crisp egg twists in syrup | 面粉 蛋 麦芽糖 ?芝麻
+    - 糖不甩 | sticky rice balls with peanuts | 糯米 花生 芝麻
+    - 双皮奶 | double-skin milk pudding | 牛奶 蛋清
+    - 姜撞奶 | ginger milk pudding | 牛奶 姜
+    - 炖奶 | steamed milk pudding | 牛奶 蛋清
+    - 炸鲜奶 炸牛奶 脆皮鲜奶 | fried milk custard | 牛奶 面包糠 蛋
+    - 炒酸奶 | rolled frozen yogurt | 酸奶 水果 ?坚果 ?花生
+    - 杨枝甘露 | mango pomelo sago | 芒果 西柚 西米 椰浆 牛奶
+    - 杏仁豆腐 | almond jelly | 杏仁 牛奶 ?明胶
+    - 杏仁茶 | sweet almond cream | 杏仁 糯米 ?花生 ?芝麻
+    - 芝麻糊 | sweet black sesame soup | 黑芝麻 糯米 ?花生
+    - 花生汤 | sweet peanut soup | 花生 ?蛋
+    - 绿豆汤 绿豆沙 | sweet mung bean soup | 绿豆 糖
+    - 红豆汤 | sweet red bean soup | 红豆 糖
+    - 银耳汤 银耳羹 银耳莲子羹 银耳莲子汤 | sweet snow fungus soup | 银耳 莲子 红枣
+    - 小吊梨汤 梨汤 冰糖雪梨 | sweet pear soup | 梨 冰糖 银耳
+    - 藕粉 | lotus root starch pudding | 藕 桂花 ?坚果
+    - 龟苓膏 | herbal jelly | 茯苓 ?甲鱼 ?蜂蜜 ?炼乳
+    - 烧仙草 | grass jelly with toppings | 仙草 芋圆 花生 红豆 牛奶
+    - 清补凉 | coconut dessert soup | 椰浆 绿豆 红枣 花生 ?通心粉 ?鹌鹑蛋 ?牛奶
+    - 四果汤 | iced fruit and bean dessert | 水果 绿豆 银耳 ?花生 ?蜂蜜
+    - 水果捞 | fruit with yogurt | 水果 酸奶 ?坚果
+    - 甜豆花 豆腐花 | sweet tofu pudding | 豆花 糖 ?花生
+    - 摩摩喳喳 | coconut soup with taro and sago | 椰浆 芋头 西米 ?牛奶
+    - 芒果糯米饭 | mango sticky rice | 芒果 糯米 椰浆 ?芝麻
+    - 泡鲁达 | coconut milk dessert with bread | 椰浆 面包 西米 炼乳
+    - 雪媚娘 | cream mochi | 糯米 奶油 水果
+    - 糖炒栗子 | sugar-roasted chestnuts | 栗子
+    - 琥珀核桃 琥珀桃仁 | candied walnuts | 核桃 芝麻 ?蜂蜜
+    - 反沙芋头 | sugar-crusted taro | 芋头 糖
+    - 爆米花 | popcorn | 玉米 糖 ?黄油
+    - 棉花糖 | marshmallow or cotton candy | 糖 ?明胶
+    - 提拉米苏 | tiramisu | 芝士 蛋 咖啡 面粉 朗姆酒 ?明胶
+    - 黑森林 黑森林蛋糕 | Black Forest cake | 蛋糕 巧克力 樱桃 ?朗姆酒
+    - 红丝绒 红丝绒蛋糕 | red velvet cake | 蛋糕 芝士
+    - 巴斯克 巴斯克蛋糕 | Basque cheesecake | 芝士 蛋 ?面粉
+    - 芝士蛋糕 乳酪蛋糕 | cheesecake | 芝士 蛋 面粉
+    - 戚风 戚风蛋糕 | chiffon cake | 面粉 蛋 牛奶
+    - 瑞士卷 毛巾卷 | Swiss roll | 面粉 蛋 奶油
+    - 拿破仑 | mille-feuille | 面粉 黄油 蛋 ?杏仁
+    - 马卡龙 | macaron | 杏仁 蛋清 奶油
+    - 可露丽 | canelé | 面粉 蛋 牛奶 朗姆酒
+    - 玛德琳 | madeleine | 面粉 蛋 黄油 ?杏仁 ?蜂蜜
+    - 费南雪 | financier | 杏仁 蛋清 黄油 面粉
+    - 铜锣烧 | dorayaki red bean pancake | 面粉 蛋 豆沙 蜂蜜 ?牛奶
+    - 鲷鱼烧 | fish-shaped red bean waffle | 面粉 蛋 豆沙 牛奶
+    - 肉松小贝 | pork floss sponge cakes | 蛋糕 肉松 蛋黄酱 ?芝麻
+    - 脏脏包 | chocolate croissant | 面粉 巧克力 黄油 蛋
+    - 碱水包 碱水结 | pretzel | 面粉 ?黄油
+    - 恰巴塔 | ciabatta | 面粉 橄榄油
+    - 大列巴 | Russian rye loaf | 面粉 ?核桃 ?牛奶 ?蛋
+    - 吉事果 | churros | 面粉 黄油 蛋
+    - 奶冻 意式奶冻 | panna cotta | 奶油 明胶
+    - 阿芙佳朵 | affogato | 咖啡 冰淇淋
+    - 香蕉船 | banana split | 香蕉 冰淇淋 ?花生
+    - 麦旋风 | McFlurry | 冰淇淋 奥利奥
+    - 木糠布丁 木糠杯 | serradura pudding | 奶油 饼干
