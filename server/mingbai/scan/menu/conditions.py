@@ -33,6 +33,7 @@ _THRESHOLD_PATTERN = re.compile(r"满\s*(\d+)\s*元?\s*立?减\s*(\d+)")
 _SERVICE_PATTERN = re.compile(r"(\d+)\s*%的?服务费|服务费\D{0,3}(\d+)\s*%")
 _MINIMUM_SPEND_PATTERN = re.compile(r"(?:最低消费|低消)\D{0,4}(\d+)")
 _UNIT_FOOTNOTE_PATTERN = re.compile(rf"[按论以]单?({UNIT_REGEX})(?:计价|计费|计算|收费|算|卖|出售)")
+_SET_MENU_PATTERN = re.compile(r"(\d{3,})元?\s*/(?:[桌席围]|(\d+)人)")
 _FOREIGN_CURRENCY_PATTERN = re.compile(r"[$€£]\s*\d")
 _UNIT_NAMES = {"jin": "500 g", "liang": "50 g"}
 
@@ -78,6 +79,10 @@ def find_menu_notes(texts: Iterable[str]) -> list[str]:
         f"A footnote says that some prices are per {_UNIT_NAMES.get(unit, unit)}. "
         "Ask for the total before you order."
         for unit in (UNITS[term].unit for term in _UNIT_FOOTNOTE_PATTERN.findall(text))
+    ]
+    notes += [
+        f"A set menu costs ¥{amount} for {f'{count} people' if count else 'the table'}."
+        for amount, count in _SET_MENU_PATTERN.findall(text)
     ]
     if _FOREIGN_CURRENCY_PATTERN.search(text):
         notes.append("Some prices have another currency's sign, so they may not be in yuan.")

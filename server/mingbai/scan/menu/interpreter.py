@@ -1,6 +1,5 @@
 """Builds the scan result of a menu."""
 
-
 from mingbai.chinese import convert_to_pinyin, has_han
 from mingbai.lexicon.dishes import DishLexicon, load_dish_lexicon
 from mingbai.scan.context import ScanContext
@@ -13,6 +12,7 @@ from mingbai.scan.menu.conditions import (
 from mingbai.scan.menu.items import Item
 from mingbai.scan.menu.layout import analyze_layout
 from mingbai.scan.menu.names import parse_name
+from mingbai.scan.menu.prices import format_yuan
 from mingbai.scan.menu.pricing import resolve_pricing
 from mingbai.scan.menu.roles import get_bare_name
 from mingbai.scan.menu.segments import Segment
@@ -28,12 +28,11 @@ def interpret_menu(page: Page, context: ScanContext) -> ScanResponse:
     if not layout.dishes:
         summary = "No dishes were found. Move closer, so that the names and prices fill the photo."
         return ScanResponse(kind="menu", title="No dishes found", summary=summary, confidence=0)
-    headings = {item.heading for item in layout.dishes if item.heading}
+    headings = {item.heading for item in layout.dishes}
     sections = {heading: _translate_heading(heading, lexicon, context) for heading in headings}
     items_by_section: dict[str | None, list[Item]] = {}
-    for item in layout.dishes:
-        section = sections[item.heading] if item.heading else None
-        items_by_section.setdefault(section, []).append(item)
+    for item in _drop_repeats(layout.dishes, sections):
+        items_by_section.setdefault(sections[item.heading], []).append(item)
     dishes: list[Dish] = []
     labels = []
     for section, items in items_by_section.items():
@@ -52,7 +51,22 @@ def interpret_menu(page: Page, context: ScanContext) -> ScanResponse:
     )
 
 
-def _translate_heading(heading: Segment, lexicon: DishLexicon, context: ScanContext) -> str | None:
+def _drop_repeats(items: list[Item], sections: dict[Segment | None, str | None]) -> list[Item]:
+    """Return the first of the items that have the same section, name and prices."""
+    unique: dict[tuple[str | None, ...], Item] = {}
+    for item in items:
+        prices = (price.text for price in item.price_segments)
+        unique.setdefault((sections[item.heading], item.name.text, *prices), item)
+    return list(unique.values())
+
+
+def _translate_heading(
+    heading: Segment | None, lexicon: DishLexicon, context: ScanContext
+) -> str | None:
+    if heading is None:
+        return None
+    if heading.prices:
+        return f"{format_yuan(heading.prices[0].amount or 0)} Each"
     name = get_bare_name(heading.text)
     english = (
         lexicon.translate_section(name)
@@ -63,11 +77,11 @@ def _translate_heading(heading: Segment, lexicon: DishLexicon, context: ScanCont
 
 
 def _build_dish(item: Item, number: int, section: str | None, lexicon: DishLexicon) -> Dish:
-    name = parse_name(item.name)
+    name = parse_name(item)
     details = [name.remark, *(description.text for description in item.descriptions)]
     description = lexicon.describe_dish(name.printed, "，".join(filter(None, details)))
     zh = description.corrected_name or name.printed
-    pricing = resolve_pricing(item.prices, name.unit, name.size_list)
+    pricing = resolve_pricing(item.prices, name.unit, name.sizes)
     conditions = " ".join(part.text for part in (item.name, *item.badges, *item.descriptions))
     pinyin = convert_to_pinyin(zh)
     return Dish(
@@ -108,7 +122,7 @@ def _build_fees(items: list[Item]) -> list[Fee]:
         if fee_type is None or "%" in item.name.text:
             continue
         price = item.prices[0] if item.prices else None
-        unit = (price and price.unit) or parse_name(item.name).unit
+        unit = (price and price.unit) or parse_name(item).unit
         fees[fee_type.en] = Fee(
             zh=fee_type.terms[0],
             en=fee_type.en,

@@ -4,11 +4,13 @@ import re
 from collections.abc import Callable
 from dataclasses import replace
 
+from mingbai.chinese import has_han
 from mingbai.scan.menu.prices import find_prices
 from mingbai.scan.menu.segments import (
     Segment,
     SegmentIndex,
     compute_horizontal_gap,
+    is_similar_size,
     merge_segments,
 )
 from mingbai.scan.menu.vocabulary import SIZE_REGEX, SIZES, UNIT_REGEX
@@ -16,7 +18,6 @@ from mingbai.scan.menu.vocabulary import SIZE_REGEX, SIZES, UNIT_REGEX
 MAX_ADJACENT_GAP = 1.0
 MAX_LETTER_SPACING = 2.5
 MAX_JUSTIFIED_GAP = 6.0
-MAX_FONT_SIZE_RATIO = 1.5
 NEIGHBOR_ROW_DISTANCE = 4.0
 
 _PRICE_SUFFIX_PATTERN = re.compile(rf"元|起|元?/?(?:{UNIT_REGEX}|{SIZE_REGEX})起?")
@@ -98,8 +99,9 @@ def _starts_column(segment: Segment, index: SegmentIndex) -> bool:
 
 def _join_spaced_characters(first: Segment, second: Segment, index: SegmentIndex) -> Segment | None:
     """Join the pieces of a name that is letter-spaced or justified to its column's width."""
-    sizes = sorted((first.font_size, second.font_size))
-    if first.prices or second.prices or sizes[1] > MAX_FONT_SIZE_RATIO * sizes[0]:
+    if not (has_han(first.text) and has_han(second.text)):
+        return None
+    if first.prices or second.prices or not is_similar_size(first.font_size, second.font_size):
         return None
     shorter_length = min(len(first.text), len(second.text))
     gap = _compute_gap(first, second)

@@ -4,32 +4,37 @@ import statistics
 from collections.abc import Iterable
 from dataclasses import replace
 
+from mingbai.scan.menu.arrangements import (
+    find_isolated_pairs,
+    find_prices_before,
+    find_repeated_offset,
+    find_stacked_prices,
+)
 from mingbai.scan.menu.roles import TextInfo
 from mingbai.scan.menu.row_alignment import Pair, align_rows
 from mingbai.scan.menu.segments import (
     Segment,
     SegmentIndex,
     compute_horizontal_gap,
-    compute_misalignment,
+    compute_row_offset,
+    is_same_list,
 )
 
 # A pair with a lower score is doubtful, and its dish gets no price.
 MIN_PAIR_SCORE = 0.25
-HEADING_COST = 0.4
+ROLE_COSTS = {"name": 0.0, "fee": 0.0, "heading": 0.25, "description": 0.25, "translation": 0.3}
+POSSIBLE_HEADING_COST = 0.15
 SINGLE_CHARACTER_COST = 0.35
 UNFAMILIAR_NAME_COST = 0.15
 TITLE_COST = 0.3
 MIN_TITLE_FONT_RATIO = 1.9
-DESCRIPTION_ROW_COST = 0.25
-PRICE_BELOW_SCORE = 0.88
-PRICE_FIRST_SCORE = 0.78
-MAX_STACK_DISTANCE = 7.0
-STACK_GAP_COST = 0.1
-STACK_SHIFT_COST = 0.15
-STACK_MISALIGNMENT_COST = 0.02
-PRICE_FIRST_GAP_COST = 0.03
+DESCRIPTION_COST = 0.15
+VERTICAL_NAME_COST = 0.1
 MINORITY_ARRANGEMENT_COST = 0.25
 OPPOSITE_ARRANGEMENT_COST = 0.3
+MAX_ROW_OFFSET = 0.5
+MIN_SET_MEAL_LENGTH = 4
+MAX_SET_MEAL_ROW_DISTANCE = 2.5
 
 
 def pair_prices(
@@ -39,42 +44,31 @@ def pair_prices(
     costs = _compute_name_costs(texts, owners)
     horizontal = {name: cost for name, cost in costs.items() if not name.is_vertical}
     vertical = {name: cost for name, cost in costs.items() if name.is_vertical}
-    index = SegmentIndex([*horizontal, *prices])
-    # A price on the row of a description belongs to the name above that description.
-    row_costs = {t: cost + DESCRIPTION_ROW_COST * (t in owners) for t, cost in horizontal.items()}
-    right, left, below, above = (
-        [replace(pair, name=owners.get(pair.name, pair.name)) for pair in pairs]
-        for pairs in (
-            align_rows(row_costs, prices),
-            _find_prices_before(row_costs, prices, index),
-            _find_stacked_prices(horizontal, prices, index, is_price_below=True),
-            _find_stacked_prices(row_costs, prices, index, is_price_below=False),
-        )
-    )
-    arrangements = [
-        _prefer_majority(right, left, OPPOSITE_ARRANGEMENT_COST),
-        _prefer_majority(below, above, OPPOSITE_ARRANGEMENT_COST),
-    ]
-    pairs = _prefer_majority(*arrangements, cost=MINORITY_ARRANGEMENT_COST)
-    pairs += _align_vertical_names(vertical, prices)
-    return {pair.name: pair.price for pair in _select_pairs(pairs)}
+    pairs = _find_pairs(horizontal, owners, prices) + _find_vertical_pairs(vertical, prices)
+    price_by_name = {pair.name: pair.price for pair in _select_pairs(pairs)}
+
+    names = [name for name in costs if texts[name].role == "name" and name not in owners]
+    foods = [name for name in names if texts[name].is_food and not texts[name].is_heading]
+    price_by_name |= _pair_distant_prices(foods, prices, price_by_name)
+    index = SegmentIndex(names)
+    return {
+        name: price
+        for name, price in price_by_name.items()
+        if not _is_price_of_list(name, price, index, price_by_name)
+    }
 
 
 def _compute_name_costs(
     texts: dict[Segment, TextInfo], owners: dict[Segment, Segment]
 ) -> dict[Segment, float]:
     """Return how unlikely each text is to be what a price is for. Other texts are left out."""
-    names = [
-        text
-        for text, info in texts.items()
-        if info.role in ("name", "heading", "fee") and text not in owners
-    ]
-    if not names:
-        return {}
-    title_font_size = MIN_TITLE_FONT_RATIO * statistics.median(name.font_size for name in names)
+    names = [text for text, info in texts.items() if info.role in ROLE_COSTS and text not in owners]
+    font_sizes = [name.font_size for name in names if texts[name].role != "translation"]
+    title_font_size = MIN_TITLE_FONT_RATIO * statistics.median(font_sizes or [0])
     costs = {
-        name: UNFAMILIAR_NAME_COST * (1 - texts[name].dish_score)
-        + HEADING_COST * (texts[name].role == "heading")
+        name: ROLE_COSTS[texts[name].role]
+        + UNFAMILIAR_NAME_COST * (1 - texts[name].dish_score)
+        + POSSIBLE_HEADING_COST * texts[name].is_heading
         + SINGLE_CHARACTER_COST * (len(name.text) == 1)
         + TITLE_COST * (name.font_size > title_font_size)
         for name in names
@@ -82,62 +76,48 @@ def _compute_name_costs(
     return costs | {description: costs[owner] for description, owner in owners.items()}
 
 
-def _align_vertical_names(costs: dict[Segment, float], prices: list[Segment]) -> list[Pair]:
-    if not costs:
-        return []
-    originals = {segment.transpose(): segment for segment in [*costs, *prices]}
-    pairs = align_rows(
-        {name: costs[original] for name, original in originals.items() if not name.prices},
-        [price for price in originals if price.prices],
+def _find_pairs(
+    costs: dict[Segment, float], owners: dict[Segment, Segment], prices: list[Segment]
+) -> list[Pair]:
+    """Return the candidates of all four arrangements. A description stands in for its owner."""
+    index = SegmentIndex([*costs, *prices])
+    detail_costs = {
+        text: cost + DESCRIPTION_COST * (text in owners) for text, cost in costs.items()
+    }
+    row_pairs = align_rows(detail_costs, prices)
+    right, left, below, above = (
+        [Pair(owners.get(pair.name, pair.name), pair.price, pair.score) for pair in pairs]
+        for pairs in (
+            row_pairs,
+            find_prices_before(detail_costs, prices, index),
+            find_stacked_prices(costs, prices, index, is_price_below=True),
+            find_stacked_prices(detail_costs, prices, index, is_price_below=False),
+        )
     )
-    return [
-        Pair(originals[pair.name], originals[pair.price], pair.score * PRICE_BELOW_SCORE)
-        for pair in pairs
+    pairs = _prefer_majority(
+        _prefer_majority(right, left, OPPOSITE_ARRANGEMENT_COST),
+        _prefer_majority(below, above, OPPOSITE_ARRANGEMENT_COST),
+        MINORITY_ARRANGEMENT_COST,
+    )
+    # A supposed description is a dish if its row has a price that its owner does not need.
+    return pairs + [
+        replace(pair, score=MIN_PAIR_SCORE)
+        for pair in row_pairs
+        if pair.name in owners and not pair.price.is_labeled_price and pair.offset < MAX_ROW_OFFSET
     ]
 
 
-def _find_prices_before(
-    costs: dict[Segment, float], prices: list[Segment], index: SegmentIndex
-) -> list[Pair]:
-    pairs = []
-    for price in prices:
-        name = index.find_next_in_row(price)
-        if name and not name.prices:
-            gap = max(compute_horizontal_gap(name, price), 0) / name.font_size
-            score = PRICE_FIRST_SCORE - costs[name] - PRICE_FIRST_GAP_COST * gap
-            pairs.append(Pair(name, price, score))
-    return pairs
-
-
-def _find_stacked_prices(
-    costs: dict[Segment, float], prices: list[Segment], index: SegmentIndex, is_price_below: bool
-) -> list[Pair]:
-    """Return the pairs of each price with the names over it, or under it, up to the next line."""
-    base_score = PRICE_BELOW_SCORE if is_price_below else PRICE_FIRST_SCORE
-    pairs = []
-    for price in prices:
-        if is_price_below:
-            others = index.find_in_band(price, MAX_STACK_DISTANCE, -0.5)[::-1]
-        else:
-            others = index.find_in_band(price, -0.5, MAX_STACK_DISTANCE)
-        for other in others:
-            horizontal_gap = compute_horizontal_gap(other, price)
-            if not other.prices:
-                score = base_score - costs[other] - _compute_stack_cost(other, price)
-                if score > MIN_PAIR_SCORE:
-                    pairs.append(Pair(other, price, score))
-            if horizontal_gap < 0 and (other.prices or costs[other] < SINGLE_CHARACTER_COST):
-                break
-    return pairs
-
-
-def _compute_stack_cost(name: Segment, price: Segment) -> float:
-    vertical_gap = max(name.top - price.bottom, price.top - name.bottom, 0)
-    return (
-        STACK_GAP_COST * vertical_gap
-        + STACK_SHIFT_COST * max(compute_horizontal_gap(name, price), 0)
-        + STACK_MISALIGNMENT_COST * compute_misalignment(name, price)
-    ) / max(name.font_size, price.font_size)
+def _find_vertical_pairs(costs: dict[Segment, float], prices: list[Segment]) -> list[Pair]:
+    if not costs:
+        return []
+    originals = {segment.transpose(): segment for segment in [*costs, *prices]}
+    transposed_costs = {
+        name: costs[original] + VERTICAL_NAME_COST
+        for name, original in originals.items()
+        if not name.prices
+    }
+    pairs = _find_pairs(transposed_costs, {}, [price for price in originals if price.prices])
+    return [Pair(originals[pair.name], originals[pair.price], pair.score) for pair in pairs]
 
 
 def _select_pairs(pairs: Iterable[Pair]) -> list[Pair]:
@@ -156,4 +136,35 @@ def _prefer_majority(first: list[Pair], second: list[Pair], cost: float) -> list
     minority, majority = sorted(
         (second, first), key=lambda pairs: sum(pair.score for pair in _select_pairs(pairs))
     )
-    return majority + [replace(pair, score=pair.score - cost) for pair in minority]
+    return majority + [Pair(pair.name, pair.price, pair.score - cost) for pair in minority]
+
+
+def _pair_distant_prices(
+    names: list[Segment], prices: list[Segment], price_by_name: dict[Segment, Segment]
+) -> dict[Segment, Segment]:
+    """Return pairs for the names and prices that no adjacent arrangement has paired."""
+    paired = {*price_by_name, *price_by_name.values()}
+    unpaired_names = [name for name in names if name not in paired]
+    unpaired_prices = [price for price in prices if price not in paired]
+    if not unpaired_names or not unpaired_prices:
+        return {}
+    if repeated := find_repeated_offset(unpaired_names, unpaired_prices):
+        return repeated
+    isolated = find_isolated_pairs(names, [p for p in unpaired_prices if not p.is_bare_number])
+    return {name: price for name, price in isolated.items() if name not in paired}
+
+
+def _is_price_of_list(
+    name: Segment, price: Segment, names: SegmentIndex, price_by_name: dict[Segment, Segment]
+) -> bool:
+    """Return whether `price` is over or under a whole list, such as a banquet's courses."""
+    is_in_row = abs(compute_row_offset(name, price)) < MAX_ROW_OFFSET * name.font_size
+    if name.is_vertical or is_in_row or compute_horizontal_gap(name, price) > name.font_size:
+        return False
+    find_neighbor = names.find_above if price.center_y > name.center_y else names.find_below
+    for _ in range(MIN_SET_MEAL_LENGTH - 1):
+        neighbor = find_neighbor(name, MAX_SET_MEAL_ROW_DISTANCE)
+        if neighbor is None or neighbor in price_by_name or not is_same_list(neighbor, name):
+            return False
+        name = neighbor
+    return True

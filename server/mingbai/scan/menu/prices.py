@@ -36,17 +36,17 @@ _MARKET = build_alternation(WORDS["market_price"])
 # Without a slash these units would take the first character of the next name, as in 8元包子.
 _PRICE_PATTERN = re.compile(
     rf"""
-    (?:\(?(?P<size_before>{SIZE_REGEX})\)?[\s:.]*)??
+    (?:\(?(?<![a-z\d.](?=[a-z]))(?<![大中小]/)(?P<size_before>{SIZE_REGEX})\)?[\s:.]*)?
     (?:(?P<tier>{build_alternation(PRICE_TIERS)})[\s:]*)?
     (?:(?P<uniform>{build_alternation(WORDS["uniform_price"])})\s*)?
     (?:(?:每|/)(?P<unit_before>{UNIT_REGEX})[\s:]*
       |(?<![^\s(])(?P<count_before>{_COUNT})(?P<counted_before>{UNIT_REGEX})[\s/]*(?=[\d.]+元))?
     (?:(?P<market>{_MARKET})
-      |(?P<currency>(?:[¥$+]|(?:nt|hk)\$|rmb|cny|(?<![a-z])[yv](?=\d))[\s:.]*)?
+      |(?P<currency>(?:[¥$+]|(?:nt|hk)\$|rmb|cny|(?<![a-z])[yv](?=\d)|^[羊半芈](?=\d))[\s:.]*)?
        (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}})?)(?!\d)
          |(?P<numerals>[{_NUMERALS}]+)(?=[元圆块毛角]))
        (?:\s*(?P<yuan>[元圆块毛角]|rmb|yuan|¥(?!\s*\d)|\.-(?!\d))
-          (?P<fraction>(?<=[元块])[1-9一二三四五六七八九](?:[毛角]|(?=$|/)))?钱?)?)
+          (?P<fraction>(?<=[元块])[1-9一二三四五六七八九](?:[毛角](?:\w分)?|(?=$|/)))?(?:钱|专?区|系列|类)?)?)
     (?P<from_before>起)?
     (?:\s*[/每]\s*(?:(?P<size_after>{SIZE_REGEX})|(?P<count>{_COUNT})??\s*(?P<unit>{UNIT_REGEX}))
       |(?<=[元块])\s*(?P<count_after>{_COUNT})?(?P<counted_after>{UNIT_REGEX})(?![\u3400-\u9fff])
@@ -134,7 +134,9 @@ def _is_price(match: re.Match[str]) -> bool:
     if not amount or amount > MAX_AMOUNT:
         return False
     before, after = match.string[: match.start()], match.string[match.end() :]
-    is_enclosed = before.rfind("(") > before.rfind(")")
+    through_number = match.string[: match.end("digits" if match["digits"] else "numerals")]
+    is_enclosed = through_number.rfind("(") > through_number.rfind(")")
+    is_enclosed_alone = before.endswith("(") and after.startswith(")") and len(before) > 1
     if match["numerals"]:
         return not has_han(after[:1]) and not (is_enclosed and match["yuan"] == "块")
     if match["yuan"] in ("块", "毛", "角") and (is_enclosed or has_han(after[:1])):
@@ -147,7 +149,7 @@ def _is_price(match: re.Match[str]) -> bool:
     is_code = re.match(r"0\d", match["digits"]) or (
         amount > MAX_ATTACHED_AMOUNT and (_is_attached_to_name(match) or has_han(after[:1]))
     )
-    return not (is_quantity or is_code or is_enclosed)
+    return not (is_quantity or is_code or (is_enclosed and not is_enclosed_alone))
 
 
 def _build_notes(match: re.Match[str]) -> tuple[PriceNote, ...]:

@@ -1,13 +1,11 @@
 """Turns the prices printed for one dish into its price, unit, variants and notes."""
 
-import re
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
+from mingbai.scan.menu.items import apply_sizes
 from mingbai.scan.menu.prices import Price, format_yuan
-from mingbai.scan.menu.vocabulary import SIZE_REGEX, SIZES, Unit
+from mingbai.scan.menu.vocabulary import Size, Unit
 from mingbai.scan.schemas import PriceNote, PriceUnit, PriceVariant
-
-_SIZE_PATTERN = re.compile(SIZE_REGEX)
 
 
 @dataclass(frozen=True)
@@ -18,8 +16,8 @@ class Pricing:
     notes: list[PriceNote]
 
 
-def resolve_pricing(prices: list[Price], name_unit: Unit | None, size_list: str) -> Pricing:
-    """Return what anyone pays. `name_unit` and `size_list` (大/小) are printed with the name."""
+def resolve_pricing(prices: list[Price], name_unit: Unit | None, sizes: list[Size]) -> Pricing:
+    """Return what anyone pays. `name_unit` and `sizes` (大/小) are printed with the name."""
     payable = _select_payable(prices)
     notes = [note for price in prices for note in price.notes]
     notes += [_describe_tier(price) for price in prices if price.amount and price not in payable]
@@ -32,9 +30,7 @@ def resolve_pricing(prices: list[Price], name_unit: Unit | None, size_list: str)
             notes.append(PriceNote(kind="other", text=text))
     if unit and unit.note and len({price.unit for price in payable} - {None}) <= 1:
         notes.append(PriceNote(kind="other", text=unit.note))
-    sizes = [SIZES[term] for term in _SIZE_PATTERN.findall(size_list)]
-    if len(sizes) == len(payable):
-        payable = [replace(p, size=p.size or size) for p, size in zip(payable, sizes, strict=True)]
+    payable = apply_sizes(payable, sizes)
     has_variants = len(payable) > 1 or any(price.size for price in payable)
     return Pricing(
         amount=payable[0].amount if payable else None,

@@ -2,11 +2,11 @@
 
 import re
 import statistics
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 from typing import Literal
 
-from mingbai.chinese import HAN_PATTERN
+from mingbai.chinese import HAN_PATTERN, has_han
 from mingbai.lexicon.dishes import DishLexicon
 from mingbai.scan.menu.conditions import BADGE_PATTERN, find_fee_type
 from mingbai.scan.menu.segments import (
@@ -17,12 +17,17 @@ from mingbai.scan.menu.segments import (
 )
 from mingbai.scan.menu.vocabulary import SIZE_REGEX, UNIT_REGEX, WORDS, build_alternation
 
-Role = Literal["name", "heading", "description", "fee", "size", "badge", "notice", "filler"]
+Role = Literal[
+    "name", "heading", "description", "translation", "fee", "size", "badge", "notice", "filler"
+]
 
+MIN_FOOD_SCORE = 0.5
+MIN_HEADING_FONT_RATIO = 1.12
 MAX_NAME_LENGTH = 16
 MIN_ITEM_NUMBER_COUNT = 3
-# A bare number this many times the page's median price is a code.
-MAX_BARE_PRICE_RATIO = 40
+MAX_BARE_TO_MEDIAN_RATIO = 40
+MAX_BARE_TO_MARKED_RATIO = 4
+MIN_CODE = 100
 
 BRACKET_PATTERN = re.compile(r"\([^)]*\)?")
 _NOTICE_PATTERN = re.compile(
@@ -34,7 +39,7 @@ _DESCRIPTION_PATTERN = re.compile(
     rf"^{build_alternation(WORDS['description_prefix'])}|[,。]|[、+.].*[、+.]"
 )
 _SIZE_LIST_PATTERN = re.compile(rf"(?:{SIZE_REGEX}[\s/]*)+")
-_UNIT_PATTERN = re.compile(rf"元?[/每一]?{UNIT_REGEX}?")
+UNIT_LABEL_PATTERN = re.compile(rf"\(?元?[/每一1]?({UNIT_REGEX})\)?")
 
 
 @dataclass(frozen=True)
@@ -42,6 +47,12 @@ class TextInfo:
     role: Role
     # From 0 to 1: how much the text reads as a food or drink name.
     dish_score: float = 0.0
+    # Set for a name too, such as 特色炒饭, which is a heading unless it has a price.
+    is_heading: bool = False
+
+    @property
+    def is_food(self) -> bool:
+        return self.dish_score >= MIN_FOOD_SCORE
 
 
 def get_bare_name(text: str) -> str:
@@ -50,19 +61,36 @@ def get_bare_name(text: str) -> str:
     return name[::2] if re.fullmatch(r"(?:./){2,}.", name) else name
 
 
+def classify_texts(segments: list[Segment], lexicon: DishLexicon) -> dict[Segment, TextInfo]:
+    """Return the role of each text. A food that can be a heading is one only in a larger font."""
+    texts = {s: classify_text(s.text, lexicon) for s in segments if not s.prices}
+    font_sizes = sorted(text.font_size for text, info in texts.items() if info.role == "name")
+    # The upper quartile is the size of the names even where half of these texts are small print.
+    name_size = font_sizes[len(font_sizes) * 3 // 4] if font_sizes else 0
+    for text, info in texts.items():
+        if info.is_heading and text.font_size > MIN_HEADING_FONT_RATIO * name_size:
+            texts[text] = replace(info, role="heading")
+    return texts
+
+
 def classify_text(text: str, lexicon: DishLexicon) -> TextInfo:
     name = get_bare_name(text)
     role = _find_non_dish_role(text, name, lexicon)
     if role:
         return TextInfo(role)
-    is_heading = _HEADING_PATTERN.search(name) or lexicon.translate_section(name)
-    return TextInfo("heading" if is_heading else "name", lexicon.score_dish_name(name))
+    score = lexicon.score_dish_name(name)
+    is_category = _HEADING_PATTERN.search(name) is not None
+    is_heading = is_category or lexicon.translate_section(name) is not None
+    can_be_dish = not is_category and score >= MIN_FOOD_SCORE
+    return TextInfo("heading" if is_heading and not can_be_dish else "name", score, is_heading)
 
 
 def _find_non_dish_role(text: str, name: str, lexicon: DishLexicon) -> Role | None:
     if _SIZE_LIST_PATTERN.fullmatch(text.strip("()")):
         return "size"
-    if BADGE_PATTERN.fullmatch(text):
+    if not has_han(text):
+        return "translation"
+    if BADGE_PATTERN.fullmatch(text) or UNIT_LABEL_PATTERN.fullmatch(text):
         return "badge"
     if find_fee_type(name):
         return "fee"
@@ -71,7 +99,7 @@ def _find_non_dish_role(text: str, name: str, lexicon: DishLexicon) -> Role | No
     han_count = len(HAN_PATTERN.findall(name))
     if han_count == 0:
         return "description"
-    if name in WORDS["filler"] or _UNIT_PATTERN.fullmatch(name) or _VENUE_PATTERN.search(name):
+    if name in WORDS["filler"] or _VENUE_PATTERN.search(name):
         return "filler"
     if han_count > MAX_NAME_LENGTH or _DESCRIPTION_PATTERN.search(name):
         return None if lexicon.is_known_dish(name) else "description"
@@ -82,7 +110,7 @@ def select_prices(segments: list[Segment], texts: dict[Segment, TextInfo]) -> li
     """Return the price segments without item numbers, codes and the amounts of notices."""
     index = SegmentIndex(segments)
     prices = [segment for segment in segments if segment.prices]
-    bare_prices = [price for price in prices if is_bare_number(price)]
+    bare_prices = [price for price in prices if price.is_bare_number]
     excluded = _find_item_numbers(bare_prices, index) | _find_codes(bare_prices, prices)
     for segment, info in texts.items():
         following = index.find_next_in_row(segment) if info.role == "notice" else None
@@ -91,19 +119,19 @@ def select_prices(segments: list[Segment], texts: dict[Segment, TextInfo]) -> li
     return [price for price in prices if price not in excluded]
 
 
-def is_bare_number(segment: Segment) -> bool:
-    return len(segment.prices) == 1 and not segment.prices[0].is_marked
-
-
 def _get_amount(segment: Segment) -> float:
     return segment.prices[0].amount or 0
 
 
 def _find_codes(bare_prices: list[Segment], prices: list[Segment]) -> set[Segment]:
+    """Return the bare numbers that are far larger than the prices of the page."""
     if not bare_prices:
         return set()
-    max_amount = MAX_BARE_PRICE_RATIO * statistics.median_low(map(_get_amount, prices))
-    return {price for price in bare_prices if _get_amount(price) > max(max_amount, 200)}
+    max_amount = MAX_BARE_TO_MEDIAN_RATIO * statistics.median_low(map(_get_amount, prices))
+    marked_amounts = [_get_amount(price) for price in prices if not price.is_bare_number]
+    if len(marked_amounts) > len(bare_prices):
+        max_amount = MAX_BARE_TO_MARKED_RATIO * max(marked_amounts)
+    return {price for price in bare_prices if _get_amount(price) > max(max_amount, MIN_CODE)}
 
 
 def _find_item_numbers(bare_prices: list[Segment], index: SegmentIndex) -> set[Segment]:

@@ -37,6 +37,11 @@ class Pair:
     # 1 for a plausible name directly beside its price; lower with each doubt.
     score: float
 
+    @property
+    def offset(self) -> float:
+        """The font sizes by which the price is off the name's row."""
+        return abs(compute_row_offset(self.name, self.price)) / self.name.font_size
+
 
 @dataclass(frozen=True)
 class _Path:

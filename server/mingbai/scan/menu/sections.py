@@ -1,20 +1,18 @@
-"""Step 7: puts the dishes under their headings, and in reading order."""
+"""Step 8: puts the dishes under their headings, and in reading order."""
 
-import re
 import statistics
 from collections import defaultdict
-from typing import TypeVar
 
-from mingbai.scan.menu.items import MIN_DISH_SCORE, Item
+from mingbai.scan.menu.items import Item
+from mingbai.scan.menu.reading_order import sort_sections
 from mingbai.scan.menu.roles import TextInfo, get_bare_name
 from mingbai.scan.menu.segments import (
     Segment,
     SegmentIndex,
     compute_horizontal_gap,
     group_into_columns,
-    merge_segments,
 )
-from mingbai.scan.menu.vocabulary import WORDS, build_alternation
+from mingbai.scan.menu.shared_prices import find_price_headings, is_price_shared
 
 MAX_ROW_DISTANCE = 8.0
 # A pause of this many font sizes in a column leaves room for a heading beside it.
@@ -23,50 +21,41 @@ MAX_HEADING_DISTANCE = 25.0
 HORIZONTAL_DISTANCE_WEIGHT = 0.4
 UNLISTED_HEADING_FONT_RATIOS = (1.15, 2.0)
 MAX_HEADING_LENGTH = 6
-MIN_SHARED_PRICE_COUNT = 2
-
-_SET_MEAL_PATTERN = re.compile(build_alternation(WORDS["set_meal"]))
-
-ValueT = TypeVar("ValueT")
 
 
-def assign_sections(items: list[Item], texts: dict[Segment, TextInfo]) -> list[Item]:
+def assign_sections(
+    items: list[Item], unpaired: set[Segment], texts: dict[Segment, TextInfo]
+) -> list[Item]:
     """Return the dishes among `items` in reading order, each with its heading and its price."""
-    priced_headings = {item.name: item for item in _find_priced_headings(items, texts)}
-    dishes = {item.name: item for item in items if item.name not in priced_headings}
-    headings = [*priced_headings, *_find_headings(items, texts)]
-    sections: dict[Segment | None, list[tuple[Segment, list[Item]]]] = defaultdict(list)
-    for heading, names in _group_by_heading(list(dishes), headings):
-        run = [dishes[name] for name in names]
-        for item in run:
+    headings = _find_headings(items, texts)
+    price_headings = {item.name: item for item in find_price_headings(items, unpaired, texts)}
+    if price_headings:
+        sections = _build_sections(items, [*headings, *price_headings])
+        price_headings = {
+            heading: item
+            for heading, item in price_headings.items()
+            if is_price_shared([dish for run in sections[heading] for dish in run])
+        }
+    sections = _build_sections(items, [*headings, *price_headings])
+    for heading, runs in sections.items():
+        for item in (item for run in runs for item in run):
             item.heading = heading
-            if heading in priced_headings and not item.prices:
-                item.prices = priced_headings[heading].prices
-        sections[heading].append((merge_segments(names), run))
-    is_vertical = sum(name.is_vertical for name in dishes) > len(dishes) / 2
-    blocks = [(merge_segments([box for box, _ in runs]), runs) for runs in sections.values()]
-    return [
-        item
-        for runs in _sort_blocks(blocks, is_vertical)
-        for run in _sort_blocks(runs, is_vertical)
-        for item in run
-    ]
+            if heading in price_headings and not item.prices:
+                item.prices = price_headings[heading].prices
+    return sort_sections(list(sections.values()))
 
 
-def _find_priced_headings(items: list[Item], texts: dict[Segment, TextInfo]) -> list[Item]:
-    """Return the items that are a heading whose price applies to the dishes under it."""
-    by_name = {item.name: item for item in items}
-    headings = []
-    for column in group_into_columns(by_name, MAX_ROW_DISTANCE):
-        for index, name in enumerate(column):
-            item = by_name[name]
-            following = column[index + 1 : index + 1 + MIN_SHARED_PRICE_COUNT]
-            is_heading = texts[name].role == "heading" or any(p.is_uniform for p in item.prices)
-            unpriced_count = sum(not by_name[other].prices for other in following)
-            is_set_meal = _SET_MEAL_PATTERN.search(name.text)
-            if is_heading and unpriced_count == MIN_SHARED_PRICE_COUNT and not is_set_meal:
-                headings.append(item)
-    return headings
+def _build_sections(
+    items: list[Item], headings: list[Segment]
+) -> dict[Segment | None, list[list[Item]]]:
+    """Return the runs of dishes under each heading. A heading among `items` is not a dish."""
+    dishes = {item.name: item for item in items}
+    for heading in headings:
+        dishes.pop(heading, None)
+    sections: dict[Segment | None, list[list[Item]]] = defaultdict(list)
+    for run_heading, names in _group_by_heading(list(dishes), headings):
+        sections[run_heading].append([dishes[name] for name in names])
+    return sections
 
 
 def _find_headings(items: list[Item], texts: dict[Segment, TextInfo]) -> list[Segment]:
@@ -82,10 +71,10 @@ def _find_headings(items: list[Item], texts: dict[Segment, TextInfo]) -> list[Se
         for text, info in texts.items()
         if text not in used
         and (
-            info.role == "heading"
+            info.is_heading
             or (
                 info.role == "name"
-                and info.dish_score >= MIN_DISH_SCORE
+                and info.is_food
                 and 1 < len(get_bare_name(text.text)) <= MAX_HEADING_LENGTH
                 and min_ratio < text.font_size / font_size < max_ratio
                 and index.find_below(text, 3)
@@ -130,29 +119,3 @@ def _find_heading(name: Segment, index: SegmentIndex, previous: Segment | None) 
         ),
         default=None,
     )
-
-
-def _sort_blocks(blocks: list[tuple[Segment, ValueT]], is_right_to_left: bool) -> list[ValueT]:
-    """Return the values in reading order, by cutting at gaps between columns and then rows."""
-    groups = _cut_at_gaps(blocks, is_horizontal=True)[:: -1 if is_right_to_left else 1]
-    if len(groups) == 1:
-        groups = _cut_at_gaps(blocks, is_horizontal=False)
-    if len(groups) <= 1:
-        return [value for _, value in sorted(blocks, key=lambda b: b[0].left + b[0].top)]
-    return [value for group in groups for value in _sort_blocks(group, is_right_to_left)]
-
-
-def _cut_at_gaps(
-    blocks: list[tuple[Segment, ValueT]], is_horizontal: bool
-) -> list[list[tuple[Segment, ValueT]]]:
-    spans = [
-        ((b[0].left, b[0].right) if is_horizontal else (b[0].top, b[0].bottom), b) for b in blocks
-    ]
-    groups: list[list[tuple[Segment, ValueT]]] = []
-    group_end = float("-inf")
-    for (start, end), block in sorted(spans, key=lambda span: span[0]):
-        if start > group_end - block[0].font_size / 2:
-            groups.append([])
-        groups[-1].append(block)
-        group_end = max(group_end, end)
-    return groups

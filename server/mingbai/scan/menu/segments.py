@@ -6,6 +6,9 @@ from dataclasses import dataclass, field, replace
 
 from mingbai.scan.menu.prices import Price
 
+MAX_LIST_ROW_DISTANCE = 4.0
+MAX_FONT_SIZE_RATIO = 1.45
+
 
 @dataclass(eq=False, slots=True)
 class Segment:
@@ -29,6 +32,14 @@ class Segment:
     def __post_init__(self) -> None:
         self.center_x = (self.left + self.right) / 2
         self.center_y = (self.top + self.bottom) / 2
+
+    @property
+    def is_labeled_price(self) -> bool:
+        return any(price.size or price.tier for price in self.prices)
+
+    @property
+    def is_bare_number(self) -> bool:
+        return len(self.prices) == 1 and not (self.prices[0].is_marked or self.is_labeled_price)
 
     def transpose(self) -> "Segment":
         """Return a copy with x and y exchanged, in which a vertical column is a row."""
@@ -124,3 +135,26 @@ def group_into_columns(segments: Iterable[Segment], max_distance: float) -> list
         column.append(segment)
         columns_by_last[segment] = column
     return columns
+
+
+def is_similar_size(first_size: float, second_size: float) -> bool:
+    return max(first_size, second_size) < MAX_FONT_SIZE_RATIO * min(first_size, second_size)
+
+
+def is_same_list(upper: Segment, lower: Segment) -> bool:
+    is_aligned = compute_misalignment(upper, lower) < lower.font_size
+    return is_aligned and is_similar_size(upper.font_size, lower.font_size)
+
+
+def split_into_lists(names: list[Segment]) -> list[list[Segment]]:
+    """Return the runs of aligned names in one font size."""
+    horizontal = {name: name for name in names if not name.is_vertical}
+    vertical = {name.transpose(): name for name in names if name.is_vertical}
+    lists: list[list[Segment]] = []
+    for originals in (horizontal, vertical):
+        for column in group_into_columns(originals, MAX_LIST_ROW_DISTANCE):
+            for index, name in enumerate(column):
+                if index == 0 or not is_same_list(column[index - 1], name):
+                    lists.append([])
+                lists[-1].append(originals[name])
+    return lists

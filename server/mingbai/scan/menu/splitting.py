@@ -9,23 +9,30 @@ from itertools import pairwise
 from mingbai.chinese import HAN_PATTERN, has_han, normalize_chinese
 from mingbai.scan.menu.prices import Price, find_prices
 from mingbai.scan.menu.segments import Segment
-from mingbai.scan.menu.vocabulary import SIZES
+from mingbai.scan.menu.vocabulary import SIZES, WORDS, build_alternation
 from mingbai.scan.page import TextLine
 
 # A text box is about this much taller than its characters are wide.
 BOX_HEIGHT_PER_PITCH = 1.35
 # Characters this many times farther apart than the others of a line belong to different names.
 MIN_NAME_GAP_IN_PITCHES = 1.9
+MAX_DIGIT_PITCH = 1.3
 
 _CIRCLED_NUMBER_PATTERN = re.compile("[①-⑳❶-❿]")
-_SPACED_DIGITS_PATTERN = re.compile(r"(?<![\d.])\d(?: \d){1,2}(?![\d.])")
+_SPACED_DIGITS_PATTERN = re.compile(r"(?<!\d)(?<!\d\.)\d(?: \d){1,2}(?!\.?\d)")
 _ITEM_NUMBER_PATTERN = re.compile(
     r"\W*(?:[a-z]?\d{1,3}[.、)]|[a-z]\d{1,3}|0\d+)\s*(?=[\u3400-\u9fff])"
 )
 _PRICE_LIST_SEPARATOR_PATTERN = re.compile(r"\s*[-/~|]\s*")
 # From the first letter, digit or bracket to the last: drops bullets and dot leaders.
 _CONTENT_PATTERN = re.compile(r"(?:[^\W_]|\()(?:.*(?:[^\W_]|[)%°]))?")
-_SEPARATOR_PATTERN = re.compile(r"[.·]{3,}|[|:;•●◆★]")
+_SEPARATOR_PATTERN = re.compile(r"[.·]{3,}|[|;•●◆★]")
+# A colon ends a heading, but not the label of a description or of a set meal such as A餐.
+_HEADING_COLON_PATTERN = re.compile(
+    rf"(?!.*(?:{build_alternation(WORDS['description_prefix'])}|餐|[a-z\d]):)[^:]*:"
+)
+_UNIFORM_PATTERN = re.compile(build_alternation(WORDS["uniform_price"]))
+_LATIN_PHRASE_PATTERN = re.compile(r"(?<![a-z(\d])[a-z][a-z'&,. -]{3,}[a-z](?![a-z)\u3400-\u9fff])")
 
 
 @dataclass(frozen=True)
@@ -67,7 +74,10 @@ def _read_characters(line: TextLine) -> _Characters:
     ]
     for match in reversed(list(_SPACED_DIGITS_PATTERN.finditer("".join(c for c, _ in pairs)))):
         digits = pairs[match.start() : match.end() : 2]
-        if all(right - left < 1.2 * line.font_size for (_, left), (_, right) in pairwise(digits)):
+        if all(
+            right - left < MAX_DIGIT_PITCH * line.font_size
+            for (_, left), (_, right) in pairwise(digits)
+        ):
             pairs[match.start() : match.end()] = digits
     printed = "".join(character for character, _ in pairs)
     text = "".join(character.lower()[0] for character in normalize_chinese(printed))
@@ -106,14 +116,24 @@ def _find_name_gaps(characters: _Characters, start: int, end: int) -> list[int]:
 def _split_text(characters: _Characters, start: int, end: int) -> list[Segment]:
     if start >= end:
         return []
-    separators = _SEPARATOR_PATTERN.finditer(characters.text, start, end)
-    cuts = {start, end, *_find_name_gaps(characters, start, end), *(m.end() for m in separators)}
-    contents = (_CONTENT_PATTERN.search(characters.text, a, b) for a, b in pairwise(sorted(cuts)))
+    text = characters.text
+    cuts = {start, end, *_find_name_gaps(characters, start, end)}
+    cuts.update(match.end() for match in _SEPARATOR_PATTERN.finditer(text, start, end))
+    cuts.update(i for m in _LATIN_PHRASE_PATTERN.finditer(text, start, end) for i in m.span())
+    if "、" in text[start:end] and _UNIFORM_PATTERN.match(text, end):
+        cuts.update(index for index in range(start, end) if text[index] == "、")
+    if heading := _HEADING_COLON_PATTERN.match(text, start, end):
+        cuts.add(heading.end())
+    contents = (_CONTENT_PATTERN.search(text, a, b) for a, b in pairwise(sorted(cuts)))
     return [
         _build_segment(characters, content.start(), content.end(), ())
         for content in contents
-        if content and has_han(content[0])
+        if content and _is_meaningful(content[0])
     ]
+
+
+def _is_meaningful(text: str) -> bool:
+    return has_han(text) or text in SIZES or _LATIN_PHRASE_PATTERN.search(text) is not None
 
 
 def _estimate_font_size(characters: _Characters, start: int, end: int) -> float:

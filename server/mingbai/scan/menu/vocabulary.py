@@ -75,3 +75,7 @@ WORDS = {entry.role: entry.terms for entry in load_entries("menu/words.yaml", Wo
 
 UNIT_REGEX = build_alternation(UNITS)
 SIZE_REGEX = build_alternation(SIZES)
+
+
+def find_sizes(text: str) -> list[Size]:
+    return [SIZES[term] for term in re.findall(SIZE_REGEX, text)]

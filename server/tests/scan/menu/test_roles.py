@@ -10,7 +10,7 @@ from tests.scan.menu.builders import NAMES, build_column, build_line, read_price
     [
         ("宫保鸡丁", "name"),
         ("佛跳墙(需预订)", "name"),
-        ("凉菜", "heading"),
+        ("店长推荐", "heading"),
         ("铁板系列", "heading"),
         ("配料含花生", "description"),
         ("土豆,青椒,茄子", "description"),

@@ -1,0 +1,65 @@
+"""Prices that are printed once for several dishes."""
+
+import re
+
+from mingbai.scan.menu.items import Item
+from mingbai.scan.menu.roles import TextInfo
+from mingbai.scan.menu.segments import Segment, SegmentIndex, split_into_lists
+from mingbai.scan.menu.vocabulary import WORDS, build_alternation
+
+MIN_SHARING_DISH_COUNT = 2
+MIN_UNPRICED_SHARE = 0.6
+# A higher price without a heading is more likely that of a set meal than of each course.
+MAX_UNTITLED_AMOUNT = 60
+SET_MEAL_LABEL_DISTANCE = 3.0
+
+_SET_MEAL_PATTERN = re.compile(build_alternation(WORDS["set_meal"]))
+
+
+def find_price_headings(
+    items: list[Item], unpaired: set[Segment], texts: dict[Segment, TextInfo]
+) -> list[Item]:
+    """Return the priced headings and the lone prices that may apply to the dishes under them."""
+    set_meals = SegmentIndex(text for text in texts if _SET_MEAL_PATTERN.search(text.text))
+    headings = [
+        item
+        for item in items
+        if item.prices
+        and (texts[item.name].is_heading or item.prices[0].is_uniform)
+        and not _SET_MEAL_PATTERN.search(item.name.text)
+    ]
+    return headings + [
+        Item(price, prices=list(price.prices))
+        for price in unpaired
+        if not price.is_bare_number
+        and not price.prices[0].notes
+        and (price.prices[0].amount or 0) <= MAX_UNTITLED_AMOUNT
+        and not set_meals.find_in_band(price, SET_MEAL_LABEL_DISTANCE, SET_MEAL_LABEL_DISTANCE)
+    ]
+
+
+def is_price_shared(section: list[Item]) -> bool:
+    """Return whether so few dishes of `section` have a price that its heading's price applies."""
+    unpriced_count = sum(not item.prices for item in section)
+    return unpriced_count >= max(MIN_SHARING_DISH_COUNT, MIN_UNPRICED_SHARE * len(section))
+
+
+def spread_uniform_prices(items: list[Item]) -> None:
+    """Give a price such as 各8元 to the dishes without one in its row, or else in its list."""
+    by_name = {item.name: item for item in items}
+    sources = [item for item in items if item.prices and item.prices[0].is_uniform]
+    if not sources:
+        return
+    index = SegmentIndex(by_name)
+    lists = {name: names for names in split_into_lists(list(by_name)) for name in names}
+    for source in sources:
+        names = lists[source.name]
+        row = sorted(index.find_in_row(source.name), key=lambda name: -name.left)
+        row = [name for name in row if name.left < source.name.left]
+        position = names.index(source.name)
+        runs = [row] if row else [names[:position][::-1], names[position + 1 :]]
+        for run in runs:
+            for name in run:
+                if by_name[name].prices:
+                    break
+                by_name[name].prices = source.prices
