@@ -42,7 +42,7 @@ def interpret_landmark(
         return None
     position = context.position
     if match := find_name_match(page, position):
-        return _build_response(match.site, "text", [_build_label(match, page, context)])
+        return _build_response(match.site, "text", [_build_label(match, page)])
     if site := _find_pictured_site(image_labels, position):
         return _build_response(site, "image", [])
     if position and (site := load_gazetteer().find_site_at(position.latitude, position.longitude)):
@@ -58,21 +58,17 @@ def _find_pictured_site(labels: Sequence[ImageLabel], position: Position | None)
     return find_site_by_name(best_label.name, position)
 
 
-def _build_label(match: NameMatch, page: Page, context: ScanContext) -> Label:
-    lines = match.inscription.lines
-    # Only the exact name of a gate, a hall or an inscription has a translation of its own.
-    text = normalize_chinese(match.reading)
-    is_part_name = has_han(text) and match.site.zh not in text and text in match.site.list_names()
-    translation = context.translate_to_english(text) if is_part_name else None
+def _build_label(match: NameMatch, page: Page) -> Label:
+    # Plaques are in literary Chinese, which the translation service renders badly.
+    is_site_name = not has_han(match.reading) or match.site.zh in normalize_chinese(match.reading)
     is_reversed = match.reading != match.inscription.list_readings()[0]
     return Label(
         n=1,
-        box=page.compute_box(lines),
+        box=page.compute_box(match.inscription.lines),
         original=match.reading,
         pinyin=convert_to_pinyin(match.reading),
-        translation=translation.target if translation else match.site.en,
+        translation=match.site.en if is_site_name else f"Inscription at {match.site.en}",
         explanation="It is written the traditional way, from right to left." if is_reversed else "",
-        is_word_by_word=translation is not None and translation.method == "gloss",
     )
 
 

@@ -3,7 +3,6 @@
 from mingbai.chinese import has_han
 from mingbai.scan.context import ScanContext
 from mingbai.scan.page import Page, TextLine
-from mingbai.translation.schemas import Translation
 
 PAGE_SIZE = 1500
 
@@ -23,7 +22,4 @@ def build_page(*lines):
 
 
 def build_context(position=None):
-    def translate_text(text):
-        return Translation(source=text, target=f"English of {text}", pinyin="", method="gloss")
-
-    return ScanContext(translate_text, position=position)
+    return ScanContext(translate_to_english=None, position=position)
