@@ -61,11 +61,7 @@ class ScanService:
         context = ScanContext(
             self._translate_to_english, preferences, position if mode == "landmark" else None
         )
-        if mode != "auto":
-            kind = mode
-        else:
-            # Without text, only the image classifier can still find something.
-            kind = classify_kind(page) if page.lines else "landmark"
+        kind = _choose_kind(page) if mode == "auto" else mode
         if kind != "landmark":
             return _interpret_text(kind, page, context)
         if landmark := self._find_landmark(image, page, context):
@@ -92,6 +88,11 @@ class ScanService:
         return interpret_landmark(
             page, context, classifier.classify_image(image) if classifier else ()
         )
+
+
+def _choose_kind(page: Page) -> ScanKind:
+    # Without text, only the image classifier can still find something.
+    return classify_kind(page) if page.lines else "landmark"
 
 
 def _interpret_text(kind: ScanKind, page: Page, context: ScanContext) -> ScanResponse:

@@ -1,12 +1,12 @@
-"""Text detection: a probability map, and the regions around its connected components."""
+"""Text detection: runs the model that marks the pixels of each line."""
 
 import math
 import threading
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 
+from mingbai.inference.ocr.components import ProbabilityMap, extract_regions
 from mingbai.inference.ocr.region import Region
 from mingbai.inference.ocr.sessions import (
     RgbImage,
@@ -20,13 +20,6 @@ INPUT_STRIDE = 32
 MAX_SLICE_PIXEL_COUNT = 1_000_000
 # Rows of context on each side of a slice, whose output is discarded.
 SLICE_OVERLAP = 64
-PIXEL_THRESHOLD = 0.3
-MIN_REGION_SCORE = 0.5
-MIN_CORE_THICKNESS = 2
-# The model marks a shrunken core of each line; this ratio restores the full size.
-EXPANSION_RATIO = 1.6
-
-ProbabilityMap = NDArray[np.float32]
 
 
 class TextDetector:
@@ -59,34 +52,5 @@ class TextDetector:
         return np.vstack(maps)
 
 
-def extract_regions(probabilities: ProbabilityMap, width: int, height: int) -> list[Region]:
-    """Return a region for each component of `probabilities`, scaled to `width` by `height`."""
-    mask = (probabilities > PIXEL_THRESHOLD).astype(np.uint8)
-    contours, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
-    pixel_size = np.array([width / mask.shape[1], height / mask.shape[0]], np.float32)
-    regions = []
-    for contour in contours:
-        x, y, core_width, core_height = cv2.boundingRect(contour)
-        is_hole = cv2.contourArea(contour, oriented=True) > 0
-        if is_hole or min(core_width, core_height) < MIN_CORE_THICKNESS:
-            continue
-        window = np.s_[y : y + core_height, x : x + core_width]
-        if cv2.mean(probabilities[window], mask[window])[0] >= MIN_REGION_SCORE:
-            points = (contour.astype(np.float32) + 0.5) * pixel_size
-            regions.append(_fit_region(points, float(pixel_size.mean())))
-    return regions
-
-
 def _round_to_stride(length: float) -> int:
     return max(round(length / INPUT_STRIDE), 1) * INPUT_STRIDE
-
-
-def _fit_region(points: NDArray[np.float32], pixel_size: float) -> Region:
-    (center_x, center_y), (width, height), degrees = cv2.minAreaRect(points)
-    quarter_turns = round(degrees / 90)
-    if quarter_turns % 2:
-        width, height = height, width
-    width, height = width + pixel_size, height + pixel_size
-    margin = EXPANSION_RATIO * width * height / (width + height)
-    angle = math.radians(degrees - 90 * quarter_turns)
-    return Region(center_x, center_y, width + margin, height + margin, angle)

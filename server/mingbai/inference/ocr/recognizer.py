@@ -1,11 +1,9 @@
 """Text recognition of one horizontal strip, with the position of every character."""
 
-from dataclasses import dataclass
-
 import numpy as np
 import onnx
-from numpy.typing import NDArray
 
+from mingbai.inference.ocr.ctc import Character, CtcDecoder
 from mingbai.inference.ocr.sessions import (
     RgbImage,
     convert_to_tensor,
@@ -16,18 +14,6 @@ from mingbai.inference.ocr.sessions import (
 # Pixels of the strip per output time step.
 TIME_STEP_WIDTH = 8
 MIN_INPUT_WIDTH = 32
-BLANK_INDEX = 0
-MIN_ALTERNATIVE_PROBABILITY = 0.01
-
-
-@dataclass(frozen=True)
-class Character:
-    text: str
-    confidence: float
-    # The center, as a fraction of the strip's width.
-    position: float
-    # The runner-up characters with their probabilities.
-    alternatives: tuple[tuple[str, float], ...] = ()
 
 
 class TextRecognizer:
@@ -38,7 +24,7 @@ class TextRecognizer:
         _allow_any_input_height(model.graph)
         self._session = create_session(model.SerializeToString(), thread_count=1)
         characters = self._session.get_modelmeta().custom_metadata_map["character"]
-        self._alphabet = ["", *characters.splitlines(), " "]
+        self._decoder = CtcDecoder(["", *characters.splitlines(), " "])
 
     def recognize_strip(self, strip: RgbImage) -> list[Character]:
         """Return the characters of `strip`, an image of 32 to 64 rows, from left to right."""
@@ -46,7 +32,7 @@ class TextRecognizer:
         padding = max(MIN_INPUT_WIDTH - width, -width % TIME_STEP_WIDTH)
         tensor = np.pad(convert_to_tensor(strip), ((0, 0), (0, 0), (0, 0), (0, padding)))
         probabilities = self._session.run(None, {"x": tensor})[0][0]
-        return decode_time_steps(probabilities, self._alphabet, TIME_STEP_WIDTH / width)
+        return self._decoder.decode_steps(probabilities, TIME_STEP_WIDTH / width)
 
 
 def _allow_any_input_height(graph: onnx.GraphProto) -> None:
@@ -64,27 +50,3 @@ def _allow_any_input_height(graph: onnx.GraphProto) -> None:
         if attribute.name in ("kernel_shape", "strides"):
             attribute.ints[0] = 1
     graph.node.insert(index, row_mean)
-
-
-def decode_time_steps(
-    probabilities: NDArray[np.float32], alphabet: list[str], step_fraction: float
-) -> list[Character]:
-    """Return the greedy CTC decoding: a run of time steps of one class is one character."""
-    classes = probabilities.argmax(axis=1).tolist()
-    starts = np.flatnonzero(np.diff(classes, prepend=-1)).tolist()
-    characters = []
-    for start, end in zip(starts, [*starts[1:], len(classes)], strict=True):
-        best_index = classes[start]
-        if best_index == BLANK_INDEX:
-            continue
-        peak = probabilities[start + probabilities[start:end, best_index].argmax()]
-        alternatives = tuple(
-            (alphabet[index], float(peak[index]))
-            for index in np.flatnonzero(peak >= MIN_ALTERNATIVE_PROBABILITY)
-            if index not in (best_index, BLANK_INDEX)
-        )
-        position = min((start + end) / 2 * step_fraction, 1.0)
-        characters.append(
-            Character(alphabet[best_index], float(peak[best_index]), position, alternatives)
-        )
-    return characters

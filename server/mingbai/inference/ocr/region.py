@@ -1,14 +1,13 @@
 """A rotated rectangle of an image."""
 
 import math
-from dataclasses import dataclass, replace
+from collections.abc import Sequence
+from dataclasses import dataclass
 
 import cv2
 import numpy as np
 
 from mingbai.inference.ocr.sessions import RgbImage
-
-MIN_COLUMN_ASPECT_RATIO = 1.5
 
 
 @dataclass(frozen=True)
@@ -20,18 +19,16 @@ class Region:
     width: float
     height: float
     angle: float = 0.0
-
-    @property
-    def is_column(self) -> bool:
-        return self.height >= MIN_COLUMN_ASPECT_RATIO * self.width
+    # Whether the text runs from top to bottom.
+    is_column: bool = False
 
     @property
     def length(self) -> float:
-        return max(self.width, self.height)
+        return self.height if self.is_column else self.width
 
     @property
     def thickness(self) -> float:
-        return min(self.width, self.height)
+        return self.width if self.is_column else self.height
 
     def locate_point(self, offset_x: float, offset_y: float) -> tuple[float, float]:
         """Return the image position at offsets from the center along the region's own axes."""
@@ -41,9 +38,14 @@ class Region:
             self.center_y + offset_x * sine + offset_y * cosine,
         )
 
-    def move_center(self, offset_x: float, offset_y: float) -> "Region":
-        center_x, center_y = self.locate_point(offset_x, offset_y)
-        return replace(self, center_x=center_x, center_y=center_y)
+
+def count_regions_within(regions: Sequence[Region], max_cell_count: int) -> int:
+    """Return how many leading `regions` fit in `max_cell_count` squares of their own thickness.
+
+    Recognition time is proportional to that count.
+    """
+    cell_counts = np.cumsum([max(region.length / region.thickness, 1) for region in regions])
+    return int(np.searchsorted(cell_counts, max_cell_count, side="right"))
 
 
 def crop_region(image: RgbImage, region: Region, scale: float) -> RgbImage:

@@ -1,5 +1,6 @@
 """ONNX Runtime sessions over the weights that the rapidocr wheel ships."""
 
+import os
 from importlib.resources import files
 
 import numpy as np
@@ -10,6 +11,13 @@ MODEL_NAME = "PP-OCRv6 small"
 
 # Height x width x 3, in RGB order.
 RgbImage = NDArray[np.uint8]
+
+
+def count_usable_processors() -> int:
+    """Return the processors that this process may run on. Only Linux can restrict them."""
+    if hasattr(os, "sched_getaffinity"):
+        return len(os.sched_getaffinity(0))
+    return os.cpu_count() or 1
 
 
 def read_model_file(file_name: str) -> bytes:

@@ -9,7 +9,7 @@ from collections.abc import Sequence
 import numpy as np
 
 from mingbai.chinese import has_han
-from mingbai.inference.ocr.recognizer import Character
+from mingbai.inference.ocr.ctc import Character
 from mingbai.inference.ocr.region import Region
 from mingbai.inference.ocr.sessions import RgbImage
 from mingbai.scan.reading.readings import RegionReader, crop_strip

@@ -1,53 +1,77 @@
 """Reads an image into a `Page`: detect, orient, recognize, repair, deskew."""
 
-import math
-import os
-
 import numpy as np
 
+from mingbai.chinese import has_han
 from mingbai.inference.ocr.detector import TextDetector
 from mingbai.inference.ocr.region import Region
-from mingbai.inference.ocr.sessions import RgbImage
+from mingbai.inference.ocr.sessions import RgbImage, count_usable_processors
 from mingbai.scan.page import Page
-from mingbai.scan.reading.deskew import build_page
+from mingbai.scan.reading.deskew import build_page, estimate_skew
+from mingbai.scan.reading.detection import detect_text
+from mingbai.scan.reading.fragments import join_fragments
+from mingbai.scan.reading.frame import Frame
 from mingbai.scan.reading.orientation import find_quarter_turns
-from mingbai.scan.reading.readings import Reading, RegionReader
+from mingbai.scan.reading.plausibility import load_pair_lexicon
+from mingbai.scan.reading.price_rows import split_price_rows
+from mingbai.scan.reading.readings import MIN_LINE_CONFIDENCE, Reading, RegionReader
+from mingbai.scan.reading.refinement import refine_readings
+from mingbai.scan.reading.regrouping import Regrouper
+from mingbai.scan.reading.script import unify_script
 
-DETECTION_PIXEL_COUNT = 500_000
-MIN_DETECTION_SIDE_LENGTH = 480
-MAX_DETECTION_PIXEL_COUNT = 6_000_000
-MAX_DETECTION_SCALE = 1.5
-MIN_LINE_CONFIDENCE = 0.5
+MIN_EVIDENCE_CONFIDENCE = 0.7
+MIN_LONE_CHARACTER_CONFIDENCE = 0.95
 
 
 class PageReader:
+    """Thread-safe. Concurrent calls share one set of threads."""
+
     def __init__(self) -> None:
-        thread_count = len(os.sched_getaffinity(0))
+        thread_count = count_usable_processors()
         self._detector = TextDetector(thread_count)
-        self._region_reader = RegionReader(thread_count)
+        self._reader = RegionReader(thread_count)
+        self._lexicon = load_pair_lexicon()
 
     def read_page(self, image: RgbImage) -> Page:
-        regions = self._detect_regions(image)
-        quarter_turns = find_quarter_turns(self._region_reader, image, regions)
+        regions = detect_text(self._detector, image)
+        quarter_turns = find_quarter_turns(self._reader, image, regions)
         if quarter_turns:
             image = np.ascontiguousarray(np.rot90(image, quarter_turns))
-            regions = self._detect_regions(image)
-        readings = self._region_reader.read_regions(image, regions)
-        readings = [r for r in readings if r.confidence >= MIN_LINE_CONFIDENCE and r.text.strip()]
+            regions = detect_text(self._detector, image)
+        readings = remove_noise(self._read_regions(image, regions))
         return build_page(readings, image.shape[1], image.shape[0], quarter_turns)
 
-    def _detect_regions(self, image: RgbImage) -> list[Region]:
-        height, width = image.shape[:2]
-        scale = max(
-            math.sqrt(DETECTION_PIXEL_COUNT / (height * width)),
-            MIN_DETECTION_SIDE_LENGTH / min(height, width),
-        )
-        scale = min(
-            scale, MAX_DETECTION_SCALE, math.sqrt(MAX_DETECTION_PIXEL_COUNT / (height * width))
-        )
-        return self._detector.detect_regions(image, scale)
-
     def warm_up(self) -> None:
-        image = np.zeros((64, 64, 3), np.uint8)
+        image = np.zeros((32, 32, 3), np.uint8)
         self._detector.detect_regions(image, 1)
-        self._region_reader.read_strips([image])
+        self._reader.read_strips([image])
+
+    def _read_regions(self, image: RgbImage, regions: list[Region]) -> list[Reading]:
+        reader, lexicon = self._reader, self._lexicon
+        readings = reader.read_regions(image, regions)
+        skew = estimate_skew(regions)
+        rows, columns = Frame(skew), Frame(skew, is_transposed=True)
+        for frame in (rows, columns):
+            readings = Regrouper(reader, lexicon, image, frame).regroup_readings(readings)
+        for frame in (rows, columns):
+            readings = join_fragments(reader, lexicon, image, readings, frame)
+        readings = split_price_rows(reader, image, readings, rows)
+        return unify_script(refine_readings(reader, lexicon, image, readings))
+
+
+def remove_noise(readings: list[Reading]) -> list[Reading]:
+    """Return the legible readings, or none if all of them could be marks on a wall."""
+    legible = [reading for reading in readings if reading.confidence >= MIN_LINE_CONFIDENCE]
+    return legible if any(map(_is_evidence_of_text, legible)) else []
+
+
+def _is_evidence_of_text(reading: Reading) -> bool:
+    text = "".join(each.text for each in reading.characters if each.is_significant)
+    if len(text) > 1:
+        return reading.confidence >= MIN_EVIDENCE_CONFIDENCE
+    # A door can say only 推, but a crack reads as 一 and a socket as 口.
+    return (
+        has_han(text)
+        and text not in "一二三十口日"
+        and reading.confidence >= MIN_LONE_CHARACTER_CONFIDENCE
+    )

@@ -7,11 +7,13 @@ from functools import cached_property
 
 import numpy as np
 
-from mingbai.inference.ocr.recognizer import Character, TextRecognizer
+from mingbai.inference.ocr.ctc import Character
+from mingbai.inference.ocr.recognizer import TextRecognizer
 from mingbai.inference.ocr.region import Region, crop_region
 from mingbai.inference.ocr.sessions import RgbImage
 
 FAST_STRIP_HEIGHT = 32
+MIN_LINE_CONFIDENCE = 0.5
 # Bounds the recognizer's memory, whose output has 18,710 values per 8 pixels.
 MAX_STRIP_WIDTH = 3200
 # The share of a region's thickness that is margin, which would waste rows of the strip.
@@ -31,8 +33,9 @@ class Reading:
 
     @cached_property
     def confidence(self) -> float:
-        total = sum(character.confidence for character in self.characters)
-        return total / max(len(self.characters), 1)
+        """The mean over letters, digits and ¥, since a dot leader is never read with certainty."""
+        values = [each.confidence for each in self.characters if each.is_significant]
+        return sum(values) / max(len(values), 1)
 
     @property
     def is_vertical(self) -> bool:
@@ -47,15 +50,13 @@ class Reading:
 
 def crop_strip(image: RgbImage, region: Region, strip_height: int = FAST_STRIP_HEIGHT) -> RgbImage:
     """Return the pixels of `region` in `strip_height` rows. A column is turned to the left."""
-    length, thickness = region.width, region.height
+    thickness = max(
+        region.thickness * (1 - TRIMMED_MARGIN), region.length * strip_height / MAX_STRIP_WIDTH
+    )
+    scale = strip_height / thickness
     if region.is_column:
-        length, thickness = thickness, length
-    thickness = max(thickness * (1 - TRIMMED_MARGIN), length * strip_height / MAX_STRIP_WIDTH)
-    if region.is_column:
-        return np.rot90(
-            crop_region(image, replace(region, width=thickness), strip_height / thickness)
-        )
-    return crop_region(image, replace(region, height=thickness), strip_height / thickness)
+        return np.rot90(crop_region(image, replace(region, width=thickness), scale))
+    return crop_region(image, replace(region, height=thickness), scale)
 
 
 class RegionReader:

@@ -1,0 +1,77 @@
+"""Joins the pieces into which the detector broke one line, and reads them again as a whole.
+
+As in regrouping, the code describes rows, and a transposed frame joins columns.
+"""
+
+from collections.abc import Sequence
+
+from mingbai.chinese import has_han
+from mingbai.inference.ocr.sessions import RgbImage
+from mingbai.scan.reading.frame import Bounds, Frame, enclose_bounds
+from mingbai.scan.reading.plausibility import PairLexicon
+from mingbai.scan.reading.readings import Reading, RegionReader
+
+# In multiples of the height of a box.
+MAX_FRAGMENT_GAP = 0.6
+MIN_OVERLAP = 0.45
+MAX_CENTER_OFFSET = 0.25
+MAX_FRAGMENT_WIDTH = 1.5
+MAX_HEIGHT_RATIO = 1.5
+# Overlapping pieces can both contain one character, so a correct join can score lower.
+MAX_ROW_SCORE_LOSS = 0.8
+MIN_COLUMN_SCORE_GAIN = 0.5
+
+
+def join_fragments(
+    reader: RegionReader,
+    lexicon: PairLexicon,
+    image: RgbImage,
+    readings: Sequence[Reading],
+    frame: Frame,
+) -> list[Reading]:
+    bounds = {
+        reading: frame.project_region(reading.region)
+        for reading in readings
+        if _can_join(reading, frame)
+    }
+    chains = [chain for chain in _find_chains(bounds) if len(chain) > 1]
+    regions = [frame.build_region(enclose_bounds(map(bounds.__getitem__, each))) for each in chains]
+    min_gain = MIN_COLUMN_SCORE_GAIN if frame.is_transposed else -MAX_ROW_SCORE_LOSS
+    result = list(readings)
+    for chain, joined in zip(chains, reader.read_regions(image, regions), strict=True):
+        if lexicon.score_reading(joined) - sum(map(lexicon.score_reading, chain)) > min_gain:
+            result = [reading for reading in result if reading not in chain] + [joined]
+    return result
+
+
+def _can_join(reading: Reading, frame: Frame) -> bool:
+    if frame.is_transposed:
+        return reading.is_vertical or (len(reading.text) == 1 and has_han(reading.text))
+    return not reading.is_vertical
+
+
+def _find_chains(bounds: dict[Reading, Bounds]) -> list[list[Reading]]:
+    """Return the readings as left-to-right chains of pieces, most of them of length 1."""
+    chains: list[list[Reading]] = []
+    for reading in sorted(bounds, key=lambda each: bounds[each].left):
+        box = bounds[reading]
+        chain = next((each for each in chains if _is_next_piece(bounds[each[-1]], box)), None)
+        if chain:
+            chain.append(reading)
+        else:
+            chains.append([reading])
+    return chains
+
+
+def _is_next_piece(first: Bounds, second: Bounds) -> bool:
+    """Return whether the boxes are on one row, and overlap or are a lone character's gap apart."""
+    if first.top > second.bottom or second.top > first.bottom:
+        return False
+    low, high = sorted((first.height, second.height))
+    is_fragment = min(first.width, second.width) < MAX_FRAGMENT_WIDTH * high
+    max_gap = MAX_FRAGMENT_GAP if is_fragment else -MIN_OVERLAP
+    return (
+        high < MAX_HEIGHT_RATIO * low
+        and abs(first.center_y - second.center_y) < MAX_CENTER_OFFSET * high
+        and second.left - first.right < max_gap * high
+    )

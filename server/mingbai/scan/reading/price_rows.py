@@ -1,0 +1,73 @@
+"""Cuts a row of prices under vertical dish names into one reading per column.
+
+Closely set prices are detected as one line and read without spaces, as in 303080.
+"""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
+
+import numpy as np
+
+from mingbai.inference.ocr.sessions import RgbImage
+from mingbai.scan.reading.frame import Bounds, Frame
+from mingbai.scan.reading.ink import find_ink, find_spans
+from mingbai.scan.reading.plausibility import count_han
+from mingbai.scan.reading.readings import Reading, RegionReader
+
+# The vertical distance from a column to its price, in widths of the column.
+MAX_PRICE_DISTANCE = 8
+MIN_DIGIT_SHARE = 0.5
+WORKING_HEIGHT = 48
+
+
+def split_price_rows(
+    reader: RegionReader, image: RgbImage, readings: Sequence[Reading], frame: Frame
+) -> list[Reading]:
+    columns = [
+        frame.project_region(reading.region)
+        for reading in readings
+        if reading.is_vertical and count_han(reading.text) > 1
+    ]
+    result = []
+    for reading in readings:
+        row = frame.project_region(reading.region)
+        centers = sorted(column.center_x for column in columns if _is_over(column, row))
+        if (
+            len(centers) > 1
+            and not reading.is_vertical
+            and _is_price_row(reading.text, len(centers))
+        ):
+            cells = _cut_cells(
+                frame.crop_bounds(image, row, WORKING_HEIGHT / row.height), row, centers
+            )
+            result += reader.read_regions(image, [frame.build_region(cell) for cell in cells])
+        else:
+            result.append(reading)
+    return result
+
+
+def _is_over(column: Bounds, row: Bounds) -> bool:
+    distance = (row.center_y - column.bottom) / column.width
+    return row.left < column.center_x < row.right and 0 < distance < MAX_PRICE_DISTANCE
+
+
+def _is_price_row(text: str, column_count: int) -> bool:
+    digit_count = sum(map(str.isdecimal, text))
+    return digit_count >= max(MIN_DIGIT_SHARE * len(text.replace(" ", "")), column_count)
+
+
+def _cut_cells(crop: RgbImage, row: Bounds, centers: Sequence[float]) -> list[Bounds]:
+    """Return `row` cut at the widest gap in the ink between each two of `centers`."""
+    scale = crop.shape[1] / row.width
+    is_blank = ~find_ink(crop, np.ones(crop.shape[:2], np.bool_)).any(axis=0)
+    gaps = [
+        (row.left + (start + end) / 2 / scale, end - start) for start, end in find_spans(is_blank)
+    ]
+    cuts = [row.left]
+    for left, right in pairwise(centers):
+        margin = (right - left) / 5
+        candidates = [(width, x) for x, width in gaps if left + margin < x < right - margin]
+        cuts.append(max(candidates)[1] if candidates else (left + right) / 2)
+    cells = [replace(row, left=left, right=right) for left, right in pairwise([*cuts, row.right])]
+    return [cell for cell in cells if cell.width > 0]

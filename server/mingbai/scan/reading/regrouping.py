@@ -1,0 +1,193 @@
+"""Repairs text that the detector joined in the wrong direction.
+
+Evenly spaced characters form a grid, which the detector may cut into columns where the menu has
+rows, or the reverse. Each doubtful block is cut the other way along its ink and read again, and
+the version that reads better is kept. The code describes making rows; a transposed frame makes
+columns.
+"""
+
+import statistics
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import numpy as np
+
+from mingbai.inference.ocr.sessions import RgbImage
+from mingbai.scan.reading.frame import Bounds, Frame, enclose_bounds
+from mingbai.scan.reading.ink import find_bands, find_ink, find_spans
+from mingbai.scan.reading.plausibility import PairLexicon, count_han
+from mingbai.scan.reading.readings import Reading, RegionReader
+
+# Blocks are analyzed at the scale that gives a line of text this thickness in pixels.
+WORKING_THICKNESS = 32
+MAX_BLOCK_PIXEL_COUNT = 2_000_000
+# Gaps are in multiples of the height of a character.
+MAX_BLOCK_GAP = 0.8
+MAX_CHARACTER_GAP = 2.0
+MAX_NEIGHBOR_GAP = 0.6
+ROW_MARGIN = 0.22
+MAX_SIZE_RATIO = 1.7
+# Rows with more known pairs per character than this are not tried as columns.
+MAX_DOUBTFUL_PAIR_SHARE = 0.4
+MIN_PAIR_ADVANTAGE = 1.3
+MAX_FRAGMENT_ASPECT_RATIO = 3.0
+MIN_READABLE_CONFIDENCE = 0.8
+MIN_SCORE_GAIN = 0.5
+
+
+@dataclass(frozen=True)
+class _Row:
+    bounds: Bounds
+    # The existing readings that lie in the row, and that it replaces.
+    members: tuple[Reading, ...]
+
+
+class Regrouper:
+    def __init__(
+        self, reader: RegionReader, lexicon: PairLexicon, image: RgbImage, frame: Frame
+    ) -> None:
+        self._reader = reader
+        self._lexicon = lexicon
+        self._image = image
+        self._frame = frame
+
+    def regroup_readings(self, readings: Sequence[Reading]) -> list[Reading]:
+        bounds = {reading: self._frame.project_region(reading.region) for reading in readings}
+        max_row_height = MAX_SIZE_RATIO * statistics.median(
+            [r.region.thickness for r in readings] or [0]
+        )
+        for block in _find_blocks(
+            {key: box for key, box in bounds.items() if self._is_across(key, max_row_height)}
+        ):
+            if self._is_doubtful(block) and all(reading in bounds for reading in block):
+                self._regroup_block(block, bounds)
+        return list(bounds)
+
+    def _is_across(self, reading: Reading, max_row_height: float) -> bool:
+        """Return whether `reading` may run across the rows of the frame."""
+        if not self._frame.is_transposed:
+            is_unreadable = reading.confidence < MIN_READABLE_CONFIDENCE
+            return reading.region.is_column or (
+                is_unreadable and reading.region.height > max_row_height
+            )
+        han_count = count_han(reading.text)
+        return not reading.region.is_column and han_count >= 0.8 * len(
+            reading.text.replace(" ", "")
+        )
+
+    def _is_doubtful(self, block: Sequence[Reading]) -> bool:
+        """Return whether to try `block` as rows. Columns are rare, so they need evidence first."""
+        if not self._frame.is_transposed:
+            return True
+        han_count = sum(count_han(reading.text) for reading in block)
+        pair_count = sum(self._lexicon.count_known_pairs(reading.text) for reading in block)
+        if pair_count >= MAX_DOUBTFUL_PAIR_SHARE * han_count:
+            return False
+        crossing_count = sum(map(self._lexicon.count_known_pairs, _find_stacked_pairs(block)))
+        return crossing_count >= MIN_PAIR_ADVANTAGE * (pair_count + 1)
+
+    def _regroup_block(self, block: Sequence[Reading], bounds: dict[Reading, Bounds]) -> None:
+        """Replace `block` in `bounds` by its rows, if those read better."""
+        neighbors = {reading: box for reading, box in bounds.items() if reading not in block}
+        rows = _join_neighbors(self._cut_rows([bounds[reading] for reading in block]), neighbors)
+        regions = [self._frame.build_region(row.bounds) for row in rows]
+        candidates = self._reader.read_regions(self._image, regions)
+        replaced = {*block, *(member for row in rows for member in row.members)}
+        gain = sum(map(self._lexicon.score_reading, candidates)) - sum(
+            map(self._lexicon.score_reading, replaced)
+        )
+        if gain > MIN_SCORE_GAIN:
+            for reading in replaced:
+                del bounds[reading]
+            bounds.update(zip(candidates, (row.bounds for row in rows), strict=True))
+
+    def _cut_rows(self, boxes: Sequence[Bounds]) -> list[Bounds]:
+        """Return the rows of ink inside `boxes`, with the margin that the recognizer expects."""
+        block = enclose_bounds(boxes)
+        scale = min(
+            WORKING_THICKNESS / statistics.median_low(min(box.width, box.height) for box in boxes),
+            (MAX_BLOCK_PIXEL_COUNT / (block.width * block.height)) ** 0.5,
+        )
+        crop = self._frame.crop_bounds(self._image, block, scale)
+        mask = np.zeros(crop.shape[:2], np.bool_)
+        for box in boxes:
+            top, bottom = (round((y - block.top) * scale) for y in (box.top, box.bottom))
+            left, right = (round((x - block.left) * scale) for x in (box.left, box.right))
+            mask[top:bottom, left:right] = True
+        ink = find_ink(crop, mask)
+        rows = []
+        for top, bottom in find_bands(ink, WORKING_THICKNESS):
+            height = bottom - top
+            for left, right in find_spans(ink[top:bottom].any(axis=0), MAX_CHARACTER_GAP * height):
+                row = Bounds(
+                    block.left + left / scale,
+                    block.top + top / scale,
+                    block.left + right / scale,
+                    block.top + bottom / scale,
+                )
+                rows.append(row.expand(ROW_MARGIN * row.height, ROW_MARGIN * row.height))
+        return rows
+
+
+def _find_stacked_pairs(rows: Sequence[Reading]) -> list[str]:
+    """Return each character of `rows` joined with the nearest character under it."""
+    texts = [character.text for row in rows for character in row.characters]
+    points = np.array([row.locate_character(each) for row in rows for each in row.characters])
+    size = statistics.median(row.region.height for row in rows)
+    pairs = []
+    for text, point in zip(texts, points, strict=True):
+        dx, dy = (points - point).T / size
+        below = np.flatnonzero((abs(dx) < 0.35) & (dy > 0.5) & (dy < 1 + MAX_CHARACTER_GAP))
+        if len(below):
+            pairs.append(text + texts[below[dy[below].argmin()]])
+    return pairs
+
+
+def _find_blocks(bounds: dict[Reading, Bounds]) -> list[list[Reading]]:
+    """Return the groups of readings that are connected side by side."""
+    blocks = []
+    remaining = dict(bounds)
+    while remaining:
+        block = [next(iter(remaining))]
+        del remaining[block[0]]
+        for member in block:
+            neighbors = [key for key, box in remaining.items() if _is_beside(bounds[member], box)]
+            block += neighbors
+            for neighbor in neighbors:
+                del remaining[neighbor]
+        blocks.append(block)
+    return blocks
+
+
+def _is_beside(first: Bounds, second: Bounds) -> bool:
+    thin, thick = sorted((first.width, second.width))
+    if thick > MAX_SIZE_RATIO * thin:
+        return first.overlaps(second.expand(-thin / 3, -thin / 3))
+    return first.overlaps(second.expand(MAX_BLOCK_GAP * thin, -thin / 3))
+
+
+def _join_neighbors(cuts: Sequence[Bounds], neighbors: dict[Reading, Bounds]) -> list[_Row]:
+    """Extend each of `cuts` over the `neighbors` that continue it, and merge those that meet."""
+    rows: list[_Row] = []
+    for cut in cuts:
+        members = [reading for reading, box in neighbors.items() if _is_continuation(cut, box)]
+        extent = enclose_bounds([cut, *(neighbors[member] for member in members)])
+        row = _Row(Bounds(extent.left, cut.top, extent.right, cut.bottom), tuple(members))
+        if rows and set(rows[-1].members) & set(members):
+            previous = rows.pop()
+            row = _Row(
+                enclose_bounds([previous.bounds, row.bounds]), previous.members + row.members
+            )
+        rows.append(row)
+    return rows
+
+
+def _is_continuation(row: Bounds, box: Bounds) -> bool:
+    """Return whether `box` is on `row`, and either overlaps it or is a fragment next to it."""
+    is_fragment = box.width < MAX_FRAGMENT_ASPECT_RATIO * box.height
+    reach = MAX_NEIGHBOR_GAP if is_fragment else -ROW_MARGIN
+    return (
+        abs(box.center_y - row.center_y) < row.height / 3
+        and row.height / MAX_SIZE_RATIO < box.height < row.height * MAX_SIZE_RATIO
+        and box.overlaps(row.expand(reach * row.height, 0))
+    )
