@@ -31,7 +31,7 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        path = scope["path"].removeprefix(scope.get("root_path", ""))
+        path = _get_route_path(scope)
         limit = self.max_body_bytes if path in self.large_body_paths else self.max_small_body_bytes
         declared_byte_count = int(Headers(scope=scope).get("content-length", 0))
         received_byte_count = 0
@@ -45,6 +45,10 @@ class BodyLimitMiddleware:
             return message
 
         await self.app(scope, receive_within_limit, send)
+
+
+def _get_route_path(scope: Scope) -> str:
+    return str(scope["path"]).removeprefix(scope.get("root_path", ""))
 
 
 def _check_body_size(byte_count: int, limit: int) -> None:
@@ -61,7 +65,7 @@ class AddressLimitMiddleware:
     exempt_paths: Collection[str]
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "lifespan" and scope["path"] not in self.exempt_paths:
+        if scope["type"] != "lifespan" and _get_route_path(scope) not in self.exempt_paths:
             connection = HTTPConnection(scope)
             rate_limits = (await get_resources(connection)).rate_limits
             try:

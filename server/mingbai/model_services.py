@@ -1,6 +1,8 @@
 """The services that hold models. Importing this module imports no model runtime."""
 
 import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import TYPE_CHECKING
 
@@ -19,6 +21,18 @@ class ModelServices:
     speech: "SpeechService"
 
 
+@contextmanager
+def _exclude_from_garbage_collection() -> Iterator[None]:
+    """The lexicons live as long as the process; traversing them only delays start and requests."""
+    gc.disable()
+    try:
+        yield
+        gc.freeze()
+    finally:
+        gc.enable()
+
+
+@_exclude_from_garbage_collection()
 def load_model_services(settings: Settings) -> ModelServices:
     """Load and warm up every model and lexicon."""
     from mingbai.scan.service import load_scan_service
@@ -27,13 +41,10 @@ def load_model_services(settings: Settings) -> ModelServices:
 
     model_directory = settings.model_directory
     translation = load_translation_service(model_directory)
-    services = ModelServices(
+    return ModelServices(
         scan=load_scan_service(model_directory, translation, settings.max_image_pixels),
         translation=translation,
         speech=load_speech_service(
             model_directory, settings.min_audio_seconds, settings.max_audio_seconds
         ),
     )
-    # The lexicons live as long as the process; a full collection would traverse them all.
-    gc.freeze()
-    return services

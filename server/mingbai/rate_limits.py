@@ -40,6 +40,8 @@ class RateLimits:
         self._limiter = FixedWindowRateLimiter(storage)
         self._timeout_seconds = settings.rate_limit_timeout_seconds
         self._suspended_until = 0.0
+        # The event loop holds only weak references to its tasks.
+        self._pending_counts: set[asyncio.Task[ApiError | None]] = set()
         self._limit_by_name: dict[LimitName, RateLimitItem] = {
             "scan": RateLimitItemPerMinute(settings.scans_per_minute),
             "text": RateLimitItemPerMinute(settings.texts_per_minute),
@@ -63,17 +65,32 @@ class RateLimits:
     async def count_if_available(self, name: LimitName, client_key: str) -> None:
         """Like `count_request`, but allow the request if Redis is unavailable or slow.
 
-        A failure suspends counting, so that later requests do not each wait for the timeout.
+        Counting is then suspended, so that later requests do not each wait for the timeout.
         """
         if time.monotonic() < self._suspended_until:
             return
+        count = asyncio.create_task(self._count_and_track_outage(name, client_key))
+        self._pending_counts.add(count)
+        count.add_done_callback(self._pending_counts.discard)
+        await asyncio.wait([count], timeout=self._timeout_seconds)
+        if not count.done():
+            self._suspend_counting()
+        elif error := count.result():
+            raise error
+
+    async def _count_and_track_outage(self, name: LimitName, client_key: str) -> ApiError | None:
+        """Outlives a request that timed out: under load a late answer ends the suspension."""
+        limit_error = None
         try:
-            async with asyncio.timeout(self._timeout_seconds):
-                await self.count_request(name, client_key)
-        except (RedisError, TimeoutError) as error:
-            self._suspended_until = time.monotonic() + OUTAGE_SUSPENSION_SECONDS
-            logger.warning(
-                "Rate limits are suspended for %d s after %s",
-                OUTAGE_SUSPENSION_SECONDS,
-                type(error).__name__,
-            )
+            await self.count_request(name, client_key)
+        except ApiError as error:
+            limit_error = error
+        except RedisError as error:
+            logger.warning("Rate limits are suspended after %s", type(error).__name__)
+            self._suspend_counting()
+            return None
+        self._suspended_until = 0
+        return limit_error
+
+    def _suspend_counting(self) -> None:
+        self._suspended_until = time.monotonic() + OUTAGE_SUSPENSION_SECONDS
