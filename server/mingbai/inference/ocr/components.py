@@ -49,7 +49,7 @@ def _find_components(probabilities: ProbabilityMap, threshold: float) -> list[Co
 
 
 def _compute_fill_ratio(contours: list[Contour]) -> float:
-    """Return the share of their enclosing rectangles that `contours` cover, counting their edges."""
+    """Return the share of their enclosing rectangles that `contours` cover, edges included."""
     area = sum(cv2.contourArea(each) + cv2.arcLength(each, True) / 2 + 1 for each in contours)
     sizes = [cv2.minAreaRect(each)[1] for each in contours]
     return area / sum((width + 1) * (height + 1) for width, height in sizes)

@@ -12,7 +12,7 @@ from mingbai.inference.ocr.sessions import (
     RgbImage,
     convert_to_tensor,
     create_session,
-    read_model_file,
+    load_model,
 )
 
 INPUT_STRIDE = 32
@@ -26,7 +26,8 @@ class TextDetector:
     """One call uses `thread_count` threads, so concurrent calls run one after another."""
 
     def __init__(self, thread_count: int) -> None:
-        self._session = create_session(read_model_file("PP-OCRv6_det_small.onnx"), thread_count)
+        model = load_model("PP-OCRv6_det_small.onnx")
+        self._session = create_session(model, thread_count)
         self._lock = threading.Lock()
 
     def detect_regions(self, image: RgbImage, scale: float) -> list[Region]:
@@ -38,7 +39,7 @@ class TextDetector:
         return extract_regions(self._compute_probabilities(resized), width, height)
 
     def _compute_probabilities(self, image: RgbImage) -> ProbabilityMap:
-        """Return one map stitched from overlapping slices, so that no slice boundary cuts a line."""
+        """Return one map stitched from overlapping slices, so that no boundary cuts a line."""
         height, width = image.shape[:2]
         slice_count = math.ceil(height * width / MAX_SLICE_PIXEL_COUNT)
         slice_height = math.ceil(height / slice_count / INPUT_STRIDE) * INPUT_STRIDE

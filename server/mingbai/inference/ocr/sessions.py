@@ -4,6 +4,7 @@ import os
 from importlib.resources import files
 
 import numpy as np
+import onnx
 import onnxruntime
 from numpy.typing import NDArray
 
@@ -20,18 +21,20 @@ def count_usable_processors() -> int:
     return os.cpu_count() or 1
 
 
-def read_model_file(file_name: str) -> bytes:
-    return (files("rapidocr") / "models" / file_name).read_bytes()
+def load_model(file_name: str) -> onnx.ModelProto:
+    return onnx.load_from_string((files("rapidocr") / "models" / file_name).read_bytes())
 
 
-def create_session(model: bytes, thread_count: int) -> onnxruntime.InferenceSession:
+def create_session(model: onnx.ModelProto, thread_count: int) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = thread_count
     # Idle threads otherwise spin and take processor time from the next step.
     options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     # A memory pattern is cached per input shape, and nearly every input has a new shape.
     options.enable_mem_pattern = False
-    return onnxruntime.InferenceSession(model, options, providers=["CPUExecutionProvider"])
+    return onnxruntime.InferenceSession(
+        model.SerializeToString(), options, providers=["CPUExecutionProvider"]
+    )
 
 
 def convert_to_tensor(image: RgbImage) -> NDArray[np.float32]:

@@ -10,32 +10,36 @@ import numpy as np
 
 from mingbai.chinese import has_han
 from mingbai.inference.ocr.ctc import Character
-from mingbai.inference.ocr.region import Region
 from mingbai.inference.ocr.sessions import RgbImage
-from mingbai.scan.reading.readings import RegionReader, crop_strip
+from mingbai.scan.reading.readings import Reading, RegionReader, crop_strip
 
-SAMPLE_REGION_COUNT = 4
-# Pixels from the middle of a strip: about 8 characters.
-SAMPLE_WIDTH = 224
+SAMPLE_REGION_COUNT = 6
+MAX_SAMPLE_CELL_COUNT = 8
+# A sample that reads this well is not tried upside down.
+MIN_UPRIGHT_CERTAIN_SHARE = 0.7
+MIN_UPRIGHT_COUNT = 8
 MIN_CERTAIN_CONFIDENCE = 0.9
 # An image is turned only if that gives this many times as many certain characters.
 MIN_TURN_ADVANTAGE = 1.5
 
 
-def find_quarter_turns(reader: RegionReader, image: RgbImage, regions: Sequence[Region]) -> int:
+def find_quarter_turns(reader: RegionReader, image: RgbImage, readings: Sequence[Reading]) -> int:
     """Return the number of counterclockwise quarter turns, from 0 to 3."""
-    columns = [region for region in regions if region.is_column]
-    rows = [region for region in regions if not region.is_column]
+    columns = [reading for reading in readings if reading.region.is_column]
+    rows = [reading for reading in readings if not reading.region.is_column]
     has_columns = _sum_elongation(columns) > _sum_elongation(rows)
-    sample = sorted(columns if has_columns else rows, key=lambda region: -region.length)
-    strips = [
-        crop_strip(image, region)[:, :SAMPLE_WIDTH] for region in sample[:SAMPLE_REGION_COUNT]
-    ]
-    texts = reader.read_strips(strips)
+    longest = sorted(columns if has_columns else rows, key=lambda each: -each.region.length)
+    sample = longest[:SAMPLE_REGION_COUNT]
+    strips = [crop_strip(image, reading.region) for reading in sample]
+    texts: Sequence[Sequence[Character]] = [reading.characters for reading in sample]
 
     count = _count_certain_characters(texts)
     is_inverted = False
-    if count < sum(strip.shape[1] / strip.shape[0] for strip in strips) / MIN_TURN_ADVANTAGE:
+    if (
+        count
+        <= MIN_UPRIGHT_CERTAIN_SHARE * sum(each.is_significant for text in texts for each in text)
+        or count < MIN_UPRIGHT_COUNT
+    ):
         inverted_strips = [np.rot90(strip, 2) for strip in strips]
         inverted_texts = reader.read_strips(inverted_strips)
         if _count_certain_characters(inverted_texts) > MIN_TURN_ADVANTAGE * count + 1:
@@ -44,13 +48,13 @@ def find_quarter_turns(reader: RegionReader, image: RgbImage, regions: Sequence[
     return 2 * is_inverted + is_turned
 
 
-def _sum_elongation(regions: Sequence[Region]) -> float:
-    return sum(region.length - region.thickness for region in regions)
+def _sum_elongation(readings: Sequence[Reading]) -> float:
+    return sum(reading.region.length - reading.region.thickness for reading in readings)
 
 
 def _count_certain_characters(texts: Sequence[Sequence[Character]]) -> int:
     return sum(
-        character.confidence >= MIN_CERTAIN_CONFIDENCE and character.text.isalnum()
+        character.confidence >= MIN_CERTAIN_CONFIDENCE and character.is_significant
         for text in texts
         for character in text
     )
@@ -71,11 +75,14 @@ def _is_vertical_text(
     )
     if not any(cell_rows):
         # Latin text and digits are not written in columns.
-        return _count_certain_characters(texts) < SAMPLE_REGION_COUNT
+        return _count_certain_characters(texts) < MIN_UPRIGHT_COUNT
     return left_count <= MIN_TURN_ADVANTAGE * right_count
 
 
 def _crop_han_cells(strip: RgbImage, characters: Sequence[Character]) -> list[RgbImage]:
     size, width = strip.shape[:2]
     starts = [round(each.position * width - size / 2) for each in characters if has_han(each.text)]
-    return [strip[:, max(min(start, width - size), 0) :][:, :size] for start in starts]
+    return [
+        strip[:, max(min(start, width - size), 0) :][:, :size]
+        for start in starts[:MAX_SAMPLE_CELL_COUNT]
+    ]

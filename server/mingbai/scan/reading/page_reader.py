@@ -4,7 +4,6 @@ import numpy as np
 
 from mingbai.chinese import has_han
 from mingbai.inference.ocr.detector import TextDetector
-from mingbai.inference.ocr.region import Region
 from mingbai.inference.ocr.sessions import RgbImage, count_usable_processors
 from mingbai.scan.page import Page
 from mingbai.scan.reading.deskew import build_page, estimate_skew
@@ -33,12 +32,12 @@ class PageReader:
         self._lexicon = load_pair_lexicon()
 
     def read_page(self, image: RgbImage) -> Page:
-        regions = detect_text(self._detector, image)
-        quarter_turns = find_quarter_turns(self._reader, image, regions)
+        readings = self._read_regions(image)
+        quarter_turns = find_quarter_turns(self._reader, image, readings)
         if quarter_turns:
             image = np.ascontiguousarray(np.rot90(image, quarter_turns))
-            regions = detect_text(self._detector, image)
-        readings = remove_noise(self._read_regions(image, regions))
+            readings = self._read_regions(image)
+        readings = remove_noise(self._repair_readings(image, readings))
         return build_page(readings, image.shape[1], image.shape[0], quarter_turns)
 
     def warm_up(self) -> None:
@@ -46,10 +45,12 @@ class PageReader:
         self._detector.detect_regions(image, 1)
         self._reader.read_strips([image])
 
-    def _read_regions(self, image: RgbImage, regions: list[Region]) -> list[Reading]:
+    def _read_regions(self, image: RgbImage) -> list[Reading]:
+        return self._reader.read_regions(image, detect_text(self._detector, image))
+
+    def _repair_readings(self, image: RgbImage, readings: list[Reading]) -> list[Reading]:
         reader, lexicon = self._reader, self._lexicon
-        readings = reader.read_regions(image, regions)
-        skew = estimate_skew(regions)
+        skew = estimate_skew([reading.region for reading in readings])
         rows, columns = Frame(skew), Frame(skew, is_transposed=True)
         for frame in (rows, columns):
             readings = Regrouper(reader, lexicon, image, frame).regroup_readings(readings)
