@@ -3,15 +3,15 @@
 from dataclasses import replace
 
 from mingbai.lexicon.dishes.cues import merge_cues
-from mingbai.lexicon.dishes.inflection import fill_slot, make_plural
-from mingbai.lexicon.dishes.terms import NOUN_ROLES, Term
+from mingbai.lexicon.dishes.inflection import fill_slot, make_plural, make_singular, remove_slot
+from mingbai.lexicon.dishes.terms import FORM_ROLES, NOUN_ROLES, Term
 
 _CUTTABLE_ROLES = frozenset({"animal", "protein", "ingredient", "dish"})
 
 
 def attach_dependents(terms: list[Term]) -> list[Term]:
     """Return `terms` with each part, cut and adjective merged into its noun."""
-    return _attach_adjectives(_attach_suffixes(terms))
+    return _attach_adjectives(_attach_inner_forms(_attach_suffixes(terms)))
 
 
 def _attach_suffixes(terms: list[Term]) -> list[Term]:
@@ -25,7 +25,7 @@ def _attach_suffixes(terms: list[Term]) -> list[Term]:
         elif term.role == "cut" and previous and previous.role in _CUTTABLE_ROLES:
             attached[-1] = _merge_cut(previous, term)
         elif term.role == "cut" and term.standalone_english:
-            attached.append(replace(term, role="vessel", english=term.standalone_english))
+            attached.append(replace(term, role="adjective", english=term.standalone_english))
         else:
             attached.append(term)
     return attached
@@ -59,6 +59,25 @@ def _merge_cut(noun: Term, cut: Term) -> Term:
             [noun.seasoning_cues, cut.seasoning_cues if has_marinade else {}]
         ),
     )
+
+
+def _attach_inner_forms(terms: list[Term]) -> list[Term]:
+    """Merge a short form that is not the head into the noun before it: 鸡汤 of 鸡汤馄饨."""
+    head_index = max((i for i, term in enumerate(terms) if term.role in NOUN_ROLES), default=0)
+    attached: list[Term] = []
+    for index, term in enumerate(terms):
+        is_inner_form = term.role in FORM_ROLES and len(term.text) == 1 and index < head_index
+        is_joined = is_inner_form and terms[index + 1].role not in ("connector", "separator")
+        if is_joined and attached and attached[-1].role in _CUTTABLE_ROLES:
+            noun = attached[-1]
+            attached[-1] = replace(
+                _merge_cut(noun, term),
+                role="ingredient",
+                english=f"{make_singular(noun.english)} {remove_slot(term.english)}",
+            )
+        else:
+            attached.append(term)
+    return attached
 
 
 def _attach_adjectives(terms: list[Term]) -> list[Term]:

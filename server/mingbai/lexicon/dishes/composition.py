@@ -69,6 +69,8 @@ def _compose_form(form: Term, fillings: list[Term], qualifiers: list[Term]) -> s
         if name not in sides and not _has_words(head, make_singular(name))
     ]
     attribute = " ".join(attributes) if form.role in _JUXTAPOSING_ROLES else _join_list(attributes)
+    # A filling may already end in the head's noun: "Evian water" and "mineral water".
+    attribute = attribute.removesuffix(f" {make_singular(head).rpartition(' ')[2]}")
     return _apply_qualifiers(f"{attribute} {head}".strip(), sides, qualifiers)
 
 

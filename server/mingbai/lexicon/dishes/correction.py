@@ -10,6 +10,7 @@ from mingbai.lexicon.dishes.vocabulary import Vocabulary
 from mingbai.lexicon.loading import load_entries
 
 _MIN_WILDCARD_NAME_LENGTH = 4
+_MIN_ORNAMENT_TERM_LENGTH = 3
 _MAX_CORRECTED_LENGTH = 20
 _WILDCARD = "\0"
 
@@ -51,14 +52,14 @@ class NameCorrector:
         return candidates.pop() if len(candidates) == 1 else name
 
     def _generate_candidates(self, name: str, index: int, terms: list[Term]) -> Iterator[str]:
+        is_unknown = _get_term_at(terms, index).role == "unknown"
         for character in self._similar_characters.get(name[index], ""):
             candidate = _replace_at(name, index, character)
             candidate_terms = segment_text(candidate, self._index)
             term = _get_term_at(candidate_terms, index)
-            is_word = len(term.text) > 1 and term.role not in UNLISTED_ROLES
-            if is_word and len(candidate_terms) <= len(terms):
+            if _is_strong_evidence(term, is_unknown) and len(candidate_terms) <= len(terms):
                 yield candidate
-        if _get_term_at(terms, index).role == "unknown":
+        if is_unknown:
             for dish in self._dishes_by_pattern.get(_replace_at(name, index, _WILDCARD), []):
                 # An unknown character where the dish has an ingredient may be another ingredient.
                 if not self._is_ingredient(dish[index]):
@@ -67,6 +68,15 @@ class NameCorrector:
     def _is_ingredient(self, character: str) -> bool:
         term = self._index.values_by_term.get(character)
         return term is not None and (term.role in CONTENT_ROLES or term.role == "part")
+
+
+def _is_strong_evidence(term: Term, is_unknown: bool) -> bool:
+    """Return whether `term` justifies replacing an unknown character, or else an ornament."""
+    if term.role in UNLISTED_ROLES:
+        return False
+    if is_unknown:
+        return len(term.text) > 1 or term.role == "method"
+    return len(term.text) >= _MIN_ORNAMENT_TERM_LENGTH
 
 
 def _replace_at(text: str, index: int, character: str) -> str:

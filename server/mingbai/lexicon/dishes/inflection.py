@@ -6,10 +6,10 @@ from mingbai.lexicon.dishes.terms import SLOT
 
 _PLURAL_ENDING_PATTERN = re.compile(r"\((e?s)\)")
 _PLURAL_Y_ENDING = "y(ies)"
-_LEADING_PREPOSITION_PATTERN = re.compile(rf"^{SLOT} (?:with|in|on|over) (?:an? )?")
+_LEADING_PREPOSITION_PATTERN = re.compile(rf"^{SLOT} (?:with|and|in|on|over) (?:an? )?")
 _WORD_PATTERN = re.compile(r"(?<![^\s(/])[^\W\d]+")
 _MINOR_WORDS = frozenset(
-    {"a", "an", "and", "au", "de", "for", "in", "of", "on", "or", "over", "the", "with"}
+    {"and", "au", "de", "for", "in", "of", "on", "or", "over", "the", "with"}
     | {"g", "kg", "ml", "pc", "pcs"}
 )
 
@@ -33,6 +33,8 @@ def fill_slot(template: str, words: str) -> str:
         return remove_slot(template)
     if SLOT not in template:
         return f"{template} {words}".strip()
+    if " with " in words:
+        template = template.replace(f"{SLOT} with ", f"{SLOT} and ")
     return template.replace(SLOT, words if template.endswith(SLOT) else _inflect(template, words))
 
 

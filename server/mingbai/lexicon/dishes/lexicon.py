@@ -10,27 +10,25 @@ from mingbai.lexicon.dishes.composition import compose_english
 from mingbai.lexicon.dishes.correction import NameCorrector
 from mingbai.lexicon.dishes.cues import (
     CueMap,
-    cap_cues,
     convert_to_cue_list,
     merge_cues,
     select_named_cues,
 )
 from mingbai.lexicon.dishes.entries import normalize_name
+from mingbai.lexicon.dishes.inference import find_overlapping_cues, infer_cues
 from mingbai.lexicon.dishes.inflection import convert_to_title_case
 from mingbai.lexicon.dishes.notes import extract_quantities, split_notes
 from mingbai.lexicon.dishes.recognition import is_understood, score_terms
 from mingbai.lexicon.dishes.sections import SectionTranslator
 from mingbai.lexicon.dishes.segmentation import segment_text
 from mingbai.lexicon.dishes.statements import SENTENCE_END_PATTERN, apply_cautions, apply_negations
-from mingbai.lexicon.dishes.terms import CONTENT_ROLES, Term, collect_cues
+from mingbai.lexicon.dishes.terms import CONTENT_ROLES, Term
 from mingbai.lexicon.dishes.unknown_words import translate_unknown_words
 from mingbai.lexicon.dishes.vocabulary import Vocabulary, load_vocabulary
 from mingbai.schemas import Cue
 
 MAX_INGREDIENT_COUNT = 6
 UNREADABLE_NAME = "Unknown Item"
-
-_MIN_EMBEDDED_DISH_LENGTH = 3
 
 
 @dataclass(frozen=True)
@@ -73,10 +71,11 @@ class DishLexicon:
         details = [*note_readings, *self._read_statement(description)]
         detail_terms = [term for detail in details for term in detail.terms]
 
-        cue_maps = [collect_cues(reading.terms), *self._find_embedded_dish_cues(corrected_name)]
+        index = self._vocabulary.index
+        cue_maps = [infer_cues(reading.terms), find_overlapping_cues(reading.terms, index)]
         cue_maps += [term.cues for term in detail_terms]
         if is_corrected:
-            cue_maps.append(select_named_cues(collect_cues(attach_dependents(printed_terms))))
+            cue_maps.append(select_named_cues(infer_cues(attach_dependents(printed_terms))))
         denied_cues = merge_cues(part.denied_cues for part in [reading, *details])
         ingredients = [item for term in reading.terms + detail_terms for item in term.ingredients]
         return DishDescription(
@@ -134,16 +133,6 @@ class DishLexicon:
             terms, denied_cues = apply_negations(attach_dependents(terms))
             readings.append(_Reading(apply_cautions(terms), denied_cues))
         return readings
-
-    def _find_embedded_dish_cues(self, name: str) -> list[CueMap]:
-        """Return, as possible, the cues of each dish in `name`, however `name` is segmented."""
-        if name in self._vocabulary.index.values_by_term:
-            return []
-        return [
-            cap_cues(match.value.cues, "possible")
-            for match in self._vocabulary.index.find_longest_matches(name)
-            if match.value.is_named_dish and len(match.term) >= _MIN_EMBEDDED_DISH_LENGTH
-        ]
 
 
 @cache

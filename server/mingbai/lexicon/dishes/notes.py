@@ -4,6 +4,7 @@ import re
 
 _BRACKETED_PATTERN = re.compile(r"[(\[【〔<《]([^)\]】〕>》]*)(?:[)\]】〕>》]|$)")
 _ITEM_NUMBER_PATTERN = re.compile(r"^\s*[a-z]?\d{1,3}\s*[.、:)]\s*(?!\d)")
+_SET_LABEL_PATTERN = re.compile(r"^\s*(?:([a-z])\s*套?餐|套餐\s*([a-z\d]))\s*:?(?=\s*\S)")
 _NUMERALS = {"半": "half", "两": "2"} | {
     numeral: str(value) for value, numeral in enumerate("一二三四五六七八九十", 1)
 }
@@ -44,6 +45,7 @@ _QUANTITY_PATTERN = re.compile(
 def split_notes(text: str) -> tuple[str, list[str]]:
     """Return the name in the normalized `text` and its bracketed notes."""
     text = _ITEM_NUMBER_PATTERN.sub("", text)
+    text = _SET_LABEL_PATTERN.sub(r"(set \1\2)", text)
     notes = [note for note in _BRACKETED_PATTERN.findall(text) if note.strip()]
     name = _BRACKETED_PATTERN.sub("", text).strip()
     return (name, notes) if name or not notes else (notes[0], notes[1:])

@@ -2,14 +2,19 @@
 
 import re
 
-from mingbai.lexicon.dishes.terms import Term
+from mingbai.lexicon.dishes.terms import FORM_ROLES, NOUN_ROLES, Term
 from mingbai.lexicon.term_index import TermIndex
 
 _TERM_COST = 10
 # Two terms of two characters beat one of three and one of one: 红烧 肉丸, not 红烧肉 丸.
-_SINGLE_CHARACTER_COST = 12
-_ORNAMENT_COST = 16
+_SINGLE_CHARACTER_COST = 14
 _UNKNOWN_CHARACTER_COST = 30
+# Among words of one character a form is likeliest (皮蛋 汤, not 皮 蛋汤), then a suffix (鲈鱼 片).
+_SINGLE_CHARACTER_COSTS_BY_ROLE = (
+    dict.fromkeys(NOUN_ROLES, 13)
+    | dict.fromkeys(FORM_ROLES, 11)
+    | {"part": 12, "cut": 12, "ornament": 16, "unknown": _UNKNOWN_CHARACTER_COST}
+)
 _LITERAL_PATTERN = re.compile(r"[a-z0-9à-ÿ]+(?:[.'%-][a-z0-9]+)*%?")
 
 
@@ -46,8 +51,6 @@ def _find_candidates(text: str, start: int, index: TermIndex[Term]) -> list[Term
 
 
 def _get_cost(term: Term) -> int:
-    if term.role == "unknown":
-        return _UNKNOWN_CHARACTER_COST
     if len(term.text) > 1:
         return _TERM_COST
-    return _ORNAMENT_COST if term.role == "ornament" else _SINGLE_CHARACTER_COST
+    return _SINGLE_CHARACTER_COSTS_BY_ROLE.get(term.role, _SINGLE_CHARACTER_COST)

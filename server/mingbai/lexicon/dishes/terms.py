@@ -1,10 +1,9 @@
 """The meaning of one term of a food name, and the roles that a term can have."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Literal
 
-from mingbai.lexicon.dishes.cues import CueMap, merge_cues
+from mingbai.lexicon.dishes.cues import CueMap
 
 DishRole = Literal["dish", "staple", "western", "dessert", "drink"]
 Role = Literal[
@@ -49,19 +48,12 @@ class Term:
     role: Role
     # May hold a SLOT for the words that it modifies, and a plural ending such as "(s)".
     english: str = ""
-    # The reading of a part or a cut that follows nothing to attach to.
+    # The reading of a part or a cut that follows no noun: 肝 alone is pork liver.
     standalone_english: str = ""
     cues: CueMap = field(default_factory=dict)
     # What a Chinese kitchen adds when it cooks this in a savory dish.
     seasoning_cues: CueMap = field(default_factory=dict)
     ingredients: tuple[str, ...] = ()
     is_named_dish: bool = False
-
-
-def collect_cues(terms: Sequence[Term]) -> CueMap:
-    """Return the cues of a food that is named by `terms`, with its seasoning if it is savory."""
-    cue_maps = [term.cues for term in terms]
-    noun_roles = [term.role for term in terms if term.role in CONTENT_ROLES]
-    if not noun_roles or noun_roles[-1] not in UNSEASONED_ROLES:
-        cue_maps += [term.seasoning_cues for term in terms]
-    return merge_cues(cue_maps)
+    # Set on a method that uses no wok fat, such as steaming or a cold dressing.
+    has_no_lard: bool = False

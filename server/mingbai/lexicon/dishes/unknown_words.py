@@ -1,19 +1,21 @@
 """English for the words of a name that the dish lexicon lacks: the dictionary, or else pinyin."""
 
+import re
 from collections.abc import Iterator
 from itertools import groupby
 
-import rjieba
 from pypinyin import lazy_pinyin
 
 from mingbai.lexicon.dictionary import Dictionary
 from mingbai.lexicon.dishes.cues import merge_cues
-from mingbai.lexicon.dishes.terms import UNLISTED_ROLES, Term
+from mingbai.lexicon.dishes.terms import NOUN_ROLES, UNLISTED_ROLES, Term
 
 _MAX_WORD_LENGTH = 4
 _MAX_SENSE_WORD_COUNT = 2
-# jieba's tags for adjectives, adverbs, idioms, numerals, places, times and verbs: not ingredients.
-_NON_INGREDIENT_TAGS = frozenset({"a", "ad", "an", "b", "d", "i", "l", "m", "ns", "t", "v", "z"})
+# Unicode orders Han characters by radical, so each range is one or more radicals of foods.
+_FOOD_RADICAL_PATTERN = re.compile(
+    "[木-欟牛-獽瓜-瓥禾-穳竹-糷羊-羼肉-臢艸-蘿虫-蠿豆-貜酉-釅隹-雧食-髗魚-龥]"
+)
 
 
 def translate_unknown_words(terms: list[Term], dictionary: Dictionary) -> list[Term]:
@@ -49,11 +51,9 @@ def _translate_word(terms: list[Term], dictionary: Dictionary) -> Term:
     sense = dictionary.get_english(word) or ""
     is_usable = sense.isascii() and len(sense.split()) <= _MAX_SENSE_WORD_COUNT
     cues = merge_cues(term.cues for term in terms)
-    is_harmless = all(term.role != "unknown" for term in terms) or all(
-        tag in _NON_INGREDIENT_TAGS for _, tag in rjieba.tag(word)
-    )
+    has_food = any(term.role in NOUN_ROLES for term in terms) or _FOOD_RADICAL_PATTERN.search(word)
     english = sense if is_usable else ""
-    return Term(word, "ornament" if is_harmless and not cues else "unknown", english, cues=cues)
+    return Term(word, "unknown" if has_food or cues else "ornament", english, cues=cues)
 
 
 def _needs_pinyin(term: Term) -> bool:

@@ -7,7 +7,7 @@ from mingbai.lexicon.dishes.cues import CueMap, cap_cues, merge_cues, parse_cues
 from mingbai.lexicon.dishes.entries import ComponentGroup, DishGroup, Line, normalize_name
 from mingbai.lexicon.dishes.inflection import make_plural, remove_slot
 from mingbai.lexicon.dishes.segmentation import segment_text
-from mingbai.lexicon.dishes.terms import CONTENT_ROLES, UNSEASONED_ROLES, Term
+from mingbai.lexicon.dishes.terms import CONTENT_ROLES, FORM_ROLES, UNSEASONED_ROLES, Term
 from mingbai.lexicon.loading import load_entries
 from mingbai.lexicon.term_index import TermIndex
 
@@ -40,15 +40,19 @@ def load_vocabulary() -> Vocabulary:
 
 def _build_components(line: Line, group: ComponentGroup) -> list[Term]:
     english, _, standalone_english = line.english.partition(_READING_SEPARATOR)
-    cues = parse_cues(f"{group.cues} {line.details}")
-    seasoning_cues = parse_cues(group.seasoning)
-    ingredient = make_plural(standalone_english or remove_slot(english))
     is_ingredient = group.role in CONTENT_ROLES or group.role == "part"
-    ingredients = (ingredient,) if is_ingredient else ()
-    return [
-        Term(name, group.role, english, standalone_english, cues, seasoning_cues, ingredients)
-        for name in line.names
-    ]
+    ingredient = make_plural(standalone_english or remove_slot(english))
+    component = Term(
+        text="",
+        role=group.role,
+        english=english,
+        standalone_english=standalone_english,
+        cues=parse_cues(f"{group.cues} {line.details}"),
+        seasoning_cues=parse_cues(group.seasoning),
+        ingredients=(ingredient,) if is_ingredient else (),
+        has_no_lard=group.has_no_lard,
+    )
+    return [replace(component, text=name) for name in line.names]
 
 
 def _build_dishes(line: Line, group: DishGroup, components: TermIndex[Term]) -> list[Term]:
@@ -64,7 +68,7 @@ def _build_dishes(line: Line, group: DishGroup, components: TermIndex[Term]) -> 
             continue
         cue_maps.append(cap_cues(component.cues, "usual"))
         ingredients += component.ingredients
-        if group.role not in UNSEASONED_ROLES:
+        if group.role not in UNSEASONED_ROLES and component.role not in FORM_ROLES:
             cue_maps.append(component.seasoning_cues)
     dish = Term(
         text="",

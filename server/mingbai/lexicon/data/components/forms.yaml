@@ -1,8 +1,8 @@
 # Staples, vessels, Western food, desserts and drinks. Model-written.
 # Format: `names | English | cues`, where a cue is named, ~usual or ?possible. See docs/lexicon.md.
 - role: staple
-  cues: "gluten"
-  seasoning: "~soy ?meat ?egg ?sesame"
+  cues: "gluten ?egg"
+  seasoning: "~soy ?meat ?sesame"
   entries:
     - 面 面条 | noodle(s)
     - 汤面 | noodle soup | ~meat ?pork
@@ -71,7 +71,7 @@
     - 包 | bun(s) | ~gluten ?pork ?dairy ?egg
     - 馒头 馍 馍馍 | steamed bun(s) | ~gluten ?dairy
     - 夹馍 夹饼 | flatbread sandwich | ~gluten ?soy ?pork
-    - 饼 大饼 烙饼 薄饼 | pancake | ~gluten ?egg ?sesame ?pork
+    - 饼 大饼 烙饼 薄饼 烙馍 单饼 | pancake | ~gluten ?egg ?sesame ?pork
     - 煎饼 | crepe | ~gluten ~egg ?soy ?sesame
     - 烧饼 火烧 锅盔 | baked flatbread | ~gluten ~sesame ?pork
     - 卷饼 | wrap | ~gluten ?egg ?soy
@@ -82,7 +82,7 @@
   entries:
     - 汤 例汤 靓汤 炖汤 煲汤 老火汤 | soup | ?pork ?sesame
     - 羹 | thick soup | ?egg ?sesame ?pork
-    - 煲 钵 煲仔 | casserole | ~soy ~gluten ?shellfish ?alcohol
+    - 煲 钵 煲仔 锅物 | casserole | ~soy ~gluten ?shellfish ?alcohol
     - 锅 锅仔 小锅 一锅 | pot | ?soy ?gluten
     - 火锅 暖锅 边炉 打边炉 | hot pot | ?soy ?gluten ?spicy
     - 锅底 汤底 底料 | hot pot base | ~meat ?soy ?gluten ?pork ?beef
@@ -93,15 +93,13 @@
 - role: vessel
   entries:
     - 套餐 套 餐 定食 组合 | _ set meal
-    - 拼盘 盘 大拼 大拼盘 | platter
+    - 拼盘 盘 大拼 大拼盘 冷拼 | platter
     - 双拼 | two-item platter
     - 三拼 | three-item platter
     - 碗 | bowl
     - 盅 | cup
     - 桶 | bucket
     - 卷 | roll(s) | ?gluten ?egg
-    - 刺身 鱼生 生鱼片 | sashimi | ~fish ?shellfish ?soy ?gluten
-    - 天妇罗 | tempura | ~gluten ~egg
     - 小吃 小食 | snack(s)
     - 点心 | dim sum | ?gluten ?pork
     - 杂烩 什锦烩 | medley | ?meat
@@ -201,7 +199,7 @@
     - 果茶 水果茶 | fruit tea
     - 冰茶 | iced tea
     - 凉茶 | herbal tea
-    - 奶茶 乳茶 鲜奶茶 牛乳茶 轻乳茶 | milk tea | dairy
+    - 奶茶 乳茶 鲜奶茶 牛乳茶 轻乳茶 奶红 | milk tea | dairy
     - 奶绿 | green milk tea | dairy
     - 奶青 | oolong milk tea | dairy
     - 奶 牛奶 鲜奶 牛乳 鲜乳 纯牛奶 鲜牛奶 厚乳 | milk | dairy
@@ -210,7 +208,7 @@
     - 乳酸菌 养乐多 益力多 多多 益菌多 | Yakult | dairy
     - 奶昔 | milkshake | dairy
     - 豆浆 豆奶 豆乳 | soy milk | soy
-    - 椰奶 椰汁 | coconut milk | ?dairy
+    - 椰奶 椰汁 | coconut milk drink | ?dairy
     - 椰子水 椰水 | coconut water
     - 咖啡 啡 | coffee | ?dairy
     - 黑咖啡 黑咖 | black coffee
@@ -263,3 +261,42 @@
     - 龙舌兰 | tequila
     - 莫吉托 莫希托 | mojito
     - 百利甜 | Baileys | ~dairy
+- role: staple
+  entries:
+    - 刺身 鱼生 生鱼片 | sashimi | ~fish ?shellfish ?soy ?gluten
+    - 天妇罗 | tempura | ~gluten ~egg ?shellfish
+    - 薄撑 | Cantonese pancake | ~gluten ?egg ?peanut ?sesame ?shellfish
+    - 煎面 | pan-fried noodle(s) | gluten ~soy ?egg ?meat
+    - 擦擦 麦饭 | steamed floured vegetable(s) | ~gluten
+    - 团子 团 | rice dumpling(s) | ?pork ?sesame
+    - 米豆腐 | rice jelly | ?soy ?gluten
+    - 烫饭 | rice in soup | ?meat
+    - 意大利饭 | risotto | ~dairy ?alcohol
+- role: western
+  entries:
+    - 螺旋面 笔管面 斜管面 蝴蝶面 宽意面 | pasta | gluten ?dairy ?egg
+    - 佛卡夏 | focaccia | ~gluten
+    - 墨西哥卷 | burrito | ~gluten ?dairy
+    - 塔塔牛肉 | steak tartare | beef ~egg
+- role: dessert
+  entries:
+    - 雪葩 雪芭 | sorbet
+    - 芭菲 | parfait | ~dairy ?gluten ?tree_nut
+    - 雪山 | ice cream mound | ~dairy
+    - 奶糕 奶砖 奶片 | milk cake | dairy
+    - 糖果 软糖 | candy | ?dairy ?meat
+    - 果盘 水果拼盘 | fruit platter
+- role: drink
+  entries:
+    - 醋饮 果醋 苹果醋 | fruit vinegar drink
+    - 柠乐 | cola with lemon
+    - 柠茶 柠檬茶 | lemon tea
+    - 茶拿铁 | tea latte | ~dairy
+    - 奶咖 | milk coffee | dairy
+    - 冰咖 冰咖啡 | iced coffee | ?dairy
+    - 蓝柑 | blue curaçao | ?alcohol
+    - 酵素 | fermented fruit drink
+    - 苏打饮 气泡饮 泡泡 | sparkling drink
+    - 冰冰 碎碎冰 | slush | ?dairy
+    - 姜茶 | ginger tea
+    - 米露 米乳 | rice milk

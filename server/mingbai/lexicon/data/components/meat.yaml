@@ -33,7 +33,7 @@
     - 油渣 猪油渣 脂渣 | pork crackling(s)
     - 肉皮 猪皮 皮肚 | pork rind
     - 皮冻 肉皮冻 猪皮冻 | pork aspic
-    - 叉烧 叉烧肉 | char siu pork | ~soy ~gluten ~alcohol ?honey ?shellfish
+    - 叉烧 叉烧肉 叉 | char siu pork | ~soy ~gluten ~alcohol ?honey ?shellfish
     - 烧肉 烧腩 烧腩仔 | crispy roast pork
     - 扣肉 | steamed pork belly | ~soy ~gluten ~alcohol
     - 白肉 | sliced boiled pork
@@ -41,7 +41,7 @@
     - 咸肉 | salted pork
     - 腊肉 腊猪肉 | cured pork
     - 腊肠 腊味肠 广式腊肠 | Chinese sausage | ~alcohol
-    - 猪骨 筒骨 大骨 棒骨 筒子骨 大骨头 骨棒 龙骨 脊骨 扇骨 大棒骨 | pork bone(s)
+    - 猪骨 筒骨 大骨 棒骨 筒子骨 大骨头 骨棒 龙骨 脊骨 扇骨 大棒骨 扇子骨 | pork bone(s)
 - role: protein
   cues: "meat ~pork"
   seasoning: "?soy ?gluten ?alcohol"
@@ -74,7 +74,7 @@
     - 火腿 云腿 金华火腿 宣威火腿 火腿片 | ham
     - 火腿肠 王中王 | ham sausage | ?soy
     - 培根 烟肉 烟熏培根 | bacon
-    - 香肠 肉肠 红肠 肠仔 脆皮肠 亲亲肠 台湾肠 | sausage(s)
+    - 香肠 肉肠 红肠 肠仔 脆皮肠 亲亲肠 台湾肠 台肠 | sausage(s)
     - 烤肠 | grilled sausage
     - 淀粉肠 | starch sausage | ~soy
     - 午餐肉 餐肉 | luncheon meat
@@ -85,7 +85,7 @@
   entries:
     - 牛 牛肉 | beef
     - 黄牛 黄牛肉 | yellow beef
-    - 牦牛 牦牛肉 | yak
+    - 牦牛 牦牛肉 | yak meat
     - 和牛 | Wagyu beef
     - 安格斯 安格斯牛 安格斯牛肉 | Angus beef
     - 小牛 小牛肉 牛仔肉 | veal
@@ -133,7 +133,7 @@
     - 羊 羊肉 羔羊 滩羊 肥羊 | lamb
     - 山羊 黑山羊 | goat
     - 兔 兔肉 兔子 仔兔 | rabbit
-    - 驴 驴肉 | donkey
+    - 驴 驴肉 | donkey meat
     - 马肉 | horse meat
     - 狗肉 香肉 | dog meat
     - 鹿 鹿肉 | venison
@@ -200,7 +200,7 @@
     - 肠 | _ intestine(s) / sausage
     - 腰 腰子 | _ kidney / kidney
     - 肺 | _ lung / pork lung
-    - 舌 口条 脷 | _ tongue / tongue | ?beef
+    - 舌 口条 脷 舌头 | _ tongue / tongue | ?beef
     - 蹄 | _ trotter(s) / trotter(s)
     - 腩 | _ belly / brisket | ?beef
     - 脑 | _ brain / brain
@@ -212,7 +212,7 @@
     - 肉丝 | shredded _ / shredded pork
     - 肉片 | sliced _ / sliced pork
     - 肉丁 肉粒 | diced _ / diced pork
-    - 肉末 肉沫 肉碎 肉糜 肉馅 | minced _ / minced pork
+    - 肉末 肉沫 肉碎 肉糜 肉馅 肉泥 肉蓉 肉茸 | minced _ / minced pork
     - 肉丸 肉圆 肉丸子 | _ meatball(s) / pork meatball(s)
     - 肉饼 | _ patty / pork patty
     - 肉段 | _ piece(s) / battered pork
@@ -249,7 +249,7 @@
     - 板鸭 | pressed duck
     - 羊腿 羊棒骨 | leg of lamb
     - 羊腩 | lamb brisket
-    - 羊鞭 羊宝 羊蛋 | lamb offal
+    - 羊宝 羊蛋 | lamb offal
 - role: protein
   cues: "beef"
   seasoning: "?soy ?gluten ?alcohol"
@@ -270,10 +270,31 @@
   cues: "meat ~pork"
   seasoning: "?soy ?gluten ?alcohol"
   entries:
-    - 拆骨肉 | pork off the bone
+    - 拆骨肉 巴骨肉 贴骨肉 | pork off the bone
     - 风肉 风干肉 | air-dried pork
     - 酸肉 | fermented pork
-    - 小肉 碎肉 | minced pork
+    - 小肉 | minced pork
     - 锅烧 脆哨 脆臊 | crispy pork
     - 大肠头 | pork intestine
     - 肉肉 | meat
+- role: protein
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 羊鞭 | lamb pizzle
+    - 鸟 雀 麻雀 禾花雀 | small bird(s)
+    - 鸵鸟 | ostrich
+    - 野鸡 山鸡 雉鸡 | pheasant
+    - 竹鼠 | bamboo rat
+    - 龟 乌龟 | turtle
+    - 娃娃鱼 | giant salamander
+    - 虫 竹虫 豆丹 | insect larvae | ?shellfish
+    - 肥油 板油 | pork or lamb fat | ~pork
+    - 鸡皮 | chicken skin
+    - 鸡心 | chicken heart(s)
+    - 鸡屁股 鸡尖 七里香 | chicken tail(s)
+    - 提灯 | chicken oviduct and yolk | egg
+    - 跳跳骨 | pork cartilage | ~pork
+    - 心管 | aorta | ~pork ?beef
+    - 双脆 | gizzard and tripe | ~pork
+    - 卤拼 | soy-braised platter | ~soy ~gluten ~pork ?beef ?egg

@@ -14,7 +14,7 @@
     - 蓝莓 | blueberry
     - 树莓 覆盆子 | raspberry
     - 蔓越莓 | cranberry
-    - 莓 莓果 莓莓 浆果 | berry
+    - 莓 莓果 莓莓 浆果 红莓 | berry
     - 桑葚 桑椹 | mulberry
     - 黑加仑 | blackcurrant
     - 葡萄 提子 红提 | grape
@@ -28,7 +28,7 @@
     - 柠檬 柠 鲜柠 香柠 | lemon
     - 青柠 青柠檬 莱姆 | lime
     - 香蕉 | banana
-    - 芒果 芒 芒芒 香芒 | mango
+    - 芒果 芒 芒芒 香芒 芒果肉 | mango
     - 菠萝 凤梨 | pineapple
     - 菠萝蜜 | jackfruit
     - 西瓜 | watermelon

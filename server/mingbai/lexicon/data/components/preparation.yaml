@@ -16,7 +16,7 @@
     - 干锅 | dry pot | ~spicy ?pork ?alcohol ?shellfish ?sesame
     - 铁板 | sizzling | ?shellfish ?sesame
     - 红烧 | braised _ in soy sauce | ~alcohol ?shellfish
-    - 红焖 黄焖 焖 焖烧 | braised | ~alcohol ?shellfish
+    - 红焖 黄焖 焖 焖烧 | braised | ~alcohol ?shellfish ?sesame
     - 油焖 | oil-braised | ?alcohol
     - 烧 家烧 烧制 㸆 | braised | ?alcohol ?shellfish
     - 干烧 | dry-braised | ~spicy ~alcohol ?pork
@@ -25,18 +25,13 @@
     - 葱爆 | stir-fried _ with scallions | ~alcohol ?sesame
     - 葱烧 | braised _ with scallions | ~alcohol ?shellfish
     - 芫爆 | stir-fried _ with cilantro | ~alcohol ?sesame
-    - 卤 卤水 卤制 卤汁 现卤 老卤 卤香 | soy-braised | ~alcohol ?meat
     - 水煮 | poached _ in chili oil | ~spicy ?alcohol ?egg ?sesame
     - 回锅 | twice-cooked | ~spicy ~pork ?alcohol
     - 啫啫 生啫 啫 | sizzling clay pot | ~alcohol ~shellfish ?peanut ?sesame
     - 粉蒸 | steamed _ with rice flour | ~alcohol ?spicy
-    - 白灼 | blanched | ?shellfish ?alcohol
-    - 凉拌 冷拌 拌 生拌 手拍 | cold | ~sesame ?peanut ?spicy ?shellfish
-    - 炝 炝拌 | chili-tossed | ~spicy ?sesame
     - 油泼 | hot oil-splashed | ~spicy ?sesame
     - 油淋 | _ with hot oil and soy sauce | ?shellfish
     - 冒 | spicy poached | ~spicy ?beef ?sesame ?peanut
-    - 生腌 | raw marinated | ~alcohol ?fish ?spicy
     - 三杯 | three-cup | ~alcohol ~sesame
     - 照烧 | teriyaki | ~alcohol ?honey ?sesame
     - 蒲烧 | kabayaki-glazed | ~alcohol ?sesame
@@ -44,34 +39,19 @@
 - role: method
   entries:
     - 清炒 素炒 | stir-fried | ?meat ?shellfish ?soy ?gluten
-    - 蒸 现蒸 笼仔 笼蒸 | steamed
-    - 清蒸 | steamed | ~soy ~gluten ?alcohol
     - 炖 煨 慢炖 熬 焗炖 | stewed | ?soy ?gluten ?alcohol ?meat
     - 清炖 | stewed _ in clear broth | ?alcohol
     - 烩 | braised | ?soy ?gluten ?meat
-    - 煮 白煮 清水 白水 汆 氽 烫 焯 灼 | boiled
-    - 涮 | instant-boiled | ?sesame ?peanut
     - 煎 香煎 干煎 | pan-fried
-    - 炸 油炸 现炸 香炸 | deep-fried | ?gluten ?egg
     - 干炸 酥炸 脆炸 软炸 | crispy fried | ~gluten ~egg
     - 香酥 酥脆 脆皮 香脆 | crispy | ?gluten ?egg
     - 吉列 | breaded | ~gluten ~egg
     - 锅塌 | egg-battered | egg ~gluten ?soy
-    - 烤 现烤 烘烤 香烤 烘 | roasted
-    - 炭烤 碳烤 炭烧 碳烧 烧烤 炙烤 炙 火炙 炭火 | grilled | ?soy ?gluten ?sesame ?spicy
-    - 焗 | baked | ?dairy
-    - 盐焗 | salt-baked | ?sesame
-    - 熏 烟熏 | smoked
-    - 腌 腌制 渍 | pickled
     - 腊 风干 | cured
-    - 醉 酒醉 熟醉 | drunken | alcohol ~soy ~gluten
     - 糟 香糟 糟卤 糟溜 糟熘 | _ in rice wine sauce | alcohol ?gluten
-    - 白切 白斩 | poached | ?soy ?gluten ?sesame
-    - 盐水 | salted | ?alcohol
-    - 手撕 | hand-torn
+    - 手撕 | hand-shredded
     - 手抓 | hand-held
-    - 酿 | stuffed | ?pork
-    - 拔丝 | candied | ?egg ?gluten
+    - 酿 | stuffed | ?pork ?egg
     - 砂锅 沙锅 瓦煲 瓦罐 土钵 | clay pot | ?soy ?gluten ?meat
     - 石锅 | stone pot | ?soy ?gluten ?sesame
     - 汽锅 | steam pot
@@ -80,8 +60,6 @@
     - 竹筒 | bamboo tube
     - 木桶 | wooden bucket
     - 虎皮 | blistered | ~soy ~gluten
-    - 冰镇 | chilled
-    - 鲜榨 现榨 | freshly squeezed
     - 现磨 | freshly ground
     - 手打 | hand-pounded
     - 手擀 | hand-rolled
@@ -96,12 +74,12 @@
     - 麻辣 | spicy Sichuan | spicy ?sesame ?peanut
     - 香辣 鲜辣 辣炒 辣爆 劲辣 | spicy | spicy ?sesame ?peanut
     - 酸辣 | hot and sour | spicy ?sesame
-    - 糊辣 煳辣 | _ with scorched chilies | spicy ?peanut
+    - 糊辣 煳辣 胡辣 | _ with scorched chilies | spicy ?peanut
     - 红油 | _ in chili oil | spicy ~sesame ?peanut
     - 口水 | mouthwatering _ in chili sauce | ~spicy ~sesame ~peanut
     - 怪味 棒棒 | _ in spicy sesame sauce | ~spicy ~sesame ~peanut
     - 椒麻 | _ in Sichuan pepper sauce | ~spicy ?sesame
-    - 藤椒 青花椒 | _ with green Sichuan pepper | ~spicy
+    - 藤椒 青花椒 腾椒 | _ with green Sichuan pepper | ~spicy
     - 泡椒 | _ with pickled chilies | spicy ?alcohol
     - 剁椒 | _ with chopped chilies | spicy ?alcohol ?shellfish
     - 双椒 | _ with two peppers | spicy
@@ -109,10 +87,9 @@
     - 糖醋 酸甜 | sweet and sour | ?sesame ?alcohol
     - 咕噜 咕咾 古老 | sweet and sour | ~egg
     - 醋溜 醋熘 | stir-fried _ with vinegar | ?spicy
-    - 老醋 | _ in aged vinegar | ?sesame ?peanut
     - 蚝油 蚝皇 | _ in oyster sauce | shellfish
     - 鲍汁 | _ in abalone sauce | shellfish ~meat ?pork
-    - 豉汁 豆豉 豉椒 | _ in black bean sauce | soy ?shellfish ?alcohol
+    - 豉汁 豆豉 豉椒 荫豉 荫豆 | _ in black bean sauce | soy ?shellfish ?alcohol
     - 豉油 豉油皇 | _ in soy sauce | soy
     - 酱香 酱汁 酱味 浓汁 | _ in savory sauce | ?alcohol ?shellfish
     - 京酱 | _ in sweet bean sauce | ?alcohol
@@ -122,7 +99,6 @@
     - 沙爹 沙嗲 | satay | ~peanut ?shellfish ?fish
     - xo酱 xo | _ in XO sauce | ~shellfish ~pork ~spicy
     - 海鲜酱 | _ in hoisin sauce | ?sesame ?shellfish
-    - 捞汁 | _ in chilled spicy dressing | ~shellfish ~spicy ?sesame ?fish
     - 葱油 | _ with scallion oil | ?pork
     - 姜葱 葱姜 | _ with ginger and scallions | ?alcohol ?shellfish
     - 蜜汁 | honey-glazed | ~honey ?alcohol ?sesame
@@ -132,20 +108,18 @@
     - 老干妈 | _ with chili crisp | spicy ?peanut
     - 奥尔良 新奥尔良 | New Orleans-style | ?honey ?spicy
     - 蒜泥 | _ with garlic sauce | ?sesame ?spicy
-    - 麻酱 | _ with sesame sauce | sesame ~peanut
-    - 油醋 油醋汁 和风汁 | _ with vinaigrette | ?sesame
 - role: flavor
   entries:
-    - 蒜蓉 蒜茸 | _ with garlic | ?soy ?gluten ?shellfish
+    - 蒜蓉 蒜茸 | _ with minced garlic | ?soy ?gluten ?shellfish
     - 蒜香 金蒜 | garlic | ?soy ?gluten
     - 葱香 | scallion
     - 姜汁 | ginger
     - 辣 辣味 辣的 | spicy | spicy
     - 麻 麻香 | numbing | ?sesame ~spicy
     - 甜辣 | sweet and spicy | spicy ?soy ?gluten
-    - 椒盐 | salt and pepper | ?egg ?gluten
+    - 椒盐 | salt and pepper | ?egg ?gluten ?sesame
     - 孜然 | cumin | ~spicy ?sesame
-    - 咖喱 咖哩 | curry | ~spicy ?gluten ?dairy ?peanut
+    - 咖喱 咖哩 | curry | ~spicy ?gluten ?dairy
     - 避风塘 | typhoon shelter _ with fried garlic | ~gluten ?spicy ?egg ?soy
     - 金沙 | _ with salted egg yolk | ~egg ?dairy
     - 芙蓉 | _ with egg white | ~egg
@@ -160,7 +134,6 @@
     - 茄汁 | _ in tomato sauce
     - 白汁 白酱 | _ in cream sauce | ~dairy ~gluten
     - 青酱 | pesto | ~tree_nut ~dairy
-    - 芥末 芥辣 山葵 | wasabi | ~spicy ?soy ?gluten
     - 奶香 | milky | dairy
     - 椰香 | coconut
     - 荷香 | lotus leaf
@@ -174,14 +147,14 @@
 - role: cut
   seasoning: "?egg"
   entries:
-    - 丝 | shredded _ / shreds
-    - 片 | sliced _ / slices
+    - 丝 | shredded _
+    - 片 | sliced _
     - 丁 粒 | diced _
-    - 球 | _ ball(s) / ball(s)
-    - 丸 | _ ball(s) / ball(s) | ?egg ?pork ?fish
+    - 球 | _ ball(s)
+    - 丸 | _ ball(s) | ?egg ?pork ?fish
     - 滑 | _ paste
     - 柳 | _ strip(s)
-    - 排 扒 | _ steak / cutlet | ?meat
+    - 排 | _ steak | ?meat
 - role: cut
   entries:
     - 块 段 | _ chunk(s)
@@ -190,7 +163,7 @@
     - 泥 | mashed _
     - 干 | dried _
     - 头 | _ head
-    - 尾 | _ tail
+    - 尾 尾巴 | _ tail
     - 心 | _ heart(s)
     - 皮 | _ skin
     - 杂 | _ offal
@@ -206,7 +179,107 @@
     - 架 | _ frame
     - 夹 盒 合 | stuffed _ fritter(s) | ~gluten ~pork ?egg
     - 冻 | _ jelly
-    - 酱 | _ sauce / sauce | ?soy ?gluten
+    - 酱 | _ sauce / soy-braised | ?soy ?gluten ~soy ~gluten
     - 馅 | _ filling
     - 味 口味 | _
     - 子 仔 儿 | _
+- role: method
+  has_no_lard: true
+  entries:
+    - 凉拌 冷拌 生拌 手拍 | cold _ in dressing | ~sesame ?peanut ?spicy ?shellfish ~soy ~gluten
+    - 炝 炝拌 | chili-tossed | ~spicy ?sesame ~soy ~gluten
+    - 白灼 | blanched | ?shellfish ?alcohol ~soy ~gluten
+    - 生腌 | raw marinated | ~alcohol ?fish ?spicy ~soy ~gluten
+    - 卤 卤水 卤制 卤汁 现卤 老卤 卤香 | soy-braised | ~alcohol ?meat ~soy ~gluten
+    - 蒸 现蒸 笼仔 笼蒸 | steamed
+    - 清蒸 | steamed | ~soy ~gluten ?alcohol
+    - 煮 白煮 清水 白水 汆 氽 烫 焯 灼 | boiled
+    - 烤 现烤 烘烤 香烤 烘 | roasted | ?sesame
+    - 炙烤 炙 火炙 | grilled | ?soy ?gluten ?sesame ?spicy ?peanut
+    - 焗 | baked | ?dairy
+    - 盐焗 | salt-baked | ?sesame
+    - 熏 烟熏 | smoked
+    - 腌 腌制 渍 | pickled
+    - 醉 酒醉 熟醉 | drunken | alcohol ~soy ~gluten
+    - 白切 白斩 | poached | ?soy ?gluten ?sesame
+    - 盐水 | salted | ?alcohol
+    - 拔丝 | candied | ?egg ?gluten
+    - 冰镇 | chilled
+    - 鲜榨 现榨 | freshly squeezed
+    - 炸 油炸 现炸 香炸 | deep-fried | ?gluten ?egg
+    - 拌 现拌 | tossed _ in sauce | ~soy ~gluten ~sesame ?peanut ?spicy
+    - 炭烤 碳烤 炭烧 碳烧 炭火 | charcoal-grilled | ?soy ?gluten ?sesame ?spicy
+    - 烧烤 | barbecued | ~spicy ?soy ?gluten ?sesame ?peanut
+    - 涮 | instant-boiled | ?sesame ?peanut
+- role: flavor
+  has_no_lard: true
+  entries:
+    - 捞汁 | _ in chilled spicy dressing | ~shellfish ~spicy ?sesame ?fish ~soy ~gluten
+    - 老醋 | _ in aged vinegar | ?sesame ?peanut ~soy ~gluten
+    - 麻酱 | _ with sesame sauce | sesame ~peanut ~soy ~gluten
+    - 油醋 油醋汁 和风汁 | _ with vinaigrette | ?sesame ~soy ~gluten
+    - 芥末 芥辣 山葵 | wasabi | ~spicy ?soy ?gluten
+- role: method
+  cues: "~soy ~gluten"
+  entries:
+    - 扒 | braised | ?shellfish ?alcohol ?meat
+    - 烹 炸烹 | fried and glazed | ?alcohol
+    - 响油 | _ with sizzling oil | ~alcohol ?sesame ?shellfish
+    - 小煎 | pan-seared | ~spicy ?alcohol
+    - 家常烧 农家烧 | home-style braised | ?alcohol ?shellfish
+    - 热拌 温拌 | warm tossed | ~sesame ?spicy ?peanut
+    - 豉蒸 豉油蒸 | steamed _ with soy sauce | ?alcohol
+    - 酒烧 酒焖 | wine-braised | alcohol
+    - 焗烧 煀 | clay pot-baked | ?shellfish ?alcohol
+- role: method
+  entries:
+    - 片皮 | carved
+    - 白烧 白扒 | braised _ in white sauce | ?meat ?dairy
+    - 蛋炒 | egg-fried | egg ?soy ?gluten
+    - 低温 慢煮 低温慢煮 | slow-cooked
+    - 油浸 | oil-poached | ?soy ?gluten
+    - 浸 | poached _ in broth | ?meat
+    - 滚 生滚 | quick-boiled | ?meat
+    - 耙 软烂 | soft-stewed | ?soy ?gluten ?meat
+    - 舂 | pounded | ~spicy ?peanut ?fish
+    - 捞 | tossed | ~soy ~gluten ?sesame ?peanut
+    - 灌汤 | soup-filled | ~pork
+    - 火焰 | flambéed | ?alcohol
+    - 泡 | pickled
+- role: flavor
+  cues: "~soy ~gluten"
+  entries:
+    - 柱侯 柱候 | _ in chu hou sauce | ~sesame ?shellfish ?alcohol
+    - 美极 | _ in Maggi sauce
+    - 酱烤 | sauce-glazed grilled | ?sesame ?spicy
+    - 豉香 | _ with black beans | soy ?alcohol
+    - 川椒 | _ with Sichuan chilies | spicy
+    - 糟辣 酱椒 黄灯笼 | _ with fermented chilies | spicy ?alcohol
+    - 卤辣 辣卤 | spicy soy-braised | spicy ?sesame ?alcohol
+    - 头抽 | _ in premium soy sauce | soy
+    - 照烧酱 | _ in teriyaki sauce | ?alcohol
+    - 乳香 | _ in red fermented tofu sauce | ?alcohol
+    - 土匪 | spicy Hunan | ~spicy ?sesame
+    - 尖叫 | extra spicy | ~spicy ?sesame
+- role: flavor
+  entries:
+    - 红曲 红糟 | _ with red yeast rice | ?alcohol
+    - 墨汁 | squid ink | shellfish
+    - 酒糟 | _ in wine lees | alcohol
+    - 蜂蜜芥末 | honey mustard | honey ?egg
+    - 塔塔 塔塔酱 | _ with tartar sauce | ~egg
+    - 莎莎 莎莎酱 | _ with salsa | ?spicy
+    - 叁巴 参巴 | sambal | ~spicy ~shellfish
+    - 甘梅 | plum powder
+    - 酸梅酱 梅酱 | _ with plum sauce
+    - 青芥 | wasabi | ~spicy
+    - 咸香 | savory | ?soy ?gluten
+    - 盐烤 盐烧 | salt-grilled
+    - 琥珀 | amber caramel | ?sesame
+- role: cut
+  entries:
+    - 碌 | _ chunk(s)
+    - 眼 | _ eye(s)
+    - 唇 嘴 | _ lip(s)
+    - 背 | _ back
+    - 把 | _

@@ -6,35 +6,35 @@
   entries:
     - 鱼 鱼肉 鲜鱼 活鱼 河鱼 海鱼 江鱼 鱼儿 | fish
     - 草鱼 鲩鱼 皖鱼 脆肉鲩 鲩 | grass carp
-    - 鲤鱼 | carp
+    - 鲤鱼 鲤 | carp
     - 鲫鱼 鲫 | crucian carp
-    - 鲢鱼 白鲢 | silver carp
+    - 鲢鱼 白鲢 鲢 | silver carp
     - 花鲢 胖头鱼 鳙鱼 雄鱼 | bighead carp
     - 青鱼 | black carp
-    - 鲮鱼 | dace
+    - 鲮鱼 鲮 | dace
     - 鲈鱼 海鲈鱼 鲈 | sea bass
-    - 鳜鱼 桂鱼 桂花鱼 | mandarin fish
+    - 鳜鱼 桂鱼 桂花鱼 鳜 | mandarin fish
     - 黑鱼 乌鱼 生鱼 财鱼 | snakehead fish
-    - 鲶鱼 鲇鱼 江团 清江鱼 鮰鱼 塘鲺 | catfish
+    - 鲶鱼 鲇鱼 江团 清江鱼 鮰鱼 塘鲺 鲶 鲇 | catfish
     - 黄辣丁 黄骨鱼 昂刺鱼 黄颡鱼 嘎鱼 黄鸭叫 汪刺鱼 | yellow catfish
     - 武昌鱼 鳊鱼 | bream
     - 罗非鱼 福寿鱼 吴郭鱼 | tilapia
     - 黄鱼 黄花鱼 大黄鱼 小黄鱼 | yellow croaker
     - 带鱼 | ribbonfish
     - 刀鱼 | knife fish
-    - 鲳鱼 金鲳鱼 平鱼 金鲳 银鲳 | pomfret
-    - 鲅鱼 马鲛鱼 马鲛 青花鱼 鲭鱼 | mackerel
-    - 石斑 石斑鱼 斑鱼 龙趸 老虎斑 青斑 | grouper
+    - 鲳鱼 金鲳鱼 平鱼 金鲳 银鲳 鲳 | pomfret
+    - 鲅鱼 马鲛鱼 马鲛 青花鱼 鲭鱼 鲅 鲭 | mackerel
+    - 石斑 石斑鱼 斑鱼 龙趸 老虎斑 青斑 斑 | grouper
     - 东星斑 | coral trout
     - 多宝鱼 | turbot
     - 比目鱼 鲽鱼 偏口鱼 | flounder
-    - 龙利鱼 龙利 | sole
+    - 龙利鱼 | sole
     - 巴沙鱼 | basa fish
-    - 鳕鱼 银鳕鱼 | cod
-    - 三文鱼 鲑鱼 三文 | salmon
-    - 金枪鱼 吞拿鱼 鲔鱼 吞拿 | tuna
+    - 鳕鱼 银鳕鱼 鳕 | cod
+    - 三文鱼 鲑鱼 鲑 | salmon
+    - 金枪鱼 吞拿鱼 鲔鱼 | tuna
     - 鳟鱼 虹鳟 虹鳟鱼 | trout
-    - 鲟鱼 | sturgeon
+    - 鲟鱼 鲟 鲟龙 鲟龙鱼 | sturgeon
     - 鲷鱼 鲷 加吉鱼 | sea bream
     - 秋刀鱼 | Pacific saury
     - 沙丁鱼 | sardine(s)
@@ -74,8 +74,8 @@
   cues: "shellfish"
   seasoning: "?soy ?gluten ?alcohol"
   entries:
-    - 虾 鲜虾 虾子 海虾 活虾 白虾 青虾 | shrimp
-    - 大虾 明虾 对虾 基围虾 九节虾 罗氏虾 竹节虾 | prawn(s)
+    - 虾 鲜虾 虾子 海虾 活虾 白虾 青虾 海老 | shrimp
+    - 大虾 明虾 对虾 基围虾 九节虾 竹节虾 | prawn(s)
     - 虎虾 黑虎虾 老虎虾 | tiger prawn(s)
     - 河虾 小河虾 | river shrimp
     - 甜虾 北极虾 | sweet shrimp
@@ -176,3 +176,17 @@
     - 钉螺 辣螺 东风螺 | sea snail(s)
     - 沙白 黄蚬 黄蚬子 油蛤 | clam(s)
     - 海兔 笔管 笔管鱼 | baby squid
+- role: animal
+  cues: "fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 马步鱼 针鱼 | halfbeak
+- role: protein
+  cues: "shellfish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 罗氏虾 | giant river prawn(s)
+    - 海皇 海鲜皇 | assorted seafood | ~fish
+    - 兰花蚌 桂花蚌 | sea clam(s)
+    - 沙虫 沙蚕 | sandworm(s)
+    - 蚝豉 蚝干 | dried oyster(s)

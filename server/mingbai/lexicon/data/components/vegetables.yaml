@@ -3,7 +3,7 @@
 - role: ingredient
   seasoning: "?soy ?gluten"
   entries:
-    - 菜 蔬菜 蔬 素菜 | vegetable(s)
+    - 菜 蔬菜 蔬 素菜 蔬食 野蔬 | vegetable(s)
     - 时蔬 时菜 时令蔬菜 | seasonal vegetable(s)
     - 杂菜 杂蔬 什菜 | mixed vegetable(s)
     - 青菜 绿叶菜 | green vegetable(s)
@@ -40,7 +40,7 @@
     - 红薯叶 地瓜叶 番薯叶 苕尖 | sweet potato leaves
     - 豆苗 豌豆尖 豌豆苗 | pea shoot(s)
     - 韭菜 韭 | Chinese chive(s)
-    - 韭黄 | yellow chive(s)
+    - 韭黄 韭王 | yellow chive(s)
     - 韭菜花 韭苔 | chive stem(s)
     - 芹菜 西芹 香芹 水芹 芹 | celery
     - 蒜苗 青蒜 | garlic sprout(s)
@@ -86,14 +86,14 @@
     - 玉米 粟米 苞米 玉米粒 甜玉米 | corn
     - 玉米笋 | baby corn
     - 四季豆 芸豆 刀豆 扁豆 豆角 | green bean(s)
-    - 豇豆 长豆角 | long bean(s)
+    - 豇豆 长豆角 江豆 | long bean(s)
     - 干豆角 干豇豆 | dried long bean(s)
     - 荷兰豆 | snow pea(s)
     - 豌豆 青豆 甜豆 | pea(s)
     - 蚕豆 胡豆 | fava bean(s)
     - 鹰嘴豆 | chickpea(s)
     - 豆 豆子 | bean(s) | ?soy
-    - 豆芽 绿豆芽 银芽 豆芽菜 | bean sprout(s) | ?soy
+    - 豆芽 绿豆芽 银芽 豆芽菜 银牙 | bean sprout(s) | ?soy
     - 黄豆芽 | soybean sprout(s) | soy
     - 毛豆 | edamame | soy
     - 海带 海带丝 海带结 昆布 海带苗 | kelp
@@ -254,3 +254,13 @@
     - 豆渣 | okara | soy
     - 五指毛桃 | hairy fig root
     - 沙参 玉竹 麦冬 土茯苓 鸡骨草 黄精 杜仲 甘草 药材 | Chinese herb(s)
+- role: ingredient
+  seasoning: "?soy ?gluten"
+  entries:
+    - 心里美 | watermelon radish
+    - 芋丝 | konjac noodle(s)
+    - 臭干 臭干子 | stinky dried tofu | soy
+    - 鸡蛋干 蛋干 | pressed egg curd | egg ~soy
+    - 双笋 | asparagus and bamboo shoot(s)
+    - 双菇 | two kinds of mushroom(s)
+    - 双冬 | shiitake and bamboo shoot(s)

@@ -7,7 +7,7 @@
     - 熟 | cooked
     - 活 鲜活 | live
     - 大 | large
-    - 小 | small
+    - 小 小小 | small
     - 中 | medium
     - 迷你 | mini
     - 老 | aged
@@ -15,7 +15,7 @@
     - 脆 爽脆 | crispy
     - 软 | soft
     - 糯 软糯 | sticky
-    - 厚 厚切 | thick-cut
+    - 厚 | rich
     - 薄 薄切 | thin
     - 肥 | fatty
     - 瘦 | lean
@@ -63,7 +63,7 @@
 - role: modifier
   entries:
     - 招牌 | signature
-    - 特色 特制 | special
+    - 特色 特制 特别 | special
     - 秘制 私房 独家 秘方 | house special
     - 精品 精选 优选 甄选 臻选 极品 顶级 特级 上等 一品 精制 优质 特选 严选 | premium
     - 经典 | classic
@@ -72,12 +72,12 @@
     - 家常 家乡 家常味 | home-style
     - 农家 乡村 农家乐 山村 乡里 | farmhouse
     - 田园 | garden
-    - 手工 手作 纯手工 | handmade
+    - 手工 手作 纯手工 手做 | handmade
     - 自制 自家制 | homemade
     - 现做 现包 现切 鲜切 | freshly made
     - 风味 | specialty
     - 原味 | original
-    - 香 飘香 浓香 鲜香 清香 奇香 | fragrant
+    - 香 飘香 浓香 鲜香 清香 奇香 香香 口口香 | fragrant
     - 美味 可口 | tasty
     - 爽口 清爽 | refreshing
     - 开胃 | appetizing
@@ -362,8 +362,59 @@
     - 王 皇 系列 类 风格 风 版 装 款式 做法 用 以 为 是 有 可 另 选 各 每 一份 一 起 |
 - role: ornament
   entries:
-    - 张 李 刘 陈 杨 赵 吴 周 徐 孙 马 朱 胡 郭 何 高 林 罗 郑 梁 谢 宋 唐 许 韩 冯 邓 曹 彭 曾 肖 田 董 袁 潘 于 蒋 蔡 余 杜 程 苏 魏 吕 任 沈 姚 卢 崔 钟 谭 陆 汪 范 廖 贾 夏 韦 方 邹 孟 秦 邱 尹 薛 雷 侯 史 陶 黎 贺 顾 毛 郝 邵 万 钱 严 武 戴 莫 孔 向 |
+    - 张 李 刘 陈 杨 赵 吴 周 徐 孙 马 朱 胡 郭 何 高 林 罗 郑 梁 谢 宋 唐 许 韩 冯 邓 曹 彭 曾 肖 田 董 袁 潘 于 蒋 蔡 余 杜 程 苏 魏 吕 任 沈 姚 卢 崔 钟 谭 陆 汪 范 廖 贾 夏 韦 方 邹 孟 邱 尹 薛 雷 侯 史 陶 黎 贺 顾 毛 郝 邵 万 钱 严 武 戴 莫 孔 向 |
     - 记 氏 家 府 阿 哥 姐 嫂 妈 婆 爷 叔 娘 妹 公 师 傅 乡 村 庄 坊 轩 阁 居 堂 苑 园 楼 城 都 州 街 巷 寨 门 |
-    - 东 南 西 北 山 江 湖 海 溪 泉 云 天 星 月 阳 光 春 秋 冬 雪 霜 雨 火 石 竹 松 木 古 |
-    - 福 禄 寿 喜 财 吉 祥 旺 发 富 贵 顺 安 康 乐 美 好 妙 奇 绝 神 仙 御 帝 尊 圣 秘 特 真 正 极 至 超 爽 劲 满 多 情 恋 爱 梦 缘 心动 彩 银 锦 翠 碧 香妃 |
-    - 二 三 四 五 六 七 八 九 十 百 千 两 上 下 手 口 色 原 本 自 现 |
+    - 东 南 西 北 江 湖 溪 泉 云 星 月 阳 光 春 秋 冬 雪 霜 雨 石 竹 松 木 古 |
+    - 福 禄 寿 喜 财 吉 祥 旺 发 富 贵 顺 安 康 乐 美 好 妙 奇 绝 神 仙 御 帝 尊 圣 秘 特 真 正 极 至 超 爽 劲 满 多 情 恋 爱 梦 缘 彩 银 锦 翠 碧 |
+    - 二 八 十 百 千 两 上 下 手 口 色 原 本 自 现 |
+- role: adjective
+  entries:
+    - 三 | three
+    - 四 | four
+    - 五 | five
+    - 六 | six
+    - 七 | seven
+    - 九 | nine
+    - 海 | sea
+    - 山 | mountain
+    - 三味 | three-flavor
+    - 厚切 | thick-cut
+    - 现捞 | freshly braised | ~soy ~gluten
+    - 甜蜜 | sweet
+    - 暖 暖暖 | warm
+    - 大块 | chunky
+- role: modifier
+  entries:
+    - 秦味 秦 陕 关中 | Shaanxi-style
+    - 鄂 楚味 | Hubei-style
+    - 赣味 赣南 | Jiangxi-style
+    - 徽 | Anhui-style
+    - 闽 | Fujian-style
+    - 滇 | Yunnan-style
+    - 黔 | Guizhou-style
+    - 晋味 | Shanxi-style
+    - 豫味 | Henan-style
+    - 浙 浙江 | Zhejiang-style
+    - 川湘 | Sichuan-Hunan
+    - 天府 | Sichuan
+    - 英伦 | British
+    - 欧洲 | European
+    - 牙签 | toothpick | ?sesame ?spicy
+    - 珍馐 珍品 上品 御用 | premium
+    - 原乡 乡土 土味 | country-style
+    - 私家 家传 | family recipe
+    - 外婆家 阿嬷 | Grandma's
+    - 一桶 满杯 | full cup
+- role: size
+  entries:
+    - 每两 | per 50 g
+    - 一道 | one course
+    - 热饮 | hot
+    - 冷饮 冻饮 | iced
+    - 加量 加大 | extra portion
+- role: connector
+  entries:
+    - / | or
+- role: ornament
+  entries:
+    - 天 火 巴 哒 啦 呀 嘟 萌 妞 胖 人 客 友 民 朝 汉 明 华 国 军 庆 兴 隆 盛 德 义 宏 鸿 永 恒 元 泰 运 开 馨 韵 雅 逸 悦 怡 润 艺 膳 宴 尚 臻 道 坛 缸 炉 灶 岭 峰 湾 岛 桥 塘 坝 沟 坡 屯 镇 县 市 |

@@ -84,7 +84,7 @@
     - 鲜橙多 | orange drink | 橙 果汁
     - 冰红茶 | iced black tea | 红茶 糖
     - 农夫山泉 | Nongfu Spring water | 水
-    - 怡宝 | C'estbon water | 水
+    - 怡宝 怡宝水 | C'estbon water | 水
     - 百岁山 | Ganten mineral water | 水
     - 依云 | Evian water | 水
     - 巴黎水 | Perrier | 气泡水
@@ -160,3 +160,44 @@
     - 霞多丽 | Chardonnay | 白葡萄酒
     - 长相思 | Sauvignon Blanc | 白葡萄酒
     - 雷司令 | Riesling | 白葡萄酒
+- role: drink
+  entries:
+    - 佳得乐 | Gatorade | 饮料
+    - 汇源 | Huiyuan juice | 果汁
+    - 酷儿 | Qoo juice drink | 果汁
+    - 椰树 椰树椰汁 | Coconut Palm coconut milk | 椰浆
+    - 东方树叶 | Oriental Leaf unsweetened tea | 茶
+    - 康师傅冰红茶 | Master Kong iced tea | 红茶
+    - 娃哈哈 | Wahaha drink | 饮料 ?牛奶
+    - 屈臣氏 | Watsons soda water | 苏打水
+    - 昆仑山 | Kunlun Mountain mineral water | 水
+    - 圣培露 | San Pellegrino | 气泡水
+    - 天地壹号 天地一号 | Tiandi No. 1 apple vinegar drink | 果醋
+    - 漓泉 | Liquan beer | 啤酒
+    - 山城啤酒 | Shancheng beer | 啤酒
+    - 蓝带 | Blue Ribbon beer | 啤酒
+    - 虎牌 | Tiger beer | 啤酒
+    - 三得利 | Suntory drink | 饮料 ?啤酒
+    - 麦之初 | Snow malt beer | 啤酒
+    - 张裕 | Changyu wine | 葡萄酒
+    - 长城干红 | Great Wall red wine | 红酒
+    - 小糊涂仙 | Xiaohutuxian baijiu | 白酒
+    - 水井坊 | Shuijingfang baijiu | 白酒
+    - 国窖 | Guojiao baijiu | 白酒
+    - 习酒 | Xijiu baijiu | 白酒
+    - 舍得 | Shede baijiu | 白酒
+    - 口子窖 | Kouzijiao baijiu | 白酒
+    - 稻花香 | Daohuaxiang baijiu | 白酒
+    - 白云边 | Baiyunbian baijiu | 白酒
+    - 酒鬼酒 | Jiugui baijiu | 白酒
+    - 杜康 | Dukang baijiu | 白酒
+    - 老村长 | Laocunzhang baijiu | 白酒
+    - 大曲 特曲 头曲 老窖 陈酿 窖藏 | aged baijiu | 白酒
+    - 古越龙山 会稽山 石库门 | Shaoxing-style rice wine | 黄酒
+    - 轩尼诗 | Hennessy cognac | 白兰地
+    - 人头马 | Rémy Martin cognac | 白兰地
+    - 马爹利 | Martell cognac | 白兰地
+    - 芝华士 | Chivas Regal whisky | 威士忌
+    - 杰克丹尼 | Jack Daniel's whiskey | 威士忌
+    - 野格 | Jägermeister | 酒
+    - 獭祭 | Dassai sake | 清酒

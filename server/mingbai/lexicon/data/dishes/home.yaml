@@ -15,11 +15,11 @@
     - 水煮花生 盐水花生 煮花生 | boiled peanuts | 花生
     - 水煮毛豆 盐水毛豆 | boiled edamame | 毛豆
     - 水煮青菜 烫青菜 | boiled greens | 青菜 ?猪油 ?蚝油
-    - 花毛一体 花毛双拼 | boiled peanuts and edamame | 花生 毛豆
+    - 花毛一体 花生毛豆 毛豆花生 | boiled peanuts and edamame | 花生 毛豆
     - 酒鬼花生 | spicy fried peanuts | 花生 辣椒 ?白酒
     - 油炸花生米 炸花生米 | fried peanuts | 花生 ?白酒
     - 糖拌西红柿 火山飘雪 凉拌西红柿 | sliced tomatoes with sugar | 番茄 糖
-    - 清炒时蔬 | stir-fried seasonal vegetables | 时蔬 蒜 ?鸡精 ?蚝油
+    - 清炒时蔬 | stir-fried seasonal vegetables | 时蔬 蒜 ?鸡精 ?蚝油 ?猪油
     - 素三鲜 | three-vegetable mix | 蔬菜 蛋 蘑菇 ?虾皮
     - 素什锦 | mixed vegetables with tofu | 蔬菜 腐竹 木耳 花生 面筋 ?香油
     - 西芹百合 | celery with lily bulbs | 西芹 百合 ?腰果 ?鸡精
@@ -40,7 +40,6 @@
     - 锅塌豆腐 | egg-battered tofu | 豆腐 蛋 面粉 ?猪肉 ?虾籽
     - 醋溜白菜 | stir-fried cabbage with vinegar | 白菜 醋 干辣椒
     - 粉丝煲 | glass noodle casserole | 粉丝 猪肉 ?虾米
-    - 蒜蓉粉丝 | glass noodles with garlic | 粉丝 蒜 ?蚝油
     - 土豆烧牛肉 土豆炖牛肉 | braised beef with potatoes | 牛肉 土豆 料酒
     - 番茄牛腩 西红柿牛腩 | stewed beef brisket with tomatoes | 牛腩 番茄 料酒
     - 孜然羊肉 | cumin lamb | 羊肉 孜然 洋葱 料酒
@@ -126,7 +125,6 @@
     - 游龙戏凤 | stir-fried squid and chicken | 鱿鱼 鸡肉 ?虾
     - 母子相会 | stir-fried soybeans and sprouts | 黄豆 黄豆芽
     - 绝代双骄 | stir-fried red and green chilies | 尖椒 辣椒 ?猪肉
-    - 青龙过江 | scallion soup | 葱 ?高汤
     - 年年有余 | braised whole fish | 鱼 料酒
     - 发财就手 | braised pork trotter with black moss | 猪手 发菜 蚝油
     - 发财好市 | braised dried oysters with black moss | 生蚝 发菜 ?猪肉

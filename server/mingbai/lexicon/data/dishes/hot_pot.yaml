@@ -10,7 +10,7 @@
     - 番茄锅 番茄锅底 | tomato hot pot base | 番茄 高汤
     - 三鲜锅 三鲜锅底 | mild pork and seafood hot pot base | 高汤 虾米 蘑菇
     - 四宫格 | four-section hot pot base | 高汤 牛脂 辣椒 番茄 豆瓣酱
-    - 重庆火锅 老火锅 四川火锅 | spicy Sichuan hot pot | 牛脂 辣椒 花椒 豆瓣酱 香油 ?猪骨
+    - 重庆火锅 老火锅 | spicy Sichuan hot pot | 牛脂 辣椒 花椒 豆瓣酱 香油 ?猪骨
     - 部队锅 部队火锅 | Korean army stew | 午餐肉 香肠 泡菜 方便面 芝士 豆腐
     - 寿喜烧 寿喜锅 | sukiyaki | 肥牛 豆腐 蛋 酱油 料酒 ?柴鱼
     - 羊肉炉 | lamb hot pot | 羊肉 米酒 香油 腐乳
@@ -33,7 +33,7 @@
     - 韭花酱 | chive flower paste | 韭菜花
     - 糖蒜 | sweet pickled garlic | 蒜 糖 醋
     - 烤韭菜 | grilled Chinese chives | 韭菜 孜然
-    - 烤茄子 | grilled eggplant with garlic | 茄子 蒜 辣椒 ?肉 ?蚝油
+    - 烤茄子 | grilled eggplant | 茄子 蒜 辣椒 ?肉 ?蚝油
     - 烤生蚝 | grilled oysters with garlic | 生蚝 蒜 ?辣椒
     - 烤脑花 | grilled pork brain | 脑花 辣椒 ?花生 ?芝麻
     - 鸡米花 | popcorn chicken | 鸡肉 面粉 蛋 ?牛奶

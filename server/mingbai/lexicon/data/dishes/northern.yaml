@@ -22,7 +22,7 @@
     - 九转大肠 | braised pork intestines in sweet brown sauce | 大肠 糖 醋 料酒
     - 葱烧海参 | braised sea cucumber with scallions | 海参 大葱 高汤 料酒 ?蚝油
     - 糖醋里脊 | sweet and sour pork tenderloin | 猪肉 蛋 面粉 番茄酱 料酒 ?芝麻
-    - 糖醋排骨 糖醋小排 | sweet and sour pork ribs | 排骨 糖 醋 芝麻 料酒
+    - 糖醋排骨 糖醋小排 | sweet and sour pork ribs | 排骨 糖 醋 芝麻 料酒 ?蚝油
     - 糖醋鲤鱼 | sweet and sour carp | 鲤鱼 面粉 醋 料酒 ?蛋
     - 四喜丸子 | four braised pork meatballs | 猪肉 蛋 马蹄 料酒
     - 把子肉 | soy-braised pork belly slab | 五花肉 料酒
@@ -39,7 +39,7 @@
     - 地三鲜 | sautéed potato, eggplant and green pepper | 土豆 茄子 青椒 ?蚝油
     - 小鸡炖蘑菇 | stewed chicken with mushrooms | 鸡肉 榛蘑 粉条 料酒
     - 猪肉炖粉条 | stewed pork with sweet potato noodles | 五花肉 粉条 白菜 料酒
-    - 杀猪菜 | pork and blood sausage stew with pickled cabbage | 五花肉 血肠 酸菜
+    - 杀猪菜 | pork and blood sausage stew with pickled cabbage | 五花肉 血肠 酸菜 ?香油
     - 乱炖 东北乱炖 大丰收炖菜 | Northeastern pork and vegetable stew | 猪肉 土豆 豆角 茄子 玉米
     - 大烩菜 烩菜 大锅菜 熬菜 | pork, cabbage and noodle stew | 五花肉 白菜 粉条 豆腐
     - 一锅出 | pork rib and bean stew with corn cakes | 排骨 豆角 土豆 玉米面
@@ -53,7 +53,7 @@
     - 大拌菜 | mixed vegetable salad | 生菜 彩椒 花生 ?芝麻
     - 乾隆白菜 | cold cabbage in sesame sauce | 白菜 芝麻酱 蜂蜜
     - 过油肉 | oil-seared pork with wood ear | 猪肉 木耳 蒜苔 蛋 ?牛肉
-    - 大盘鸡 | big plate chicken with potatoes | 鸡肉 土豆 辣椒 面条 ?啤酒
+    - 大盘鸡 | big plate chicken with potatoes | 鸡肉 土豆 辣椒 面条 ?啤酒 ?蚝油
     - 葫芦鸡 | Xi'an crispy whole chicken | 鸡 料酒
     - 带把肘子 | braised pork knuckle on the bone | 肘子 腐乳 料酒
     - 条子肉 | steamed pork belly strips | 五花肉 ?蜂蜜

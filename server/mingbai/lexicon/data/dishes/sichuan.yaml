@@ -18,7 +18,7 @@
     - 口水鸡 | mouthwatering chicken in chili sauce | 鸡肉 辣椒油 花生 芝麻 料酒
     - 棒棒鸡 | shredded chicken in spicy sesame sauce | 鸡肉 芝麻酱 辣椒油 花生
     - 钵钵鸡 | cold chicken skewers in chili oil | 鸡肉 蔬菜 辣椒油 芝麻 ?花生
-    - 辣子鸡 辣子鸡丁 歌乐山辣子鸡 | spicy fried chicken with dried chilies | 鸡肉 干辣椒 花椒 芝麻 料酒 ?花生 ?蛋
+    - 辣子鸡 辣子鸡丁 歌乐山辣子鸡 | spicy diced chicken with dried chilies | 鸡肉 干辣椒 花椒 芝麻 料酒 ?花生 ?蛋
     - 烧鸡公 | spicy braised rooster | 鸡肉 豆瓣酱 料酒
     - 芋儿鸡 | spicy braised chicken with taro | 鸡肉 芋头 豆瓣酱
     - 泉水鸡 | spicy spring water chicken | 鸡肉 辣椒 蘑菇
@@ -44,7 +44,7 @@
     - 美蛙鱼头 | frog and fish head hot pot | 蛙 鱼头 豆瓣酱 ?牛油
     - 冷锅鱼 | spicy fish pot | 鱼 豆瓣酱 ?花生 ?蛋
     - 太安鱼 | braised fish in chili bean sauce | 鱼 豆瓣酱 ?蛋 ?猪油
-    - 烤鱼 万州烤鱼 诸葛烤鱼 | grilled fish | 鱼 蔬菜 豆瓣酱 花生 芝麻 料酒
+    - 烤鱼 | grilled fish | 鱼 蔬菜 豆瓣酱 花生 芝麻 料酒
     - 樟茶鸭 | tea-smoked duck | 鸭 料酒 ?香油
     - 甜皮鸭 | sweet-skinned duck | 鸭 麦芽糖 ?蜂蜜 ?芝麻
     - 魔芋烧鸭 | braised duck with konjac | 鸭 魔芋 豆瓣酱 ?啤酒
@@ -60,7 +60,7 @@
     - 酸汤鱼 | fish in sour soup | 鱼 番茄 辣椒 ?猪油
     - 酸菜鱼 | fish with pickled cabbage | 鱼 酸菜 泡椒 蛋清 料酒 ?芝麻 ?猪油
     - 番茄鱼 | fish fillets in tomato broth | 鱼 番茄 蛋清
-    - 狼牙土豆 | spicy crinkle-cut potatoes | 土豆 辣椒 ?芝麻 ?花生
+    - 狼牙土豆 天蚕土豆 | spicy crinkle-cut potatoes | 土豆 辣椒 ?芝麻 ?花生
     - 剁椒鱼头 | steamed fish head with chopped chilies | 鱼头 剁椒 料酒 ?猪油
     - 双色鱼头 鸳鸯鱼头 | steamed fish head with red and green chilies | 鱼头 剁椒 料酒
     - 小炒肉 农家小炒肉 湖南小炒肉 | stir-fried pork with chili peppers | 五花肉 尖椒 豆豉 料酒

@@ -48,7 +48,7 @@
     - 莜面栲栳栳 栲栳栳 莜面窝窝 莜面 | steamed oat noodle rolls | 燕麦 番茄 ?羊肉 ?蛋
     - 莜面鱼鱼 | hand-rolled oat noodles | 燕麦 蔬菜 ?羊肉
     - 烩面 | Henan wide noodles in lamb broth | 面条 羊肉 千张 海带 ?鹌鹑蛋 ?牛肉 ?香油
-    - 焖面 豆角焖面 | braised noodles with green beans | 面条 豆角 猪肉
+    - 焖面 豆角焖面 蒸面 蒸面条 蒸卤面 | braised noodles with green beans | 面条 豆角 猪肉 ?蚝油
     - 板面 安徽板面 | wide noodles in spicy beef broth | 面条 牛肉 辣椒 ?卤蛋
     - 炝锅面 | noodles in seared broth | 面条 白菜 猪肉 ?蛋
     - 拉条子 新疆拌面 | Xinjiang noodles with stir-fried topping | 面条 羊肉 番茄 辣椒 ?牛肉 ?蛋
@@ -58,7 +58,7 @@
     - 烤冷面 | grilled cold noodle sheets | 面粉 蛋 火腿肠 辣椒酱 ?芝麻
     - 豚骨拉面 | tonkotsu ramen | 面条 猪骨 叉烧 蛋 ?芝麻 ?柴鱼
     - 火鸡面 | Korean extra-spicy instant noodles | 方便面 辣椒酱 鸡精 芝麻 ?芝士
-    - 凉皮 面皮 酿皮 擀面皮 | cold wheat noodles | 面粉 面筋 黄瓜 辣椒油 芝麻酱 ?花生
+    - 凉皮 面皮 酿皮 擀面皮 | liangpi cold wheat noodles | 面粉 面筋 黄瓜 辣椒油 芝麻酱 ?花生
     - 米皮 热米皮 | rice noodle sheets with chili oil | 米 豆芽 辣椒油 ?芝麻
     - 牛筋面 | chewy wheat noodles with chili oil | 面粉 辣椒油 芝麻酱 ?花生
     - 酸辣粉 | hot and sour sweet potato noodles | 红薯粉 花生 黄豆 辣椒油 芝麻 ?猪肉
@@ -111,7 +111,7 @@
     - 破酥包 | flaky steamed buns | 面粉 猪油 火腿
     - 刈包 割包 | pork belly bun with peanuts | 面粉 五花肉 花生 酸菜
     - 韭菜盒子 韭菜合子 | chive and egg pockets | 面粉 韭菜 蛋 虾皮 香油
-    - 肉夹馍 腊汁肉夹馍 | braised pork flatbread sandwich | 馍 猪肉 料酒 ?牛肉
+    - 肉夹馍 腊汁肉夹馍 | roujiamo braised pork sandwich | 馍 猪肉 料酒 ?牛肉
     - 菜夹馍 | vegetable flatbread sandwich | 馍 蔬菜 辣椒油 ?蛋
     - 驴肉火烧 驴火 | donkey meat flatbread sandwich | 驴肉 面粉 ?青椒
     - 褡裢火烧 | long pan-fried pork dumplings | 面粉 猪肉 香油
@@ -164,7 +164,7 @@
     - 八宝粥 腊八粥 | eight-treasure porridge | 糯米 红豆 花生 红枣 莲子 ?核桃 ?大麦
     - 美龄粥 | soy milk and yam porridge | 豆浆 山药 糯米
     - 棒子面粥 玉米糊 大碴粥 玉米糁 | cornmeal porridge | 玉米面
-    - 油条 | fried dough stick | 面粉 ?蛋 ?豆油 ?牛奶
+    - 油条 | youtiao fried dough stick | 面粉 ?蛋 ?豆油 ?牛奶
     - 油饼 糖油饼 | fried flatbread | 面粉 ?蛋 ?豆油
     - 焦圈 | crispy fried dough ring | 面粉
     - 麻花 | fried dough twist | 面粉 ?芝麻 ?蛋 ?花生 ?牛奶

@@ -14,7 +14,7 @@
     - 萨其马 沙琪玛 | sachima egg pastry | 面粉 蛋 麦芽糖 ?芝麻 ?牛奶 ?蜂蜜
     - 茯苓饼 | poria wafer | 茯苓 面粉 蜂蜜 核桃 芝麻
     - 三不粘 三不沾 | sweet egg yolk custard | 蛋黄 糖 猪油
-    - 雪衣豆沙 | red bean paste in fried meringue | 豆沙 蛋清 面粉
+    - 雪衣豆沙 雪绵豆沙 | red bean paste in fried meringue | 豆沙 蛋清 面粉
     - 拔丝地瓜 拔丝红薯 | candied sweet potato | 红薯 糖 ?芝麻
     - 粘豆包 | sticky millet buns with red bean | 黄米 红豆
     - 甑糕 镜糕 | steamed sticky rice with dates | 糯米 红枣 ?芝麻 ?花生

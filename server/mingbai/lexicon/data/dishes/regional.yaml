@@ -1,0 +1,269 @@
+# More regional dishes and street food. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 太白鸡 | braised chicken with dried and pickled chilies | 鸡肉 干辣椒 泡椒 料酒
+    - 怪味鸡 | chicken in spicy sesame sauce | 鸡肉 芝麻酱 花生 辣椒油
+    - 白砍鸡 | cold chopped chicken in chili oil | 鸡肉 辣椒油 芝麻 ?花生
+    - 尖椒鸡 | diced chicken with hot green peppers | 鸡肉 尖椒 花椒 料酒
+    - 肥肠鸡 | spicy chicken and pork intestine stew | 鸡肉 肥肠 豆瓣酱 ?牛脂 ?芝麻
+    - 肥肠鱼 | spicy fish and pork intestine stew | 鱼 肥肠 豆瓣酱 ?蛋 ?芝麻
+    - 黔江鸡杂 | spicy chicken giblet pot | 鸡杂 泡椒 酸萝卜 ?猪油
+    - 来凤鱼 | Laifeng fish in chili sauce | 鱼 豆瓣酱 花椒 ?猪油
+    - 邮亭鲫鱼 | crucian carp in chili broth | 鲫鱼 泡椒 花生 ?芝麻
+    - 大千干烧鱼 干烧鱼 | dry-braised fish with minced pork | 鱼 猪肉 豆瓣酱 料酒
+    - 豆瓣鱼 | fish in chili bean sauce | 鱼 豆瓣酱 料酒
+    - 火爆肥肠 | quick-fried pork intestine | 肥肠 辣椒 料酒
+    - 合川肉片 | battered pork in sweet and sour sauce | 猪肉 蛋 木耳 豆瓣酱
+    - 江津肉片 | crisp pork slices in tangy sauce | 猪肉 蛋 木耳
+    - 生爆盐煎肉 | quick-fried pork with garlic sprouts | 猪肉 蒜苗 豆瓣酱
+    - 连锅汤 | pork and radish soup with chili dip | 五花肉 萝卜 辣椒油
+    - 香碗 | steamed pork and egg loaf | 猪肉 蛋 酥肉
+    - 九大碗 八大碗 | banquet of steamed meat dishes | 五花肉 鸡肉 蛋 鱼 料酒
+    - 荤豆花 | soft tofu with pork and pickled cabbage | 豆花 猪肉 酸菜 ?蛋
+    - 耙豌豆 耙耙菜 | soft-boiled vegetables | 蔬菜 ?猪油 ?辣椒油
+    - 血旺汤 | pork blood curd soup | 猪血 蔬菜
+    - 冒烤鸭 | roast duck in spicy broth | 鸭 鸭血 豆瓣酱 ?牛脂 ?芝麻
+    - 冒脑花 | pork brain in spicy broth | 脑花 豆瓣酱 ?花生
+    - 蹄花汤 | pork trotter soup | 猪蹄 白芸豆
+    - 红油兔丁 | diced rabbit in chili oil | 兔 花生 辣椒油
+    - 糯米排骨 | steamed pork ribs with sticky rice | 排骨 糯米 ?蚝油
+    - 土匪鸭 | spicy Hunan braised duck | 鸭 辣椒 啤酒
+    - 血粑鸭 | duck with blood rice cakes | 鸭 鸭血 糯米 辣椒
+    - 猪血丸子 | smoked tofu and pork blood cake | 豆腐 猪血 猪肉 辣椒
+    - 霸王肘子 | braised whole pork knuckle | 肘子 料酒 ?辣椒
+    - 麻辣子鸡 | spicy fried spring chicken | 鸡肉 辣椒 花椒 ?蛋
+    - 发丝百叶 | finely shredded beef tripe | 牛百叶 笋 辣椒 香油
+    - 组庵豆腐 | tofu braised in rich broth | 豆腐 鸡肉 猪肉 干贝 蛋
+    - 紫苏煎黄瓜 | pan-fried cucumber with perilla | 黄瓜 紫苏 辣椒 ?猪油
+    - 油渣青菜 | greens with pork cracklings | 青菜 油渣
+    - 宁乡口味蛇 | Ningxiang spicy snake | 蛇 辣椒
+    - 大片牛肉 | large slices of beef in chili sauce | 牛肉 辣椒 ?芝麻
+    - 荷包辣椒 | peppers stuffed with pork | 青椒 猪肉 ?蛋
+    - 四星望月 | steamed fish with four side dishes | 鱼 米 辣椒 ?猪肉 ?花生
+    - 余干辣椒炒肉 | stir-fried pork with Yugan chilies | 猪肉 尖椒 豆豉
+    - 黄陂三合 | fish balls, meatballs and meat cake | 鱼丸 猪肉 蛋
+    - 荆沙甲鱼 | braised turtle in chili bean sauce | 甲鱼 豆瓣酱 五花肉
+    - 蟠龙菜 | steamed pork and fish roll | 猪肉 鱼 蛋
+    - 吊锅 | hanging pot stew | 腊肉 蔬菜 辣椒
+    - 合渣 | ground soybean and greens stew | 黄豆 青菜 ?猪肉 ?蛋
+    - 炕土豆 | pan-roasted baby potatoes | 土豆 辣椒 孜然
+    - 问政山笋 | bamboo shoots stewed with ham | 笋 火腿
+    - 符离集烧鸡 | Fuliji braised chicken | 鸡 五香
+    - 吴山贡鹅 | Wushan braised goose | 鹅 料酒
+    - 八公山豆腐 | Bagongshan fried tofu | 豆腐 笋 ?虾籽 ?蛋
+    - 羊方藏鱼 | lamb stuffed with fish | 羊肉 鱼 料酒
+    - 鱼羊鲜 | fish and lamb stew | 鱼 羊肉 料酒
+    - 三套鸭 | duck stuffed with duck and pigeon | 鸭 鸽 火腿
+    - 拆烩鱼头 | braised boneless fish head | 鱼头 火腿 鸡肉 ?蟹肉
+    - 梁溪脆鳝 脆鳝 | crispy sweet eel | 鳝鱼 糖 黄酒
+    - 镜箱豆腐 | tofu stuffed with pork and shrimp | 豆腐 猪肉 虾仁
+    - 炖生敲 | braised swamp eel with pork | 鳝鱼 五花肉 黄酒
+    - 美人肝 | stir-fried duck pancreas | 鸭 鸡肉 蛋清
+    - 金陵烤鸭 | Nanjing roast duck | 鸭 ?松仁 ?芝麻
+    - 母油船鸭 | duck braised in soy sauce | 鸭 猪肉 黄酒
+    - 虾子大乌参 | braised sea cucumber with shrimp roe | 海参 虾籽 高汤 黄酒
+    - 糟钵头 | pork offal in wine lees broth | 猪杂 火腿 黄酒
+    - 油酱毛蟹 毛蟹年糕 | hairy crab with rice cakes | 毛蟹 年糕 黄酒
+    - 外婆红烧肉 | Grandma's braised pork belly | 五花肉 蛋 黄酒 ?鱼干
+    - 鲞烧肉 鲞烤肉 | braised pork with dried fish | 五花肉 鱼干 黄酒
+    - 干菜焖肉 | pork belly with preserved greens | 五花肉 梅干菜 黄酒
+    - 宁波烤菜 | soy-braised greens | 青菜 糖 ?香油
+    - 蟹酿橙 | crab steamed in an orange | 蟹肉 橙 黄酒
+    - 西施豆腐 | thick tofu soup with ham | 豆腐 火腿 鸡杂 ?虾米 ?蛋
+    - 西施舌 | surf clams | 蛤蜊 高汤
+    - 三丝敲鱼 | pounded fish sheets in broth | 鱼 鸡肉 火腿
+    - 江蟹生 | raw marinated crab | 蟹 醋 黄酒
+    - 红膏炝蟹 | raw salted roe crab | 蟹 白酒
+    - 鸡汤汆海蚌 | sea clams in chicken broth | 蛤蜊 鸡肉 ?猪肉 ?牛肉
+    - 爆炒双脆 | quick-fried jellyfish and kidney | 海蜇 腰花 醋
+    - 酱油水 | seafood simmered in light soy broth | 鱼 菜脯 辣椒 ?鱿鱼
+    - 醋肉 | fried vinegar-marinated pork | 猪肉 醋 ?蛋
+    - 白斩河田鸡 | poached Hetian chicken | 鸡 姜 米酒
+    - 红糟肉 | pork in red wine lees | 五花肉 红曲 黄酒
+    - 三杯中卷 | three-cup squid | 鱿鱼 罗勒 香油 米酒
+    - 凤梨虾球 | fried shrimp with pineapple and mayonnaise | 虾仁 凤梨 蛋黄酱
+    - 月亮虾饼 | fried shrimp cake | 虾 面粉 肥肉
+    - 控肉 焢肉 | soy-braised pork belly | 五花肉 米酒
+    - 咸水鸡 | salted chicken with vegetables | 鸡肉 蔬菜 香油
+    - 阿给 | tofu stuffed with glass noodles | 油豆腐 粉丝 鱼丸 ?猪肉
+    - 棺材板 | fried toast filled with chowder | 吐司 鸡肉 海鲜 奶油
+    - 娘酒鸡 黄酒鸡 | chicken in sweet rice wine | 鸡 黄酒 姜
+    - 香芋扣肉 荔浦芋扣肉 芋头扣肉 | steamed pork belly with taro | 五花肉 芋头 南乳
+    - 生炒骨 | sweet and sour pork ribs | 排骨 菠萝 蛋
+    - 中式牛柳 | beef tenderloin in sweet tomato sauce | 牛柳 洋葱 番茄酱
+    - 西柠鸡 | lemon chicken | 鸡肉 柠檬 蛋 面粉
+    - 金华玉树鸡 | chicken with ham and greens | 鸡肉 火腿 芥兰
+    - 江南百花鸡 | chicken skin with shrimp paste | 鸡皮 虾滑
+    - 煎酿鲮鱼 | stuffed pan-fried dace | 鲮鱼 腊肠 虾米 ?花生
+    - 顺德鱼生 | Shunde raw fish salad | 鱼 花生 芝麻 姜
+    - 均安蒸猪 | Jun'an steamed pork | 猪肉 芝麻
+    - 生菜包 | lettuce wraps with minced meat | 生菜 腊肠 蚬 ?花生 ?松仁
+    - 椒丝腐乳通菜 腐乳通菜 | water spinach with fermented tofu | 通菜 腐乳 辣椒
+    - 护国菜 | sweet potato leaf soup | 红薯叶 高汤 火腿
+    - 粿肉 | fried pork and taro rolls | 猪肉 芋头 豆皮 ?蛋
+    - 和乐蟹 | steamed Hele crab | 蟹 姜 醋
+    - 东山羊 | braised Dongshan goat | 山羊 料酒
+    - 加积鸭 | Jiaji duck | 鸭 姜
+    - 斋菜煲 | vegetarian casserole | 腐竹 木耳 粉丝 黄花菜 ?蚝油 ?香油
+    - 纸包鸡 | paper-wrapped chicken | 鸡肉 白酒 ?花生油
+    - 酸汤牛肉 | beef in sour broth | 牛肉 番茄 辣椒
+    - 盗汗鸡 | Guizhou steam pot chicken | 鸡 姜
+    - 烙锅 | Guizhou griddle | 土豆 豆腐 肉 辣椒 ?花生
+    - 恋爱豆腐果 | grilled tofu stuffed with chili | 豆腐 折耳根 辣椒 ?花生
+    - 青岩猪脚 | Qingyan braised pork trotters | 猪脚 辣椒
+    - 撒撇 | Dai beef salad with bitter dip | 牛肉 牛肚 米线 辣椒
+    - 包烧 | food grilled in banana leaf | 肉 香茅 辣椒 ?鱼
+    - 水性杨花 | stir-fried water lily stems | 野菜 蒜 ?猪油
+    - 腊排骨火锅 | cured pork rib hot pot | 腊肉 排骨 蔬菜
+    - 大酥牛肉 | slow-braised beef | 牛肉 辣椒
+    - 土火锅 什锦暖锅 | meat and vegetable hot pot | 五花肉 丸子 豆腐 粉条 ?蛋
+    - 温拌腰丝 | warm shredded pork kidney salad | 腰花 粉丝 香油
+    - 奶汤锅子鱼 | carp in milky broth | 鲤鱼 火腿 高汤
+    - 紫阳蒸盆子 | steamed pork, chicken and lotus root | 猪蹄 鸡肉 藕 蛋 ?墨鱼
+    - 糟肉 | steamed pork with fermented tofu | 五花肉 腐乳
+    - 黄焖羊肉 | braised lamb with noodles | 羊肉 粉条 土豆
+    - 面肺子 | lamb lung and rice sausage | 羊杂 面粉 辣椒油
+    - 架子肉 | rack-roasted lamb | 羊肉 孜然 蛋
+    - 缸子肉 | lamb stewed in a mug | 羊肉 胡萝卜
+    - 冰煮羊 | lamb hot pot started with ice | 羊肉 洋葱 芝麻酱
+    - 扒羊肉 扒肉 | braised sliced meat in gravy | 羊肉 ?猪肉 ?牛肉
+    - 红焖羊肉 | braised lamb | 羊肉 豆瓣酱 料酒
+    - 砂锅白肉 | clay pot pork with pickled cabbage | 五花肉 酸菜 粉丝 ?虾米
+    - 豆儿酱 | pork aspic with soybeans | 皮冻 黄豆 豆干
+    - 焦溜丸子 | crispy meatballs in sauce | 猪肉 蛋 醋
+    - 糟溜鱼片 | fish slices in rice wine sauce | 鱼片 木耳 黄酒
+    - 奶汤蒲菜 | cattail shoots in milky broth | 蒲菜 火腿 高汤
+    - 博山酥锅 酥锅 | slow-cooked pork, fish and kelp | 猪蹄 鱼 海带 藕 豆腐 料酒
+    - 甏肉 | crock-braised pork | 五花肉 料酒
+    - 罾蹦鲤鱼 | crispy sweet and sour carp | 鲤鱼 醋 料酒
+    - 熘肝尖 溜肝尖 | sautéed pork liver | 猪肝 青椒 料酒
+    - 炸三角 | fried pork dumplings | 面粉 猪肉 韭菜
+    - 扣碗 | steamed meat bowl | 五花肉 酥肉 ?鸡肉
+    - 桶子鸡 | Kaifeng poached chicken | 鸡 料酒
+    - 汴京烤鸭 | Kaifeng roast duck | 鸭 甜面酱
+    - 蒸菜 | steamed floured vegetables | 蔬菜 面粉 蒜 香油
+- role: staple
+  recipe: "酱油"
+  entries:
+    - 怪味面 | noodles in spicy mixed sauce | 面条 猪肉 花生 辣椒油 ?鱿鱼
+    - 勾魂面 | spicy noodles with minced pork | 面条 猪肉 辣椒油 ?花生
+    - 宋嫂面 | noodles in fish gravy | 面条 鱼 笋 ?虾米 ?猪油
+    - 渣渣面 | noodles with crispy minced pork | 面条 猪肉 辣椒油
+    - 姜鸭面 | noodles with ginger duck | 面条 鸭 姜 辣椒
+    - 豆花面 | noodles with soft tofu | 面条 豆花 花生 猪肉 辣椒油
+    - 豆花饭 | soft tofu with rice and chili dip | 豆花 米饭 辣椒油 ?花生 ?芝麻
+    - 豆汤饭 | rice in pea soup | 米饭 豌豆 高汤
+    - 怪噜饭 | Guizhou mixed fried rice | 米饭 腊肉 折耳根 辣椒
+    - 羊肉粉 | lamb rice noodle soup | 米粉 羊肉 辣椒油
+    - 鱼粉 | rice noodles in fish broth | 米粉 鱼 辣椒 ?猪油
+    - 卷筒粉 卷粉 | rolled rice sheets | 米 猪肉 ?花生 ?蛋
+    - 生榨米粉 | fermented rice noodles | 米粉 猪肉 紫苏 ?花生
+    - 鸡丝豆腐脑 | tofu pudding with shredded chicken | 豆花 鸡肉 花生 辣椒油
+    - 稀豆粉 | split pea porridge | 豌豆 辣椒油 花生 芝麻
+    - 豌豆粉 | cold pea jelly | 豌豆 辣椒油 花生 ?芝麻
+    - 烧饵块 | grilled rice crepe | 饵块 花生酱 芝麻酱 ?火腿肠
+    - 鸡豆凉粉 | chickpea jelly | 鹰嘴豆 辣椒油 ?花生
+    - 糊汤粉 | rice noodles in peppery fish broth | 米粉 鱼 ?面粉
+    - 襄阳牛肉面 | Xiangyang spicy beef noodles | 面条 牛肉 牛脂 辣椒
+    - 糯米包油条 | sticky rice roll with fried dough | 糯米 面粉 ?芝麻 ?肉松 ?花生
+    - 鸡冠饺 | fried pork and chive pocket | 面粉 猪肉 韭菜
+    - 鱼汤面 | noodles in fish broth | 面条 鱼 猪油
+    - 皮肚面 | noodles with fried pork rind | 面条 皮肚 猪肝 蛋
+    - 长鱼面 | noodles with swamp eel | 面条 鳝鱼 猪油
+    - 枫镇大肉面 | noodles with white-braised pork | 面条 五花肉 酒酿 鳝鱼
+    - 雪菜肉丝面 | noodles with pork and pickled greens | 面条 猪肉 雪菜 ?蚝油
+    - 烂糊面 | soft noodles with cabbage and pork | 面条 白菜 猪肉
+    - 葱包烩 葱包桧 | pressed crepe with fried dough and scallion | 面粉 葱 甜面酱
+    - 嵌糕 | stuffed rice cake roll | 年糕 猪肉 蔬菜 豆干 ?蛋
+    - 食饼筒 | rolled pancake with mixed fillings | 面粉 猪肉 蛋 米粉 ?虾 ?鱿鱼
+    - 缙云烧饼 | baked flatbread with pork and preserved greens | 面粉 猪肉 梅干菜 芝麻
+    - 黄山烧饼 | crisp pastry with pork and preserved greens | 面粉 肥肉 梅干菜 芝麻
+    - 黄桥烧饼 | flaky sesame pastry | 面粉 猪油 芝麻 ?火腿 ?虾米
+    - 鸭油烧饼 | duck fat sesame pastry | 面粉 鸭 芝麻
+    - 翡翠烧卖 | shumai with greens | 面粉 青菜 火腿 猪油
+    - 蟹黄汤包 | crab roe soup dumpling | 面粉 蟹黄 猪肉 皮冻
+    - 泡泡馄饨 | puffy wontons | 面粉 猪肉 猪油 ?蛋 ?虾皮
+    - 千里香馄饨 | fragrant mini wontons | 面粉 猪肉 猪油 虾皮 ?芝麻
+    - 瘦肉丸 福鼎肉片 | pork dumpling drops in sour broth | 猪肉 淀粉 紫菜 ?虾皮 ?辣椒
+    - 海蛎饼 | fried oyster fritter | 海蛎 米 黄豆 猪肉 ?花生
+    - 兴化米粉 | Putian fried rice vermicelli | 米粉 猪肉 虾米 花生
+    - 蚵仔面线 | oyster vermicelli | 面线 蚵仔 大肠 柴鱼
+    - 筒仔米糕 | sticky rice pudding with pork | 糯米 肉燥 虾米 香菇
+    - 鸡肉饭 | shredded chicken rice | 米饭 鸡肉 油葱 ?猪油
+    - 米苔目 | short rice noodles | 米粉 猪肉 虾米 油葱
+    - 炒糕粿 | fried rice cake cubes | 米 蛋 虾 生蚝 沙茶
+    - 陵水酸粉 | Lingshui sour rice noodles | 米粉 牛肉干 鱼饼 花生
+    - 后安粉 | rice noodle soup with pork offal | 米粉 猪杂 虾米
+    - 咖喱角 | curry puffs | 面粉 土豆 咖喱 ?牛肉
+    - 炒疙瘩 | stir-fried dough drops | 面粉 牛肉 蔬菜
+    - 茄汁面 | noodles in tomato broth | 面条 番茄 蛋
+    - 饸饹 | pressed buckwheat noodles | 荞麦面 羊肉 辣椒油 ?芥末
+    - 浆面条 浆面 | noodles in sour mung bean broth | 面条 绿豆 芹菜 花生 黄豆
+    - 糊涂面 | noodles in cornmeal porridge | 面条 玉米面 花生 青菜
+    - 炒凉粉 | fried starch jelly | 淀粉 豆瓣酱 蒜
+    - 水煎包 | pan-fried buns | 面粉 猪肉 韭菜 粉条 ?蛋 ?香油
+    - 高炉烧饼 | oven-baked sesame flatbread | 面粉 芝麻
+    - 菜煎饼 | vegetable-filled crepe | 面粉 蔬菜 豆腐 ?蛋
+    - 鲅鱼饺子 鲅鱼水饺 | mackerel dumplings | 面粉 鲅鱼 韭菜 五花肉 ?蛋
+    - 排骨米饭 | braised pork ribs with rice | 排骨 米饭
+    - 甜沫 | savory millet porridge | 小米 花生 豆皮 粉条
+    - 油旋 | spiral scallion pastry | 面粉 葱 猪油
+    - 熏肉大饼 | smoked pork in flatbread | 面粉 熏肉 甜面酱
+    - 碗托 碗团 | cold buckwheat jelly | 荞麦 辣椒油 ?芝麻 ?面粉
+    - 不烂子 | stir-fried floured vegetables | 土豆 面粉 ?蛋
+    - 头脑 | lamb and yam tonic soup | 羊肉 山药 黄酒 面粉
+    - 摆汤面 | noodles with dipping soup | 面条 猪肉 豆腐 ?蛋
+    - 旗花面 | diamond egg noodles in sour broth | 面条 蛋 猪肉
+    - 菠菜面 | spinach noodles | 面条 菠菜 辣椒油 ?猪肉 ?蛋
+    - 搅团 | cornmeal mash in sour broth | 玉米面 辣椒油 ?面粉
+    - 漏鱼 浆水鱼鱼 | starch drops in sour broth | 玉米面 芹菜 辣椒油
+    - 小炒泡馍 | stir-fried crumbled flatbread with beef | 馍 牛肉 辣椒 ?羊肉
+    - 肉丸胡辣汤 | peppery beef ball soup | 牛肉 蔬菜 辣椒油 ?香油
+    - 尕面片 | hand-torn noodle squares with lamb | 面片 羊肉 蔬菜
+    - 黄面烤肉 | cold yellow noodles with lamb skewers | 面条 羊肉 辣椒油 ?芝麻酱
+    - 曲曲 | lamb wontons | 面粉 羊肉 洋葱
+    - 纳仁 | flat noodles with boiled meat | 面条 羊肉 ?马肉
+    - 藏面 | Tibetan noodles with yak | 面条 牦牛肉
+- role: dessert
+  entries:
+    - 灰豆子 | sweet pea and date soup | 豌豆 红枣
+    - 甜醅 甜胚子 | sweet fermented barley | 青稞 酒酿
+    - 酸奶粽子 | sticky rice with yogurt | 糯米 酸奶 ?蜂蜜
+    - 巴克拉瓦 | baklava | 面粉 核桃 黄油 蜂蜜
+    - 黄桂柿子饼 | osmanthus persimmon cake | 柿子 面粉 桂花 核桃 ?猪油
+    - 蜂蜜凉粽 | cold sticky rice with honey | 糯米 蜂蜜
+    - 水晶饼 | crystal sugar pastry | 面粉 猪油 ?核桃 ?芝麻
+    - 太谷饼 | Taigu sesame cake | 面粉 芝麻 蛋
+    - 奶油炸糕 | fried cream puffs | 面粉 蛋 黄油
+    - 宫廷奶酪 | steamed milk curd with rice wine | 牛奶 酒酿
+    - 自来红 | Beijing mooncake | 面粉 香油 核桃
+    - 枣花酥 | date flower pastry | 面粉 枣泥 猪油 ?蛋
+    - 山楂糕 | hawthorn jelly | 山楂 糖
+    - 熟梨糕 | steamed rice cakes with jam | 米 果酱
+    - 茶汤 | sweet millet paste | 高粱 红糖 芝麻 花生
+    - 赤豆元宵 | red bean soup with rice balls | 红豆 糯米 ?酒酿
+    - 糖芋苗 | sweet taro soup | 芋头 桂花 藕
+    - 松糕 重阳糕 | steamed rice flour cake | 糯米 豆沙 ?核桃 ?猪油
+    - 双酿团 | rice ball with bean and sesame fillings | 糯米 豆沙 芝麻
+    - 袜底酥 | thin salted pastry | 面粉 芝麻 猪油
+    - 麻糍 | sticky rice with sesame | 糯米 芝麻 ?花生
+    - 木莲冻 石花膏 | plant jelly in syrup | 寒天 ?蜂蜜
+    - 福州芋泥 太极芋泥 | sweet taro paste | 芋头 猪油 芝麻 ?花生
+    - 满煎糕 | peanut pancake | 面粉 花生 芝麻 蛋
+    - 鸡屎藤 | herb rice noodles in ginger syrup | 米 姜 红糖
+    - 椰子饭 | sticky rice steamed in coconut | 糯米 椰子
+    - 椰汁糕 | coconut pudding | 椰浆 牛奶 明胶
+    - 黄金糕 | honeycomb cake | 淀粉 蛋 椰浆 ?黄油
+    - 沙翁 | sugared egg doughnut | 面粉 蛋 ?黄油
+    - 牛脷酥 | sweet fried dough | 面粉 ?猪油
+    - 咸煎饼 | fried dough with fermented tofu | 面粉 南乳 芝麻
+    - 芝麻卷 | black sesame rolls | 黑芝麻 米
+    - 腐竹糖水 | sweet tofu skin soup | 腐竹 白果 蛋
+    - 车轮饼 | filled wheel cake | 面粉 蛋 牛奶 红豆
+    - 地瓜球 | fried sweet potato balls | 红薯 淀粉
+    - 花生糖 | peanut brittle | 花生 麦芽糖 ?芝麻
+    - 米花糖 | puffed rice candy | 米 花生 芝麻 ?猪油
+    - 糖画 糖人 | sugar figure | 麦芽糖
+    - 冰汤圆 | iced rice balls | 糯米 酒酿 花生 芝麻
