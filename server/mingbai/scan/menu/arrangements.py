@@ -97,7 +97,7 @@ def find_repeated_offset(names: list[Segment], prices: list[Segment]) -> dict[Se
 
 def _list_offset_bins(name: Segment, price: Segment, bin_size: float) -> list[tuple[int, int, int]]:
     """Return (alignment, column, row) of the overlapping bins that contain the pair's offset."""
-    row = math.floor((price.center_y - name.center_y) / bin_size)
+    row = math.floor((price.top - name.top) / bin_size)
     x_offsets = (price.left - name.left, price.center_x - name.center_x, price.right - name.right)
     return [
         (alignment, math.floor(x_offset / bin_size) + column_step, row + row_step)

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable
 
 from mingbai.lexicon.numerals import CHINESE_NUMERALS, format_number, parse_chinese_number
+from mingbai.scan.menu.prices import FOREIGN_CURRENCY_REGEX
 from mingbai.scan.menu.vocabulary import (
     FEE_TYPES,
     UNIT_REGEX,
@@ -34,7 +35,7 @@ _SERVICE_PATTERN = re.compile(r"(\d+)\s*%的?服务费|服务费\D{0,3}(\d+)\s*%
 _MINIMUM_SPEND_PATTERN = re.compile(r"(?:最低消费|低消)\D{0,4}(\d+)")
 _UNIT_FOOTNOTE_PATTERN = re.compile(rf"[按论以]单?({UNIT_REGEX})(?:计价|计费|计算|收费|算|卖|出售)")
 _SET_MENU_PATTERN = re.compile(r"(\d{3,})元?\s*/(?:[桌席围]|(\d+)人)")
-_FOREIGN_CURRENCY_PATTERN = re.compile(r"[$€£]\s*\d")
+_FOREIGN_CURRENCY_PATTERN = re.compile(rf"{FOREIGN_CURRENCY_REGEX}\s*\d|\d€", re.IGNORECASE)
 _UNIT_NAMES = {"jin": "500 g", "liang": "50 g"}
 
 

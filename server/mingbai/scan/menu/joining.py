@@ -13,14 +13,17 @@ from mingbai.scan.menu.segments import (
     is_similar_size,
     merge_segments,
 )
-from mingbai.scan.menu.vocabulary import SIZE_REGEX, SIZES, UNIT_REGEX
+from mingbai.scan.menu.vocabulary import PRICE_TIERS, SIZE_REGEX, SIZES, UNIT_REGEX, UNITS
 
 MAX_ADJACENT_GAP = 1.0
+MAX_SUFFIX_GAP = 1.5
 MAX_LETTER_SPACING = 2.5
 MAX_JUSTIFIED_GAP = 6.0
 NEIGHBOR_ROW_DISTANCE = 4.0
 
 _PRICE_SUFFIX_PATTERN = re.compile(rf"元|起|元?/?(?:{UNIT_REGEX}|{SIZE_REGEX})起?")
+
+_PRICE_LABELS = {*SIZES, *PRICE_TIERS}
 
 JoinRule = Callable[[Segment, Segment, SegmentIndex], Segment | None]
 
@@ -56,14 +59,16 @@ def _compute_gap(first: Segment, second: Segment) -> float:
 
 def _join_price_parts(first: Segment, second: Segment, index: SegmentIndex) -> Segment | None:
     """Join a price with the size before it or the unit after it: 大份 + 18元, 18 + 元/份."""
-    if len(first.prices) + len(second.prices) != 1 or _compute_gap(first, second) > 1.5:
+    if len(first.prices) + len(second.prices) != 1:
+        return None
+    if first.prices and _compute_gap(first, second) > MAX_SUFFIX_GAP:
         return None
     if first.prices and _PRICE_SUFFIX_PATTERN.fullmatch(second.text) and second.text not in SIZES:
         following = index.find_next_in_row(second)
         if following and not following.prices and second.text != "元":
             return None  # The unit may be the first character of a spaced name.
         separator = "" if second.text[0] in "元起" or "/" in second.text else "/"
-    elif second.prices and first.text.strip("()") in SIZES:
+    elif second.prices and first.text.strip("()") in _PRICE_LABELS:
         separator = ""
     else:
         return None
@@ -103,6 +108,11 @@ def _join_spaced_characters(first: Segment, second: Segment, index: SegmentIndex
         return None
     if first.prices or second.prices or not is_similar_size(first.font_size, second.font_size):
         return None
+    is_compact = len(first.text) > 1 and first.right - first.left < 1.1 * first.font_size * len(
+        first.text
+    )
+    if is_compact and second.text in UNITS and _compute_gap(first, second) > MAX_ADJACENT_GAP:
+        return None  # A table's unit column.
     shorter_length = min(len(first.text), len(second.text))
     gap = _compute_gap(first, second)
     if (

@@ -6,11 +6,13 @@ from mingbai.lexicon.dishes import DishLexicon
 from mingbai.scan.menu.descriptions import find_descriptions
 from mingbai.scan.menu.items import Item, attach_badges, collect_prices
 from mingbai.scan.menu.joining import join_segments
+from mingbai.scan.menu.name_lists import split_name_list
 from mingbai.scan.menu.pairing import pair_prices
-from mingbai.scan.menu.roles import classify_texts, select_prices
+from mingbai.scan.menu.roles import TextInfo, classify_texts, select_prices
 from mingbai.scan.menu.sections import assign_sections
+from mingbai.scan.menu.segments import Segment
 from mingbai.scan.menu.selection import select_dish_names
-from mingbai.scan.menu.shared_prices import spread_uniform_prices
+from mingbai.scan.menu.shared_prices import share_list_prices, spread_uniform_prices
 from mingbai.scan.menu.splitting import split_line
 from mingbai.scan.page import Page
 
@@ -26,23 +28,37 @@ def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
     texts = classify_texts(segments, lexicon)
     prices = select_prices(segments, texts)
     owners = find_descriptions(texts, prices)
+    name_lists = _expand_name_lists(texts, owners, lexicon)
     price_by_name = pair_prices(texts, owners, prices)
 
-    dishes = {name: Item(name) for name in select_dish_names(texts, owners, set(price_by_name))}
+    names = select_dish_names(texts, owners, set(price_by_name), name_lists)
+    dishes = {name: Item(name) for name in names}
     fees = {text: Item(text) for text, info in texts.items() if info.role == "fee"}
     items = dishes | fees
     for name in items.keys() & price_by_name.keys():
         items[name].price_segments.append(price_by_name[name])
-    for description, name in owners.items():
-        if (
-            name in dishes
-            and description not in dishes
-            and texts[description].role in ("name", "description")
-        ):
-            dishes[name].descriptions.append(description)
+    for text, name in owners.items():
+        if name in dishes and text not in dishes and texts[text].role in ("name", "description"):
+            dishes[name].descriptions.append(text)
+
     unpaired = set(prices) - set(price_by_name.values())
     collect_prices(list(items.values()), unpaired, texts)
     attach_badges(list(dishes.values()), texts)
+    share_list_prices(dishes, name_lists)
     sorted_dishes = assign_sections(list(dishes.values()), unpaired, texts)
     spread_uniform_prices(sorted_dishes)
     return MenuLayout(sorted_dishes, list(fees.values()))
+
+
+def _expand_name_lists(
+    texts: dict[Segment, TextInfo], owners: dict[Segment, Segment], lexicon: DishLexicon
+) -> list[list[Segment]]:
+    """Replace in `texts` each list that describes no dish by its names, and return the lists."""
+    name_lists = []
+    involved = {*owners, *owners.values()}
+    for text in [text for text in texts if text not in involved]:
+        if names := split_name_list(text, lexicon):
+            del texts[text]
+            texts.update(names)
+            name_lists.append(list(names))
+    return name_lists

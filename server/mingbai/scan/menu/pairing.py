@@ -1,7 +1,7 @@
 """Step 5: gives each price to one name, by the arrangement that explains most of the page."""
 
 import statistics
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from dataclasses import replace
 
 from mingbai.scan.menu.arrangements import (
@@ -22,7 +22,14 @@ from mingbai.scan.menu.segments import (
 
 # A pair with a lower score is doubtful, and its dish gets no price.
 MIN_PAIR_SCORE = 0.25
-ROLE_COSTS = {"name": 0.0, "fee": 0.0, "heading": 0.25, "description": 0.25, "translation": 0.3}
+ROLE_COSTS = {
+    "name": 0.0,
+    "fee": 0.0,
+    "heading": 0.25,
+    "description": 0.25,
+    "translation": 0.3,
+    "size": 0.3,
+}
 POSSIBLE_HEADING_COST = 0.15
 SINGLE_CHARACTER_COST = 0.35
 UNFAMILIAR_NAME_COST = 0.15
@@ -33,8 +40,10 @@ VERTICAL_NAME_COST = 0.1
 MINORITY_ARRANGEMENT_COST = 0.25
 OPPOSITE_ARRANGEMENT_COST = 0.3
 MAX_ROW_OFFSET = 0.5
-MIN_SET_MEAL_LENGTH = 4
-MAX_SET_MEAL_ROW_DISTANCE = 2.5
+MIN_UNPRICED_NEIGHBOR_COUNT = 3
+MAX_LIST_ROW_DISTANCE = 2.5
+MAX_SPARSE_PRICE_SHARE = 0.35
+MIN_LIST_PRICE_FONT_RATIO = 1.25
 
 
 def pair_prices(
@@ -49,12 +58,14 @@ def pair_prices(
 
     names = [name for name in costs if texts[name].role == "name" and name not in owners]
     foods = [name for name in names if texts[name].is_food and not texts[name].is_heading]
-    price_by_name |= _pair_distant_prices(foods, prices, price_by_name)
+    price_by_name = _pair_distant_prices(foods, prices, price_by_name)
+    is_sparse = len(prices) < MAX_SPARSE_PRICE_SHARE * len(foods)
     index = SegmentIndex(names)
     return {
         name: price
         for name, price in price_by_name.items()
-        if not _is_price_of_list(name, price, index, price_by_name)
+        if texts[name].is_heading
+        or not _is_price_of_list(name, price, index, price_by_name, is_sparse)
     }
 
 
@@ -63,6 +74,8 @@ def _compute_name_costs(
 ) -> dict[Segment, float]:
     """Return how unlikely each text is to be what a price is for. Other texts are left out."""
     names = [text for text, info in texts.items() if info.role in ROLE_COSTS and text not in owners]
+    # A size in a row is joined to its price. In a vertical list it has a price of its own.
+    names = [name for name in names if texts[name].role != "size" or name.is_vertical]
     font_sizes = [name.font_size for name in names if texts[name].role != "translation"]
     title_font_size = MIN_TITLE_FONT_RATIO * statistics.median(font_sizes or [0])
     costs = {
@@ -139,32 +152,65 @@ def _prefer_majority(first: list[Pair], second: list[Pair], cost: float) -> list
     return majority + [Pair(pair.name, pair.price, pair.score - cost) for pair in minority]
 
 
+def _is_in_row(name: Segment, price: Segment) -> bool:
+    return abs(compute_row_offset(name, price)) < MAX_ROW_OFFSET * name.font_size
+
+
 def _pair_distant_prices(
     names: list[Segment], prices: list[Segment], price_by_name: dict[Segment, Segment]
 ) -> dict[Segment, Segment]:
-    """Return pairs for the names and prices that no adjacent arrangement has paired."""
+    """Return `price_by_name`, completed or replaced by pairs that are not adjacent."""
     paired = {*price_by_name, *price_by_name.values()}
-    unpaired_names = [name for name in names if name not in paired]
     unpaired_prices = [price for price in prices if price not in paired]
-    if not unpaired_names or not unpaired_prices:
-        return {}
-    if repeated := find_repeated_offset(unpaired_names, unpaired_prices):
-        return repeated
+    if not unpaired_prices or paired.issuperset(names):
+        return price_by_name
+    # A price can be nearer to the next card's name. Only the right offset pairs every card.
+    in_row = {name: price for name, price in price_by_name.items() if _is_in_row(name, price)}
+    paired_in_row = {*in_row, *in_row.values()}
+    repeated = find_repeated_offset(
+        [name for name in names if name not in paired_in_row],
+        [price for price in prices if price not in paired_in_row],
+    )
+    if len(repeated) > len(price_by_name) - len(in_row) + 1:
+        return in_row | repeated
     isolated = find_isolated_pairs(names, [p for p in unpaired_prices if not p.is_bare_number])
-    return {name: price for name, price in isolated.items() if name not in paired}
+    return isolated | price_by_name
 
 
 def _is_price_of_list(
-    name: Segment, price: Segment, names: SegmentIndex, price_by_name: dict[Segment, Segment]
+    name: Segment,
+    price: Segment,
+    names: SegmentIndex,
+    price_by_name: dict[Segment, Segment],
+    is_sparse: bool,
 ) -> bool:
-    """Return whether `price` is over or under a whole list, such as a banquet's courses."""
-    is_in_row = abs(compute_row_offset(name, price)) < MAX_ROW_OFFSET * name.font_size
-    if name.is_vertical or is_in_row or compute_horizontal_gap(name, price) > name.font_size:
+    """Return whether `price` is for a whole list, such as a banquet's courses, not for `name`."""
+    if name.is_vertical:
         return False
-    find_neighbor = names.find_above if price.center_y > name.center_y else names.find_below
-    for _ in range(MIN_SET_MEAL_LENGTH - 1):
-        neighbor = find_neighbor(name, MAX_SET_MEAL_ROW_DISTANCE)
+    counts = [
+        _count_unpriced_neighbors(name, find_neighbor, price_by_name)
+        for find_neighbor in (names.find_above, names.find_below)
+    ]
+    if is_sparse:
+        is_large = price.font_size > MIN_LIST_PRICE_FONT_RATIO * name.font_size
+        is_own = _is_in_row(name, price) and price.left > name.left and not is_large
+        following = names.find_next_in_row(name)
+        has_neighbor = any(counts) or (following is not None and following not in price_by_name)
+        return has_neighbor and not is_own
+    is_stacked = (
+        not _is_in_row(name, price) and compute_horizontal_gap(name, price) < name.font_size
+    )
+    return is_stacked and counts[price.center_y < name.center_y] == MIN_UNPRICED_NEIGHBOR_COUNT
+
+
+def _count_unpriced_neighbors(
+    name: Segment,
+    find_neighbor: Callable[[Segment, float], Segment | None],
+    price_by_name: dict[Segment, Segment],
+) -> int:
+    for count in range(MIN_UNPRICED_NEIGHBOR_COUNT):
+        neighbor = find_neighbor(name, MAX_LIST_ROW_DISTANCE)
         if neighbor is None or neighbor in price_by_name or not is_same_list(neighbor, name):
-            return False
+            return count
         name = neighbor
-    return True
+    return MIN_UNPRICED_NEIGHBOR_COUNT

@@ -30,28 +30,30 @@ MAX_ATTACHED_AMOUNT = 999
 MARKET_NOTE = PriceNote(kind="market", text="Market price: ask before you order")
 FROM_NOTE = PriceNote(kind="from", text="Starting price: it may be higher")
 
+FOREIGN_CURRENCY_REGEX = r"(?:[$€£฿₩]|(?<![a-z])(?:(?:nt|hk|us|s|a|c)\$|nt|twd|hkd|mop|rm|sgd|usd))"
+
 _NUMERALS = CHINESE_NUMERALS.translate(str.maketrans("", "", "幺万亿"))
 _COUNT = rf"(?:\d{{1,2}}|[{_NUMERALS}]{{1,2}})"
 _MARKET = build_alternation(WORDS["market_price"])
 # Without a slash these units would take the first character of the next name, as in 8元包子.
 _PRICE_PATTERN = re.compile(
     rf"""
-    (?:\(?(?<![a-z\d.](?=[a-z]))(?<![大中小]/)(?P<size_before>{SIZE_REGEX})\)?[\s:.]*)?
+    (?:\(?(?<![a-z\d.](?=[a-z]))(?<![大中小]/)(?P<size_before>{SIZE_REGEX})(?!\$)\)?[\s:.]*)?
     (?:(?P<tier>{build_alternation(PRICE_TIERS)})[\s:]*)?
     (?:(?P<uniform>{build_alternation(WORDS["uniform_price"])})\s*)?
     (?:(?:每|/)(?P<unit_before>{UNIT_REGEX})[\s:]*
       |(?<![^\s(])(?P<count_before>{_COUNT})(?P<counted_before>{UNIT_REGEX})[\s/]*(?=[\d.]+元))?
     (?:(?P<market>{_MARKET})
-      |(?P<currency>(?:[¥$+]|(?:nt|hk)\$|rmb|cny|(?<![a-z])[yv](?=\d)|^[羊半芈](?=\d))[\s:.]*)?
-       (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}})?)(?!\d)
+      |(?P<currency>(?:[¥+]|rmb|cny|{FOREIGN_CURRENCY_REGEX}|(?<![a-z])[yv](?=\d)|^[羊半芈](?=\d))[\s:.]*)?
+       (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}}|,[05]0)?)(?!\d)
          |(?P<numerals>[{_NUMERALS}]+)(?=[元圆块毛角]))
-       (?:\s*(?P<yuan>[元圆块毛角]|rmb|yuan|¥(?!\s*\d)|\.-(?!\d))
+       (?:\s*(?P<yuan>[元圆块毛角]|rmb|yuan|[¥€$](?!\s*\d)|\.-(?!\d))
           (?P<fraction>(?<=[元块])[1-9一二三四五六七八九](?:[毛角](?:\w分)?|(?=$|/)))?(?:钱|专?区|系列|类)?)?)
     (?P<from_before>起)?
     (?:\s*[/每]\s*(?:(?P<size_after>{SIZE_REGEX})|(?P<count>{_COUNT})??\s*(?P<unit>{UNIT_REGEX}))
       |(?<=[元块])\s*(?P<count_after>{_COUNT})?(?P<counted_after>{UNIT_REGEX})(?![\u3400-\u9fff])
       |\s*\((?:(?P<size_enclosed>{SIZE_REGEX})|每?(?P<unit_enclosed>{UNIT_REGEX}))\)
-      |\s*(?P<unit_last>[份例位])$)?
+      |(?<=\d\d)\s*(?P<unit_last>[份例位])$|\s*一(?P<unit_each>{UNIT_REGEX})$)?
     (?P<from_after>\s*起(?![\u3400-\u9fff]))?
     """,
     re.VERBOSE,
@@ -65,6 +67,7 @@ _MEASURE_PATTERN = re.compile(
     rf"{build_alternation(WORDS['measure'])}(?![a-z])|{UNIT_REGEX}|[a-z]{{4}}|\+|\s*(?:ml|°|%)"
 )
 _COUNTER_PATTERN = re.compile(rf"(?:{build_alternation(WORDS['counter'])}|[a-z])$")
+_DECIMAL_COMMA_PATTERN = re.compile(r",(?=\d\d$)")
 _NUMERAL_LINE_PATTERN = re.compile(rf"[{_NUMERALS}]{{2,5}}")
 
 
@@ -111,7 +114,7 @@ def _get_group(match: re.Match[str], *names: str) -> str:
 
 
 def _parse_amount(match: re.Match[str]) -> float | None:
-    number = _get_group(match, "digits", "numerals")
+    number = _DECIMAL_COMMA_PATTERN.sub(".", _get_group(match, "digits", "numerals"))
     if match["fraction"] or match["yuan"] in ("毛", "角"):
         return parse_chinese_amount(number + match["yuan"] + (match["fraction"] or ""))
     return parse_chinese_number(number)
@@ -161,7 +164,7 @@ def _build_notes(match: re.Match[str]) -> tuple[PriceNote, ...]:
 def _apply_unit(price: Price, match: re.Match[str]) -> Price:
     """Return `price` with its unit. A count above 1 makes it a bundle, which is one portion."""
     unit_names = ("unit", "counted_after", "counted_before", "unit_enclosed", "unit_last")
-    unit = UNITS.get(_get_group(match, *unit_names, "unit_before"))
+    unit = UNITS.get(_get_group(match, *unit_names, "unit_each", "unit_before"))
     count = parse_chinese_number(_get_group(match, "count", "count_after", "count_before")) or 1
     if unit is None or count == 1:
         return replace(price, unit=unit)

@@ -42,7 +42,8 @@ def resolve_pricing(prices: list[Price], name_unit: Unit | None, sizes: list[Siz
 
 def _select_payable(prices: list[Price]) -> list[Price]:
     """Return the prices that need no membership, without an original price that was reduced."""
-    amounts = [price for price in prices if price.amount is not None]
+    distinct = {(p.amount, p.size, p.unit, p.tier): p for p in prices if p.amount is not None}
+    amounts = list(distinct.values())
     for tiers in (("special",), (None, "regular"), ("original",)):
         selected = [price for price in amounts if (price.tier and price.tier.tier) in tiers]
         if selected:

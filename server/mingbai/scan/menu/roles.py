@@ -24,9 +24,13 @@ Role = Literal[
 MIN_FOOD_SCORE = 0.5
 MIN_HEADING_FONT_RATIO = 1.12
 MAX_NAME_LENGTH = 16
-MIN_ITEM_NUMBER_COUNT = 3
+MIN_COLUMN_LENGTH = 3
+MAX_COLUMN_ROW_DISTANCE = 8.0
+MIN_REGULAR_SHARE = 0.6
 MAX_BARE_TO_MEDIAN_RATIO = 40
 MAX_BARE_TO_MARKED_RATIO = 4
+# A smaller bare number is a misread dot leader or ornament.
+MIN_PRICE_FONT_RATIO = 0.3
 MIN_CODE = 100
 
 BRACKET_PATTERN = re.compile(r"\([^)]*\)?")
@@ -111,7 +115,10 @@ def select_prices(segments: list[Segment], texts: dict[Segment, TextInfo]) -> li
     index = SegmentIndex(segments)
     prices = [segment for segment in segments if segment.prices]
     bare_prices = [price for price in prices if price.is_bare_number]
-    excluded = _find_item_numbers(bare_prices, index) | _find_codes(bare_prices, prices)
+    excluded = _find_non_price_columns(bare_prices, index) | _find_codes(bare_prices, prices)
+    if texts:
+        min_font_size = MIN_PRICE_FONT_RATIO * statistics.median(text.font_size for text in texts)
+        excluded.update(price for price in bare_prices if price.font_size < min_font_size)
     for segment, info in texts.items():
         following = index.find_next_in_row(segment) if info.role == "notice" else None
         if following and compute_horizontal_gap(segment, following) < segment.font_size:
@@ -134,15 +141,28 @@ def _find_codes(bare_prices: list[Segment], prices: list[Segment]) -> set[Segmen
     return {price for price in bare_prices if _get_amount(price) > max(max_amount, MIN_CODE)}
 
 
-def _find_item_numbers(bare_prices: list[Segment], index: SegmentIndex) -> set[Segment]:
-    """Return the numbers in columns that count up by one and stand before their names."""
-    item_numbers: set[Segment] = set()
-    for column in group_into_columns(bare_prices, 5):
-        steps = [_get_amount(lower) - _get_amount(upper) for upper, lower in pairwise(column)]
-        is_counting = len(column) >= MIN_ITEM_NUMBER_COUNT and steps.count(1) > 0.6 * len(steps)
-        if is_counting and sum(_precedes_name(n, index) for n in column) > len(column) / 2:
-            item_numbers.update(column)
-    return item_numbers
+def _find_non_price_columns(bare_prices: list[Segment], index: SegmentIndex) -> set[Segment]:
+    """Return the item numbers, which count up before their names, and quantity columns of 1."""
+    numbers: set[Segment] = set()
+    for column in group_into_columns(bare_prices, MAX_COLUMN_ROW_DISTANCE):
+        if len(column) < MIN_COLUMN_LENGTH:
+            continue
+        amounts = [_get_amount(number) for number in column]
+        steps = [lower - upper for upper, lower in pairwise(amounts)]
+        if steps.count(1) > MIN_REGULAR_SHARE * len(steps):
+            matches = [_precedes_name(number, index) for number in column]
+        elif amounts.count(1) > MIN_REGULAR_SHARE * len(amounts):
+            matches = [_precedes_price(number, index) for number in column]
+        else:
+            continue
+        if sum(matches) > len(column) / 2:
+            numbers.update(column)
+    return numbers
+
+
+def _precedes_price(number: Segment, index: SegmentIndex) -> bool:
+    following = index.find_next_in_row(number)
+    return following is not None and bool(following.prices)
 
 
 def _precedes_name(number: Segment, index: SegmentIndex) -> bool:

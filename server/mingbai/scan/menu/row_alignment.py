@@ -22,6 +22,9 @@ BASE_TOLERANCE = 0.7
 TOLERANCE_PER_GAP = 0.05
 OFFSET_COST = 0.25
 GAP_COST = 0.004
+# A text that touches a price is what it is for, however little it reads as a dish.
+ADJACENT_COST_FACTOR = 0.4
+MAX_ADJACENT_DISTANCE = 1.5
 INTERVENING_NAME_COST = 0.3
 OFFSET_CHANGE_COST = 0.4
 MISALIGNMENT_COST = 0.1
@@ -81,7 +84,10 @@ def _find_candidates(
         gap = max(price.left - name.right, 0) / font_size
         offset = abs(compute_row_offset(name, price)) / font_size
         tolerance = BASE_TOLERANCE + TOLERANCE_PER_GAP * gap
-        score = 1 - name_costs[name] - GAP_COST * gap - OFFSET_COST * (offset / tolerance) ** 2
+        name_cost = name_costs[name] * (
+            ADJACENT_COST_FACTOR if gap + offset < MAX_ADJACENT_DISTANCE else 1
+        )
+        score = 1 - name_cost - GAP_COST * gap - OFFSET_COST * (offset / tolerance) ** 2
         if offset > MAX_OFFSET or score <= 0:
             continue
         between = [other for other in neighbors if _is_between(other, name, price)]

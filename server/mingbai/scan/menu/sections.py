@@ -2,6 +2,7 @@
 
 import statistics
 from collections import defaultdict
+from dataclasses import replace
 
 from mingbai.scan.menu.items import Item
 from mingbai.scan.menu.reading_order import sort_sections
@@ -11,6 +12,7 @@ from mingbai.scan.menu.segments import (
     SegmentIndex,
     compute_horizontal_gap,
     group_into_columns,
+    merge_segments,
 )
 from mingbai.scan.menu.shared_prices import find_price_headings, is_price_shared
 
@@ -20,6 +22,7 @@ MIN_SECTION_DISTANCE = 2.2
 MAX_HEADING_DISTANCE = 25.0
 HORIZONTAL_DISTANCE_WEIGHT = 0.4
 UNLISTED_HEADING_FONT_RATIOS = (1.15, 2.0)
+HEADING_MARGIN = 0.4
 MAX_HEADING_LENGTH = 6
 
 
@@ -87,35 +90,50 @@ def _group_by_heading(
     names: list[Segment], headings: list[Segment]
 ) -> list[tuple[Segment | None, list[Segment]]]:
     """Return the runs of consecutive names in each column, with the heading of each run."""
-    index = SegmentIndex(headings)
+    name_index, heading_index = SegmentIndex(names), SegmentIndex(headings)
+    originals = {_move_over_block(h, name_index, heading_index): h for h in headings}
+    index = SegmentIndex(originals)
     runs: list[tuple[Segment | None, list[Segment]]] = []
     for column in group_into_columns(names, MAX_ROW_DISTANCE):
-        runs.append((_find_heading(column[0], index, None), [column[0]]))
-        for name in column[1:]:
-            heading = _find_heading(name, index, runs[-1][1][-1])
-            if heading:
-                runs.append((heading, []))
+        for previous, name in zip([None, *column], column, strict=False):
+            heading = _find_heading(name, index, previous)
+            if heading or previous is None:
+                runs.append((originals[heading] if heading else None, []))
             runs[-1][1].append(name)
     return runs
 
 
+def _move_over_block(heading: Segment, names: SegmentIndex, headings: SegmentIndex) -> Segment:
+    """Return `heading`, or a copy that spans the top of the block that it stands beside."""
+    reach = (heading.bottom - heading.top) / heading.font_size / 2 + 0.5
+    row = names.find_in_band(heading, reach, reach)
+    if not row or names.find_below(heading, reach + MIN_SECTION_DISTANCE):
+        return heading
+    first = min(row, key=lambda n: compute_horizontal_gap(n, heading) + abs(n.top - heading.top))
+    top = _find_block_top(first, names)
+    if any(
+        other.bottom > top.top for other in headings.find_in_band(heading, MAX_HEADING_DISTANCE, -1)
+    ):
+        top = first  # No gap separates the blocks, so each starts at its heading.
+    box = merge_segments([heading, *row])
+    return replace(box, top=top.top - top.font_size / 2, bottom=top.top + top.font_size / 4)
+
+
+def _find_block_top(name: Segment, names: SegmentIndex) -> Segment:
+    while above := names.find_above(name, MIN_SECTION_DISTANCE):
+        name = above
+    return name
+
+
 def _find_heading(name: Segment, index: SegmentIndex, previous: Segment | None) -> Segment | None:
     """Return the nearest heading over `name`, and under `previous` if that is given."""
-    distance = MAX_HEADING_DISTANCE
-    if previous:
-        distance = (name.center_y - previous.center_y) / name.font_size - 0.8
-    candidates = [
-        heading
-        for heading in index.find_in_band(name, distance, 0.5)
-        if heading.center_y < name.top or heading.right < name.center_x
-        if distance + 0.8 > MIN_SECTION_DISTANCE or compute_horizontal_gap(heading, name) < 0
-    ]
-    return min(
-        candidates,
-        key=lambda heading: (
-            name.center_y
-            - heading.center_y
-            + HORIZONTAL_DISTANCE_WEIGHT * max(compute_horizontal_gap(heading, name), 0)
-        ),
-        default=None,
-    )
+    top = previous.center_y if previous else name.center_y - MAX_HEADING_DISTANCE * name.font_size
+    distance = (name.center_y - top) / name.font_size
+    distances = {
+        heading: name.center_y
+        - heading.center_y
+        + HORIZONTAL_DISTANCE_WEIGHT * max(compute_horizontal_gap(heading, name), 0)
+        for heading in index.find_in_band(name, distance - HEADING_MARGIN, -HEADING_MARGIN)
+        if distance > MIN_SECTION_DISTANCE or compute_horizontal_gap(heading, name) < 0
+    }
+    return min(distances, key=distances.__getitem__, default=None)

@@ -15,7 +15,10 @@ MIN_LONE_DISH_LENGTH = 3
 
 
 def select_dish_names(
-    texts: dict[Segment, TextInfo], owners: dict[Segment, Segment], paired: set[Segment]
+    texts: dict[Segment, TextInfo],
+    owners: dict[Segment, Segment],
+    paired: set[Segment],
+    name_lists: list[list[Segment]],
 ) -> list[Segment]:
     """Return the names that have a price, and those without one that are listed like dishes."""
     priced = [text for text, info in texts.items() if text in paired and _can_be_dish(text, info)]
@@ -38,14 +41,18 @@ def select_dish_names(
         and name.text not in priced_texts
         and (_is_unmistakable(name, texts[name]) if is_price_list else name in foods)
     }
-    selected = set(anchors)
+    selected = anchors.union(*(names for names in name_lists if paired.intersection(names)))
     for names in split_into_lists(priced + unpriced):
         selected.update(_select_listed_names(names, anchors, texts))
     return [text for text in texts if text in selected]
 
 
 def _can_be_dish(text: Segment, info: TextInfo) -> bool:
-    return info.role != "fee" and has_han(text.text) and (len(text.text) > 1 or info.is_food)
+    return (
+        info.role not in ("fee", "size")
+        and has_han(text.text)
+        and (len(text.text) > 1 or info.is_food)
+    )
 
 
 def _is_unmistakable(name: Segment, info: TextInfo) -> bool:

@@ -1,9 +1,11 @@
 """Prices that are printed once for several dishes."""
 
 import re
+import statistics
 
 from mingbai.scan.menu.items import Item
-from mingbai.scan.menu.roles import TextInfo
+from mingbai.scan.menu.prices import Price
+from mingbai.scan.menu.roles import MIN_HEADING_FONT_RATIO, TextInfo
 from mingbai.scan.menu.segments import Segment, SegmentIndex, split_into_lists
 from mingbai.scan.menu.vocabulary import WORDS, build_alternation
 
@@ -20,28 +22,49 @@ def find_price_headings(
     items: list[Item], unpaired: set[Segment], texts: dict[Segment, TextInfo]
 ) -> list[Item]:
     """Return the priced headings and the lone prices that may apply to the dishes under them."""
-    set_meals = SegmentIndex(text for text in texts if _SET_MEAL_PATTERN.search(text.text))
+    unpriced_sizes = [item.name.font_size for item in items if not item.prices]
+    if len(unpriced_sizes) < MIN_SHARING_DISH_COUNT:
+        return []
+    min_font_size = MIN_HEADING_FONT_RATIO * statistics.median(unpriced_sizes)
     headings = [
         item
         for item in items
         if item.prices
-        and (texts[item.name].is_heading or item.prices[0].is_uniform)
         and not _SET_MEAL_PATTERN.search(item.name.text)
+        and (
+            texts[item.name].is_heading
+            or item.prices[0].is_uniform
+            or (item.name.font_size > min_font_size and _is_per_dish(item.prices[0]))
+        )
     ]
+    set_meals = SegmentIndex(text for text in texts if _SET_MEAL_PATTERN.search(text.text))
     return headings + [
         Item(price, prices=list(price.prices))
-        for price in unpaired
-        if not price.is_bare_number
-        and not price.prices[0].notes
-        and (price.prices[0].amount or 0) <= MAX_UNTITLED_AMOUNT
+        for price in SegmentIndex(unpaired).segments
+        if _is_per_dish(price.prices[0])
         and not set_meals.find_in_band(price, SET_MEAL_LABEL_DISTANCE, SET_MEAL_LABEL_DISTANCE)
     ]
+
+
+def _is_per_dish(price: Price) -> bool:
+    is_per_person = price.unit is not None and price.unit.unit == "person"
+    is_low = price.amount is not None and price.amount <= MAX_UNTITLED_AMOUNT
+    return price.is_marked and is_low and not is_per_person
 
 
 def is_price_shared(section: list[Item]) -> bool:
     """Return whether so few dishes of `section` have a price that its heading's price applies."""
     unpriced_count = sum(not item.prices for item in section)
     return unpriced_count >= max(MIN_SHARING_DISH_COUNT, MIN_UNPRICED_SHARE * len(section))
+
+
+def share_list_prices(dishes: dict[Segment, Item], name_lists: list[list[Segment]]) -> None:
+    """Give the price before or after a list of names to each of them."""
+    for names in name_lists:
+        items = [dishes[name] for name in names if name in dishes]
+        prices = next((item.prices for item in items if item.prices), [])
+        for item in items:
+            item.prices = item.prices or prices
 
 
 def spread_uniform_prices(items: list[Item]) -> None:

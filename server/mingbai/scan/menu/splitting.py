@@ -31,8 +31,7 @@ _SEPARATOR_PATTERN = re.compile(r"[.·]{3,}|[|;•●◆★]")
 _HEADING_COLON_PATTERN = re.compile(
     rf"(?!.*(?:{build_alternation(WORDS['description_prefix'])}|餐|[a-z\d]):)[^:]*:"
 )
-_UNIFORM_PATTERN = re.compile(build_alternation(WORDS["uniform_price"]))
-_LATIN_PHRASE_PATTERN = re.compile(r"(?<![a-z(\d])[a-z][a-z'&,. -]{3,}[a-z](?![a-z)\u3400-\u9fff])")
+_LATIN_PHRASE_PATTERN = re.compile(r"(?<![a-z(\d])[a-z][a-z'&,. -]{2,}[a-z](?![a-z)\u3400-\u9fff])")
 
 
 @dataclass(frozen=True)
@@ -104,7 +103,7 @@ def _find_name_gaps(characters: _Characters, start: int, end: int) -> list[int]:
         return []
     min_gap = MIN_NAME_GAP_IN_PITCHES * statistics.median_low(steps)
     words = characters.text[start:end].split()
-    is_word_list = all(len(word) >= 3 or word in SIZES for word in words)
+    is_word_list = all(len(word) >= (2 if len(words) > 2 else 3) or word in SIZES for word in words)
     return [
         right
         for (left, right), step in zip(pairwise(indexes), steps, strict=True)
@@ -120,8 +119,6 @@ def _split_text(characters: _Characters, start: int, end: int) -> list[Segment]:
     cuts = {start, end, *_find_name_gaps(characters, start, end)}
     cuts.update(match.end() for match in _SEPARATOR_PATTERN.finditer(text, start, end))
     cuts.update(i for m in _LATIN_PHRASE_PATTERN.finditer(text, start, end) for i in m.span())
-    if "、" in text[start:end] and _UNIFORM_PATTERN.match(text, end):
-        cuts.update(index for index in range(start, end) if text[index] == "、")
     if heading := _HEADING_COLON_PATTERN.match(text, start, end):
         cuts.add(heading.end())
     contents = (_CONTENT_PATTERN.search(text, a, b) for a, b in pairwise(sorted(cuts)))
