@@ -29,11 +29,22 @@ VALUE_SLOT_COST = 0.65
 UNTYPED_SLOT_COST = 0.1
 # Makes a slot end early where the rest of the clause has a reading of its own.
 NESTED_STATEMENT_COST = 0.5
-# Keeps a list inside the scope of its negation: 禁止吸烟、饮食 is one prohibition.
-TRAILING_FRAGMENT_COST = 0.5
+# These favor the pattern that takes in its neighbors. They keep a list inside the scope of its
+# negation (禁止吸烟、饮食) or its predicate (G1次、G3次停运).
+TRANSITION_COSTS: dict[tuple[PartOfSpeech, PartOfSpeech], float] = {
+    ("statement", "noun"): 0.5,
+    ("statement", "verb"): 0.5,
+    ("noun", "statement"): 0.3,
+    ("verb", "statement"): 0.3,
+    ("noun", "verb"): 0.2,
+    ("verb", "verb"): 0.2,
+    ("noun", "noun"): 0.05,
+}
 ROMANIZED_CHARACTER_COST = 0.7
 UNKNOWN_WORD_COST = 1.0
 UNKNOWN_CHARACTER_COST = 1.5
+# Paid for reading an unknown word as another part of speech than the tagger's.
+RETAGGING_COST = 0.3
 # Paid on each side of a boundary inside a two-character word, such as 出口 in 进出口.
 WORD_SPLIT_COST = 1.0
 MAX_PATTERN_LENGTH = 24
@@ -105,14 +116,19 @@ class ClauseParser(Generic[EntryT]):
         return WORD_SPLIT_COST * ((start in self._split_indexes) + (end in self._split_indexes))
 
     def _create_known_nodes(self, terms: TermIndex[list[Rule[EntryT]]]) -> Iterator[Node[EntryT]]:
-        for start in range(len(self._text)):
-            for match in terms.find_matches_at(self._text, start):
-                cost = TERM_COST + self._compute_split_cost(start, match.end)
-                for rule in match.value:
-                    yield Node(
-                        start, match.end, cost, rule.english, rule.part_of_speech, rule.entry
-                    )
+        indexes = range(len(self._text))
+        matches = [match for start in indexes for match in terms.find_matches_at(self._text, start)]
+        for match in matches:
+            cost = TERM_COST + self._compute_split_cost(match.start, match.end)
+            for rule in match.value:
+                yield Node(
+                    match.start, match.end, cost, rule.english, rule.part_of_speech, rule.entry
+                )
         for place in find_places(self._text):
+            # A term across the end of the name shows that the suffix is part of a common noun.
+            name_end = place.start + place.romanized_length
+            if place.romanized_length and any(m.start < name_end < m.end for m in matches):
+                continue
             cost = TERM_COST + self._compute_split_cost(place.start, place.end)
             cost += ROMANIZED_CHARACTER_COST * place.romanized_length
             yield Node(place.start, place.end, cost, place.english, is_place=True)
@@ -130,7 +146,8 @@ class ClauseParser(Generic[EntryT]):
                 end = start + len(word)
                 cost = UNKNOWN_WORD_COST + UNKNOWN_CHARACTER_COST * len(word)
                 cost += self._compute_split_cost(start, end)
-                yield Node(start, end, cost, None, "verb" if tag == "v" else "noun")
+                yield Node(start, end, cost + RETAGGING_COST * (tag == "v"), None, "noun")
+                yield Node(start, end, cost + RETAGGING_COST * (tag != "v"), None, "verb")
 
     def _add_readings(self, start: int, end: int) -> None:
         """Extend each reading that begins at `start` by a node that ends at `end`."""
@@ -151,8 +168,8 @@ class ClauseParser(Generic[EntryT]):
         self, key: tuple[int, int, str], prefix: Reading[EntryT], node: Node[EntryT]
     ) -> None:
         cost = prefix[0] + node.cost
-        if prefix[1] and prefix[1][-1].part_of_speech == "statement" != node.part_of_speech:
-            cost += TRAILING_FRAGMENT_COST
+        if prefix[1]:
+            cost += TRANSITION_COSTS.get((prefix[1][-1].part_of_speech, node.part_of_speech), 0)
         if key not in self._readings or cost < self._readings[key][0] - 1e-6:
             self._readings[key] = (cost, (*prefix[1], node))
 

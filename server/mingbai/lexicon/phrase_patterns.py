@@ -14,14 +14,18 @@ SLOT_PATTERN = re.compile(r"\{([a-z]+\d?)\}")
 
 _GROUP_PATTERN = re.compile(r"\(([^()]*)\)")
 _DEFINITE_PATTERN = re.compile(r"[A-Z][a-z]+ [A-Z0-9]|(?:the|this|your|all|floor) ")
-_DIGITS = r"\d+(?:[.,]\d+)*"
-_NUMERALS = "[零一二两三四五六七八九十百千]+"
+_DIGITS = r"\d+(?:[.,/]\d+)*"
+# One number only: 两三 is "two or three", which must not become 23.
+_NUMERALS = (
+    "(?<![一二两三四五六七八九十百千])"
+    "(?:[二三四五六七八九]?十[一二三四五六七八九]?|[一二两三四五六七八九][百千]?)"
+)
 _CLOCK = r"\d{1,2}(?::\d{2}(?::\d{2})?|[点时](?:\d{1,2}分?|半|整)?)"
 _DAY = r"(?:\d{4}年)?\d{1,2}月\d{1,2}[日号]"
-_TOKEN_START = r"(?<![A-Za-z0-9])(?<!\d[:.])"
+_TOKEN_START = r"(?<![A-Za-z0-9])(?<!\d[:./])"
 # A value slot is matched by its expression alone. Any other slot holds a nested phrase.
 VALUE_EXPRESSIONS = {
-    "n": rf"{_TOKEN_START}{_DIGITS}(?:[-~]{_DIGITS})?|(?<![一二三四五六七八九十]){_NUMERALS}",
+    "n": rf"{_TOKEN_START}{_DIGITS}(?:[-~至]{_DIGITS})?|{_NUMERALS}",
     "time": rf"{_TOKEN_START}{_CLOCK}",
     "date": rf"(?<!\d)(?:{_DAY}|\d{{4}}[-/.]\d{{1,2}}[-/.]\d{{1,2}})",
     "code": rf"{_TOKEN_START}(?![A-Za-z]{{4}})[A-Za-z0-9*]+(?:[-~/、][A-Za-z0-9]+)*",
@@ -82,7 +86,7 @@ def format_value(slot_type: str, text: str) -> str:
     """Return the English form of a value slot. Printed digits and letters never change."""
     if slot_type == "n" and not text.isascii():
         number = parse_chinese_number(text)
-        return text if number is None else f"{number:.10g}"
+        return text.replace("至", "-") if number is None else f"{number:.10g}"
     if slot_type == "time" and not text.isascii():
         hour, minute = re.split("[点时]", text.replace("半", "30").rstrip("分整"))
         return f"{hour}:{minute:0>2}"

@@ -14,7 +14,7 @@ Of two entries for the same text and part of speech, the earlier one wins.
 
 import re
 from collections import defaultdict
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Generic, Self, TypeVar
 
@@ -29,19 +29,21 @@ from mingbai.lexicon.phrase_patterns import (
     VALUE_EXPRESSIONS,
     compile_pattern,
     expand_alternatives,
-    fill_slots,
     get_slot_type,
     parse_english,
 )
+from mingbai.lexicon.phrase_writer import EnglishWriter, PhraseMatch, Translator, capitalize_first
 from mingbai.lexicon.term_index import TermIndex
-from mingbai.translation.schemas import Translation
 
-Translator = Callable[[str], Translation]
+__all__ = [
+    "Composition",
+    "PhraseComposer",
+    "PhraseEntry",
+    "PhraseMatch",
+    "Translator",
+    "capitalize_first",
+]
 
-# More words than this in sequence, with no pattern to order them, are only a gloss.
-MAX_COMPOUND_WORD_COUNT = 3
-
-NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
 _CLAUSE_DELIMITER_PATTERN = re.compile(
     r"((?:[。;!?()|·•]|(?<!\d)[,:]|[,:](?!\d)|(?<=[\u3400-\u9fff])\.)[ ]*)"
 )
@@ -70,18 +72,6 @@ class PhraseEntry(LexiconEntry):
 
 
 EntryT = TypeVar("EntryT", bound=PhraseEntry)
-
-
-@dataclass(frozen=True)
-class PhraseMatch(Generic[EntryT]):
-    entry: EntryT
-    # The matched part of the normalized line.
-    text: str
-    english: str
-    # The English of each slot, by slot name.
-    slots: Mapping[str, str]
-    # A negation precedes the match in its sentence, so the entry's usual meaning may not apply.
-    is_negated: bool
 
 
 @dataclass(frozen=True)
@@ -121,7 +111,7 @@ class PhraseComposer(Generic[EntryT]):
         `matches` and `coverage`.
         """
         normalized_text = _IGNORED_PATTERN.sub("", normalize_chinese(text)).strip()
-        writer: _EnglishWriter[EntryT] = _EnglishWriter(translate_to_english)
+        writer: EnglishWriter[EntryT] = EnglishWriter(translate_to_english)
         parts = _CLAUSE_DELIMITER_PATTERN.split(normalized_text)
         english = ""
         for clause, delimiter in zip(parts[::2], [*parts[1::2], ""], strict=True):
@@ -159,76 +149,3 @@ class PhraseComposer(Generic[EntryT]):
         )
         patterns = [pattern for pattern in expressions if pattern[0].search(clause)]
         return ClauseParser(clause, self.terms, patterns).parse_nodes()
-
-
-def capitalize_first(text: str) -> str:
-    return text[:1].upper() + text[1:]
-
-
-class _EnglishWriter(Generic[EntryT]):
-    """Renders parsed clauses and records what they matched."""
-
-    def __init__(self, translate_to_english: Translator | None) -> None:
-        self._translate_to_english = translate_to_english
-        self._clause = ""
-        self._sentence_start = 0
-        self.matches: list[PhraseMatch[EntryT]] = []
-        self.places: list[str] = []
-        self.unknown_count = 0
-        self.is_word_by_word = False
-
-    def append_clause(self, english: str, clause: str, nodes: tuple[Node[EntryT], ...]) -> str:
-        self._clause, self._sentence_start = clause, 0
-        clause_english = self._render_nodes(nodes)
-        if nodes[0].part_of_speech == "statement" and english.endswith(", "):
-            english = english.removesuffix(", ") + ". "
-        is_sentence_start = english.endswith((". ", "! ", "? "))
-        return english + (capitalize_first(clause_english) if is_sentence_start else clause_english)
-
-    def _render_nodes(self, nodes: tuple[Node[EntryT], ...]) -> str:
-        english = ""
-        word_count = 0
-        is_after_statement = False
-        for node in _merge_unknown_nodes(nodes):
-            node_english = self._render_node(node)
-            is_statement = node.part_of_speech == "statement"
-            if english and (is_statement or is_after_statement) and node_english != ",":
-                english = f"{english.rstrip(' ,')}. {capitalize_first(node_english)}"
-            else:
-                english = f"{english} {node_english}".strip()
-            is_word = has_han(self._clause[node.start : node.end]) and not is_statement
-            word_count = word_count + 1 if is_word else 0
-            self.is_word_by_word |= word_count > MAX_COMPOUND_WORD_COUNT
-            is_after_statement = is_statement
-        return english
-
-    def _render_node(self, node: Node[EntryT]) -> str:
-        text = self._clause[node.start : node.end]
-        if node.english is None:
-            self.unknown_count += len(text)
-            self.is_word_by_word = True
-            translate = self._translate_to_english
-            return translate(text).target.rstrip(".") if translate else text
-        if node.is_place:
-            self.places.append(node.english)
-        if node.entry is None:
-            return node.english
-        match_index = len(self.matches)
-        is_negated = bool(NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start))
-        slots = {name: self._render_nodes(nodes) for name, nodes in node.slots}
-        english = fill_slots(node.english, slots)
-        if node.part_of_speech == "statement":
-            english = capitalize_first(english) if has_han(text[0]) else english
-            self._sentence_start = node.end
-        self.matches.insert(match_index, PhraseMatch(node.entry, text, english, slots, is_negated))
-        return english
-
-
-def _merge_unknown_nodes(nodes: tuple[Node[EntryT], ...]) -> list[Node[EntryT]]:
-    merged: list[Node[EntryT]] = []
-    for node in nodes:
-        if merged and node.english is None and merged[-1].english is None:
-            merged[-1] = Node(merged[-1].start, node.end, 0, None)
-        else:
-            merged.append(node)
-    return merged

@@ -10,7 +10,8 @@ from rapidfuzz.distance import Hamming
 
 from mingbai.lexicon.dictionary import load_dictionary
 from mingbai.lexicon.loading import LexiconEntry, load_entries
-from mingbai.lexicon.phrases import NEGATION_PATTERN, PhraseComposer, PhraseEntry
+from mingbai.lexicon.phrase_writer import NEGATION_PATTERN
+from mingbai.lexicon.phrases import PhraseComposer, PhraseEntry
 from mingbai.scan.schemas import CardId
 
 SignCategory = Literal["danger", "disruption", "rule", "facility", "name"]

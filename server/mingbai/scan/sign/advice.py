@@ -13,11 +13,16 @@ from mingbai.scan.sign.passages import Passage
 
 MAX_TITLE_LENGTH = 48
 MAX_SUMMARY_LENGTH = 200
+MAX_GLOSS_LENGTH = 80
 MAX_QUOTED_PHRASE_COUNT = 3
 # Below this share of known characters, a term may be a coincidence inside other wording.
 MIN_TOPIC_COVERAGE = 0.3
 # A finding scores its urgency, plus this weight for the largest text on the page.
 FONT_SIZE_WEIGHT = 4.0
+# The body of a notice is more specific than a heading such as 闭馆公告.
+HEADING_PENALTY = 4.0
+MIN_DIRECTORY_FLOOR_COUNT = 2
+MIN_DIRECTORY_PASSAGE_COUNT = 6
 URGENCY_BY_CATEGORY: dict[SignCategory, float] = {
     "danger": 4.0,
     "disruption": 4.0,
@@ -34,8 +39,15 @@ PLACE_TOPIC = SignTopic(
     meaning="This sign names a street, station or place: {phrase}.",
     steps=("Compare the name with your map. Maps may write Lu for Road and Jie for Street.",),
 )
+FOOD_TOPIC = SignTopic(
+    category="name",
+    meaning="This sign names a food or drink: {phrase}.",
+    steps=("Scan the menu to see dishes and prices. Tell staff about any allergy.",),
+)
 
-_CONDITION_PATTERN = "(?:如遇|如有|如果|如因|若|一旦|即将|可能)[^,。;!]*"
+_HEADING_PATTERN = re.compile(r".{2,8}(?:公告|通知|通告|告示)")
+_FLOOR_PATTERN = re.compile(r"(?:B\d|\d{1,2}F|F\d{1,2}|[\d一二三四五六七八九十]{1,2}[楼层])")
+_CONDITION_PATTERN = "(?:如遇|如有|如果|如因|若|一旦|可能)[^,。;!]*"
 
 
 @dataclass(frozen=True)
@@ -59,7 +71,7 @@ class Finding:
 
 def list_findings(passages: Sequence[Passage]) -> list[Finding]:
     """Return the findings of `passages`, the most important first."""
-    max_font_size = max(passage.paragraph.font_size for passage in passages)
+    max_font_size = max((passage.paragraph.font_size for passage in passages), default=1)
     findings = []
     for passage in passages:
         size_score = FONT_SIZE_WEIGHT * passage.paragraph.font_size / max_font_size
@@ -70,6 +82,7 @@ def list_findings(passages: Sequence[Passage]) -> list[Finding]:
             score = (
                 URGENCY_BY_CATEGORY[topic.category] + size_score + share / 2 + bool(topic.title) / 2
             )
+            score -= HEADING_PENALTY if _HEADING_PATTERN.fullmatch(passage.text) else 0
             findings.append(Finding(topic, passage, phrase, score))
     return sorted(findings, key=lambda finding: -finding.score)
 
@@ -78,6 +91,12 @@ def build_advice(passages: Sequence[Passage], findings: Sequence[Finding]) -> Ad
     if not findings:
         return _build_fallback_advice(passages)
     main = findings[0]
+    if _is_directory(passages) and main.topic.category in ("facility", "name"):
+        return Advice(
+            title="Floor directory",
+            summary=f"This directory lists what is on each floor. {_build_summary(main, findings)}",
+            steps=("Find your floor in the list below. 1F is the ground floor.", *main.topic.steps),
+        )
     others = [
         f.topic for f in findings if f.topic.category in SECONDARY_CATEGORIES and f.topic.title
     ]
@@ -90,6 +109,11 @@ def build_advice(passages: Sequence[Passage], findings: Sequence[Finding]) -> Ad
         steps=tuple(dict.fromkeys(steps)),
         card_id=next((t.card_id for t in (main.topic, *others) if t.card_id), None),
     )
+
+
+def _is_directory(passages: Sequence[Passage]) -> bool:
+    floors = {floor[0] for passage in passages if (floor := _FLOOR_PATTERN.match(passage.text))}
+    return len(floors) >= MIN_DIRECTORY_FLOOR_COUNT and len(passages) >= MIN_DIRECTORY_PASSAGE_COUNT
 
 
 def _find_topics(passage: Passage) -> Iterator[tuple[SignTopic, str, float]]:
@@ -105,14 +129,17 @@ def _find_topics(passage: Passage) -> Iterator[tuple[SignTopic, str, float]]:
     printed_english = passage.printed_english if has_han(passage.text) else passage.text
     if topic := load_sign_lexicon().find_english_topic(printed_english):
         yield topic, printed_english, 0
+    elif passage.is_food:
+        yield FOOD_TOPIC, composition.english, 0
     elif composition.places and composition.coverage == 1 and len(composition.matches) <= 1:
         yield PLACE_TOPIC, composition.places[0], 0
 
 
 def _is_asserted(match: PhraseMatch[SignEntry], passage: Passage) -> bool:
-    """Return whether `match` is neither under a negation nor part of a condition."""
-    is_conditional = re.search(_CONDITION_PATTERN + re.escape(match.text), passage.text)
-    return not match.is_negated and not is_conditional
+    """Return whether `match` is neither negated nor a disruption that only might happen."""
+    is_disruption = match.entry.topic is not None and match.entry.topic.category == "disruption"
+    is_conditional = re.search(_CONDITION_PATTERN + re.escape(match.text[-2:]), passage.text)
+    return not match.is_negated and not (is_disruption and is_conditional)
 
 
 def _build_summary(main: Finding, findings: Sequence[Finding]) -> str:
@@ -131,10 +158,17 @@ def _build_summary(main: Finding, findings: Sequence[Finding]) -> str:
 def _build_fallback_advice(passages: Sequence[Passage]) -> Advice:
     """Quote the most prominent text without interpreting it."""
     main = max(passages, key=lambda p: (has_han(p.text), p.paragraph.font_size))
+    if main.composition.is_word_by_word and main.printed_english:
+        return Advice(
+            title=_shorten_title(main.printed_english),
+            summary=f"The English on this sign reads “{main.printed_english}”.",
+            steps=(CONFIRM_STEP,),
+        )
     if main.composition.is_word_by_word:
+        gloss = textwrap.shorten(main.english, MAX_GLOSS_LENGTH, placeholder="…")
         return Advice(
             title="Sign not understood",
-            summary="The meaning of this sign is unclear, so it is only translated word by word.",
+            summary=f"The meaning is unclear, but word by word it reads “{gloss}”.",
             steps=(
                 "Ask someone nearby if it matters. Show them this photo and use Speak.",
                 "Retake the photo if text is cut off. Fit the whole sign in the frame.",

@@ -13,8 +13,14 @@ from mingbai.scan.sign.rows import group_rows
 from mingbai.scan.sign.tickets import FLIGHT_NUMBER, TRAIN_NUMBER
 
 MIN_ROW_COUNT = 2
+MIN_HEADING_COUNT = 3
 
-_SERVICE_PATTERN = re.compile(f"(?:{TRAIN_NUMBER}|{FLIGHT_NUMBER})(?=次?(?: |$))")
+_SERVICE_PATTERN = re.compile(f"(?:{TRAIN_NUMBER}|{FLIGHT_NUMBER})次?")
+_HEADING_PATTERN = re.compile(
+    "车次|航班号|始发站?|终[到点]站|[开到]点|检票口|登机口|站台|状态|目的地"
+)
+# Seat availability tables and bus timetables have the same kind of rows.
+_OTHER_TABLE_PATTERN = re.compile("余票|票额|公交|[首末]班")
 _CLOCK_PATTERN = re.compile(r"\d{1,2}:\d{2}")
 _CELL_TEMPLATES = {
     "检票口": "Gate {}",
@@ -47,7 +53,7 @@ class BoardRow:
 
 
 def read_board_rows(lines: Sequence[TextLine], translate_to_english: Translator) -> list[BoardRow]:
-    """Return one row per train or flight, or an empty list if `lines` are not a board."""
+    """Return each row of `lines` that has a train or flight number and a time."""
     headings = [line for line in lines if line.normalized_text.startswith(tuple(_CELL_TEMPLATES))]
     board_rows = []
     for row in group_rows(lines):
@@ -57,21 +63,38 @@ def read_board_rows(lines: Sequence[TextLine], translate_to_english: Translator)
             for text in _CELL_BOUNDARY_PATTERN.split(line.normalized_text)
             if text
         ]
-        number = _SERVICE_PATTERN.match(cells[0][0]) if cells else None
+        numbers = [text for text, _ in cells if _SERVICE_PATTERN.fullmatch(text)]
+        # A terminal or a gate such as T2 looks like a train number, so the longest code is taken.
+        number = max(numbers, key=len, default=None)
         if number and any(_CLOCK_PATTERN.fullmatch(text) for text, _ in cells):
             details = (
                 _get_template(text, line, headings).format(
                     _translate_cell(text, translate_to_english)
                 )
-                for text, line in cells[1:]
+                for text, line in cells
+                if text != number
             )
-            board_rows.append(BoardRow(tuple(row), number[0], " · ".join(details)))
-    return board_rows if len(board_rows) >= MIN_ROW_COUNT else []
+            board_rows.append(BoardRow(tuple(row), number.removesuffix("次"), " · ".join(details)))
+    return board_rows
 
 
-def build_board_advice(rows: Sequence[BoardRow]) -> Advice:
-    is_rail = re.fullmatch(TRAIN_NUMBER, rows[0].service_number) is not None
+def is_board(lines: Sequence[TextLine], rows: Sequence[BoardRow]) -> bool:
+    """Return whether `lines` are a board: by its `rows`, or by its headings if none is legible."""
+    texts = [text for line in lines for text in line.normalized_text.split()]
+    if any(map(_OTHER_TABLE_PATTERN.search, texts)):
+        return False
+    return (
+        len(rows) >= MIN_ROW_COUNT
+        or len(set(filter(_HEADING_PATTERN.fullmatch, texts))) >= MIN_HEADING_COUNT
+    )
+
+
+def build_board_advice(lines: Sequence[TextLine], rows: Sequence[BoardRow]) -> Advice:
+    text = " ".join(line.normalized_text for line in lines)
+    is_rail = "车次" in text or re.search(TRAIN_NUMBER, text) is not None
     service = "train" if is_rail else "flight"
+    is_arrivals = re.search("到达|到点", text) and not re.search("开点|出发|起飞|检票|登机", text)
+    direction = "arrival" if is_arrivals else "departure"
     remarks = ""
     for status, pattern in _STATUS_PATTERNS.items():
         numbers = [
@@ -81,8 +104,8 @@ def build_board_advice(rows: Sequence[BoardRow]) -> Advice:
         ]
         remarks += f"; {status}: {', '.join(numbers)}" if numbers else ""
     return Advice(
-        title=f"{service.capitalize()} information board",
-        summary=f"This board lists {len(rows)} {service}s{remarks}.",
+        title=f"{service.capitalize()} {direction} board",
+        summary=f"This board shows {service} {direction} times{remarks}.",
         steps=(
             f"Find your {service} by its number. The destination shown may be past your stop.",
             "Go to your gate when boarding starts. It closes before the departure time.",

@@ -8,7 +8,12 @@ from mingbai.scan.labels import build_label
 from mingbai.scan.page import Page
 from mingbai.scan.schemas import Fact, Label, ScanResponse
 from mingbai.scan.sign.advice import Advice, Finding, build_advice, list_findings
-from mingbai.scan.sign.boards import BoardRow, build_board_advice, read_board_rows
+from mingbai.scan.sign.boards import (
+    BoardRow,
+    build_board_advice,
+    has_board_headings,
+    read_board_rows,
+)
 from mingbai.scan.sign.ingredients import build_ingredient_advice, find_label_cues
 from mingbai.scan.sign.passages import Passage, read_passages
 from mingbai.scan.sign.tickets import read_ticket
@@ -20,12 +25,14 @@ MAX_LABEL_COUNT = 40
 
 def interpret_sign(page: Page, context: ScanContext) -> ScanResponse:
     """Return the meaning of `page`, which has at least one line."""
-    if rows := read_board_rows(page.lines, context.translate_to_english):
-        return _interpret_board(page, rows)
+    rows = read_board_rows(page.lines, context.translate_to_english)
+    ticket = read_ticket(page.lines)
+    if rows or (has_board_headings(page.lines) and not ticket):
+        return _interpret_board(page, rows, context)
     passages = read_passages(page, context.translate_to_english)
     findings = list_findings(passages)
     labels = _build_labels(page, passages, findings)
-    if ticket := read_ticket(page.lines):
+    if ticket:
         return _build_response(page, ticket[0], labels, facts=ticket[1])
     advice = build_advice(passages, findings)
     cues = find_label_cues(passages)
@@ -38,22 +45,27 @@ def interpret_sign(page: Page, context: ScanContext) -> ScanResponse:
     return _build_response(page, advice, labels, cues=cues or [])
 
 
-def _interpret_board(page: Page, rows: Sequence[BoardRow]) -> ScanResponse:
+def _interpret_board(page: Page, rows: Sequence[BoardRow], context: ScanContext) -> ScanResponse:
     labels = [
         build_label(page, row.lines, number, f"{row.service_number} · {row.details}")
         for number, row in enumerate(rows, 1)
     ]
+    row_lines = {line for row in rows for line in row.lines}
+    remainder = replace(page, lines=tuple(line for line in page.lines if line not in row_lines))
+    passages = read_passages(remainder, context.translate_to_english)
+    labels += _build_labels(page, passages, list_findings(passages), first_number=len(rows) + 1)
     facts = [Fact(name=row.service_number, value=row.details) for row in rows]
-    return _build_response(page, build_board_advice(rows), labels, facts=facts)
+    return _build_response(page, build_board_advice(page.lines, rows), labels, facts=facts)
 
 
 def _build_labels(
-    page: Page, passages: Sequence[Passage], findings: Sequence[Finding]
+    page: Page, passages: Sequence[Passage], findings: Sequence[Finding], first_number: int = 1
 ) -> list[Label]:
     """Return labels in reading order. On a crowded page, findings and large text are kept."""
     findings_by_id = {id(finding.passage): finding for finding in reversed(findings)}
     ranking = sorted(passages, key=lambda p: (id(p) not in findings_by_id, -p.paragraph.font_size))
     labeled_ids = {id(passage) for passage in ranking[:MAX_LABEL_COUNT]}
+    labeled = [passage for passage in passages if id(passage) in labeled_ids]
     return [
         build_label(
             page,
@@ -63,7 +75,7 @@ def _build_labels(
             explanation=_build_explanation(passage, findings_by_id.get(id(passage))),
             is_word_by_word=passage.composition.is_word_by_word,
         )
-        for number, passage in enumerate((p for p in passages if id(p) in labeled_ids), 1)
+        for number, passage in enumerate(labeled, first_number)
     ]
 
 

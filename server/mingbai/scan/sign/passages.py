@@ -20,11 +20,16 @@ MAX_FRAGMENT_GAP = 3.0
 MAX_CAPTION_GAP = 1.0
 MAX_FRAGMENT_LENGTH = 6
 MIN_ISOLATED_CONFIDENCE = 0.8
+# More lines of bare numbers and codes than this are a table, which needs no translation.
+MAX_BARE_VALUE_COUNT = 8
 
 _ENGLISH_WORD_PATTERN = re.compile(r"[a-z]{3,}", re.IGNORECASE)
+# Words after the last Chinese character: a word of four letters, or a shorter one and another.
 _TRAILING_ENGLISH_PATTERN = re.compile(
-    r"(?<![\w.:/@-](?<![\u3400-\u9fff]))[A-Za-z]{4}[A-Za-z '!.,&-]*$"
+    r"(?<=[\u3400-\u9fff。!) ])(?:[A-Za-z]{4}|[A-Za-z]{2,3} [A-Za-z])[\w ':!.,&-]*$", re.ASCII
 )
+# Removing this colon lets a pattern see that a place name follows.
+_PLACE_COLON_PATTERN = re.compile(r"(下一?站|开往|终点站|前方到站)\s*:")
 
 
 @dataclass(frozen=True)
@@ -35,6 +40,7 @@ class Passage:
     printed_english: str = ""
     # The term that the paragraph was read as, if one character was misrecognized.
     corrected_text: str | None = None
+    is_food: bool = False
 
     @property
     def text(self) -> str:
@@ -60,17 +66,24 @@ def read_passages(page: Page, translate_to_english: Translator) -> list[Passage]
     paragraphs = _join_fragments(join_paragraphs(page.lines))
     passages = [translate_paragraph(paragraph, translate_to_english) for paragraph in paragraphs]
     passages = _attach_captions(passages)
-    return [passage for passage in passages if not _is_noise(passage)] or passages
+    legible = [passage for passage in passages if not _is_noise(passage)]
+    worded = [passage for passage in legible if _has_words(passage)]
+    is_table = len(legible) - len(worded) > MAX_BARE_VALUE_COUNT
+    return (worded if is_table else legible) or passages
 
 
 def translate_paragraph(paragraph: Paragraph, translate_to_english: Translator) -> Passage:
     lexicon = load_sign_lexicon()
-    text, printed_english = paragraph.normalized_text.strip(), ""
+    text = _PLACE_COLON_PATTERN.sub(r"\1", paragraph.normalized_text.strip())
+    printed_english = ""
     if has_han(text) and (caption := _TRAILING_ENGLISH_PATTERN.search(text)):
         text, printed_english = text[: caption.start()], caption[0]
     composition = lexicon.composer.compose_english(text)
     if not composition.is_word_by_word:
         return Passage(paragraph, composition, printed_english)
+    if len(text) > 1 and (food := load_dish_lexicon().translate_food(text)):
+        composition = replace(composition, english=food, coverage=1, is_word_by_word=False)
+        return Passage(paragraph, composition, printed_english, is_food=True)
     corrected_text = lexicon.correct_term(text) if composition.coverage < 1 else None
     is_name = any(m.entry.topic and m.entry.topic.category == "name" for m in composition.matches)
     translate = partial(_translate_unknown_text, translate_to_english, is_name)
@@ -155,6 +168,10 @@ def _compute_gap(first: TextLine, second: TextLine) -> float:
         second.top - first.bottom,
         0,
     )
+
+
+def _has_words(passage: Passage) -> bool:
+    return has_han(passage.text) or _ENGLISH_WORD_PATTERN.search(passage.text) is not None
 
 
 def _is_noise(passage: Passage) -> bool:

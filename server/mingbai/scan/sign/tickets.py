@@ -14,6 +14,10 @@ from mingbai.scan.sign.rows import group_rows
 TRAIN_NUMBER = r"(?<![A-Za-z0-9])[GDCZTKSYL]\d{1,4}(?![A-Za-z0-9])(?!\s*(?:号|航站楼|出口|口))"
 FLIGHT_NUMBER = r"(?<![A-Za-z0-9])(?:[A-Z]{2}|[A-Z]\d(?=\d{4})|\d[A-Z])\d{3,4}(?![A-Za-z0-9])"
 
+# A notice may name a train with its time and gate, but only a ticket has several of these.
+_TICKET_ONLY_FIELDS = {"Car", "Seat", "Berth", "Class", "Fare"}
+MIN_TICKET_FIELD_COUNT = 2
+
 _CLOCK = r"\d{1,2}:\d{2}"
 _GATE = r"[A-Z]?\d{1,3}[A-Z]?(?:[-/、]?[A-Z]?\d{0,3}[A-Z]?)?"
 _SEAT_CLASS = "商务座|[特一二]等[座卧]|[硬软动][座卧]|无座"
@@ -36,7 +40,6 @@ _FLIGHT_FIELDS = {
     "Gate": rf"登机口(?:[ :/]*(?i:gate))?[ :]*({_GATE})",
     "Seat": r"座位号?[A-Za-z :/.]*(\d{1,2}[A-L])",
 }
-_TRAIN_TICKET_PATTERN = re.compile(rf"\d\s*车\s*\d{{1,3}}[A-F]?\s*[号座]|{_SEAT_CLASS}|限乘当日")
 _BOARDING_PASS_PATTERN = re.compile(r"(?i)登机牌|boarding ?pass")
 _FIELD_NAME_PATTERN = re.compile("(?:登机时间|登机口|座位号?)[A-Za-z :/.]*")
 
@@ -49,8 +52,9 @@ def read_ticket(lines: Sequence[TextLine]) -> tuple[Advice, list[Fact]] | None:
     if _BOARDING_PASS_PATTERN.search(text) and re.search(FLIGHT_NUMBER, text):
         values = _read_fields(text, _FLIGHT_FIELDS)
         return _build_flight_advice(values), _convert_to_facts(values)
-    if _TRAIN_TICKET_PATTERN.search(text) and len(set(re.findall(TRAIN_NUMBER, text))) == 1:
-        values = _read_fields(text, _TRAIN_FIELDS)
+    values = _read_fields(text, _TRAIN_FIELDS)
+    has_one_train = len(set(re.findall(TRAIN_NUMBER, text))) == 1
+    if has_one_train and len(values.keys() & _TICKET_ONLY_FIELDS) >= MIN_TICKET_FIELD_COUNT:
         values = {"Train": values["Train"], **_read_stations(row_texts), **values}
         return _build_train_advice(values), _convert_to_facts(values)
     return None

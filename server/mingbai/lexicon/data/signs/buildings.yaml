@@ -52,6 +52,10 @@
     (请|)(按|按键|按钮|按此)开门|(开门|出门)(按钮|开关|请按): Press to open the door.
     (请|)刷卡(进入|开门|进门|出入): Tap your card to enter.
     (请|)敲门: Please knock.
+    推(开|门): Push to open.
+    拉(开|门): Pull to open.
+    此门(不通|不开|已关|已封|关闭|停用): This door is closed.
+    (请|)(勿|不要)(推|拉)(门|): Do not push or pull.
     门禁: access control
 
 - topic:
@@ -74,12 +78,17 @@
     category: rule
     meaning: "This is a restroom notice: {phrase}."
     steps:
-      - Put used paper in the bin if there is one beside the toilet.
+      - Follow it to keep the restroom clean. If there is a bin beside the toilet, used paper goes there.
   terms:
     (便后|用后)(请|)冲(水|洗|厕)|请冲水: Flush after use.
     (请勿|不要|禁止)(将|把)(手纸|厕纸|卫生纸|纸巾|杂物)(扔|丢|投)(入|进)(马桶|便池)(内|中|): Do not put paper or objects in the toilet.
     (请将|)(手纸|厕纸|卫生纸)(请|)(扔|丢|投|放|)(入|进)(纸篓|篓|垃圾桶): Put toilet paper in the bin.
-    向前一小步: Step closer.
+    (向前|上前|前进)一小步: Step closer to the urinal.
+    贴近(文明|方便)|靠近(文明|方便): Step closer to the urinal.
+    来也匆匆: You come in a rush.
+    去也冲冲: Flush before you go.
+    (感应|自动)(冲水|出水): Automatic water sensor.
+    (请勿|禁止)(踩踏|蹲在|站在)(马桶|坐便器)(上|): Do not stand on the toilet.
     文明一大步: Keep it clean.
 
 - topic:
@@ -114,6 +123,11 @@
     无障碍电梯: accessible elevator
     (自动|电动|)扶梯: escalator
     楼梯(间|口|)|步梯|步行梯: stairs
+    (乘梯|电梯使用|电梯安全|安全乘梯)(须知|注意事项): elevator safety instructions
+    (限载|限乘|载客|准乘){n}人: Maximum {n} people.
+    (只|仅)停{noun}: Stops only at {noun}.
+    单(层|数层)(停靠|): odd floors
+    双(层|数层)(停靠|): even floors
 
 - topic:
     category: facility
@@ -134,6 +148,13 @@
     公用电话: public phone
     自动(售货|贩卖)机: vending machine
     (祈祷|礼拜)室: prayer room
+    (衣帽|存衣)(间|处): coat check
+    (儿童|)(游乐|游戏|娱乐)(区|室): play area
+    (快递|取件|外卖)(自提柜|存放处|自提点): parcel pickup
+    (自助|)(查询|服务)(机|终端)|自助服务区: self-service terminal
+    (雨伞|爱心伞)(架|存放处|): umbrellas
+    吸烟亭: smoking shelter
+    洗手(池|台|处): sinks
     意见箱: suggestion box
     信箱|邮箱|信报箱|邮筒: mailbox
     (公告|宣传|通知|信息|公示)栏: notice board
@@ -147,6 +168,7 @@
   terms:
     "{noun}(暂停|停止|暂不能|暂时停止)(使用|服务)|{noun}停用": "{noun} out of service."
     "{noun}(正在维修|维修中|正在检修|检修中|维护中|已坏|已损坏)": "{noun} under repair."
+    "{noun}(因|由于){noun2}(原因|)(暂停使用|停止使用|停用|暂停服务)|{noun}{noun2}中暂停使用": "{noun} out of service due to {noun2}."
     (暂停|停止|暂不能|暂时停止)(使用|服务|办理)|停用: Out of service.
     正在(维修|检修|维护)|(维修|检修|维护)中: Under repair.
     停水: Water supply cut off.
@@ -173,6 +195,12 @@
     (操作|工作)间: workroom
     厨房|后厨: kitchen
     值班室: duty room
+    (电梯|通信|电信|网络|计算机)机房: equipment room
+    (电气|电表|水表|燃气表|阀门)(间|室|井): meter and utility room
+    变压器室: transformer room
+    (垃圾|污物|污洗)(间|室): waste room
+    (员工|职工)(休息室|更衣室): staff room
+    布草间: linen room
 
 - topic:
     category: name
@@ -202,6 +230,13 @@
     物业(管理|服务|)(处|中心|部|): property management
     管理(处|办公室|中心): management office
     办事处: branch office
+    (董事长|总裁|总监|主管)(室|办公室): executive office
+    秘书(室|处): secretary's office
+    (工程|项目|业务|采购|生产|运营)部: business department
+    党(委|支部|总支)(办公室|): Communist Party office
+    工会: labor union
+    (电话|视频)会议室: conference call room
+    (面试|谈话)室: interview room
 
 - topic:
     category: name
@@ -230,6 +265,14 @@
     教务处: academic affairs office
     研究生院: graduate school
     礼堂: auditorium
+    (教师|教授|导师)(办公室|休息室): faculty room
+    教研室: teaching and research office
+    (计算|网络|信息)中心: computing center
+    (学生|大学生)(活动中心|会): student center
+    招生(办|办公室): admissions office
+    操场|运动场: sports field
+    (篮球|网球|足球|羽毛球|乒乓球)(场|馆|室): ball court
+    "{noun}系": department of {noun}
     清华大学: Tsinghua University
     北京大学: Peking University
     培训(学校|机构)|驾校: training school
@@ -347,3 +390,39 @@
     中华人民共和国: People's Republic of China
     亚洲: Asia
     世界: world
+    电子工程: electronic engineering
+    信息技术: information technology
+    人工智能: artificial intelligence
+    智能: smart
+    数据: data
+    能源: energy
+    资源: resources
+    质量: quality
+    检测|测试: testing
+    仪器: instruments
+    制造: manufacturing
+    实业: industries
+    控股: holdings
+    顾问|咨询公司: consulting
+    法律: law
+    会计: accounting
+    历史: history
+    文学: literature
+    语言: language
+    英语: English
+    音乐: music
+    舞蹈: dance
+    美术: fine arts
+    医学: medicine
+    地质: geology
+    林业: forestry
+    民族: ethnic
+    青年: youth
+    少儿: children's
+    妇女: women
+    职工: employees
+    中央: central
+    东方: Oriental
+    联合: united
+    现代: modern
+    天地|大世界: world

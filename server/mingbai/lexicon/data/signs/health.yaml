@@ -51,6 +51,49 @@
     超声(科|室)|B超(室|): ultrasound
     体检(中心|): health checkups
     取药(处|窗口): medicine pickup
+    心(血管|脏|)内科|心脏科|心血管科: cardiology
+    心(脏|血管|脏血管|胸)外科: heart surgery
+    神经(内|)科: neurology
+    神经外科|脑外科: neurosurgery
+    消化(内|)科: gastroenterology
+    呼吸(内|)科: respiratory medicine
+    内分泌(科|): endocrinology
+    肾(内|病|脏)科: kidney medicine
+    血液(内|)科: hematology
+    风湿(免疫|)科: rheumatology
+    肿瘤(内|外|)科: oncology
+    (感染|传染)(病|)科: infectious diseases
+    泌尿(外|)科: urology
+    男科: men's health
+    普(通|)外科: general surgery
+    胸外科: thoracic surgery
+    整形(外|)科: plastic surgery
+    烧伤科: burns unit
+    肛肠科: colorectal clinic
+    麻醉科: anesthesiology
+    康复(医学|)(科|中心): rehabilitation
+    (精神|心理)(科|门诊|咨询): mental health clinic
+    中医(科|门诊|): traditional Chinese medicine
+    针灸(科|): acupuncture
+    全科(医学|)(科|门诊|): general practice
+    营养科: nutrition clinic
+    病理科: pathology
+    药剂科|药学部: hospital pharmacy
+    变态反应科|过敏(科|门诊): allergy clinic
+    重症(监护|医学)(室|科|病房): intensive care
+    (特需|专家)门诊: specialist clinic
+    (治疗|处置)(室|区|中心): treatment room
+    换药室: wound dressing room
+    (观察|留观)室: observation room
+    心电图(室|): ECG
+    (胃|肠|内)镜(室|中心|): endoscopy
+    (核磁|磁)共振(室|): MRI
+    (预防|疫苗)接种(门诊|室|): vaccinations
+    (出|入|出入)院(处|办理|手续|结算): admission and discharge
+    (报告|化验单)(领取|打印)(处|): test results
+    划价(处|): prescription pricing
+    (科室|楼层科室)(分布|索引|导引)(图|): hospital floor directory
+    探视时间: visiting hours
 
 - topic:
     category: name
@@ -101,13 +144,14 @@
     禁忌(症|): do not use if
     "{noun}禁用": Must not be used by {noun}.
     "{noun}慎用": Use with caution in {noun}.
+    (请|)(将本品|将药品|)(放在|置于)儿童不(能|易)(接触|触及)的地方: Keep out of reach of children.
     国药准字: drug approval number
 
 - terms:
     对{noun}过敏(者|的人): people allergic to {noun}
     过敏(者|体质者): people with allergies
     过敏: allergy
-    本品: this product
+    本(产|)品: this product
     患者|病人: patients
     哺乳期(妇女|): breastfeeding women
     婴幼儿|婴儿: infants
@@ -140,6 +184,7 @@
     缓释: extended-release
     颗粒: granules
     "{n}片": "{n} tablets"
+    "{n}次": "{n} times"
     "{n}粒": "{n} capsules"
     "{n}毫克": "{n} mg"
     "{n}毫升": "{n} ml"
@@ -183,9 +228,17 @@
     (全脂|脱脂|)(乳|奶)粉: milk powder
     乳制品|奶制品: dairy products
     坚果: tree nuts
-    花生(仁|): peanuts
-    大豆: soybeans
-    芝麻: sesame
-    鸡蛋|蛋类: egg
     甲壳(类|纲类)(动物|): crustaceans
-    水: water
+    临床: clinical
+    专科: specialist
+    检查: examination
+    治疗: treatment
+    手术: surgery
+    护理: nursing
+    注射: injection
+    血压: blood pressure
+    心脏: heart
+    血管: blood vessels
+    糖尿病: diabetes
+    救护车: ambulance
+    科: department

@@ -30,6 +30,12 @@
     (干粉|手提式|二氧化碳|)灭火器(箱|放置点|存放处|): fire extinguisher
     消防(水带|软管|卷盘|软管卷盘): fire hose
     消防(器材|设施|设备|箱): firefighting equipment
+    消防(设施|器材)(严禁|禁止|请勿)(挪用|遮挡|圈占): Do not move or block firefighting equipment.
+    灭火器使用(方法|说明): how to use the fire extinguisher
+    (火警|火灾)(时|)(请|)(按下|击碎玻璃): In case of fire, break the glass or press.
+    消防(水池|水源|水箱|取水口): firefighting water supply
+    (自动|)喷(淋|水灭火)(系统|): fire sprinklers
+    (烟感|烟雾)(报警|探测)器: smoke detector
     (火警|火灾|消防|手动|手动火灾)(报警|警报)(按钮|器|装置|): fire alarm
     火警(电话|): fire emergency number
     消防电话: fire phone
@@ -197,10 +203,24 @@
     (当心|小心)中毒|有毒|剧毒: "Caution: poison."
     小心轻放|易碎(物品|品|): "Fragile: handle with care."
     (禁止|严禁|请勿)(攀爬|攀登|翻越): No climbing.
-    (禁止|严禁|请勿)(倚靠|依靠)(车门|屏蔽门|): Do not lean on it.
+    (禁止|严禁|请勿)(倚靠|依靠): Do not lean here.
+    (禁止|严禁|请勿)(倚靠|依靠)(车门|屏蔽门|站台门): Do not lean on the doors.
     (禁止|严禁|请勿)靠近: Keep away.
     (禁止|严禁|请勿)跳下(站台|): Do not jump onto the tracks.
     (禁止|严禁|请勿)(扒门|强行上下车|抢上抢下): Do not force the doors.
+    (灯闪|铃响|灯闪铃响)(时|)(请勿|禁止|勿)上下车: Do not get on or off when the alarm sounds.
+    (禁止|严禁|请勿)(进入|跳入|翻入)轨道(区|区域|)|(禁止|严禁|请勿)(穿越|横越|跨越)(铁路|股道|线路|轨道): Keep off the tracks.
+    (请勿|禁止|严禁)(手扶|扶|触摸)车门: Keep your hands off the doors.
+    (请勿|禁止|严禁)(将|)(头|手|头手)伸出(窗外|扶梯外|): Do not lean out.
+    (禁止|严禁|请勿)高空抛物: Do not throw things from windows.
+    (当心|小心|注意)(机械伤人|伤手|压手): "Caution: machinery can injure hands."
+    (当心|小心)(腐蚀|化学品): "Caution: corrosive chemicals."
+    (当心|小心|注意)(激光|磁场): "Caution: laser or magnetic field."
+    (当心|小心)感染|生物危害: "Caution: biohazard."
+    (当心|小心|注意)(坑洞|塌方|滑坡): "Caution: unstable ground."
+    (当心|小心|注意)(碰撞|撞伤): "Caution: risk of collision."
+    (当心|小心|注意)(有蛇|蛇虫|毒蛇|野生动物): Beware of snakes and wild animals.
+    注意通风: Keep ventilated.
 
 - topic:
     category: danger
@@ -286,11 +306,31 @@
     (请|)靠右(站立|行走|通行|行): Keep right.
     (请|)(关闭手机|将手机调至静音|将手机静音): Silence your phone.
     (请|)(自觉|依次|有序)排队: Please wait in line.
-    (请|)在(一米|黄|安全|白|黄色安全|白色安全)线(外|以外|后|以内|内)(排队|)(等候|候车): Wait behind the line.
+    (请|)在(一米|安全|白|白色安全)线(外|以外|后|以内|内)(排队|)(等候|候车): Wait behind the line.
+    (请|)在此(处|)(排队|等候|排队等候|候车|排队候车): Wait in line here.
+    (请|)(站|)在(黄|黄色安全)线(外|以外|后|以内|内)(排队|)(等候|候车): Wait behind the yellow line.
     先下后上: Let passengers off first.
     (儿童|小孩)(须|需|必须)(由|有)(成人|家长)(陪同|陪伴|看护): Children must be with an adult.
     (来访|访客|来客|外来人员)(请|)登记: Visitors must sign in.
     (请|)出示证件: Show your ID.
+    (请|)(出示|佩戴)(工作证|胸卡|工牌|学生证): Show your pass.
+    (禁止|严禁|请勿)(使用手机|打手机|接打电话|拨打手机): No cell phones.
+    (禁止|严禁|请勿)(张贴|乱贴)(广告|小广告|): Post no bills.
+    (禁止|严禁|请勿)(堆放|堆积)(杂物|物品|): Do not store things here.
+    (禁止|严禁|请勿)(摆摊|摆摊设点|占道经营): No street vending.
+    (禁止|严禁|请勿)(随地|)(大小便|小便): No urinating.
+    (禁止|严禁|请勿)(轮滑|滑板|滑旱冰): No skating.
+    (禁止|严禁|请勿)(骑车|骑行): No cycling.
+    (禁止|严禁|请勿)(停留|逗留): Do not stop or linger here.
+    (谢绝|禁止)推销: No soliciting.
+    (小草|青草|芳草)(青青|依依|有生命|也有生命)|(足|脚)下留(情|青): Keep off the grass.
+    手下留情: Leave the plants alone.
+    (请|)(轻声|小声)(说话|交谈|细语)|(请|)(轻声慢步|轻关轻开): "Keep quiet: speak softly."
+    (请|)(用后|使用后|)(放回原处|归位): Put it back after use.
+    (请|)(将|把|)垃圾(请|)(入箱|入桶|带走|扔进垃圾桶|放入垃圾箱): Put trash in the bin or take it with you.
+    (请|)(看管|照看|看护|照顾)好(您的|)(小孩|孩子|儿童|老人和小孩): Look after your children.
+    (请|)左行右立: Stand on the right, walk on the left.
+    衣冠不整(者|)(谢绝|请勿|禁止)入内: No entry without proper dress.
 
 - topic:
     category: rule
@@ -311,6 +351,28 @@
       - Carry on as normal. The sign only tells you about the cameras.
   terms:
     (您已进入|)(24小时|)(视频|电子|图像|)(监控|采集)(区域|区|范围|中)|内有监控|(视频|电子)监控: "Video surveillance area: security cameras in use."
+    (此处|本区域|本店|店内)(有|设有|装有)(监控|摄像头): Security cameras in use.
+
+- topic:
+    category: name
+    title: Public slogan
+    meaning: "This is a public slogan, not an instruction for visitors: {phrase}."
+    steps:
+      - Carry on. It asks nothing specific of you.
+  terms:
+    社会主义核心价值观: core socialist values
+    (创建|共建|争创|建设)(全国|)文明(城市|城区|社区|校园): Build a civilized city.
+    讲文明: Be civil.
+    树新风: Foster good habits.
+    文明(出行|乘车|旅游|交通): Travel considerately.
+    为人民服务: Serve the people.
+    中国梦: the Chinese Dream
+    安全生产: workplace safety
+    预防为主: Prevention comes first.
+    (关爱|珍爱|珍惜)生命: Cherish life.
+    从我做起: It starts with me.
+    (高高兴兴|平平安安)(上班|回家|出门)(来|去|): Get there and home safely.
+    绿色出行|低碳(生活|出行): Go green.
 
 - terms:
     吸烟|抽烟: to smoke
@@ -329,6 +391,7 @@
     灭火: to put out a fire
     击碎|敲碎|打碎: to break
     消防: fire safety
+    消防安全: fire safety
     防火: fire prevention
     火灾: fire
     地震: earthquake

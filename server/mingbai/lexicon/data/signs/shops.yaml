@@ -31,6 +31,14 @@
     (自动|自助)(取款|柜员|存取款|提款)机|取款机|存取款一体机: ATM
     (外币|货币)兑换(处|点|): currency exchange
     储蓄所: savings bank
+    (个人|对私)业务: personal banking
+    (公司|对公)业务: business banking
+    (贵宾|财富)(理财|管理)中心: wealth management center
+    (请|)插(入|)(银行|)卡: Insert your card.
+    (请|)输入密码: Enter your PIN.
+    (出钞|取款|存款|入钞)口: cash slot
+    (凭条|回单)(口|出口|): receipt slot
+    (请|)(注意|)(遮挡|保护)(好|)(您的|)密码: Shield your PIN.
     支行|分行|分理处: bank branch
 
 - topic:
@@ -48,8 +56,9 @@
     自助餐(厅|): buffet restaurant
     茶餐厅: Hong Kong-style cafe
     食堂: cafeteria
-    美食(城|广场|街): food court
-    小吃(店|街|城|): snack shop
+    美食(城|广场): food court
+    (美食|小吃|餐饮)(街|一条街): food street
+    小吃(店|城|): snack shop
     面馆|面庄: noodle restaurant
     火锅(店|城|): hot pot restaurant
     烧烤(店|城)|烤肉(店|)|烤串: barbecue restaurant
@@ -81,6 +90,16 @@
     全聚德: Quanjude roast duck
     蜜雪冰城: Mixue ice cream and tea
     沙县小吃: Shaxian snacks
+    (麻辣烫|串串香)(店|): spicy hot pot skewers
+    拉面(馆|店|): hand-pulled noodles
+    米(线|粉)(店|馆): rice noodle shop
+    (海鲜|)(大排档|排档): open-air restaurant
+    (比萨|披萨)(店|): pizza
+    寿司(店|): sushi
+    炸鸡(店|): fried chicken
+    熟食(店|)|卤味: deli
+    吉野家: Yoshinoya
+    永和(大王|豆浆): Yonghe fast food
 
 - topic:
     category: name
@@ -103,6 +122,7 @@
     商场|商城|购物(中心|广场): shopping mall
     百货(商场|大楼|商店|公司|): department store
     专卖(店|): specialty store
+    专营店: authorized store
     旗舰店: flagship store
     连锁(店|): chain store
     分店: branch store
@@ -138,6 +158,15 @@
     罗森: Lawson
     苏宁(电器|易购): Suning electronics
     国美(电器|): Gome electronics
+    (母婴|孕婴)(店|用品): baby store
+    (体育|运动|户外)用品(店|): sporting goods
+    宠物(店|用品|医院): pet store
+    (副食|食品|粮油)(店|商店|品): grocery store
+    (古玩|古董)(城|市场|店|): antiques
+    (琴|乐器)(行|店): musical instruments
+    (自行|电动|)车行: bicycle and scooter shop
+    手机(店|卖场|城|广场): phone store
+    商业(街|中心|广场): shopping area
 
 - topic:
     category: name
@@ -198,6 +227,11 @@
   terms:
     收银(台|处|)|收款(台|处)|(结账|付款|缴费|收费)(处|台|窗口): cashier (checkout)
     自助(收银|结账|缴费)(机|区|): self-checkout
+    (无|未)购物(通道|出口): exit without a purchase
+    (只|仅)(收|限|支持)现金: Cash only.
+    (不收|不接受|不支持)现金: Cash not accepted.
+    (可|欢迎|支持)(刷卡|使用银行卡): Bank cards accepted.
+    (不能|不可|不支持)刷卡: Cards not accepted.
     (请|)扫码(支付|付款|缴费): Scan the QR code to pay.
 
 - topic:
@@ -217,7 +251,20 @@
     steps:
       - Confirm the final price before you pay. 8折 means that you pay 80%, not that you get 80% off.
   terms:
-    (全场|低至|){n}折(起|优惠|): "discount: pay {n} tenths of the price"
+    (全场|)1折: 90% off
+    (全场|)2折: 80% off
+    (全场|)(3|三)折: 70% off
+    (全场|)(4|四)折: 60% off
+    (全场|)(5|五)折: 50% off
+    (全场|)(6|六)折: 40% off
+    (全场|)(7|七)折: 30% off
+    (全场|)(8|八)折: 20% off
+    (全场|)(9|九)折: 10% off
+    (全场|)(7.5|75|七五)折: 25% off
+    (全场|)(8.5|85|八五)折: 15% off
+    (全场|)(8.8|88|八八)折: 12% off
+    (全场|)(9.5|95|九五)折: 5% off
+    "{n}折": discount (pay {n} tenths of the price)
     满{n}(元|)减{n2}(元|): "{n2} yuan off when you spend {n}"
     买一(送|赠)一: Buy one, get one free.
     (第二件|第二杯)半价: Second one half price.
@@ -268,14 +315,16 @@
   terms:
     "{noun}(暂停|停止|暂不|不对外|暂不对外|暂停对外)(营业|开放)": "{noun} closed."
     "{noun}(临时|暂时|已|将|)(关闭|封闭|闭馆|闭园|停业|歇业|闭店)": "{noun} closed."
+    "{noun}(因|由于){noun2}(原因|需要|影响|)(临时|暂时|)(关闭|封闭|闭馆|闭园|停业|暂停营业|暂停开放)": "{noun} closed due to {noun2}."
     (暂停|暂不|暂不对外|暂停对外)(营业|开放)|(临时|暂时)(关闭|封闭|闭馆|闭园|停业): Temporarily closed.
     停止(营业|开放)|(已|)(关闭|封闭|闭馆|闭园|停业|歇业|闭店|打烊)|休息中: Closed.
     (不对外|未)开放: Not open to the public.
-    (内部|店面|正在)装修|装修中: Closed for renovation.
+    (正在|停业)装修|装修(中|停业): Closed for renovation.
 
 - terms:
     (恢复|重新)(开放|营业): reopens
     本店: this shop
+    (内部|店面)装修: renovation
     商品|产品: goods
     会员: members
     发票: invoice
@@ -362,3 +411,37 @@
     取号: to take a number
     结账|买单: to pay the bill
     用餐|就餐: to dine
+    购物(车|篮): shopping carts
+    购物袋|塑料袋: shopping bags
+    称重(处|台): weighing counter
+    (最低|低)消(费|): minimum spend
+    等位(区|): waiting for a table
+    (请|)(取号|排队)(等位|等候叫号): Take a number and wait.
+    (自助|)调料(区|台): sauce bar
+    餐具: tableware
+    酒水: drinks and alcohol
+    啤酒: beer
+    白酒: baijiu liquor
+    香烟|烟草|卷烟: tobacco
+    (不向|禁止向)未成年人(出售|销售|售)(烟酒|烟|酒): No sales of tobacco or alcohol to minors.
+    饺子|水饺: dumplings
+    面食|面条: noodles
+    牛肉: beef
+    羊肉: lamb
+    烤鸭: roast duck
+    烤鱼: grilled fish
+    冰淇淋|冰激凌: ice cream
+    果汁: juice
+    牛奶|酸奶|乳业: dairy
+    婚纱|婚庆: weddings
+    (窗帘|布艺|家纺): home textiles
+    灯(具|饰): lighting
+    (门窗|陶瓷|瓷砖|卫浴): home fittings
+    轮胎: tires
+    刻章: seal engraving
+    (印刷|喷绘): printing
+    (充值卡|电话卡|手机卡): phone cards
+    (公话|话吧): call shop
+    台球: billiards
+    棋牌(室|): card and mahjong room
+    瑜伽: yoga

@@ -29,6 +29,10 @@
     车位已满: Parking lot full.
     停车收费|收费停车: paid parking
     免费停车: free parking
+    停车(入口|进口): parking entrance
+    停车(取卡|领卡): Stop and take a parking ticket.
+    停车(缴费|交费): Pay for parking here.
+    内部(停车场|车位): private parking
     (自行车|非机动车)(停放处|停车处|停放区|存放处|停放点|停车区)|存车处: bicycle parking
     (专用|私家|私人|固定)车位: reserved parking space
     充电(桩|站): charging station
@@ -74,6 +78,20 @@
     收费站: toll station
     服务区: service area
     (下车|请下车)推行: Get off and walk your bike.
+    (机动车|车辆)(入口|进口): vehicle entrance
+    (机动车|车辆)出口: vehicle exit
+    (行人|车辆)(靠右|靠边)(行走|行驶|通行|): Keep to the side.
+    (各行其道|按道行驶): Stay in your lane.
+    (请|)走(人行横道|斑马线): Use the pedestrian crossing.
+    (禁止|严禁|请勿|不)闯红灯: Do not cross on a red light.
+    (红灯停|绿灯行): Obey the traffic lights.
+    (左转|直行)(弯|)待(转|行)区: waiting area for turning traffic
+    允许掉头: U-turn allowed.
+    (前方|)(道路|车道)变窄: Road narrows.
+    减速带: speed bump
+    (限时|临时)停车: short-stay parking
+    (请|)(按位|入位|有序|规范)(停车|停放): Park inside the marked spaces.
+    (请|)(锁好|关好)(车门|门窗|车门车窗): Lock up before you leave.
 
 - topic:
     category: disruption
@@ -186,3 +204,4 @@
     环保|环境保护: environmental protection
     环境: environment
     绿色: green
+    车棚: bike shed

@@ -18,6 +18,7 @@
     (检票口|登机口)由{code}(号|)(变更|更改|调整|改)(为|至|到){code2}(号|): Gate changed from {code} to {code2}.
     "{noun}(检票口|登机口)由{code}(号|)(变更|更改|调整|改)(为|至|到){code2}(号|)": "{noun}: gate changed from {code} to {code2}."
     (检票口|登机口)(变更|更改|调整): Gate changed.
+    "{noun}(改在|改至|改到|改为|调整至|调整到){code}(号|)(检票口|登机口)(检票|登机|)": "{noun}: gate changed to {code}."
     站台(变更|更改|调整): Platform changed.
 
 - topic:
@@ -29,11 +30,13 @@
       - Check the number against your ticket. Stay near the gate, as the delay can shrink.
       - Ask staff to rebook (改签) if you will miss a connection.
   terms:
-    (预计|)(晚点|延误)(约|大约|){noun}: Delayed by about {noun}.
+    (预计|)(晚点|延误)(约|大约){noun}: Delayed by about {noun}.
+    (预计|)(晚点|延误){noun}: Delayed by {noun}.
     "{noun}(预计|)(晚点|延误)(约|大约){noun2}": "{noun} delayed by about {noun2}."
     "{noun}(预计|)(晚点|延误){noun2}": "{noun} delayed by {noun2}."
     "{noun}(晚点|延误)(运行|)": "{noun} delayed."
     晚点|延误: Delayed.
+    "{noun}(因|由于){noun2}(原因|影响|)(晚点|延误)": "{noun} delayed due to {noun2}."
     晚点未定|(晚点|延误|起飞)时间(待定|未定): Delayed, with no new time yet.
 
 - topic:
@@ -49,6 +52,7 @@
     "{noun}(取消|已取消)": "{noun} canceled."
     停运|停开|停航|停驶|临时停运|暂停运营|暂停运行: Service canceled or suspended.
     取消|已取消: Canceled.
+    "{noun}(因|由于){noun2}(原因|影响|)(停运|停开|停航|取消|暂停运营)": "{noun} canceled due to {noun2}."
 
 - topic:
     category: disruption
@@ -113,6 +117,7 @@
       - Ask staff which one is nearest to your destination.
   terms:
     "{code}(号|)(出口|口|出入口|出站口)(临时|暂时|已|)(关闭|封闭|暂停使用|停用)": Exit {code} is closed.
+    "{code}(号|)(出口|口|出入口|出站口)(因|由于){noun}(原因|需要|)(临时|暂时|)(关闭|封闭|暂停使用)": Exit {code} is closed due to {noun}.
     (本|此|该|)(出口|出入口|出站口)(临时|暂时|已|)(关闭|封闭|暂停使用|停用): This exit is closed.
     (本|此|该|)(入口|进站口)(临时|暂时|已|)(关闭|封闭|暂停使用|停用): This entrance is closed.
 
@@ -152,6 +157,70 @@
     运营时间: operating hours
 
 - topic:
+    category: facility
+    title: Timetable
+    meaning: This is a timetable (schedule) of departure times.
+    steps:
+      - Check the direction and the day first. Weekdays (工作日) and weekends often differ.
+      - Read the times on the 24-hour clock. Many timetables list the hour, then its minutes.
+  terms:
+    (列车|运行|发车|班车|班次|)(时刻|时间)表: timetable
+    发车间隔|行车间隔: time between departures
+
+- topic:
+    category: facility
+    title: Seats available
+    meaning: This shows how many tickets are still available on each train.
+    card_id: help-book-with-passport
+    steps:
+      - Find your date and train. A number is the tickets left; 无 or 0 means sold out.
+      - Buy at the ticket window with your passport.
+  terms:
+    余票(信息|查询|)|剩余(车票|票额|座位)|票额(信息|): remaining tickets
+    无票: no tickets left
+    有票: tickets available
+
+- topic:
+    category: facility
+    meaning: "This is information for passengers on board or on the platform: {phrase}."
+    steps:
+      - Check the next stop and the direction against your route.
+  terms:
+    (本|此|这)侧(车门|)(开门|开启|打开|下车)|(将|)(开启|打开)本侧(车|)门: Doors open on this side.
+    (对|另一)侧(车门|)(开门|开启|打开|下车): Doors open on the other side.
+    (左侧|左边)(车门|)(将会|将|)(开门|开启|打开|下车)|(将|)(开启|打开)(左侧|左边)(车|)门: Doors open on the left.
+    (右侧|右边)(车门|)(将会|将|)(开门|开启|打开|下车)|(将|)(开启|打开)(右侧|右边)(车|)门: Doors open on the right.
+    (车门|屏蔽门|站台门)(即将|正在)关闭: The doors are closing.
+    (列车|车辆|)即将(进站|到站|到达): The train is arriving.
+    (即将到达|前方到站(是|)|下一站是){place}: "Next stop: {place}."
+    "{place}(到了|已到)": "This stop: {place}."
+    (下一|下|后续)(班|趟|次)(列车|车|): next train
+    (本|第一)(班|趟)(列车|车): this train
+    "{n}分钟(后|)(到达|进站|到站)": Arrives in {n} minutes.
+    (强|弱)冷车厢: cooler or warmer car
+    区间车: short-route service
+    (大站|)快车|直达(车|列车): express service
+
+- topic:
+    category: disruption
+    title: Short delay
+    meaning: The train is being held for a short time.
+    steps:
+      - Stay on board and listen for announcements. Do not force the doors.
+  terms:
+    (列车|)(临时停车|稍作停留|短暂停留|暂时停车|临时停靠): The train is stopping briefly.
+
+- topic:
+    category: disruption
+    title: Do not board
+    meaning: This train is not taking passengers.
+    steps:
+      - Stay on the platform, or get off, and wait for the next train.
+  terms:
+    (本次列车|本列车|本车|列车|)(不载客|停止载客|退出服务|退出运营|回库|回厂): This train is not in service.
+    (请|)(全体|所有|全部)乘客下车: All passengers must get off.
+
+- topic:
     category: rule
     title: Staffed lane
     meaning: Passport holders use the staffed lane, because many automatic gates read only Chinese ID cards.
@@ -160,7 +229,9 @@
       - Take your original passport to the staffed lane (人工通道).
       - Allow extra time. It is usually at one end of the gates.
   terms:
-    人工(检票|验票|核验|验证|检票验票|查验|)(通道|口): staffed lane
+    人工(检票|验票|检票验票|)(通道|口): staffed lane
+    人工(核验|验证|查验)(通道|口): staffed ID check lane
+    人工(实名|实名制|身份)(验证|核验)(通道|口): staffed ID check lane
     (请|)刷(二代|本人|居民|)身份证(进站|检票|入园|): Scan your Chinese ID card.
     (实名制|实名)(验证|核验|验票)(口|处|通道|): ID check
     (自助|自动)(检票|验票|核验)(通道|口|闸机|机): automatic ticket gate
@@ -201,6 +272,9 @@
     "{code}(号|)检票口|检票口{code}": Ticket Gate {code}
     检票(口|处): ticket gate
     候车(室|厅|区|大厅): waiting room
+    (软席|软卧|贵宾|母子|军人)候车(室|区): special waiting lounge
+    进站(通道|大厅): way to the trains
+    (验证|验票)(口|处): ticket and ID check
     "{code}(号|)候车(室|厅|区)|第{code}候车室": Waiting Room {code}
     进站口: station entrance
 
@@ -261,6 +335,10 @@
     磁悬浮|磁浮: maglev
     机场(快线|线|快轨): Airport Express
     (线路|线网|运营线路)(图|示意图): route map
+    (站内|车站|周边|车站周边|站外)(示意|信息|街区|导向|地)图: station area map
+    出(口|站)(信息|指引|导向): exit information
+    票价(表|图): fare chart
+    (充值|加值|售卡充值|售卡)(机|处|点): transit card top-up
 
 - topic:
     category: facility
@@ -277,6 +355,9 @@
     取票(处|口|窗口): ticket pickup
     (退票|改签|退改签|退票改签)(处|窗口): refunds and ticket changes
     (火车票|机票|票务)代售(点|处): ticket agency
+    (互联网|网络|网上|网购)取票(机|处|): pickup of tickets booked online
+    (当日|当天)(车|)票: same-day tickets
+    预售(票|): advance tickets
 
 - topic:
     category: facility
@@ -315,6 +396,12 @@
     (不设|恕不)找(零|赎)|自备零钱: No change given.
     前门上车: Board at the front door.
     后门下车: Leave by the rear door.
+    (快速公交|公交专线)(站|): bus rapid transit
+    (旅游|观光)专线: tourist bus route
+    夜班(车|线)|夜间公交: night bus
+    (上|下)车(请|)刷卡|上下车(均须|均需|请|)刷卡: Tap your card when you get on or off.
+    (下车|到站)请按铃: Press the bell to get off.
+    (本站|站点)(撤销|迁移|移至|临时取消): This stop has moved or closed.
 
 - topic:
     category: facility
@@ -327,10 +414,14 @@
   terms:
     出租(车|汽车)(站|上客点|上车点|候车区|候客区|乘车处|停靠站|上客区|站点|扬招点): taxi stand
     出租(车|汽车)|的士|计程车: taxi
-    网约车(上车点|上客点|上客区|候车区|乘车点|): ride-hailing pickup
+    网约车(上车点|上客点|上客区|候车区|乘车点): ride-hailing pickup
+    网约车: ride-hailing
     (上客|上车)(点|区): pickup point
     (下客|落客|下车)(点|区): drop-off point
-    空车: For hire.
+    空车: empty taxi (vacant)
+    载客|重车|有客: occupied taxi
+    起步价: base fare
+    (打表|计价器): taxi meter
     手机尾号: last four digits of your phone number
 
 - topic:
@@ -402,6 +493,16 @@
     失物招领(处|中心|): lost and found
 
 - topic:
+    category: facility
+    meaning: "This tells you what to show: {phrase}."
+    card_id: help-passport-lane
+    steps:
+      - Have it ready before you reach the gate. Your passport is your ID.
+  terms:
+    (请|)出示(有效|本人|)(身份证件|身份证|护照): Show your ID document.
+    (请|)出示(车票|门票|乘车码|二维码|预约码|登机牌): Show your ticket or code.
+
+- topic:
     category: rule
     title: Priority seating
     meaning: These seats or lanes are for people who need them.
@@ -466,7 +567,6 @@
     登机时间: boarding time
     (开车|发车|出发|起飞)时间|开点: departure time
     到达时间|到点: arrival time
-    时刻表: timetable
     目的地: destination
     状态: status
     正点|准点: On time.
@@ -515,3 +615,76 @@
     取出: to take out
     让座: to give up your seat
     合理安排(出行|行程|时间|出行时间): to plan your trip accordingly
+    本站(开行|始发)的{noun}: "{noun} from this station"
+    开行: to run
+    始发: origin
+    终到: destination
+    途经|经停: via
+    到站: arrival
+    发车: departure
+    班次: departures
+    站名: station name
+    车型: train type
+    席别|座席|席位: seat class
+    一等: first class
+    二等: second class
+    特等座: premier class
+    动卧|卧铺: sleeper
+    城际(铁路|列车|): intercity train
+    普速(列车|): regular train
+    复兴号: Fuxing high-speed train
+    和谐号: Hexie high-speed train
+    号线: line
+    环线: loop line
+    内圈: inner loop
+    外圈: outer loop
+    枢纽: transport hub
+    客运: passenger transport
+    东广场: East Square
+    南广场: South Square
+    西广场: West Square
+    北广场: North Square
+    (绿色|快速)通道: fast lane
+    军人(依法|)优先: Military personnel have priority.
+    重点旅客: passengers who need assistance
+    商务(座|)候车(区|室): business class lounge
+    (公安|临时身份证明|)制证(处|窗口|口): temporary ID office
+    值班站长: duty station manager
+    乘务员|列车员: train attendant
+    接站|接客|接机: meeting arrivals
+    送客|送站: seeing off passengers
+    无(行李|包)通道: lane for people without bags
+    宽通道|宽闸机: wide gate
+    地标: floor marker
+    (联络|对讲)(装置|器): intercom
+    票卡: fare card
+    纸质(车|)票: paper ticket
+    电子客票: e-ticket
+    纸币: banknotes
+    硬币: coins
+    零钱: small change
+    找零: change
+    出票口: ticket slot
+    刷卡(区|处): tap your card here
+    扫码(区|处|口): scan your code here
+    全程: whole route
+    分段(计价|收费): fare by distance
+    单一票价|一票制: flat fare
+    站牌: bus stop sign
+    (即停即走|即停即离): "Drop-off only: no waiting."
+    驶入: to drive in
+    驶出|驶离: to drive out
+    候客: to wait for passengers
+    排队(候车|上车): to wait in line to board
+    做好(下车准备|准备)|准备下车: to get ready to get off
+    到达(站|地): destination station
+    出发(站|地): departure station
+    (购票|乘车|进站|安检|旅客|乘客)须知: passenger information
+    (请|)(持|凭)票(进站|乘车|候车|上车): A ticket is required to enter.
+    (一人一票|一人一卡): One ticket per person.
+    (请|)(放入|插入|投入)车票: Insert your ticket.
+    (请|)(取走|取回|收好)(您的|)(车票|证件|卡片): Take your ticket or card back.
+    (请|)(放置|放入)(二代|)身份证: Place your Chinese ID card here.
+    (请|)勿尾随: Do not follow others through the gate.
+    车头: front of the train
+    车尾: rear of the train

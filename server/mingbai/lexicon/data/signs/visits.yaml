@@ -27,7 +27,8 @@
   terms:
     退房时间: checkout time
     入住时间: check-in time
-    (早餐|用餐|供餐)时间: meal times
+    早餐时间: breakfast hours
+    (用餐|供餐)时间: meal times
     请勿打扰: Do not disturb.
     请(即|立即|)(打扫|清理)(房间|): Please clean the room.
     插卡取电: Insert your key card for power.
@@ -57,7 +58,8 @@
       - Bring the same passport. Ask at the ticket office if the form rejects it.
   terms:
     (实行|采取|)(实名制|实名|网上|线上|分时|分时段|网络|全员)预约(制|参观|购票|入园|入馆|): Named advance booking is required.
-    (请|须|需|必须)(提前|)预约(参观|购票|): Book in advance.
+    (请|须|需|必须)(提前|)(网上|线上|)预约(参观|购票|): Book in advance.
+    (请|须|需|必须)(提前|)实名(制|)预约(参观|购票|): Book in advance under your own name.
     预约(参观|入馆|入园|入口|通道): Entry by reservation.
     (无|未|没有)预约(者|)(不得|不能|谢绝|禁止|无法)(入内|入馆|入园|参观): No entry without a booking.
     (不设|不提供|取消)现场(售票|购票)|现场不售票: No tickets are sold on site.
@@ -148,6 +150,11 @@
     观光(车|巴士)|游览车: sightseeing bus
     游船(码头|): boat rides
     (语音|电子)(导览|讲解)(器|): audio guide
+    (登山|上山|下山)(路线|步道|道|口|方向): mountain trail
+    (游步|步|栈|绿)道: walking trail
+    (原路|请原路)返回: Go back the way you came.
+    (参观|游览)(入口|由此进|由此去): visitor entrance
+    (参观|游园|游览|入园|入馆|游客)须知: visitor rules
     讲解(服务|处)|导游服务: guided tours
 
 - terms:
@@ -188,3 +195,8 @@
     入园|入馆|入场: to enter
     寄存: to store
     烧香|燃香: to burn incense
+    馆: hall
+    楼: building
+    区: area
+    处: office
+    部: department

@@ -4,7 +4,7 @@
 
 - topic:
     category: rule
-    meaning: "This sign says that something is not allowed here: {phrase}."
+    meaning: "This sign sets a rule: {phrase}."
     steps:
       - Follow this rule. Ask staff if you are unsure whether it applies to you.
   terms:
@@ -14,12 +14,14 @@
     "{noun}(请勿|切勿|不得|不准|不许|不可|严禁|禁止|谢绝){verb}": "{noun}: do not {verb}."
     "{noun}(禁止|不得|严禁|请勿|谢绝)(入内|进入)|{noun}(止步|免进|莫入|禁入)|(禁止|严禁|谢绝){noun}(入内|进入)": No entry for {noun}.
     "{noun}(禁止|不得|严禁)(通行|驶入)|(禁止|严禁){noun}(通行|驶入)|{noun}禁行": "{noun} may not pass."
-    "{noun}(禁止|不得|严禁|不可)(携带|带入)": "{noun} may not be brought in."
+    "{noun}(禁止|不得|严禁|不可)(携带|带入|携带乘机|携带登机|带上飞机|携带上车)": "{noun} may not be brought along."
     "{noun}(禁止|不得|严禁|不可)托运": "{noun} may not go in checked baggage."
-    (请勿|不要|不得|严禁|禁止)(将|把){noun}{verb}: "{noun}: do not {verb}."
-    (请勿|不要|不得|严禁|禁止)在{noun}{verb}: Do not {verb} at the {noun}.
-    (请勿|不要|不得|严禁|禁止)向{noun}{verb}: Do not {verb} into the {noun}.
-    (请勿|不要|不得|严禁|禁止)(携带|带){noun}(入内|进入|进站|上车|乘车|入园|入馆): Do not bring in {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)(将|把){noun}{verb}: "{noun}: do not {verb}."
+    (请勿|请不要|不要|不得|严禁|禁止)在{noun}(上|内|里|中|){verb}: Do not {verb} at the {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)在(此|此处){verb}|(此处|此地)(请勿|不得|严禁|禁止){verb}: Do not {verb} here.
+    (请勿|请不要|不要|不得|严禁|禁止)向{noun}{verb}: Do not {verb} into the {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)(携带|带){noun}(入内|进入|进站|上车|乘车|进站乘车|进站上车|入园|入馆|登机|乘机): Do not bring in {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)(携带|带){noun}进入{noun2}|(请勿|请不要|不要|不得|严禁|禁止)(将|把){noun}带(入|进){noun2}: Do not bring {noun} into the {noun2}.
     非{noun}(请勿|禁止|不得|严禁|勿){verb}: Do not {verb}, except for {noun}.
     非{noun}(请勿|禁止|不得|严禁|谢绝)(入内|进入)|非{noun}(止步|免进|莫入|勿入): No entry except for {noun}.
     (仅限|只限|仅供){noun}(使用|通行|)|{noun}专用: "{noun} only."
@@ -45,8 +47,17 @@
     请{x}: Please {x}.
     (到|至|前往|去|移步){noun}{verb}: to go to the {noun} to {verb}
     (到|前往|去|移步|移步至){noun}: to go to the {noun}
-    (在|于){noun}{verb}: to {verb} at the {noun}
+    (在|于){noun}(内|里|中|){verb}: to {verb} at the {noun}
+    在(此|此处|这里){verb}: to {verb} here
+    (到|至|前往|去){noun}办理: to go to the {noun}
+    (凭|持){noun}(到|至|前往|在){noun2}(办理|): to take your {noun} to the {noun2}
+    提前{n}分钟(到达|到|抵达){noun}: to reach the {noun} {n} minutes early
     (从|由|经){noun}{verb}: to {verb} via the {noun}
+    (从|由|经){noun}(通行|通过|进出|出入)|(走|改走){noun}: to use the {noun}
+    (走|改走|使用){noun}{verb}: to use the {noun} to {verb}
+    (沿|顺){noun}{verb}: to {verb} along the {noun}
+    向{noun}{verb}: to {verb} toward the {noun}
+    "{verb}(以|来){verb2}": to {verb} in order to {verb2}
     (凭|持|用){noun}{verb}: to {verb} with your {noun}
     (将|把){noun}{verb}: to {verb} {noun}
     (按|按照|根据){noun}{verb}: to {verb} according to the {noun}
@@ -66,6 +77,15 @@
     "{noun}(必须|须|需|需要|均需|均须|应){verb}": "{noun} must {verb}."
     "{noun}请{verb}": "{noun}: please {verb}."
     (如需|若需|需要){verb}请{verb2}|{verb}请{verb2}: To {verb}, please {verb2}.
+    "{verb}(须|需|必须){verb2}": To {verb}, you must {verb2}.
+    "{noun}(即将|将要|马上){verb}": "{noun} about to {verb}."
+    即将{verb}: About to {verb}.
+    "{noun}正在{verb}": "{noun} starting to {verb}."
+    (停止|暂停){verb}: You cannot {verb} for now.
+    (只|仅)(能|可|许|准){verb}: You may only {verb}.
+    (只|仅)收{noun}: Only {noun} accepted.
+    只出不进: Exit only, no entry.
+    只进不出: Entry only, no exit.
     (无需|无须|不必|不用|不需要|免){verb}: No need to {verb}.
     (不能|无法|不可以|暂不能|暂时无法){verb}: You cannot {verb}.
     (可以|可|允许){verb}: You can {verb}.
@@ -78,7 +98,7 @@
     "{verb}(后|之后)": after you {verb}
     "{verb}时": when you {verb}
     "{noun}时|{noun}期间": during {noun}
-    (因|由于){x}(原因|影响|需要|)|受{x}影响: due to {x}
+    (因|由于){noun}(原因|影响|需要|)|受{noun}影响: due to {noun}
     (为了|为){verb}: in order to {verb}
     (以免|以防|防止){x}: to prevent {x}
     (不含|不包含|不包括){x}: does not include {x}
@@ -87,19 +107,37 @@
     (不设|没有|未设){noun}: There is no {noun}.
     无{noun}: no {noun}
     非{noun}: non-{noun}
+    不是{noun}: not {noun}
+    "{noun}(无|没有|不设){noun2}": "{noun} has no {noun2}."
+    "{noun}(在|位于|设在){noun2}": "{noun} is at {noun2}."
+    前方有{noun}: "{noun} ahead"
+    (于|将于){date}: on {date}
+    (与|和|同){noun}(交谈|闲谈|讲话): to talk to the {noun}
+    (将|把){noun}(放在|放入|放到|置于|放置在){noun2}(上|内|里|中|): to put {noun} on or in the {noun2}
+    (放在|放到|置于){noun}(上|内|里|中|): to put it on or in the {noun}
+    (为|为了)(保障|保证|确保){noun}: for {noun}
+    (距离|距){noun}(还有|){noun2}: "{noun2} to {noun}"
+    还有{noun}: "{noun} to go"
+    (此处|这里|此)(不是|非){noun}: This is not the {noun}.
+    "{noun}(为|是){noun2}": "{noun} is {noun2}"
+    "{noun}们": "{noun}"
+    "{noun}(不能|无法|不可以|暂不能){verb}": "{noun}: you cannot {verb}."
+    "{noun}以下(的|)(儿童|小孩)": children under {noun}
+    "{noun}以上(的|)(老人|老年人)": seniors over {noun}
+    "{noun}(以外|之外)": outside the {noun}
     未{verb}: did not {verb}
     (未|没有){verb}的{noun}: "{noun} who did not {verb}"
     不{verb}: does not {verb}
     (内有|设有|此处有){noun}: "{noun} here."
     "{noun}除外|除{noun}外": except {noun}
-    "{noun}(内|里|内部)": "{noun} interior"
+    "{noun}内": inside the {noun}
     "{noun}外": outside the {noun}
     "{noun}(旁|附近)": near the {noun}
     "{noun}对面": opposite the {noun}
     "{noun}的{noun2}": "{noun} {noun2}"
     "{verb}的{noun}": "{noun} who {verb}"
     以{noun}为准: Go by the {noun}.
-    注意{noun}: Watch for {noun}.
+    注意{noun}: to watch for {noun}
     欢迎{verb}: You are welcome to {verb}.
     (欢迎光临|欢迎来到|欢迎您来到|欢迎进入){noun}|{noun}欢迎您: Welcome to {noun}.
     "{n}(楼|层)": floor {n}
@@ -121,6 +159,13 @@
     "{n}(公斤|千克)": "{n} kg"
     "{n}吨": "{n} tons"
     "{n}元": "{n} yuan"
+    ¥{n}元: ¥{n}
+    "{n}秒": "{n} seconds"
+    "{n}分钟后": in {n} minutes
+    每{n}分钟{verb}(一次|): to {verb} every {n} minutes
+    "{n}年": year {n}
+    "{n}月{n2}": "{n}/{n2}"
+    "{n}日": day {n}
     "{n}元/(小时|时)|每小时{n}元": "{n} yuan per hour"
     "{n}元/(人|位)|每(人|位){n}元": "{n} yuan per person"
     "{n}元/(天|日)|每(天|日){n}元": "{n} yuan per day"
@@ -140,9 +185,9 @@
     "{noun}以上": over {noun}
     "{noun}以内": within {noun}
     (约|大约){noun}: about {noun}
-    (自|从|){date}起: from {date}
+    (自|从|于|将于|){date}起: from {date}
     (自|从|){time}起: from {time}
-    (自|从|){date}(起|)(至|到|-|~|—){date2}: from {date} to {date2}
+    (自|从|于|将于|){date}(起|)(至|到|-|~|—){date2}: from {date} to {date2}
     (自|从|){time}(至|到|—){time2}: from {time} to {time2}
     "{time}(前|之前|以前)": before {time}
     "{time}(后|之后|以后)": after {time}
@@ -362,7 +407,7 @@
     翻越: to climb over
     跨越|穿越|横穿|穿行: to cross
     倚靠|依靠|扶靠: to lean
-    奔跑|追逐|追逐打闹|嬉戏打闹|打闹: to run or play
+    奔跑|追逐|追逐打闹|奔跑打闹|奔跑嬉戏|嬉戏打闹|打闹: to run or play
     拥挤|推挤: to push
     跳下: to jump down
     坐卧|躺卧: to sit or lie down
@@ -388,3 +433,128 @@
     试穿: to try on
     品尝|试吃: to taste
     充电: to charge
+    更新: to update
+    查询|查看|核对: to check
+    确认: to confirm
+    阅读: to read
+    了解: to learn about
+    提供: to provide
+    实行|实施|执行: to apply
+    设置|设立: to set up
+    开放: open
+    运营|运行: service
+    开始: to start
+    结束: to end
+    恢复: to resume
+    延长: to extend
+    变更|更改: to change
+    退回|退还: to return
+    退款: refund
+    搬迁|迁至|搬至|已搬至|已迁至: moved to
+    提醒: reminder
+    照顾|照看: to look after
+    看管: to watch
+    抓紧|扶好: to hold
+    站立: to stand
+    行走: to walk
+    坐: to sit
+    踩踏|践踏|踩: to step on
+    敲打|拍打|敲击: to tap on
+    悬挂: to hang
+    晾晒: to hang out laundry
+    遮盖|覆盖: to cover
+    伸出: to stick out
+    插入: to insert
+    拔出|拔掉: to pull out
+    拉下: to pull down
+    转动|旋转: to turn
+    对准: to aim at
+    呼叫: to call
+    求助: to ask for help
+    拿走|带走|取走: to take away
+    归还|放回: to put back
+    浪费: to waste
+    节约: to save
+    超载: to overload
+    插队: to cut in line
+    聚集: to gather
+    玩耍|嬉戏: to play
+    睡觉: to sleep
+    随意|擅自|私自: without permission
+    随地: on the ground
+    仅供参考: For reference only.
+    (具体|实际|)(情况|信息|时间|)以(现场|实际|车站)(公告|情况|运行情况|显示|)为准: Check on site for the latest information.
+    深表歉意|抱歉|对不起: We apologize.
+    (请|)(互相|相互)转告: Please pass this on.
+    您好|你好: Hello.
+    再见: Goodbye.
+    (如下|以下|下列): the following
+    (如下|以下|下列)(列车|车次): the following trains
+    (如下|以下|下列)航班: the following flights
+    表示: means
+    以上: above
+    原因: reason
+    情况: situation
+    具体: specific
+    实际: actual
+    部分: some
+    全部: all
+    正常: normal
+    特殊: special
+    普通: general
+    优先: priority
+    快速: express
+    重点: key
+    重要: important
+    最新: latest
+    附近|周边: nearby
+    期间: period
+    之间: between
+    显示屏|屏幕: display
+    标志|标识|标牌: sign
+    指南: guide
+    说明: instructions
+    使用(说明|方法)|操作(说明|方法|步骤|流程): how to use
+    流程: procedure
+    号码|编号: number
+    名称: name
+    责任人|负责人: person in charge
+    联系人: contact person
+    军人: military personnel
+    消防(救援|)人员: firefighters
+    老弱病残孕|老幼病残孕: older, disabled or pregnant people
+    家长: parents
+    司机|驾驶员: driver
+    居民|业主|住户: residents
+    读者: readers
+    朋友(们|): friends
+    大家: everyone
+    我们: we
+    您|你: you
+    头|头部: head
+    手: hands
+    脚: feet
+    墙|墙壁|墙面: wall
+    窗户|车窗: window
+    座椅: seats
+    地板: floor
+    室: room
+    当前|目前: currently
+    他人: others
+    为了(您|您和他人|您和家人|大家)的(健康|安全|健康和安全|健康与安全): for everyone's health and safety
+    超时: overtime
+    加收|另收|另付: extra charge of
+    半天: half a day
+    房费: room rate
+    每件{n}元|{n}元/件: "{n} yuan per item"
+    自来水: tap water
+    带: to bring
+    传送带: conveyor belt
+    行车安全: driving safety
+    本校: this school
+    师生: teachers and students
+    酒后: after drinking alcohol
+    乘梯: to take the elevator
+    干燥: dry
+    (已|)预留|已(预订|预定)|留座: reserved
+    上下楼(梯|): on the stairs

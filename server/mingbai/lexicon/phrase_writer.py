@@ -1,0 +1,128 @@
+"""Rendering of parsed clauses as English."""
+
+import re
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+from mingbai.chinese import has_han
+from mingbai.lexicon.phrase_parser import Node
+from mingbai.lexicon.phrase_patterns import PartOfSpeech, fill_slots
+from mingbai.translation.schemas import Translation
+
+EntryT = TypeVar("EntryT")
+Translator = Callable[[str], Translation]
+
+# More words than this in sequence, with no pattern to order them, are only a gloss.
+MAX_COMPOUND_WORD_COUNT = 3
+NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
+
+# A subject slot can absorb the negation of its predicate, as in 电梯未 + 停用.
+_TRAILING_NEGATION_PATTERN = re.compile("[不未没勿][有会再曾]?$")
+
+
+@dataclass(frozen=True)
+class PhraseMatch(Generic[EntryT]):
+    entry: EntryT
+    # The matched part of the normalized line.
+    text: str
+    english: str
+    # The English of each slot, by slot name.
+    slots: Mapping[str, str]
+    # A negation precedes the match in its sentence, so the entry's usual meaning may not apply.
+    is_negated: bool
+
+
+def capitalize_first(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+class EnglishWriter(Generic[EntryT]):
+    """Renders the clauses of one line and records what they matched."""
+
+    def __init__(self, translate_to_english: Translator | None) -> None:
+        self._translate_to_english = translate_to_english
+        self._clause = ""
+        self._sentence_start = 0
+        self._last_part_of_speech: PartOfSpeech = "statement"
+        self.matches: list[PhraseMatch[EntryT]] = []
+        self.places: list[str] = []
+        self.unknown_count = 0
+        self.is_word_by_word = False
+
+    def append_clause(self, english: str, clause: str, nodes: Sequence[Node[EntryT]]) -> str:
+        """Return `english`, which ends with its delimiter, followed by the clause."""
+        self._clause, self._sentence_start = clause, 0
+        clause_english = self._render_nodes(nodes)
+        if nodes[0].part_of_speech == "statement" and english.endswith(", "):
+            separator = _get_separator(self._last_part_of_speech, "statement", clause_english)
+            english = english.removesuffix(", ") + separator
+        self._last_part_of_speech = nodes[-1].part_of_speech
+        is_sentence_start = english.endswith((". ", "! ", "? "))
+        return english + (capitalize_first(clause_english) if is_sentence_start else clause_english)
+
+    def _render_nodes(self, nodes: Sequence[Node[EntryT]]) -> str:
+        english = ""
+        word_count = 0
+        previous: PartOfSpeech = "noun"
+        for node in _merge_unknown_nodes(nodes):
+            node_english = self._render_node(node)
+            separator = _get_separator(previous, node.part_of_speech, node_english)
+            if not english or node_english == ",":
+                english += node_english
+            elif separator == " ":
+                english += f" {node_english}"
+            else:
+                node_english = capitalize_first(node_english) if "." in separator else node_english
+                english = english.rstrip(",") + separator + node_english
+            is_word = has_han(self._clause[node.start : node.end])
+            word_count = word_count + 1 if is_word and node.part_of_speech != "statement" else 0
+            self.is_word_by_word |= word_count > MAX_COMPOUND_WORD_COUNT
+            previous = previous if node_english == "," else node.part_of_speech
+        return english
+
+    def _render_node(self, node: Node[EntryT]) -> str:
+        text = self._clause[node.start : node.end]
+        if node.english is None:
+            self.unknown_count += len(text)
+            self.is_word_by_word = True
+            translate = self._translate_to_english
+            return translate(text).target.rstrip(".") if translate else text
+        if node.is_place:
+            self.places.append(node.english)
+        if node.entry is None:
+            return node.english
+        match_index, is_negated = len(self.matches), self._is_negated(node)
+        slots = {name: self._render_nodes(nodes) for name, nodes in node.slots}
+        english = fill_slots(node.english, slots)
+        if node.part_of_speech == "statement":
+            english = capitalize_first(english) if has_han(text[0]) else english
+            self._sentence_start = node.end
+        self.matches.insert(match_index, PhraseMatch(node.entry, text, english, slots, is_negated))
+        return english
+
+    def _is_negated(self, node: Node[EntryT]) -> bool:
+        slot_ends = (nodes[-1].end for _, nodes in node.slots if nodes[-1].end < node.end)
+        return bool(NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start)) or any(
+            _TRAILING_NEGATION_PATTERN.search(self._clause, node.start, end) for end in slot_ends
+        )
+
+
+def _get_separator(previous: PartOfSpeech, following: PartOfSpeech, following_english: str) -> str:
+    if previous == "statement":
+        return ". "
+    if following == "statement":
+        return ". " if ":" in following_english else ": "
+    return ", " if previous == following == "verb" else " "
+
+
+def _merge_unknown_nodes(nodes: Sequence[Node[EntryT]]) -> list[Node[EntryT]]:
+    """Merge each run of unknown words, so that the translator sees them together."""
+    merged: list[Node[EntryT]] = []
+    for node in nodes:
+        if node.english is not None:
+            merged.append(node)
+            continue
+        start = merged.pop().start if merged and merged[-1].english is None else node.start
+        merged.append(Node(start, node.end, 0, None))
+    return merged

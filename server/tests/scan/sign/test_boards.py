@@ -1,0 +1,43 @@
+from tests.scan.sign.builders import create_table, get_facts, interpret_lines, interpret_texts
+
+BOARD = create_table(
+    ["车次", "终到站", "开点", "检票口", "状态"],
+    ["G205", "南京南", "09:40", "12A", "正在检票"],
+    ["D3311", "柳沟", "09:55", "3B", "晚点20分钟"],
+)
+
+
+def test_reads_one_fact_per_train():
+    assert get_facts(interpret_lines(BOARD)) == {
+        "G205": "To Nanjing South · 09:40 · Gate 12A · Now boarding",
+        "D3311": "To Liugou · 09:55 · Gate 3B · Delayed by 20 minutes",
+    }
+
+
+def test_summarizes_the_trains_that_need_attention():
+    summary = interpret_lines(BOARD).summary
+
+    assert summary == "This board shows train departure times; delayed: D3311; boarding now: G205."
+
+
+def test_splits_a_row_that_was_recognized_as_one_line():
+    scan = interpret_texts("CA1405成都08:00取消", "MU583 西安 08:15 正点")
+
+    assert get_facts(scan) == {
+        "CA1405": "Chengdu · 08:00 · Canceled",
+        "MU583": "Xi'an · 08:15 · On time",
+    }
+
+
+def test_labels_a_notice_that_is_shown_on_the_board():
+    notice = create_table([], [], [], [], ["开车前5分钟停止检票"])
+
+    scan = interpret_lines(BOARD + notice)
+
+    assert scan.labels[-1].translation == "Ticket gates close 5 minutes before departure"
+
+
+def test_recognizes_a_board_by_its_headings_when_no_row_is_legible():
+    scan = interpret_lines(create_table(["车次", "始发站", "到点", "站台"]))
+
+    assert (scan.title, scan.facts) == ("Train arrival board", [])

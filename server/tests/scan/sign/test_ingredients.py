@@ -1,0 +1,46 @@
+import pytest
+
+from tests.scan.sign.builders import create_line, interpret_lines, interpret_texts
+
+
+def get_likelihoods(scan):
+    return {cue.tag: cue.likelihood for cue in scan.cues}
+
+
+def test_names_the_allergens_that_the_traveler_avoids():
+    scan = interpret_texts(
+        "配料：大米、花生、白砂糖。", "可能含有芝麻", allergens=["peanut", "sesame"]
+    )
+
+    assert scan.summary == "This food contains peanut and may contain sesame, which you avoid."
+    assert scan.next_steps[0].startswith("Do not eat it")
+
+
+def test_checks_diets():
+    assert "contains pork" in interpret_texts("配料表：猪肉、食用盐", diets=["halal"]).summary
+
+
+def test_finds_an_allergen_that_wraps_between_lines():
+    lines = [create_line("配料：大米、白砂糖、食用盐、花"), create_line("生、水", top=50)]
+
+    assert get_likelihoods(interpret_lines(lines))["peanut"] == "named"
+
+
+def test_does_not_extend_a_denial_to_the_next_statement():
+    scan = interpret_texts("本产品不含鸡蛋", "配料：花生")
+
+    assert get_likelihoods(scan) == {"peanut": "named"}
+
+
+def test_ignores_the_fields_after_the_list():
+    scan = interpret_texts("配料：大米", "生产商：金牛食品厂", "地址：虾子镇")
+
+    assert scan.cues == []
+
+
+@pytest.mark.parametrize("allergens", [[], ["peanut"]])
+def test_never_clears_a_food(allergens):
+    scan = interpret_texts("配料：大米、水", allergens=allergens)
+
+    assert "does not rule" in scan.summary
+    assert scan.next_steps[0].startswith("Confirm with staff")
