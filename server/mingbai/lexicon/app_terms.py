@@ -3,11 +3,13 @@
 A file in data/apps/terms is a list of groups. A group gives the `role` and the `importance` (1 to
 3, where 3 is a main action) of its `terms`. A term has `zh` and `en` as in lexicon/phrases.py, an
 `explanation` of what tapping does, and optionally the id of a `warning` in warnings.yaml.
+`is_also_printed` marks a term that is as common on signs and menus, so is no evidence of an app.
 """
 
 import re
 from dataclasses import dataclass
 from functools import cache
+from typing import Literal
 
 from pydantic import Field
 
@@ -15,17 +17,20 @@ from mingbai.chinese import HAN_PATTERN
 from mingbai.lexicon.loading import LexiconEntry, load_entries
 from mingbai.lexicon.phrase_patterns import expand_alternatives
 from mingbai.lexicon.phrases import PhraseComposer, PhraseEntry
+from mingbai.lexicon.signs import load_sign_lexicon
 from mingbai.lexicon.term_index import TermIndex, TermMatch
 from mingbai.scan.schemas import LabelRole
 
 MAIN_IMPORTANCE = 3
 
 _NEGATION_PATTERN = re.compile("[不无未非勿没免]|取消|关闭|放弃")
+_PARENTHESIS_PATTERN = re.compile(r" \([^)]*\)")
 
 
 class TermEntry(PhraseEntry):
     explanation: str
     warning: str | None = None
+    is_also_printed: bool = False
 
 
 class TermGroup(LexiconEntry):
@@ -37,6 +42,7 @@ class TermGroup(LexiconEntry):
 class WarningEntry(LexiconEntry):
     id: str
     text: str
+    charge: Literal["once", "recurring"] | None = None
 
 
 @dataclass(frozen=True)
@@ -44,7 +50,8 @@ class AppTerm:
     role: LabelRole
     importance: int
     explanation: str
-    warning: str | None
+    warning: WarningEntry | None
+    is_also_printed: bool
 
 
 @dataclass(frozen=True)
@@ -58,6 +65,10 @@ class TermReading:
     def coverage(self) -> float:
         covered_count = sum(len(match.term) for match in self.matches)
         return covered_count / len(self.han_text) if self.han_text else 0.0
+
+    @property
+    def importance(self) -> int:
+        return max((match.value.importance for match in self.matches), default=0)
 
     @property
     def exact_term(self) -> AppTerm | None:
@@ -77,7 +88,10 @@ class TermReading:
 @dataclass(frozen=True)
 class AppLexicon:
     terms: TermIndex[AppTerm]
-    composer: PhraseComposer[PhraseEntry]
+    # For a text that is one term: 退款 as a button is "request a refund".
+    control_composer: PhraseComposer[PhraseEntry]
+    # For any other text, where plain words come first: 退款 in a sentence is "refund".
+    text_composer: PhraseComposer[PhraseEntry]
 
     def read_terms(self, normalized_text: str) -> TermReading:
         """Find the terms of `normalized_text`, which is much cheaper than composing its English."""
@@ -98,22 +112,34 @@ def load_term_groups() -> list[TermGroup]:
 
 
 @cache
-def load_warnings() -> dict[str, str]:
-    return {entry.id: entry.text for entry in load_entries("apps/warnings.yaml", WarningEntry)}
-
-
-@cache
 def load_app_lexicon() -> AppLexicon:
+    groups = load_term_groups()
+    entries = [entry for group in groups for entry in group.terms]
+    text_entries = [
+        *load_entries("apps/parts.yaml", PhraseEntry),
+        *load_sign_lexicon().entries,
+        *map(_remove_parenthesis, entries),
+    ]
+    return AppLexicon(_index_terms(groups), PhraseComposer(entries), PhraseComposer(text_entries))
+
+
+def _remove_parenthesis(entry: TermEntry) -> TermEntry:
+    return entry.model_copy(update={"en": _PARENTHESIS_PATTERN.sub("", entry.en)})
+
+
+def _index_terms(groups: list[TermGroup]) -> TermIndex[AppTerm]:
+    """Index each term by its Han characters, so that 满30减5 finds the pattern 满{n}减{n2}."""
+    warnings = {entry.id: entry for entry in load_entries("apps/warnings.yaml", WarningEntry)}
     terms: dict[str, AppTerm] = {}
-    entries: list[PhraseEntry] = []
-    for group in load_term_groups():
-        entries += group.terms
+    for group in groups:
         for entry in group.terms:
-            warning = load_warnings()[entry.warning] if entry.warning else None
-            term = AppTerm(group.role, group.importance, entry.explanation, warning)
+            warning = warnings[entry.warning] if entry.warning else None
+            term = AppTerm(
+                group.role, group.importance, entry.explanation, warning, entry.is_also_printed
+            )
             for template in expand_alternatives(entry.zh):
-                # A literal term takes precedence over a pattern with the same Han characters.
-                if "{" not in template or extract_han(template) not in terms:
-                    terms[extract_han(template)] = term
-    entries += load_entries("apps/parts.yaml", PhraseEntry)
-    return AppLexicon(TermIndex(terms), PhraseComposer(entries))
+                han_text = extract_han(template)
+                # 打开 takes precedence over 打开APP.
+                if han_text == template or han_text not in terms:
+                    terms[han_text] = term
+    return TermIndex(terms)

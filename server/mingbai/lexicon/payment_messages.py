@@ -7,7 +7,9 @@ colons. A `succeeded` or `refunded` pattern must match the whole clause, and any
 
 import re
 from functools import cache
-from typing import Literal
+from typing import Annotated, Literal
+
+from pydantic import BeforeValidator
 
 from mingbai.lexicon.loading import LexiconEntry, load_entries
 from mingbai.scan.schemas import CardId
@@ -17,16 +19,23 @@ Outcome = Literal[
 ]
 
 
+def compile_clause_pattern(expression: str) -> re.Pattern[str]:
+    """Compile `expression` so that it also finds its clause among several, one to a line."""
+    return re.compile(expression, re.MULTILINE)
+
+
 class PaymentMessage(LexiconEntry):
     id: str
     outcome: Outcome
-    pattern: re.Pattern[str]
+    pattern: Annotated[re.Pattern[str], BeforeValidator(compile_clause_pattern)]
     title: str
     explanation: str
     options: list[str]
     card_id: CardId | None = None
     # Weak evidence, which is reported only if the page has no other message.
     is_hint: bool = False
+    # Counts only as the title of the screen; elsewhere the same words are a link.
+    is_title: bool = False
     # Checkouts print the same words under a payment method that cannot be selected.
     can_describe_option: bool = False
 

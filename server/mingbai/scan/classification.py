@@ -2,73 +2,132 @@
 
 import re
 
-from mingbai.chinese import has_han
-from mingbai.lexicon.app_terms import load_app_lexicon
+from mingbai.lexicon.app_screens import find_screen
+from mingbai.lexicon.app_terms import extract_han, load_app_lexicon
 from mingbai.lexicon.dishes import load_dish_lexicon
 from mingbai.scan.landmark.interpreter import is_landmark_plaque
 from mingbai.scan.page import Page
-from mingbai.scan.payment.evidence import find_evidence
+from mingbai.scan.payment.evidence import Evidence, find_evidence
+from mingbai.scan.payment.own_code import shows_own_payment_code
 from mingbai.scan.schemas import ScanKind
 from mingbai.scan.screenshot.layout import find_status_bar
+from mingbai.scan.screenshot.splitting import split_controls
 
 # Lines beyond this many add time but no evidence.
-MAX_SAMPLE_SIZE = 40
+MAX_DISH_SAMPLE_SIZE = 40
+MIN_DISH_NAME_LENGTH = 2
 MIN_DISH_SCORE = 0.5
 MIN_DISH_COUNT = 3
 MIN_DISH_SHARE = 0.3
+# Prices are evidence too, so a page that has them needs fewer dishes.
+MIN_PRICE_COUNT = 2
+MIN_PRICED_DISH_COUNT = 2
 MIN_PRICED_DISH_SHARE = 0.15
+
+# Each control that only apps have adds 1 to the score.
+MIN_APP_SCORE = 4
+STATUS_BAR_SCORE = 3
+PHONE_SHAPE_SCORE = 1
+KNOWN_SCREEN_SCORE = 1
 MIN_PHONE_ASPECT_RATIO = 1.7
-STATUS_BAR_SCORE = 4
-PHONE_SHAPE_SCORE = 2
-MIN_APP_SCORE = 5
+# With fewer controls, a screenshot that lists dishes is a picture of a menu.
+MIN_ORDERING_CONTROL_COUNT = 2
+# On a longer page, a weak or generic payment message is incidental.
+MAX_MESSAGE_SCREEN_LINE_COUNT = 25
 
 _PRICE_PATTERN = re.compile(
-    r"[¥$]\s*\d|\d\s*(?:元|块|/)|(?:^|[\u3400-\u9fff\s.])\d{1,3}(?:\.\d\d?)?$|时价"
+    r"[¥$]\s*\d|\d\s*[元块]|\d/[\u3400-\u9fff]|(?:^|[\u3400-\u9fff\s.])\d{1,3}(?:\.\d\d?)?$|时价"
 )
-_FOOD_LABEL_PATTERN = re.compile(
-    r"^配料表?\s*:|^配料表|营养成分|致敏(?:物质|原)|保质期|净含量|生产许可"
-)
+_FOOD_LABEL_PATTERN = re.compile(r"配料表|营养成分|致敏(?:物质|原)|保质期|净含量|生产许可")
+# Ingredient lists and prohibitions name foods too.
+_FOOD_NOTICE_PATTERN = re.compile(r"^\W*(?:配料|原料|成分)\s*[:】\]]|禁止|严禁|请勿|不得")
 _PAYMENT_TOPIC_PATTERN = re.compile(
-    "支付|付款|付钱|交易|收款|退款|转账|扣款|余额|银行|收银台|二维码已"
+    r"支付(?!宝)|付[款钱]|交易|收[款钱银]|退款|转账|扣[款费]|余额|零钱|银行|[外发绑用]卡|二维码已|"
+    r"商[家户]参数|订单已|充值成功|押金已|[Pp]ayment"
 )
+# A notice of what a counter accepts uses the words of a payment error.
+_PREMISES_PATTERN = re.compile("本(?:店|站|机|馆|窗口|餐厅|酒店|景区|停车场)")
 
 
 def classify_kind(page: Page) -> ScanKind:
     texts = [line.normalized_text.strip() for line in page.lines]
-    is_app = _compute_app_score(page, texts) >= MIN_APP_SCORE
-    if _is_payment(page, texts):
+    control_count = _count_app_controls(page)
+    is_app = control_count + _score_screen_frame(page, texts) >= MIN_APP_SCORE
+    if not is_app and any(map(_FOOD_LABEL_PATTERN.search, texts)):
+        return "sign"
+    has_payment_topic = _PAYMENT_TOPIC_PATTERN.search("\n".join(texts).replace(" ", ""))
+    evidence = find_evidence(page) if has_payment_topic else []
+    is_ordering_screen = is_app and control_count >= MIN_ORDERING_CONTROL_COUNT
+    if not is_ordering_screen and _is_menu(texts):
+        is_receipt = any(item.message.is_completion for item in evidence)
+        return "payment" if is_receipt else "menu"
+    if _is_payment_result(evidence, texts, is_app) or (
+        (is_app or control_count > 0) and _is_payment_step(page, evidence, texts)
+    ):
         return "payment"
     if is_app:
         return "app"
-    if any(map(_FOOD_LABEL_PATTERN.search, texts)):
-        return "sign"
-    if _is_menu(texts):
-        return "menu"
     return "landmark" if is_landmark_plaque(page) else "sign"
 
 
-def _compute_app_score(page: Page, texts: list[str]) -> int:
-    terms = {load_app_lexicon().read_terms(text).exact_term for text in texts}
-    control_count = sum(term.role in ("button", "tab") for term in terms if term)
-    is_phone_shaped = page.height >= MIN_PHONE_ASPECT_RATIO * page.width
-    return (
-        STATUS_BAR_SCORE * bool(find_status_bar(page))
-        + PHONE_SHAPE_SCORE * is_phone_shaped
-        + control_count
+def _count_app_controls(page: Page) -> int:
+    lexicon = load_app_lexicon()
+    parts = (part for line in page.lines for part in split_controls(line))
+    terms = {lexicon.read_terms(part.normalized_text).exact_term for part in parts}
+    return sum(
+        term.role in ("button", "tab") and not term.is_also_printed for term in terms if term
     )
 
 
-def _is_payment(page: Page, texts: list[str]) -> bool:
-    if not any(map(_PAYMENT_TOPIC_PATTERN.search, texts)):
-        return False
-    return any(not item.message.is_hint for item in find_evidence(page))
+def _score_screen_frame(page: Page, texts: list[str]) -> int:
+    return (
+        STATUS_BAR_SCORE * bool(find_status_bar(page))
+        + PHONE_SHAPE_SCORE * (page.height >= MIN_PHONE_ASPECT_RATIO * page.width)
+        + KNOWN_SCREEN_SCORE * bool(find_screen(texts))
+    )
 
 
 def _is_menu(texts: list[str]) -> bool:
-    han_texts = list(filter(has_han, texts))
-    sample = han_texts[:: len(han_texts) // MAX_SAMPLE_SIZE + 1]
-    dish_count = sum(load_dish_lexicon().score_dish_name(text) >= MIN_DISH_SCORE for text in sample)
     price_count = sum(bool(_PRICE_PATTERN.search(text)) for text in texts)
-    if price_count >= 2 and dish_count >= max(MIN_PRICED_DISH_SHARE * len(sample), 1):
-        return True
+    if price_count < MIN_PRICE_COUNT and any(map(_FOOD_NOTICE_PATTERN.search, texts)):
+        return False
+    words = [text for text in texts if len(extract_han(text)) >= MIN_DISH_NAME_LENGTH]
+    # A contiguous sample, since every nth line of a table can be the same column.
+    start = max(len(words) - MAX_DISH_SAMPLE_SIZE, 0) // 2
+    sample = words[start : start + MAX_DISH_SAMPLE_SIZE]
+    dish_count = sum(load_dish_lexicon().score_dish_name(text) >= MIN_DISH_SCORE for text in sample)
+    if price_count >= MIN_PRICE_COUNT:
+        return dish_count >= max(MIN_PRICED_DISH_SHARE * len(sample), MIN_PRICED_DISH_COUNT)
     return dish_count >= max(MIN_DISH_SHARE * len(sample), MIN_DISH_COUNT)
+
+
+def _is_payment_result(evidence: list[Evidence], texts: list[str], is_app: bool) -> bool:
+    """Return whether the page reports how a payment went."""
+    results = [
+        item
+        for item in evidence
+        if item.message.outcome != "awaiting"
+        and not (item.message.is_hint or item.message.is_title)
+    ]
+    if any(item.message.is_completion for item in results):
+        return not any(item.message.is_title for item in evidence)
+    if not is_app and any(map(_PREMISES_PATTERN.search, texts)):
+        return False
+    if len(texts) <= MAX_MESSAGE_SCREEN_LINE_COUNT:
+        return bool(results)
+    return is_app and any(
+        _PAYMENT_TOPIC_PATTERN.search(item.paragraph.normalized_text) for item in results
+    )
+
+
+def _is_payment_step(page: Page, evidence: list[Evidence], texts: list[str]) -> bool:
+    """Return whether an app screen is there for paying, unlike an order form with a pay button."""
+    messages = [item.message for item in evidence]
+    if any(message.id == "password_prompt" for message in messages):
+        return True
+    screen = find_screen(texts)
+    if (screen and not screen.can_be_payment) or any(message.is_title for message in messages):
+        return False
+    if len(texts) <= MAX_MESSAGE_SCREEN_LINE_COUNT:
+        return bool(messages) or shows_own_payment_code(page)
+    return any(message.outcome == "awaiting" and not message.is_hint for message in messages)

@@ -1,42 +1,32 @@
 """Finds the payment messages that a page asserts, as opposed to those it only mentions."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 from mingbai.lexicon.payment_messages import PaymentMessage, load_payment_messages
-from mingbai.scan.page import Page, TextLine
+from mingbai.scan.page import Page
 from mingbai.scan.paragraphs import Paragraph, join_paragraphs
+from mingbai.scan.payment.clauses import compact_text, split_asserted_clauses
+from mingbai.scan.payment.completion import is_completion_asserted
 from mingbai.scan.screenshot.layout import find_content_lines, is_same_row
 
-# In line heights: lines this close may be one sentence, however short they are.
-MAX_CONTINUATION_GAP = 1.0
-MIN_COMPLETION_CONFIDENCE = 0.8
+# A fraction of the page width. Dialogs and toasts are centered, and notes in a list are not.
+MAX_CENTER_OFFSET = 0.08
 
-_SENTENCE_PATTERN = re.compile(r"[^。!;]+")
-_CLAUSE_PATTERN = re.compile(r"[^,()]+")
-_IGNORED_PATTERN = re.compile(r"(?<!\d):|:(?!\d)|(?<=\d),(?=\d{3})|[\s>›…✓✔√\[\]【】]|\.{2,}")
-_CONDITION_PATTERN = re.compile(r"如果|^(?:温馨提示|提示|注)?[如若]|假如|一旦|以免|避免|否则")
-# What may surround a completion in its clause: a field name, a subject, a method and an amount.
-_AMOUNT = r"(?:[-+]?¥?[\d.]+元?)?"
-_COMPLETION_CLAUSE_PATTERN = re.compile(
-    rf"\W*(?:(?:当前|订单|交易|支付|退款)(?:状态|结果))?(?:恭喜[你您]?)?(?:[你您]的?)?"
-    rf"(?:本次|该笔)?(?P<core>.+?)(?:通知)?{_AMOUNT}\W*"
+# The tabs of an order list, the steps of a progress bar, or the answers to "Did you pay?".
+_CHOICE_PATTERN = re.compile(
+    "全部(?:订单)?|(?:等?待|未|已)(?:支付|付款|发货|收货|使用|评价|出行|取消|完成|退款)|"
+    "(?:支付|付款)(?:成功|失败)|重新(?:支付|付款)|退款中|退款/售后"
 )
-_COMPLETION_SUBJECT_PATTERN = re.compile("(?:订单|微信|支付宝|在线|扫码|买家|已经?)?")
-# Words that turn a completion into an offer, a question, a quotation or a denial.
-_NOT_ASSERTED_PATTERN = re.compile(
-    r"[?“”\"「吗]|是否|即可|即[享送返得]|方可|才[能可会]|可[获享领得]|立[减返]|抽|有机会|"
-    r"并[非不未]|不是|不代表|显示|截图|示例|[但却]"
+_STATUS_PATTERN = re.compile(
+    r"(?:等?待|未|已)(?:支付|付款|退款|取消|关闭)|(?:支付|付款|退款)(?:成功|失败|完成|中)"
 )
-_LEADING_CONTEXT_PATTERN = re.compile(
-    r"(?:如果?|若|是否已?|未能?|没有?|等待|待|当|确认|直到|显示)$"
-)
-_TRAILING_CONTEXT_PATTERN = re.compile(
-    r"[之以]?后|[吗的时前才]|了吗|即[可享送返得]|方可|立[减返]|可[获享领得]"
-)
-# Tabs of an order list, and the buttons with which a shop asks the user for the outcome.
-_CHOICE_PATTERN = re.compile("全部|(?:待|未|重新|取消)(?:支付|付款)|已取消|已完成|待使用|待发货")
+_ANSWER_PATTERN = re.compile("已(?:支付|付款)|(?:支付|付款)完成")
+_DISMISSAL_PATTERN = re.compile("关闭|取消|返回|(?:支付|付款)?遇到问题")
+_METHOD_LIST_PATTERN = re.compile("^请?选择(?:支付|付款)方式|收银台|(?:确认|立即)(?:支付|付款)")
+_RESULT_TITLE_PATTERN = re.compile("详情|结果|成功|失败")
+_TIMESTAMP_PATTERN = re.compile(r"\d[-/.月]\d\d?日?\s*\d\d?:\d\d")
 
 
 @dataclass(frozen=True)
@@ -47,70 +37,70 @@ class Evidence:
 
 def find_evidence(page: Page) -> list[Evidence]:
     """Return each asserted message of `page` with its paragraph, in the order of the data files."""
-    lines = find_content_lines(page)
     clauses = [
         (clause, paragraph)
-        for paragraph in join_paragraphs(lines)
-        for clause in _split_asserted_clauses(paragraph)
+        for paragraph in join_paragraphs(find_content_lines(page))
+        for clause in split_asserted_clauses(paragraph.normalized_text)
     ]
-    return [
+    # One search of the whole page rules out most messages.
+    page_text = "\n".join(clause for clause, _ in clauses)
+    evidence = [
         Evidence(message, paragraph)
         for message in load_payment_messages()
+        if message.pattern.search(page_text)
         for clause, paragraph in clauses
-        if message.pattern.search(clause)
-        and (not message.is_completion or _is_completion(message, clause, paragraph, lines))
+        if message.pattern.search(clause) and _is_asserted(page, paragraph, clause, message)
     ]
+    if any(item.message.is_completion for item in evidence):
+        return [item for item in evidence if not _is_earlier_stage(page, item)]
+    return evidence
 
 
-def _compact_text(text: str) -> str:
-    return _IGNORED_PATTERN.sub("", text).lower()
-
-
-def _split_asserted_clauses(paragraph: Paragraph) -> Iterator[str]:
-    """Yield the clauses of each sentence up to its first condition, such as "if it fails"."""
-    for sentence in _SENTENCE_PATTERN.findall(_compact_text(paragraph.normalized_text)):
-        for clause in _CLAUSE_PATTERN.findall(sentence):
-            if _CONDITION_PATTERN.search(clause):
-                break
-            yield clause
-
-
-def _is_completion(
-    message: PaymentMessage, clause: str, paragraph: Paragraph, lines: Sequence[TextLine]
-) -> bool:
-    """Return whether `clause` states that money moved, with nothing nearby that qualifies it."""
-    return (
-        _is_whole_clause(message, clause)
-        and min(line.confidence for line in paragraph.lines) >= MIN_COMPLETION_CONFIDENCE
-        and not _NOT_ASSERTED_PATTERN.search(paragraph.normalized_text)
-        and not any(_is_qualifier(line, paragraph) for line in lines if line not in paragraph.lines)
-    )
-
-
-def _is_whole_clause(message: PaymentMessage, clause: str) -> bool:
-    match = _COMPLETION_CLAUSE_PATTERN.fullmatch(clause)
-    if match is None:
+def _is_asserted(page: Page, paragraph: Paragraph, clause: str, message: PaymentMessage) -> bool:
+    if message.is_title:
+        return _is_title(page, paragraph)
+    if _is_choice(page, paragraph):
         return False
-    core = match["core"]
-    return any(
-        _COMPLETION_SUBJECT_PATTERN.fullmatch(core, 0, start)
-        and message.pattern.fullmatch(core, start)
-        for start in range(len(core))
+    if message.is_completion:
+        return is_completion_asserted(page, paragraph, clause, message)
+    return not (message.can_describe_option and _is_list_note(page, paragraph))
+
+
+def _is_title(page: Page, paragraph: Paragraph) -> bool:
+    """Return whether `paragraph` heads the page and is not the back button of a details page."""
+    is_first_row = is_same_row(find_content_lines(page)[0], paragraph.lines[0])
+    other_texts = _find_row_texts(page, paragraph)
+    return is_first_row and not any(map(_RESULT_TITLE_PATTERN.search, other_texts))
+
+
+def _find_row_texts(page: Page, paragraph: Paragraph) -> Iterator[str]:
+    """Yield the other texts in the first row of `paragraph`."""
+    for line in page.lines:
+        if line not in paragraph.lines and is_same_row(line, paragraph.lines[0]):
+            yield line.normalized_text
+
+
+def _is_choice(page: Page, paragraph: Paragraph) -> bool:
+    """Return whether `paragraph` is one of several statuses in a row, so asserts none of them."""
+    texts = [compact_text(text) for text in _find_row_texts(page, paragraph)]
+    is_status = _STATUS_PATTERN.match(paragraph.normalized_text) is not None
+    is_answer = _ANSWER_PATTERN.fullmatch(paragraph.normalized_text) is not None
+    return (is_status and any(map(_CHOICE_PATTERN.match, texts))) or (
+        is_answer and any(map(_DISMISSAL_PATTERN.fullmatch, texts))
     )
 
 
-def _is_qualifier(line: TextLine, paragraph: Paragraph) -> bool:
-    """Return whether `line` continues the sentence of `paragraph` or is an alternative to it."""
-    first, last = paragraph.lines[0], paragraph.lines[-1]
-    text = _compact_text(line.normalized_text)
-    max_gap = MAX_CONTINUATION_GAP * first.height
-    if is_same_row(line, first):
-        if _CHOICE_PATTERN.fullmatch(text):
-            return True
-        is_before, is_after = line.left < first.left, line.left > first.left
-    else:
-        is_before = line.top < first.top and first.top - line.bottom < max_gap
-        is_after = line.top > last.top and line.top - last.bottom < max_gap
-    if is_before:
-        return _LEADING_CONTEXT_PATTERN.search(text) is not None
-    return is_after and _TRAILING_CONTEXT_PATTERN.match(text) is not None
+def _is_list_note(page: Page, paragraph: Paragraph) -> bool:
+    """Return whether `paragraph` only marks one method in a list of methods as unavailable."""
+    is_centered = abs(paragraph.lines[0].center_x / page.width - 0.5) < MAX_CENTER_OFFSET
+    other_texts = (line.normalized_text for line in page.lines if line not in paragraph.lines)
+    has_method_list = any(map(_METHOD_LIST_PATTERN.search, other_texts))
+    return has_method_list and not is_centered and "请" not in paragraph.normalized_text
+
+
+def _is_earlier_stage(page: Page, item: Evidence) -> bool:
+    """Return whether `item` is a dated entry in the history of an order that has moved on."""
+    texts = [item.paragraph.normalized_text, *_find_row_texts(page, item.paragraph)]
+    # A deadline has a timestamp too.
+    is_past = any(map(_TIMESTAMP_PATTERN.search, texts)) and "请" not in texts[0]
+    return item.message.outcome == "awaiting" and is_past

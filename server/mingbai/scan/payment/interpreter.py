@@ -9,9 +9,10 @@ from mingbai.scan.payment.fields import find_facts
 from mingbai.scan.payment.own_code import OWN_CODE_WARNING, shows_own_payment_code
 from mingbai.scan.payment.verdict import STATUS_BY_OUTCOME, decide_message
 from mingbai.scan.schemas import Label, Payment, ScanResponse
-from mingbai.scan.screenshot.controls import Control, find_controls, select_controls
+from mingbai.scan.screenshot.controls import Control, find_controls
 from mingbai.scan.screenshot.labeling import label_control
 from mingbai.scan.screenshot.layout import find_content_lines, group_rows
+from mingbai.scan.screenshot.ranking import select_controls
 
 
 def interpret_payment(page: Page, context: ScanContext) -> ScanResponse:
@@ -64,5 +65,7 @@ def _explain_message(label: Label, message: PaymentMessage) -> Label:
     """Return `label` with the meaning of `message`. A checkout's controls keep their own."""
     if message.outcome == "awaiting" or message.is_hint:
         return label
-    explanation = f"{message.title}. {message.explanation}"
+    # A gloss may be unreadable, so the explanation then opens with what the message means.
+    title = f"{message.title}. " if label.is_word_by_word else ""
+    explanation = title + message.explanation
     return label.model_copy(update={"role": "message", "explanation": explanation, "warning": None})

@@ -1,6 +1,6 @@
 """Reduces the evidence of a page to the one message that is reported."""
 
-import re
+from collections import Counter
 
 from mingbai.lexicon.payment_messages import Outcome, PaymentMessage
 from mingbai.scan.payment.evidence import Evidence
@@ -33,12 +33,13 @@ CONFLICTING_OUTCOMES: tuple[set[Outcome], ...] = (
     {"failed", "processing"},
     {"refunded", "awaiting"},
 )
+# One result can appear twice, as the title and as the heading.
+MAX_COMPLETION_REPEAT_COUNT = 2
 
-_NO_PATTERN = re.compile("(?!)")
 NO_RESULT = PaymentMessage(
     id="no_result",
     outcome="unknown",
-    pattern=_NO_PATTERN,
+    pattern="(?!)",
     title="This screen doesn't show a result",
     explanation="Nothing here says whether a payment went through.",
     options=["check_bills", "ask_received"],
@@ -51,21 +52,32 @@ CONFLICT = NO_RESULT.model_copy(
         "explanation": "Its messages disagree, so it does not show whether you were charged.",
     }
 )
+SEVERAL_PAYMENTS = NO_RESULT.model_copy(
+    update={
+        "id": "several_payments",
+        "title": "The screen shows several payments",
+        "explanation": "It does not show which one you are asking about.",
+        "options": ["check_bills", "check_details"],
+    }
+)
 
 
 def decide_message(evidence: list[Evidence]) -> PaymentMessage:
-    statements = [item for item in evidence if not item.message.is_hint]
-    if any(item.message.outcome == "awaiting" for item in statements):
-        statements = [item for item in statements if not _is_option_note(item)]
-    messages = [item.message for item in statements or evidence]
+    statements = [item.message for item in evidence if not item.message.is_hint]
+    messages = statements or [item.message for item in evidence]
     outcomes = {message.outcome for message in messages}
     if "unknown" not in outcomes and any(pair <= outcomes for pair in CONFLICTING_OUTCOMES):
         return CONFLICT
+    if _has_repeated_completion(evidence):
+        return SEVERAL_PAYMENTS
     return min(
         messages, key=lambda message: OUTCOME_PRECEDENCE.index(message.outcome), default=NO_RESULT
     )
 
 
-def _is_option_note(item: Evidence) -> bool:
-    """Return whether `item` only marks a method as unavailable. An error asks for an action."""
-    return item.message.can_describe_option and "请" not in item.paragraph.normalized_text
+def _has_repeated_completion(evidence: list[Evidence]) -> bool:
+    """Return whether one completion is repeated as in the rows of a list."""
+    counts = Counter(
+        item.paragraph.normalized_text for item in evidence if item.message.is_completion
+    )
+    return max(counts.values(), default=0) > MAX_COMPLETION_REPEAT_COUNT

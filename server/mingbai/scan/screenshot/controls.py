@@ -1,39 +1,28 @@
-"""The texts of a screenshot, ranked by their importance to a traveler."""
+"""The texts of a screenshot, each with the app terms that it contains."""
 
 import re
 from dataclasses import dataclass
-from statistics import median
 
 from mingbai.chinese import has_han
-from mingbai.lexicon.app_terms import AppTerm, TermReading, load_app_lexicon
+from mingbai.lexicon.app_terms import TermReading, WarningEntry, load_app_lexicon
 from mingbai.scan.page import Page, TextLine
 from mingbai.scan.paragraphs import Paragraph, join_paragraphs
 from mingbai.scan.screenshot.layout import find_content_lines, group_rows
 from mingbai.scan.screenshot.splitting import split_controls
 
-MAX_LABEL_COUNT = 20
 # In Han characters. Longer text is a sentence or a name rather than a control.
 MAX_CONTROL_LENGTH = 10
-MIN_LEADING_TERM_COVERAGE = 0.5
-MIN_HEADING_SIZE_RATIO = 1.25
-# The height of the title bar and of the bottom bar, as a fraction of the page width.
-BAR_HEIGHT = 0.25
+# A fraction of the page width. A narrower line had room for more, so it did not wrap.
+MIN_WRAPPED_LINE_WIDTH = 0.5
 
-EXACT_TERM_SCORE = 2.0
-IMPORTANCE_SCORE = 2.0
-INSTRUCTION_SCORE = 3.0
-HEADING_SCORE = 1.5
-BAR_SCORE = 1.5
-SHORT_TEXT_SCORE = 1.0
-
-_ADVERTISEMENT_PATTERN = re.compile(
-    "广告|赞助|抽奖|福利|大礼包|免费领|限时(?:特惠|领)|新人(?:专享|礼|红包)|狂欢|大促|瓜分|赚钱|"
-    r"最高.{0,3}\d|低至|邀请好友|[领抢赢送].{0,8}(?:红包|好礼|大奖|现金)"
+_NOTICE_PATTERN = re.compile(
+    "(?<![申邀])请(?!输入|选择|填写)|是否|确[定认]要|失败|无法|不支持|错误|异常|不足|过期|超时|"
+    "封闭|暂停|停运|临时|务必|须持"
 )
-_INSTRUCTION_PATTERN = re.compile("^请|是否|确[定认]要|失败|无法|不支持|错误|不足|过期|超时")
+_LINK_PATTERN = re.compile(r"[>›]\s*$|^(?:立即|去|查看|查询|点击|确认|选择|添加|申请|刷新|我的)")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Control:
     """One button, tab, field or message, or text that no term identifies."""
 
@@ -45,81 +34,49 @@ class Control:
         return len(self.reading.han_text) <= MAX_CONTROL_LENGTH
 
     @property
-    def leading_term(self) -> AppTerm | None:
-        """The term that describes the control as a whole, such as 手机号 in 请输入手机号."""
-        matches = self.reading.affirmed_matches
-        if not matches or self.reading.coverage < MIN_LEADING_TERM_COVERAGE:
-            return None
-        return max(matches, key=lambda match: (match.value.importance, len(match.term))).value
+    def is_notice(self) -> bool:
+        """Whether the text asks something of the user or reports a problem."""
+        return _NOTICE_PATTERN.search(self.reading.han_text) is not None
 
     @property
-    def is_instruction(self) -> bool:
-        return _INSTRUCTION_PATTERN.search(self.reading.han_text) is not None
+    def is_link(self) -> bool:
+        """Whether the text opens with a command or ends in a chevron."""
+        return self.is_short and _LINK_PATTERN.search(self.paragraph.normalized_text) is not None
+
+    @property
+    def recurring_charge_warning(self) -> WarningEntry | None:
+        """The warning of a subscription or an automatic charge, which small print often hides."""
+        warnings = (match.value.warning for match in self.reading.affirmed_matches)
+        return next((item for item in warnings if item and item.charge == "recurring"), None)
 
 
 def find_controls(page: Page) -> list[Control]:
     """Return the Chinese texts of `page` below its status bar, in reading order."""
-    lexicon = load_app_lexicon()
-    lines = [
-        part
-        for line in find_content_lines(page)
-        if has_han(line.text)
-        for part in split_controls(line)
-    ]
-    lines = [line for row in group_rows(lines) for line in row]
-    paragraphs = [Paragraph((line,)) for line in lines if _is_standalone(line)]
-    paragraphs += join_paragraphs(line for line in lines if not _is_standalone(line))
+    parts = (part for line in find_content_lines(page) for part in split_controls(line))
+    lines = [line for row in group_rows(parts) for line in row if has_han(line.text)]
     indexes = {line: index for index, line in enumerate(lines)}
-    paragraphs.sort(key=lambda paragraph: indexes[paragraph.lines[0]])
+    paragraphs = sorted(_join_wrapped_lines(page, lines), key=lambda item: indexes[item.lines[0]])
     return [
-        Control(paragraph, lexicon.read_terms(paragraph.normalized_text))
+        Control(paragraph, load_app_lexicon().read_terms(paragraph.normalized_text))
         for paragraph in paragraphs
     ]
 
 
-def select_controls(
-    page: Page, controls: list[Control], required: tuple[Control, ...] = ()
-) -> list[Control]:
-    """Return `required` and the most important other `controls`, in their original order."""
-    if not controls:
-        return []
-    body_font_size = median(control.paragraph.font_size for control in controls)
-    ranked = sorted(
-        filter(_is_worth_labeling, controls),
-        key=lambda control: -_compute_score(page, control, body_font_size),
-    )
-    # A list repeats its controls in every row; the best one of each text stands for the others.
-    controls_by_text: dict[str, Control] = {}
-    for control in (*required, *ranked):
-        controls_by_text.setdefault(control.reading.han_text, control)
-    selected = list(controls_by_text.values())[:MAX_LABEL_COUNT]
-    return sorted(selected, key=controls.index)
+def _join_wrapped_lines(page: Page, lines: list[TextLine]) -> list[Paragraph]:
+    """Join wrapped text, but not the stacked items of a list, which are narrow or known terms."""
+    paragraphs = []
+    for paragraph in join_paragraphs(lines):
+        is_wide = paragraph.lines[0].width >= MIN_WRAPPED_LINE_WIDTH * page.width
+        has_chevron = paragraph.lines[0].normalized_text.rstrip().endswith((">", "›"))
+        if is_wide and not has_chevron and not any(map(_is_standalone, paragraph.lines)):
+            paragraphs.append(paragraph)
+        else:
+            paragraphs += (Paragraph((line,)) for line in paragraph.lines)
+    return paragraphs
 
 
 def _is_standalone(line: TextLine) -> bool:
-    """Return whether `line` is a known control, which never continues another line."""
-    return load_app_lexicon().read_terms(line.normalized_text).exact_term is not None
-
-
-def _is_worth_labeling(control: Control) -> bool:
-    if control.reading.exact_term:
-        return True
-    # A single unknown character is usually an icon that was read as text.
-    is_icon = len(control.reading.han_text) == 1
-    return not is_icon and not _ADVERTISEMENT_PATTERN.search(control.paragraph.normalized_text)
-
-
-def _compute_score(page: Page, control: Control, body_font_size: float) -> float:
-    reading, line = control.reading, control.paragraph.lines[0]
-    importance = max((match.value.importance for match in reading.matches), default=0)
-    bar_height = BAR_HEIGHT * page.width
-    is_in_bar = line.top < bar_height or line.bottom > page.height - bar_height
-    is_heading = control.paragraph.font_size > MIN_HEADING_SIZE_RATIO * body_font_size
-    return (
-        IMPORTANCE_SCORE * importance * reading.coverage
-        + EXACT_TERM_SCORE * (reading.exact_term is not None)
-        + INSTRUCTION_SCORE * control.is_instruction
-        + HEADING_SCORE * is_heading
-        + BAR_SCORE * is_in_bar
-        + SHORT_TEXT_SCORE * control.is_short
-    )
+    """Return whether `line` is a known control rather than the last words of a sentence."""
+    term = load_app_lexicon().read_terms(line.normalized_text).exact_term
+    is_sentence_end = line.normalized_text.endswith("。")
+    return term is not None and not is_sentence_end

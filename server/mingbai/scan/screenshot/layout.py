@@ -3,11 +3,13 @@
 import re
 from collections.abc import Iterable
 
-from mingbai.chinese import has_han
+from mingbai.lexicon.app_terms import extract_han
 from mingbai.scan.page import Page, TextLine
 
 # A fraction of the page width, which unlike the height does not grow in a long screenshot.
-STATUS_BAR_HEIGHT = 0.13
+STATUS_BAR_HEIGHT = 0.14
+# An icon beside the clock is often read as a character.
+MAX_STRAY_CHARACTER_COUNT = 1
 
 _STATUS_ITEM_PATTERN = re.compile(
     r"^\W*(?:[上下中]午|晚上|凌晨|傍晚|早上)?\s?\d{1,2}:\d{2}(?!\s?[-~:\d])"
@@ -21,12 +23,7 @@ _STATUS_WORD_PATTERN = re.compile(
 def find_status_bar(page: Page) -> list[TextLine]:
     """Return the lines of the clock, carrier and battery row, or none if it is not shown."""
     top_lines = [line for line in page.lines if line.bottom < STATUS_BAR_HEIGHT * page.width]
-    items = [
-        line
-        for line in top_lines
-        if _STATUS_ITEM_PATTERN.search(line.normalized_text)
-        and not has_han(_STATUS_WORD_PATTERN.sub("", line.normalized_text))
-    ]
+    items = [line for line in top_lines if _is_status_item(line.normalized_text)]
     return [line for line in top_lines if any(is_same_row(line, item) for item in items)]
 
 
@@ -48,3 +45,8 @@ def group_rows(lines: Iterable[TextLine]) -> list[list[TextLine]]:
         else:
             rows.append([line])
     return [sorted(row, key=lambda line: line.left) for row in rows]
+
+
+def _is_status_item(text: str) -> bool:
+    stray_count = len(extract_han(_STATUS_WORD_PATTERN.sub("", text)))
+    return stray_count <= MAX_STRAY_CHARACTER_COUNT and bool(_STATUS_ITEM_PATTERN.search(text))

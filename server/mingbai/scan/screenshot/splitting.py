@@ -10,7 +10,7 @@ from mingbai.scan.page import TextLine
 
 # The distance between character centers, in line heights, that separates two controls.
 MIN_CONTROL_GAP = 1.7
-# Two adjacent terms are often one phrase, such as 取消支付, unless both are tabs.
+# Two adjacent terms are often one phrase, such as 新品推荐.
 MIN_UNSPACED_CONTROL_COUNT = 3
 
 _SENTENCE_PATTERN = re.compile(r"[,。!?《]")
@@ -30,8 +30,8 @@ def split_controls(line: TextLine) -> list[TextLine]:
         for previous_index, index in pairwise(han_indexes)
         if _is_separated(line, previous_index, index)
     ]
-    if not starts and _is_control_sequence(reading) and len(han_indexes) == len(reading.han_text):
-        starts = [han_indexes[match.start] for match in reading.matches[1:]]
+    if not starts and _is_control_sequence(reading) and len(line.text) == len(reading.han_text):
+        starts = [match.start for match in reading.matches[1:]]
     return [
         replace(
             line,
@@ -54,8 +54,9 @@ def _is_separated(line: TextLine, previous_index: int, index: int) -> bool:
 
 def _is_control_sequence(reading: TermReading) -> bool:
     roles = [match.value.role for match in reading.matches]
-    is_long = len(roles) >= MIN_UNSPACED_CONTROL_COUNT and "message" not in roles
-    return reading.coverage == 1 and (is_long or set(roles) == {"tab"})
+    # 全部待付款待收货 is a tab bar, whereas 查询退款结果 is one phrase.
+    is_navigation = "tab" in roles or set(roles) == {"option"}
+    return reading.coverage == 1 and is_navigation and len(roles) >= MIN_UNSPACED_CONTROL_COUNT
 
 
 def _compute_character_edges(line: TextLine) -> list[float]:

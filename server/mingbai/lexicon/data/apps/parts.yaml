@@ -73,6 +73,71 @@
 - {zh: (该|)订单已(支付|付款), en: this order is already paid.}
 - {zh: 请确认(微信|)(支付|付款)是否(已|)完成, en: please confirm whether the payment is complete.}
 - {zh: 感谢(您的|你的|)(购买|惠顾|使用|支持), en: thank you.}
+- {zh: "{noun}待处理", en: "{noun} pending."}
+- {zh: "{noun}已处理", en: "{noun} processed."}
+- {zh: "{noun}(处理|确认|审核)中", en: "{noun} is being processed."}
+- {zh: "{noun}已完成", en: "{noun} completed."}
+- {zh: "{noun}已(创建|生成)", en: "{noun} created."}
+- {zh: "{noun}已(提交|发送)", en: "{noun} submitted."}
+- {zh: "{noun}已更新", en: "{noun} updated."}
+- {zh: "{noun}已(取消|撤销)", en: "{noun} canceled."}
+- {zh: "{noun}已关闭", en: "{noun} closed."}
+- {zh: "{noun}(过于|太)频繁", en: "{noun} is too frequent."}
+- {zh: "{x}(后|之后){verb}", en: "after {x}, {verb}."}
+- {zh: "{x}(后|之后)(即可|可){verb}", en: "after {x}, you can {verb}."}
+- {zh: "请稍后{verb}", en: "please {verb} later."}
+- {zh: "(推荐|建议){x}", en: "recommended: {x}"}
+- {zh: "(登录|登陆){noun}", en: "to log in to {noun}"}
+- {zh: "{noun}(登录|登陆)", en: "to log in with {noun}"}
+- {zh: "以{x}为准", en: "{x} is what counts."}
+- {zh: "本服务由{x}提供", en: "this service is provided by {x}."}
+- {zh: "{x}(得|送|可得|可获得){y}", en: "{x} earns {y}"}
+- {zh: "(自|从){x}起", en: "from {x}"}
+- {zh: 至另有通知时止|至另行通知, en: until further notice}
+- {zh: "{n}成人", en: "{n} adult(s)"}
+- {zh: "{n}儿童", en: "{n} child(ren)"}
+- {zh: "{n}间房", en: "{n} room(s)"}
+- {zh: "{n}折", en: "{n}/10 of the price"}
+- {zh: "首(班|){time}", en: "first service {time}"}
+- {zh: "末(班|){time}", en: "last service {time}"}
+- {zh: "直线{n}公里", en: "{n} km in a straight line"}
+- {zh: "(距你|距您|距离){x}", en: "{x} away"}
+- {zh: (东北|东北侧)(出入|)口, en: northeast exit}
+- {zh: (东南|东南侧)(出入|)口, en: southeast exit}
+- {zh: (西北|西北侧)(出入|)口, en: northwest exit}
+- {zh: (西南|西南侧)(出入|)口, en: southwest exit}
+- {zh: "{noun}不限|不限{noun}", en: "no limit on {noun}"}
+- {zh: 是否(已|)(支付|付款)(成功|完成)|(支付|付款)是否(已|)成功|(支付|付款)成功了吗, en: did the payment go through}
+- {zh: (支付|付款)(成功|完成)(后|之后), en: "once the payment succeeds"}
+- {zh: (支付|付款)(成功|完成)(前|之前), en: "until the payment is complete"}
+- {zh: (如|若|如果)(支付|付款)成功, en: "if the payment succeeded"}
+- {zh: (如|若|如果)(支付|付款)失败, en: "if the payment fails"}
+- {zh: (如|若|如果)已扣款, en: "if you were charged"}
+- {zh: (将|将会|)原路(退回|退还|返回), en: it will be refunded the way you paid.}
+- {zh: 已(原路退回|退回原支付方式), en: refunded the way you paid.}
+- {zh: 请(重试|再试), en: please try again.}
+- {zh: 请(联系|咨询)(商家|商户)(解决|处理|), en: please contact the merchant.}
+- {zh: 请(联系|咨询)客服, en: please contact customer service.}
+- {zh: 恭喜(你|您|), en: congratulations}
+- {zh: 订单(支付|付款)成功, en: order paid successfully.}
+- {zh: 等待(商家|卖家)发货, en: waiting for the seller to ship.}
+- {zh: (本次|该笔|当前|)(交易|支付)(暂时|)无法完成, en: this payment cannot be completed.}
+- {zh: (你的|您的|)银行卡(可用|)余额不足, en: your card has insufficient funds.}
+- {zh: (商家|商户)参数(格式|)(有误|错误), en: the merchant's payment settings are invalid.}
+- {zh: 根据(国家|相关|)(法规|法律法规|监管)要求, en: as the law requires}
+- {zh: (再|才能|方可)(支付|付款), en: then pay}
+- {zh: 优先使用此(支付|付款)方式(付款|), en: this method is tried first.}
+- {zh: (请|)不要关闭(此|本|当前)(窗口|页面), en: do not close this page.}
+- {zh: (可|)随时(取消|关闭), en: you can cancel at any time.}
+- {zh: 到期(后|), en: when it expires}
+- {zh: 首月, en: first month}
+- {zh: "{n}元/月", en: "¥{n} a month"}
+- {zh: "{n}元/(小时|时)", en: "¥{n} an hour"}
+- {zh: "{n}元/半小时", en: "¥{n} per half hour"}
+- {zh: "{n}元/{n2}分钟", en: "¥{n} per {n2} min"}
+- {zh: "每{n}小时", en: "every {n} hours"}
+- {zh: "{n}种车型", en: "{n} ride types"}
+- {zh: "(点击|提交订单|登录|注册|继续)(即|即表示|即代表|表示|代表)(你|您|)(已阅读并|)同意{x}", en: "by continuing you agree to {x}."}
 
 # Verbs
 - {zh: 支付|付款, en: to pay}
@@ -118,8 +183,50 @@
 - {zh: 等待, en: to wait for}
 - {zh: 退出|离开, en: to leave}
 - {zh: 访问, en: to access}
+- {zh: 设置, en: to set}
+- {zh: 创建, en: to create}
+- {zh: 更新, en: to update}
+- {zh: 读取|加载, en: to load}
+- {zh: 处理, en: to process}
+- {zh: 解锁, en: to unlock}
+- {zh: 叫, en: to call}
+- {zh: 下单, en: to order}
 
 # Nouns and modifiers
+- {zh: 支付|付款, en: payment}
+- {zh: 退款, en: refund}
+- {zh: 订单, en: order}
+- {zh: 账单, en: bill list}
+- {zh: 银行, en: bank}
+- {zh: 商家|店铺, en: merchant}
+- {zh: 酒店, en: hotel}
+- {zh: 地铁, en: metro}
+- {zh: 预约, en: reservation}
+- {zh: 注册, en: registration}
+- {zh: 未注册的, en: unregistered}
+- {zh: 快捷, en: quick}
+- {zh: 账号|帐号, en: account}
+- {zh: 账户余额, en: account balance}
+- {zh: 汇率, en: exchange rate}
+- {zh: 记录, en: record}
+- {zh: 原因|理由, en: reason}
+- {zh: 款项|资金, en: funds}
+- {zh: 买家, en: buyer}
+- {zh: 本次|该笔, en: this}
+- {zh: 自动, en: automatic}
+- {zh: 人民币|人民币元, en: CNY}
+- {zh: 美元, en: US dollars}
+- {zh: 欧元, en: euros}
+- {zh: 英镑, en: pounds}
+- {zh: 港币|港元, en: Hong Kong dollars}
+- {zh: 位置, en: location}
+- {zh: 品牌, en: brand}
+- {zh: 线路, en: lines}
+- {zh: 公司, en: company}
+- {zh: 家, en: home}
+- {zh: 热卖|热销, en: best sellers}
+- {zh: 招牌, en: signature}
+- {zh: 特价|特惠, en: discount}
 - {zh: 信息, en: information}
 - {zh: 交易, en: transaction}
 - {zh: 商户|卖家, en: merchant}
@@ -179,3 +286,25 @@
 - {zh: 附近的, en: nearby}
 - {zh: 和|及|与, en: and}
 - {zh: 或|或者, en: or}
+- {zh: 国家, en: country}
+- {zh: 订单支付金额, en: order amount}
+- {zh: 测试, en: test}
+- {zh: 相关, en: related}
+- {zh: 家地址|家的地址, en: home address}
+- {zh: 公司地址, en: work address}
+- {zh: 上班, en: commute}
+- {zh: 月租, en: monthly rental}
+- {zh: 省钱, en: money-saving}
+- {zh: 任务, en: tasks}
+- {zh: 测试环境, en: test environment}
+- {zh: 服务端|服务器, en: server}
+- {zh: 扣款|扣费, en: charge}
+- {zh: 参数, en: parameter}
+- {zh: 可用, en: available}
+- {zh: 页面, en: page}
+- {zh: 支付金额|付款金额, en: payment amount}
+- {zh: 头像, en: profile photo}
+- {zh: 偏好, en: preferences}
+- {zh: 要求, en: requests}
+- {zh: 车型, en: ride type}
+- {zh: 个人, en: personal}

@@ -15,7 +15,7 @@
     - Agree only if you want to use the app. Most will not open otherwise.
 - title: Sign in
   summary: This screen signs you in, usually with a code sent to your phone.
-  key_cues: 获取验证码 发送验证码 一键登录 密码登录 验证码登录 忘记密码 登录方式 微信登录 手机号登录
+  key_cues: 获取验证码 发送验证码 一键登录 密码登录 验证码登录 忘记密码 登录方式 微信登录 手机号登录 账户登录 账号登录 快捷登录
   cues: 登录 注册 手机号 验证码 密码 用户协议
   steps:
     - Change +86 to your own country code. Then enter your phone number.
@@ -75,18 +75,18 @@
     - Look for extras before you pay. Insurance is sometimes ticked for you.
 - title: Hotel booking
   summary: This screen searches for or books a room.
-  key_cues: 入住 离店 大床 双床 房型 钟点房
-  cues: 酒店 早餐 免费取消 不可取消 星级 房间
+  key_cues: 入住 离店 大床 双床 房型 钟点 星级
+  cues: 酒店 早餐 免费取消 不可取消 房间 民宿 成人
   steps:
     - Check that the hotel takes foreign guests. 内宾 means mainland Chinese guests only.
     - Check the dates and the cancellation rule before you pay.
-- title: Ticket reservation
-  summary: This screen reserves entry to a sight or an event.
-  key_cues: 参观日期 预约日期 游玩日期 预约须知 个人预约 立即预约 约满 入园 入馆 添加游客
+- title: Reservation
+  summary: This screen reserves a visit, an event or an appointment.
+  key_cues: 参观日期 预约日期 游玩日期 预约须知 个人预约 立即预约 预约时段 约满 入园 入馆 添加游客
   cues: 预约 门票 成人票 上午 下午 参观 余票
   steps:
     - Pick a date and time slot. 约满 means fully booked.
-    - Book with 护照 (passport) as the ID type. Bring the same passport.
+    - Choose 护照 (passport) if it asks for ID. Bring the same passport.
   card_id: help-book-with-passport
 - title: Your ride
   summary: This screen follows a car that you have booked.
@@ -113,15 +113,15 @@
     - Return it to a station of the same brand. Make sure that the order shows as ended.
 - title: Shared bike
   summary: This screen unlocks or returns a shared bike.
-  key_cues: 开锁 还车 扫码用车 扫码骑 骑行卡 禁停区 骑行中
-  cues: 单车 骑行 停车点 运营区 调度费
+  key_cues: 开锁 还车 扫码用车 扫码骑 共享单车 骑行卡 禁停区 骑行中
+  cues: 单车 用车 骑行 停车点 运营区 调度费
   steps:
     - Scan the code on the bike to unlock it.
     - Park in a marked zone and end the ride in the app. Charges run until you do.
 - title: Map and directions
   summary: This screen finds places and routes.
-  key_cues: 导航 到这去 去这里 我的位置 查找地点 步行少 换乘少 图层 路况
-  cues: 路线 驾车 公交 步行 骑行 地铁 号线 周边 公里
+  key_cues: 导航 到这去 去这里 号线 我的位置 查找地点 步行少 换乘少 图层 路况
+  cues: 路线 驾车 公交 步行 骑行 地铁 周边 公里 出入口 票价
   steps:
     - Paste the Chinese name of the place. It finds more than English does.
     - Choose how to travel. 公交 covers both metro and bus.
@@ -155,8 +155,16 @@
     - Tap + to add a dish. Then open the cart at the bottom to order.
     - Scan the dishes in Menu mode for ingredient cues. Confirm any allergy with staff.
   card_id: payment-order-without-code
+- title: Membership offer
+  summary: This screen sells a membership, which may renew and charge you by itself.
+  key_cues: 连续包 自动续费 开通会员 首月
+  cues: 会员 开通 权益 协议 月卡
+  steps:
+    - Skip it unless you need it. The low price is often for the first month only.
+    - Turn off renewal if you buy it. Look under Payment Settings (支付设置) in your wallet.
 - title: Payment screen
   summary: This screen is part of a payment.
+  can_be_payment: true
   key_cues: 收银台 确认支付 确认付款 立即支付 支付密码 支付成功 支付失败 交易单号
   cues: 支付方式 付款方式 微信支付 支付宝 金额 收款方
   steps:
@@ -181,8 +189,9 @@
     - Paste your hotel's Chinese address. Ask the front desk whether you may use its phone number.
 - title: Your orders
   summary: This screen shows your orders and their status.
+  can_be_payment: true
   key_cues: 订单详情 再来一单 取消订单 订单编号 下单时间 全部订单 取餐码 取餐号
-  cues: 待付款 待支付 已完成 已取消 退款 订单号 实付 待评价
+  cues: 订单 全部 待收货 待付款 待支付 已完成 已取消 退款 订单号 实付 待评价
   steps:
     - Check the order's status. 待付款 and 待支付 mean that it is not paid yet.
 - title: Restaurant or shop page

@@ -1,10 +1,11 @@
 # The warnings that terms refer to by `id`. Model-written.
-- {id: pays, text: This spends money. Check the amount first.}
-- {id: orders, text: This leads to an order that you will have to pay for.}
+# `charge` is `once` or `recurring` where tapping spends money.
+- {id: pays, charge: once, text: This spends money. Check the amount first.}
+- {id: orders, charge: once, text: This leads to an order that you will have to pay for.}
 - {id: adds_cost, text: This adds to the price.}
-- {id: starts_rental, text: Charges run until you end the rental.}
-- {id: subscribes, text: This may start a paid subscription that renews by itself.}
-- {id: auto_debits, text: This lets the service charge you later without asking.}
+- {id: starts_rental, charge: once, text: Charges run until you end the rental.}
+- {id: subscribes, charge: recurring, text: This may start a paid subscription that renews by itself.}
+- {id: auto_debits, charge: recurring, text: This lets the service charge you later without asking.}
 - {id: borrows, text: "This is a loan, with possible interest and fees."}
 - {id: cancels, text: This changes or cancels your order. A fee may apply.}
 - {id: deletes, text: This may not be reversible.}

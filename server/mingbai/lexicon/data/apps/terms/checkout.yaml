@@ -1,11 +1,12 @@
 # Checkouts, orders and receipts. Model-written.
 # The format is described in lexicon/app_terms.py.
+
 - role: button
   importance: 3
   terms:
     - {zh: 立即支付|去支付|马上支付|立即付款|去付款|现在支付, en: pay now, explanation: Opens your wallet to pay the amount shown., warning: pays}
     - {zh: 确认支付|确认付款|确定支付|确认交易, en: confirm payment, explanation: Pays the amount shown. Check the amount and the payee first., warning: pays}
-    - {zh: 支付|付款, en: pay, explanation: Pays the amount shown., warning: pays}
+    - {zh: 支付|付款, en: pay, explanation: Pays the amount shown., warning: pays, is_also_printed: true}
     - {zh: 继续支付|继续付款, en: continue to pay, explanation: Goes back to the unfinished payment., warning: pays}
     - {zh: 重新支付|重新付款, en: pay again, explanation: Tries the payment again. Check your bill list first., warning: pays}
     - {zh: 极速支付|一键支付|极速付款, en: instant pay, explanation: "Pays at once, possibly with no password.", warning: pays}
@@ -15,7 +16,8 @@
     - {zh: 立即购买|马上抢|立即抢购|抢购|购买|去购买, en: buy now, explanation: Goes straight to checkout with this item., warning: orders}
     - {zh: 更换支付方式|更换付款方式|其他支付方式|其他付款方式|选择其他支付方式|换卡支付, en: change payment method, explanation: Lets you choose another card or wallet.}
     - {zh: 同意协议并支付|同意协议并付款, en: agree to the terms and pay, explanation: Accepts the terms and pays. Check for a subscription., warning: pays}
-    - {zh: 开通并支付|同意协议并开通|立即开通|确认开通|去开通, en: activate now, explanation: Signs you up for the service described., warning: subscribes}
+    - {zh: 开通并支付|同意协议并开通|立即开通|确认开通|去开通|确认协议并开通|开通, en: activate now, explanation: Signs you up for the service described., warning: subscribes}
+
 - role: button
   importance: 2
   terms:
@@ -28,7 +30,7 @@
     - {zh: 退款/售后|售后|申请售后|退换/售后, en: refunds and after-sales, explanation: "Returns, exchanges and their progress."}
     - {zh: 联系商家|联系卖家|联系收款方, en: contact the merchant, explanation: Calls or messages the shop.}
     - {zh: 对订单有疑惑|对此订单有疑问|对订单有疑问, en: question this payment, explanation: Opens help and disputes for this payment.}
-    - {zh: 发票|开发票|申请发票|开具发票|申请开票, en: invoice (fapiao), explanation: An official tax receipt. You need one only for expenses or a tax refund.}
+    - {zh: 发票|开发票|申请发票|开具发票|申请开票, en: invoice (fapiao), explanation: An official tax receipt. You need one only for expenses or a tax refund., is_also_printed: true}
     - {zh: 找人代付|找朋友帮忙付|找朋友付|好友代付|朋友代付, en: ask a friend to pay, explanation: Sends this bill to someone else.}
     - {zh: 使用密码|使用密码支付, en: use password, explanation: Pays with your six-digit payment password., warning: pays}
     - {zh: 指纹支付|面容支付|刷脸支付, en: pay with fingerprint or face, explanation: Confirms the payment without a password., warning: pays}
@@ -36,6 +38,10 @@
     - {zh: 添加备注|添加转账说明|添加付款备注, en: add a note, explanation: A short message that the payee will see.}
     - {zh: 开通会员|加入会员|立即入会|成为会员|注册会员, en: become a member, explanation: "Joins the shop's membership, which may cost money.", warning: subscribes}
     - {zh: 连续包月|连续包年|连续包季, en: auto-renewing subscription, explanation: Charges you again each period until you cancel., warning: subscribes}
+    - {zh: 继续购物|继续逛逛|去逛逛, en: continue shopping, explanation: Goes back to the shop.}
+    - {zh: 撤销申请|撤销退款|取消退款, en: withdraw the refund request, explanation: Stops the refund and keeps the order.}
+    - {zh: 查询支付结果|刷新支付状态|查询支付状态, en: check the payment result, explanation: Asks again whether the payment went through. It does not pay.}
+
 - role: button
   importance: 1
   terms:
@@ -48,44 +54,29 @@
     - {zh: 领券|领取|立即领取|去领取|领券中心, en: claim coupon, explanation: Takes an offer. It may sign you up for marketing.}
     - {zh: 积分|我的积分, en: points, explanation: Loyalty points.}
     - {zh: 积分商城, en: points shop, explanation: Swaps loyalty points for gifts.}
-    - {zh: 会员|会员中心|会员卡|会员码, en: membership, explanation: The loyalty program. You can usually order without it.}
+    - {zh: 会员|会员中心|会员卡|会员码, en: membership, explanation: The loyalty program. You can usually order without it., is_also_printed: true}
     - {zh: 礼品卡, en: gift card, explanation: Buys or uses prepaid credit.}
     - {zh: 签到|每日签到, en: daily check-in, explanation: Collects loyalty points.}
     - {zh: 明细|费用明细|价格明细, en: price breakdown, explanation: Shows what makes up the total.}
-- role: option
-  importance: 3
-  terms:
-    - {zh: 微信支付|微信付款, en: WeChat Pay, explanation: Pays through WeChat. It works with a linked foreign card at most shops.}
-    - {zh: 支付宝|支付宝支付|支付宝付款, en: Alipay, explanation: Pays through Alipay. It works with a linked foreign card at most shops.}
-    - {zh: 国际卡|境外卡|国际信用卡|境外银行卡|外卡支付, en: international card, explanation: Pays with a card issued outside China.}
-- role: option
-  importance: 2
-  terms:
-    - {zh: 云闪付|银联|银联支付|银联云闪付|中国银联, en: UnionPay, explanation: Needs a UnionPay card or app.}
-    - {zh: 银行卡支付, en: pay by bank card, explanation: Often takes only Chinese cards.}
-    - {zh: 信用卡, en: credit card, explanation: Pays by credit card.}
-    - {zh: 储蓄卡|借记卡, en: debit card, explanation: Pays by debit card.}
-    - {zh: 余额支付|零钱支付|钱包支付|会员余额, en: pay with balance, explanation: Uses money held in the app. Choose your card if it is empty.}
-    - {zh: 数字人民币, en: digital yuan, explanation: Needs the separate e-CNY app.}
-    - {zh: 现金|现金支付, en: cash, explanation: Pay staff in person.}
-    - {zh: 货到付款, en: pay on delivery, explanation: You pay when the order arrives.}
-    - {zh: 在线支付|在线付, en: pay online, explanation: You pay now in the app.}
-    - {zh: 到店付|到店支付|线下支付, en: pay on arrival, explanation: You pay staff in person.}
-    - {zh: 先用后付, en: "use now, pay later", explanation: Charges you automatically afterward., warning: auto_debits}
+
 - role: field
   importance: 3
   terms:
     - {zh: 支付方式|付款方式, en: payment method, explanation: The card or wallet that is charged.}
     - {zh: 支付密码, en: payment password, explanation: "The six digits that you set in the wallet, not your card's PIN.", warning: pays}
     - {zh: 金额|付款金额|支付金额|消费金额|转账金额|交易金额, en: payment amount, explanation: The amount in yuan. Check it against the price.}
+
 - role: message
   importance: 3
   terms:
-    - {zh: 合计|总计|总价|总额|总金额|共计|订单金额|订单总额|订单总价, en: total, explanation: The full amount in yuan.}
+    - {zh: 合计|总计|总价|总额|总金额|共计|订单金额|订单总额|订单总价, en: total amount, explanation: The full amount in yuan.}
     - {zh: 实付|实付款|实付金额|实际支付, en: actual payment, explanation: The total after discounts.}
     - {zh: 应付|应付金额|需付款|需支付|还需支付|应付款|应付总额, en: amount to pay, explanation: "What you owe, in yuan."}
     - {zh: 待支付|待付款|等待付款|等待支付|未支付|等待买家付款|未付款, en: awaiting payment (unpaid), explanation: The order is not paid yet and may be canceled if time runs out.}
     - {zh: 支付剩余时间|剩余支付时间|剩余时间, en: time left to pay, explanation: The order is canceled when this runs out.}
+    - {zh: "付款给{x}|向{x}付款|支付给{x}", en: "pay to {x}", explanation: Who receives the money. Check the name with staff.}
+    - {zh: "转账给{x}|向{x}转账", en: "transfer to {x}", explanation: "The money goes to a person, which foreign cards usually cannot do."}
+
 - role: message
   importance: 2
   terms:
@@ -104,6 +95,16 @@
     - {zh: 押金, en: deposit, explanation: Held now and returned afterward.}
     - {zh: 已取消|订单已取消, en: canceled, explanation: This order will not go ahead.}
     - {zh: 已完成|订单已完成, en: completed, explanation: This order is finished.}
+    - {zh: 退款原因|退款理由|申请理由, en: reason for the refund, explanation: Why the money is being asked for.}
+    - {zh: 退款进度|退款详情|退款记录|退款状态, en: refund progress, explanation: Where the refund stands.}
+    - {zh: 支付编号|支付订单号, en: payment number, explanation: The reference for this payment.}
+    - {zh: 支付截止|支付截止时间|最晚支付时间, en: payment deadline, explanation: The order is canceled if it is not paid by then.}
+    - {zh: 退款单号|退款编号, en: refund number, explanation: The reference for this refund.}
+    - {zh: 到账时间|预计到账时间, en: arrival time of the money, explanation: A foreign card can take longer.}
+    - {zh: 标价|当地价|外币金额, en: local price, explanation: The price in the merchant's currency.}
+    - {zh: 付款账户|付款账号|付款人, en: paying account, explanation: Who pays.}
+    - {zh: 待接单|等待接单|等待商家接单, en: waiting for the shop to accept, explanation: The shop has not confirmed the order yet.}
+
 - role: message
   importance: 1
   terms:
@@ -125,8 +126,32 @@
     - {zh: 已过期|已失效, en: expired, explanation: This can no longer be used.}
     - {zh: "满{n}减{n2}", en: "¥{n2} off when you spend ¥{n}", explanation: A discount above a minimum spend.}
     - {zh: "共{n}件|共{n}件商品|共{n}份", en: "{n} items in total", explanation: How many things are in this order.}
-- role: message
+
+- role: option
   importance: 3
   terms:
-    - {zh: "付款给{x}|向{x}付款|支付给{x}", en: "pay to {x}", explanation: Who receives the money. Check the name with staff.}
-    - {zh: "转账给{x}|向{x}转账", en: "transfer to {x}", explanation: "The money goes to a person, which foreign cards usually cannot do."}
+    - {zh: 微信支付|微信付款, en: WeChat Pay, explanation: Pays through WeChat. It works with a linked foreign card at most shops.}
+    - {zh: 支付宝|支付宝支付|支付宝付款, en: Alipay, explanation: Pays through Alipay. It works with a linked foreign card at most shops.}
+    - {zh: 国际卡|境外卡|国际信用卡|境外银行卡|外卡支付, en: international card, explanation: Pays with a card issued outside China.}
+
+- role: option
+  importance: 2
+  terms:
+    - {zh: 云闪付|银联|银联支付|银联云闪付|中国银联, en: UnionPay, explanation: Needs a UnionPay card or app.}
+    - {zh: 银行卡支付, en: pay by bank card, explanation: Often takes only Chinese cards.}
+    - {zh: 信用卡, en: credit card, explanation: Pays by credit card.}
+    - {zh: 储蓄卡|借记卡, en: debit card, explanation: Pays by debit card.}
+    - {zh: 余额支付|零钱支付|钱包支付|会员余额, en: pay with balance, explanation: Uses money held in the app. Choose your card if it is empty.}
+    - {zh: 数字人民币, en: digital yuan, explanation: Needs the separate e-CNY app.}
+    - {zh: 现金|现金支付, en: cash, explanation: Pay staff in person.}
+    - {zh: 货到付款, en: pay on delivery, explanation: You pay when the order arrives.}
+    - {zh: 在线支付|在线付, en: pay online, explanation: You pay now in the app.}
+    - {zh: 到店付|到店支付|线下支付, en: pay on arrival, explanation: You pay staff in person.}
+    - {zh: 先用后付, en: "use now, pay later", explanation: Charges you automatically afterward., warning: auto_debits}
+    - {zh: 工商银行|中国工商银行, en: ICBC, explanation: A Chinese bank.}
+    - {zh: 建设银行|中国建设银行, en: China Construction Bank, explanation: A Chinese bank.}
+    - {zh: 农业银行|中国农业银行, en: Agricultural Bank of China, explanation: A Chinese bank.}
+    - {zh: 中国银行, en: Bank of China, explanation: A Chinese bank.}
+    - {zh: 招商银行, en: China Merchants Bank, explanation: A Chinese bank.}
+    - {zh: 交通银行, en: Bank of Communications, explanation: A Chinese bank.}
+    - {zh: 邮储银行|邮政储蓄银行, en: Postal Savings Bank, explanation: A Chinese bank.}

@@ -1,30 +1,76 @@
 # Scan-to-order, delivery, reviews and shopping. Model-written.
 # The format is described in lexicon/app_terms.py.
+
 - role: button
   importance: 3
   terms:
-    - {zh: 点餐|点单|开始点餐|去点餐|立即点餐|点菜|扫码点餐|去点单|开始点单|立即点单|自助点餐, en: order food, explanation: Opens the menu.}
+    - {zh: 点餐|点单|开始点餐|去点餐|立即点餐|点菜|扫码点餐|去点单|开始点单|立即点单|自助点餐, en: order food, explanation: Opens the menu., is_also_printed: true}
     - {zh: 选规格|选择规格|选套餐|选口味, en: "choose options (size, flavor)", explanation: Opens choices such as size and spice before adding the item.}
     - {zh: 选好了|点好了, en: done choosing, explanation: Goes on to review your order.}
-    - {zh: 加菜|继续点餐|继续加菜|继续点单, en: add more dishes, explanation: Goes back to the menu to add to your order.}
+    - {zh: 加菜|继续点餐|继续加菜|继续点单, en: add more dishes, explanation: Goes back to the menu to add to your order., is_also_printed: true}
     - {zh: 呼叫服务员|呼叫服务|服务铃, en: call a server, explanation: Asks staff to come to your table.}
     - {zh: 加入购物车|加购|加入购物袋, en: add to cart, explanation: Adds the item. You do not pay yet.}
     - {zh: 购物车|购物袋|已选商品|已点菜品, en: shopping cart, explanation: What you have chosen so far.}
+    - {zh: 外卖|外送|美团外卖|外卖配送|饿了么|外卖到家, en: food delivery, explanation: Orders food to your address., is_also_printed: true}
+
 - role: button
   importance: 2
   terms:
     - {zh: 清空购物车, en: empty cart, explanation: Removes everything that you chose.}
     - {zh: 催单|催菜, en: hurry my order, explanation: Reminds the shop that you are waiting.}
-    - {zh: 排队|取号|排队取号|立即取号|在线取号, en: join the queue, explanation: Takes a number for a table.}
-    - {zh: 订座|预订座位|订桌, en: reserve a table, explanation: Books a table for a set time.}
+    - {zh: 排队|取号|排队取号|立即取号|在线取号, en: join the queue, explanation: Takes a number for a table., is_also_printed: true}
+    - {zh: 订座|预订座位|订桌, en: reserve a table, explanation: Books a table for a set time., is_also_printed: true}
     - {zh: 选择门店|切换门店|门店, en: choose a branch, explanation: Check that it is the branch where you are.}
-    - {zh: 菜单, en: menu, explanation: The list of dishes.}
-- role: option
-  importance: 3
+    - {zh: 菜单, en: menu, explanation: The list of dishes., is_also_printed: true}
+    - {zh: 美食|餐厅|餐饮, en: food and restaurants, explanation: Finds places to eat., is_also_printed: true}
+    - {zh: 团购|特价团|到店团购, en: group-buy deals, explanation: Prepaid vouchers to use at the shop.}
+    - {zh: 代金券, en: cash voucher, explanation: Prepaid credit at a discount. Ask staff before you buy.}
+    - {zh: 看病买药|买药|送药上门, en: medicine delivery, explanation: Orders from a nearby pharmacy.}
+    - {zh: 超市便利|超市|便利店|超市便利店, en: supermarkets and convenience stores, explanation: Groceries and everyday goods., is_also_printed: true}
+    - {zh: 联系骑手, en: contact the courier, explanation: Calls or messages your delivery rider.}
+    - {zh: 新增收货地址|添加收货地址|新增地址|添加地址|新建地址, en: add a delivery address, explanation: Paste your hotel's Chinese address.}
+    - {zh: 评价|点评|用户评价|全部评价, en: reviews, explanation: What other customers say.}
+    - {zh: 商家|商家信息, en: merchant (shop) info, explanation: "The shop's address, hours and phone."}
+    - {zh: 店铺|进店|进店逛逛|进入店铺, en: shop (store page), explanation: Opens the seller's page.}
+    - {zh: 查看物流|物流|物流详情, en: track parcel, explanation: Shows where your order is.}
+    - {zh: 确认收货, en: confirm receipt, explanation: Releases your money to the seller. Tap it only once you have the goods., warning: pays}
+    - {zh: 退货|退货退款, en: return for a refund, explanation: Sends the goods back., warning: cancels}
+    - {zh: 领券购买|领券购, en: buy with coupon, explanation: Applies a coupon and goes to checkout., warning: orders}
+    - {zh: 发起拼单|去拼单, en: start a group buy, explanation: A lower price once another buyer joins., warning: orders}
+    - {zh: 单独购买, en: buy alone, explanation: "The regular price, with no group.", warning: orders}
+    - {zh: 闪购|小时达|秒送, en: instant delivery, explanation: "Goods from nearby shops, brought within about an hour."}
+    - {zh: 拼好饭, en: budget group meals, explanation: "Cheap set meals, delivered together with other orders."}
+
+- role: button
+  importance: 1
   terms:
-    - {zh: 堂食|店内就餐|店内用餐|堂食点餐, en: dine in, explanation: You eat at the restaurant.}
-    - {zh: 打包|外带|打包带走, en: takeout (to go), explanation: Packed to take away. A box fee may apply.}
-    - {zh: 自取|到店自取|自提|到店取|门店自取|到店自提, en: self pickup, explanation: You collect the order at the counter.}
+    - {zh: 休闲玩乐|休闲娱乐, en: leisure and entertainment, explanation: "Massage, karaoke and activities."}
+    - {zh: 电影演出|电影|电影票, en: movies and shows, explanation: Books tickets.}
+    - {zh: 丽人美发|美容美发, en: beauty and hair, explanation: Salons and barbers., is_also_printed: true}
+    - {zh: 按摩足疗, en: massage, explanation: Body and foot massage., is_also_printed: true}
+    - {zh: 甜点饮品|奶茶咖啡, en: desserts and drinks, explanation: "Tea, coffee and cakes.", is_also_printed: true}
+    - {zh: 蔬菜水果|水果|买菜|生鲜, en: fresh groceries, explanation: Fruit and vegetables., is_also_printed: true}
+    - {zh: 跑腿, en: errand courier, explanation: Pays a rider to fetch or deliver something.}
+    - {zh: 必吃榜, en: must-eat list, explanation: The app's top restaurants.}
+    - {zh: 打卡, en: check in here, explanation: Posts that you visited.}
+    - {zh: 拼单|好友拼单, en: group order, explanation: Lets friends add to one order.}
+    - {zh: 地址管理|我的地址, en: my addresses, explanation: Your saved addresses.}
+    - {zh: 购物|商城, en: shopping, explanation: Goods for sale., is_also_printed: true}
+    - {zh: 逛逛, en: browse, explanation: A feed of shopping posts.}
+    - {zh: 我的淘宝, en: my Taobao, explanation: Your orders and settings.}
+    - {zh: 秒杀|限时秒杀|限时抢购, en: flash sale, explanation: Short-lived offers.}
+    - {zh: 百亿补贴, en: subsidized deals, explanation: Discounted goods.}
+    - {zh: 快递|我的快递|寄快递|菜鸟, en: parcels, explanation: Tracks or sends packages., is_also_printed: true}
+    - {zh: 提醒发货|催发货, en: remind the seller to ship, explanation: Sends the seller a nudge.}
+    - {zh: 商品详情|宝贝详情|宝贝, en: product details, explanation: The full description.}
+    - {zh: 美团, en: Meituan, explanation: "An app for delivery, restaurants and tickets.", is_also_printed: true}
+    - {zh: 大众点评, en: Dianping, explanation: An app for restaurant reviews., is_also_printed: true}
+    - {zh: 携程|携程旅行, en: Ctrip, explanation: A travel booking app. Its English version is Trip.com.}
+    - {zh: 淘宝, en: Taobao, explanation: A shopping app.}
+    - {zh: 京东, en: JD.com, explanation: A shopping app.}
+    - {zh: 榜单|排行榜, en: rankings, explanation: The top-rated places.}
+    - {zh: 储值|会员储值|会员充值, en: prepay a balance, explanation: Stores money with this shop. It can be hard to get back., warning: pays}
+
 - role: field
   importance: 3
   terms:
@@ -32,6 +78,8 @@
     - {zh: 桌号|桌台|台号|餐桌号, en: table number, explanation: Check that it matches your table.}
     - {zh: 就餐方式|用餐方式|取餐方式, en: dining option, explanation: Eat in or take away.}
     - {zh: 取餐码|取餐号|取单号|取茶号, en: pickup number, explanation: Show it at the counter when it is called.}
+    - {zh: 收货地址|配送地址|送达地址, en: delivery address, explanation: Where the order goes. Hotels usually take it at the front desk.}
+
 - role: field
   importance: 2
   terms:
@@ -45,6 +93,64 @@
     - {zh: 忌口|口味偏好, en: foods to avoid, explanation: Also confirm any allergy with staff.}
     - {zh: 餐具数量|餐具份数|餐具, en: utensils, explanation: How many sets of chopsticks you need.}
     - {zh: 取餐时间|自取时间, en: pickup time, explanation: When to collect the order.}
+    - {zh: 收货人|收件人, en: recipient, explanation: Who receives the order.}
+    - {zh: 送达时间|配送时间|预计送达, en: delivery time, explanation: When it should arrive.}
+    - {zh: 配送方式, en: delivery method, explanation: How the order reaches you.}
+    - {zh: 颜色|颜色分类, en: color, explanation: Choose one.}
+    - {zh: 尺码|尺寸, en: size, explanation: Chinese sizes often run small.}
+    - {zh: 取件码, en: parcel pickup code, explanation: Enter or show it to collect your parcel.}
+
+- role: message
+  importance: 2
+  terms:
+    - {zh: 售罄|已售罄|沽清, en: sold out, explanation: Choose something else.}
+    - {zh: 制作中|备餐中, en: being prepared, explanation: The kitchen has your order.}
+    - {zh: 请取餐|待取餐, en: ready for pickup, explanation: Show your number at the counter.}
+    - {zh: 下单成功|已下单, en: order placed, explanation: The shop has your order. This does not say that it is paid.}
+    - {zh: 休息中|已打烊|商家休息|暂停营业, en: closed now, explanation: The shop is not taking orders.}
+    - {zh: 营业中, en: open now, explanation: The shop is open.}
+    - {zh: 餐位费|茶位费|餐具费, en: cover charge, explanation: A small fee for each person.}
+    - {zh: 打包费|包装费|餐盒费, en: packaging fee, explanation: A charge for takeout boxes.}
+    - {zh: 未选购商品|购物车是空的, en: your cart is empty, explanation: Add something first.}
+    - {zh: 配送费|配送, en: delivery fee, explanation: Added to the price.}
+    - {zh: 免配送费, en: free delivery, explanation: No delivery fee.}
+    - {zh: 起送|起送价, en: minimum order, explanation: The least that you must spend for delivery.}
+    - {zh: "{n}起送|¥{n}起送|起送¥{n}|{n}元起送|起送{n}", en: "minimum order ¥{n}", explanation: The least that you must spend for delivery.}
+    - {zh: "还差{n}起送|还差¥{n}起送|差¥{n}起送|还差{n}元起送|差{n}起送", en: "add ¥{n} to reach the minimum order", explanation: You cannot check out until then.}
+    - {zh: 配送中|骑手正在送货, en: out for delivery, explanation: The courier may phone you.}
+    - {zh: 已送达, en: delivered, explanation: Check the front desk or delivery locker.}
+    - {zh: 商家已接单, en: the shop accepted your order, explanation: It is being prepared.}
+    - {zh: 超出配送范围|不在配送范围内, en: outside the delivery area, explanation: Choose a closer shop.}
+    - {zh: 随时退, en: refundable at any time, explanation: Until you use it.}
+    - {zh: 过期退|过期自动退, en: refunded if it expires, explanation: Unused vouchers are paid back.}
+    - {zh: 券码, en: voucher code, explanation: Show it to staff before you order.}
+
+- role: message
+  importance: 1
+  terms:
+    - {zh: "月售{n}|月销{n}", en: "{n} sold a month", explanation: How popular this is.}
+    - {zh: "已售{n}", en: "{n} sold", explanation: How popular this is.}
+    - {zh: "人均{n}|人均¥{n}|人均{n}元", en: "about ¥{n} per person", explanation: What customers usually spend.}
+    - {zh: 评分, en: rating, explanation: Out of five.}
+    - {zh: 运费, en: shipping fee, explanation: Added to the price.}
+    - {zh: 包邮|免运费, en: free shipping, explanation: Within mainland China.}
+    - {zh: 已发货, en: shipped, explanation: The parcel is on the way.}
+    - {zh: 已签收, en: signed for, explanation: The parcel was delivered.}
+    - {zh: 库存, en: in stock, explanation: How many are left.}
+    - {zh: 缺货|无货, en: out of stock, explanation: Choose something else.}
+    - {zh: 预售, en: presale, explanation: "It ships later, possibly after your trip."}
+    - {zh: 券后|券后价|到手价, en: price after coupons, explanation: You may need to claim the coupon first.}
+    - {zh: 七天无理由退货|7天无理由退货, en: seven-day returns, explanation: You can return it unused within a week.}
+    - {zh: 旗舰店|官方旗舰店, en: official brand store, explanation: Run by the brand.}
+    - {zh: 自营, en: sold by the platform, explanation: Not a third-party seller.}
+
+- role: option
+  importance: 3
+  terms:
+    - {zh: 堂食|店内就餐|店内用餐|堂食点餐, en: dine in, explanation: You eat at the restaurant.}
+    - {zh: 打包|外带|打包带走, en: takeout (to go), explanation: Packed to take away. A box fee may apply.}
+    - {zh: 自取|到店自取|自提|到店取|门店自取|到店自提, en: self pickup, explanation: You collect the order at the counter.}
+
 - role: option
   importance: 2
   terms:
@@ -73,140 +179,28 @@
     - {zh: 不要葱, en: no scallion, explanation: Leaves out scallion.}
     - {zh: 不要蒜, en: no garlic, explanation: Leaves out garlic.}
     - {zh: 无需餐具, en: no utensils, explanation: No chopsticks will be included.}
-- role: tab
-  importance: 1
-  terms:
-    - {zh: 热销|热卖|人气热销|热销榜, en: best sellers, explanation: The most ordered items.}
-    - {zh: 招牌|招牌菜|店长推荐|招牌推荐|推荐菜, en: signature dishes, explanation: The shop's own picks.}
-    - {zh: 新品|新品上市, en: new items, explanation: Recently added.}
-    - {zh: 套餐, en: set meals, explanation: Several items at one price.}
-    - {zh: 主食, en: staples, explanation: "Rice, noodles and buns."}
-    - {zh: 小吃|小食, en: snacks, explanation: Small dishes.}
-    - {zh: 饮品|饮料|酒水, en: drinks, explanation: The drinks list.}
-    - {zh: 甜品, en: desserts, explanation: Sweet dishes.}
-    - {zh: 必选品|必点, en: required or must-try items, explanation: You may need to add one before you can order.}
-- role: message
-  importance: 2
-  terms:
-    - {zh: 售罄|已售罄|沽清, en: sold out, explanation: Choose something else.}
-    - {zh: 制作中|备餐中, en: being prepared, explanation: The kitchen has your order.}
-    - {zh: 请取餐|待取餐, en: ready for pickup, explanation: Show your number at the counter.}
-    - {zh: 下单成功|已下单, en: order placed, explanation: The shop has your order. This does not say that it is paid.}
-    - {zh: 休息中|已打烊|商家休息|暂停营业, en: closed now, explanation: The shop is not taking orders.}
-    - {zh: 营业中, en: open now, explanation: The shop is open.}
-    - {zh: 餐位费|茶位费|餐具费, en: cover charge, explanation: A small fee for each person.}
-    - {zh: 打包费|包装费|餐盒费, en: packaging fee, explanation: A charge for takeout boxes.}
-    - {zh: 未选购商品|购物车是空的, en: your cart is empty, explanation: Add something first.}
-- role: button
-  importance: 3
-  terms:
-    - {zh: 外卖|外送|美团外卖|外卖配送|饿了么|外卖到家, en: food delivery, explanation: Orders food to your address.}
-- role: button
-  importance: 2
-  terms:
-    - {zh: 美食|餐厅|餐饮, en: food and restaurants, explanation: Finds places to eat.}
-    - {zh: 团购|特价团|到店团购, en: group-buy deals, explanation: Prepaid vouchers to use at the shop.}
-    - {zh: 代金券, en: cash voucher, explanation: Prepaid credit at a discount. Ask staff before you buy.}
-    - {zh: 看病买药|买药|送药上门, en: medicine delivery, explanation: Orders from a nearby pharmacy.}
-    - {zh: 超市便利|超市|便利店|超市便利店, en: supermarkets and convenience stores, explanation: Groceries and everyday goods.}
-    - {zh: 联系骑手, en: contact the courier, explanation: Calls or messages your delivery rider.}
-    - {zh: 新增收货地址|添加收货地址|新增地址|添加地址|新建地址, en: add a delivery address, explanation: Paste your hotel's Chinese address.}
-    - {zh: 评价|点评|用户评价|全部评价, en: reviews, explanation: What other customers say.}
-    - {zh: 商家|商家信息, en: merchant (shop) info, explanation: "The shop's address, hours and phone."}
-- role: button
-  importance: 1
-  terms:
-    - {zh: 休闲玩乐|休闲娱乐, en: leisure and entertainment, explanation: "Massage, karaoke and activities."}
-    - {zh: 电影演出|电影|电影票, en: movies and shows, explanation: Books tickets.}
-    - {zh: 丽人美发|美容美发, en: beauty and hair, explanation: Salons and barbers.}
-    - {zh: 按摩足疗, en: massage, explanation: Body and foot massage.}
-    - {zh: 甜点饮品|奶茶咖啡, en: desserts and drinks, explanation: "Tea, coffee and cakes."}
-    - {zh: 蔬菜水果|水果|买菜|生鲜, en: fresh groceries, explanation: Fruit and vegetables.}
-    - {zh: 跑腿, en: errand courier, explanation: Pays a rider to fetch or deliver something.}
-    - {zh: 必吃榜, en: must-eat list, explanation: The app's top restaurants.}
-    - {zh: 打卡, en: check in here, explanation: Posts that you visited.}
-    - {zh: 拼单|好友拼单, en: group order, explanation: Lets friends add to one order.}
-    - {zh: 地址管理|我的地址, en: my addresses, explanation: Your saved addresses.}
-- role: field
-  importance: 3
-  terms:
-    - {zh: 收货地址|配送地址|送达地址, en: delivery address, explanation: Where the order goes. Hotels usually take it at the front desk.}
-- role: field
-  importance: 2
-  terms:
-    - {zh: 收货人|收件人, en: recipient, explanation: Who receives the order.}
-    - {zh: 送达时间|配送时间|预计送达, en: delivery time, explanation: When it should arrive.}
-    - {zh: 配送方式, en: delivery method, explanation: How the order reaches you.}
-- role: option
-  importance: 2
-  terms:
     - {zh: 立即送出|尽快送达|立即配送, en: deliver now, explanation: Sends it as soon as it is ready.}
     - {zh: 号码保护, en: hide my number, explanation: The courier sees a temporary number.}
-- role: message
-  importance: 2
-  terms:
-    - {zh: 配送费|配送, en: delivery fee, explanation: Added to the price.}
-    - {zh: 免配送费, en: free delivery, explanation: No delivery fee.}
-    - {zh: 起送|起送价, en: minimum order, explanation: The least that you must spend for delivery.}
-    - {zh: "{n}起送|{n}元起送|起送{n}", en: "minimum order ¥{n}", explanation: The least that you must spend for delivery.}
-    - {zh: "还差{n}起送|还差{n}元起送|差{n}起送", en: "add ¥{n} to reach the minimum order", explanation: You cannot check out until then.}
-    - {zh: 配送中|骑手正在送货, en: out for delivery, explanation: The courier may phone you.}
-    - {zh: 已送达, en: delivered, explanation: Check the front desk or delivery locker.}
-    - {zh: 商家已接单, en: the shop accepted your order, explanation: It is being prepared.}
-    - {zh: 超出配送范围|不在配送范围内, en: outside the delivery area, explanation: Choose a closer shop.}
-    - {zh: 随时退, en: refundable at any time, explanation: Until you use it.}
-    - {zh: 过期退|过期自动退, en: refunded if it expires, explanation: Unused vouchers are paid back.}
-    - {zh: 券码, en: voucher code, explanation: Show it to staff before you order.}
-- role: message
-  importance: 1
-  terms:
-    - {zh: "月售{n}|月销{n}", en: "{n} sold a month", explanation: How popular this is.}
-    - {zh: "已售{n}", en: "{n} sold", explanation: How popular this is.}
-    - {zh: "人均{n}|人均{n}元", en: "about ¥{n} per person", explanation: What customers usually spend.}
-    - {zh: 评分, en: rating, explanation: Out of five.}
-- role: button
-  importance: 2
-  terms:
-    - {zh: 店铺|进店|进店逛逛|进入店铺, en: shop (store page), explanation: Opens the seller's page.}
-    - {zh: 查看物流|物流|物流详情, en: track parcel, explanation: Shows where your order is.}
-    - {zh: 确认收货, en: confirm receipt, explanation: Releases your money to the seller. Tap it only once you have the goods., warning: pays}
-    - {zh: 退货|退货退款, en: return for a refund, explanation: Sends the goods back., warning: cancels}
-    - {zh: 领券购买|领券购, en: buy with coupon, explanation: Applies a coupon and goes to checkout., warning: orders}
-    - {zh: 发起拼单|去拼单, en: start a group buy, explanation: A lower price once another buyer joins., warning: orders}
-    - {zh: 单独购买, en: buy alone, explanation: "The regular price, with no group.", warning: orders}
-- role: button
-  importance: 1
-  terms:
-    - {zh: 购物|商城, en: shopping, explanation: Goods for sale.}
-    - {zh: 逛逛, en: browse, explanation: A feed of shopping posts.}
-    - {zh: 我的淘宝, en: my Taobao, explanation: Your orders and settings.}
-    - {zh: 秒杀|限时秒杀|限时抢购, en: flash sale, explanation: Short-lived offers.}
-    - {zh: 百亿补贴, en: subsidized deals, explanation: Discounted goods.}
-    - {zh: 快递|我的快递|寄快递|菜鸟, en: parcels, explanation: Tracks or sends packages.}
-    - {zh: 提醒发货|催发货, en: remind the seller to ship, explanation: Sends the seller a nudge.}
-    - {zh: 商品详情|宝贝详情|宝贝, en: product details, explanation: The full description.}
-- role: field
-  importance: 2
-  terms:
-    - {zh: 颜色|颜色分类, en: color, explanation: Choose one.}
-    - {zh: 尺码|尺寸, en: size, explanation: Chinese sizes often run small.}
-    - {zh: 取件码, en: parcel pickup code, explanation: Enter or show it to collect your parcel.}
+    - {zh: 神券|津贴, en: voucher, explanation: A discount that applies at checkout.}
+    - {zh: 准时宝|准时保, en: on-time guarantee, explanation: Pays a little back if the order is late., warning: adds_cost}
+
 - role: tab
   importance: 2
   terms:
     - {zh: 待发货, en: awaiting shipment, explanation: Orders that the seller has not sent.}
     - {zh: 待收货, en: awaiting delivery, explanation: Orders that are on the way.}
-- role: message
+    - {zh: 热菜, en: hot dishes, explanation: Cooked dishes to share., is_also_printed: true}
+    - {zh: 凉菜, en: cold dishes, explanation: Starters served cold., is_also_printed: true}
+
+- role: tab
   importance: 1
   terms:
-    - {zh: 运费, en: shipping fee, explanation: Added to the price.}
-    - {zh: 包邮|免运费, en: free shipping, explanation: Within mainland China.}
-    - {zh: 已发货, en: shipped, explanation: The parcel is on the way.}
-    - {zh: 已签收, en: signed for, explanation: The parcel was delivered.}
-    - {zh: 库存, en: in stock, explanation: How many are left.}
-    - {zh: 缺货|无货, en: out of stock, explanation: Choose something else.}
-    - {zh: 预售, en: presale, explanation: "It ships later, possibly after your trip."}
-    - {zh: 券后|券后价|到手价, en: price after coupons, explanation: You may need to claim the coupon first.}
-    - {zh: 七天无理由退货|7天无理由退货, en: seven-day returns, explanation: You can return it unused within a week.}
-    - {zh: 旗舰店|官方旗舰店, en: official brand store, explanation: Run by the brand.}
-    - {zh: 自营, en: sold by the platform, explanation: Not a third-party seller.}
+    - {zh: 热销|热卖|人气热销|热销榜, en: best sellers, explanation: The most ordered items., is_also_printed: true}
+    - {zh: 招牌|招牌菜|店长推荐|招牌推荐|推荐菜, en: signature dishes, explanation: The shop's own picks., is_also_printed: true}
+    - {zh: 新品|新品上市, en: new items, explanation: Recently added., is_also_printed: true}
+    - {zh: 套餐, en: set meals, explanation: Several items at one price., is_also_printed: true}
+    - {zh: 主食, en: staples, explanation: "Rice, noodles and buns.", is_also_printed: true}
+    - {zh: 小吃|小食, en: snacks, explanation: Small dishes., is_also_printed: true}
+    - {zh: 饮品|饮料|酒水, en: drinks, explanation: The drinks list., is_also_printed: true}
+    - {zh: 甜品, en: desserts, explanation: Sweet dishes., is_also_printed: true}
+    - {zh: 必选品|必点, en: required or must-try items, explanation: You may need to add one before you can order., is_also_printed: true}

@@ -1,5 +1,30 @@
 # Forms, reservations and identity checks. Model-written.
 # The format is described in lexicon/app_terms.py.
+
+- role: button
+  importance: 3
+  terms:
+    - {zh: 立即预约|预约|去预约|我要预约|马上预约, en: reserve now, explanation: Starts a reservation. Have each visitor's passport ready.}
+    - {zh: 提交预约|确认预约, en: confirm reservation, explanation: Sends your reservation with the details shown., warning: shares_identity}
+    - {zh: 门票预约|参观预约|预约参观|个人预约|散客预约, en: reserve a visit, explanation: Books entry for individual visitors.}
+    - {zh: 购票|立即购票|在线购票|购买门票|门票预订, en: buy tickets, explanation: Opens the dates and ticket types., is_also_printed: true}
+    - {zh: 添加游客|添加观众|添加参观人|新增游客|添加出行人|新增出行人, en: add a visitor, explanation: Enter each person's name and passport number.}
+    - {zh: 实名认证|去认证|立即认证|身份认证|身份验证|去实名, en: verify your identity (real name), explanation: Asks for your passport details and often a photo., warning: shares_identity}
+    - {zh: 人脸识别|刷脸验证|开始人脸识别|人脸认证, en: face verification, explanation: Scans your face with the front camera., warning: shares_identity}
+    - {zh: 上传证件|上传护照|上传证件照片, en: upload your ID document, explanation: Sends a photo of your passport's photo page., warning: shares_identity}
+
+- role: button
+  importance: 2
+  terms:
+    - {zh: 团队预约|团体预约, en: group reservation, explanation: For tour groups and schools., is_also_printed: true}
+    - {zh: 我的预约|预约记录|预约查询, en: my reservations, explanation: Your bookings and their entry codes.}
+    - {zh: 取消预约, en: cancel reservation, explanation: Gives up this booking., warning: cancels}
+    - {zh: 预约须知|购票须知|参观须知|预订须知|购买须知, en: booking rules, explanation: "Covers ID, entry times and refunds.", is_also_printed: true}
+    - {zh: 语音导览|语音讲解, en: audio guide, explanation: "Spoken commentary, sometimes in English.", is_also_printed: true}
+    - {zh: 入园码|入馆码|核销码|预约码, en: entry code, explanation: Show this at the gate with your passport.}
+    - {zh: 挂号|预约挂号, en: book a doctor's appointment, explanation: Registers you with a hospital department., warning: shares_identity, is_also_printed: true}
+    - {zh: 报名|立即报名, en: sign up, explanation: Registers you for this event., warning: shares}
+
 - role: field
   importance: 3
   terms:
@@ -9,6 +34,7 @@
     - {zh: 身份证号|身份证号码, en: Chinese ID card number, explanation: A passport number will not fit. Look for 证件类型 to switch to passport.}
     - {zh: 护照号|护照号码, en: passport number, explanation: Type it with no spaces.}
     - {zh: 手机号|手机号码|手机|联系电话|联系手机|电话号码|联系方式, en: phone number, explanation: Your mobile number. Change +86 to your own country code if you can.}
+
 - role: field
   importance: 2
   terms:
@@ -34,10 +60,44 @@
     - {zh: 数量|购买数量, en: quantity, explanation: How many you want.}
     - {zh: 人数, en: number of people, explanation: How many are in your group.}
     - {zh: 城市|当前城市, en: city, explanation: Tap to choose another city.}
+    - {zh: 参观日期|游玩日期|使用日期|预约日期|入园日期, en: visit date, explanation: The ticket works only on this day.}
+    - {zh: 参观时段|预约时段|入园时间|入馆时间|预约时间|场次, en: time slot, explanation: Arrive within this period.}
+    - {zh: 游客信息|观众信息|出行人|出行人信息|参观人, en: visitor details, explanation: Each person needs a name and passport number.}
+    - {zh: 可预约时段|可选时段|选择时段|时段|时间段, en: available time slots, explanation: Choose when you will come.}
+    - {zh: 预约人数|参观人数, en: number of visitors, explanation: How many are in your group.}
+    - {zh: 预约人|预约人姓名, en: name for the reservation, explanation: As in your passport.}
+
+- role: message
+  importance: 3
+  terms:
+    - {zh: 约满|已约满|预约已满, en: fully booked, explanation: Choose another date or time.}
+    - {zh: 闭馆|闭园, en: closed, explanation: It is not open on this date.}
+    - {zh: 预约成功, en: reservation confirmed, explanation: Take a screenshot and bring your passport.}
+    - {zh: 预约失败, en: reservation failed, explanation: Nothing is booked. Check the details and try again.}
+    - {zh: 未放票|暂未开放|未开售, en: not on sale yet, explanation: Come back when booking opens.}
+
+- role: message
+  importance: 2
+  terms:
+    - {zh: 开放时间|营业时间, en: opening hours, explanation: Times use the 24-hour clock.}
+    - {zh: 待核验|未核验|核验中, en: identity not verified yet, explanation: "Upload your passport, or show it at a counter."}
+    - {zh: 已通过|已认证|已实名|核验通过, en: verified, explanation: Your identity check has passed.}
+    - {zh: 审核中, en: under review, explanation: Wait for the result.}
+    - {zh: 未通过|审核未通过|认证失败, en: verification failed, explanation: Check that your name and number match your passport.}
+    - {zh: "请输入{x}|输入{x}|请填写{x}|填写{x}|点击输入{x}", en: "enter {x}", explanation: Tap here and type it.}
+    - {zh: "请选择{x}|选择{x}", en: "select {x}", explanation: Tap to choose from a list.}
+    - {zh: 预约详情|预约信息, en: reservation details, explanation: "The date, time and people of this booking."}
+    - {zh: 已预约, en: reserved, explanation: You have a booking for this.}
+    - {zh: 不可预约, en: not bookable, explanation: Choose another date or time.}
+    - {zh: 剩余名额|余量|名额, en: places left, explanation: How many people can still book.}
+    - {zh: 待核销, en: not checked in yet, explanation: Show the code to staff when you arrive.}
+    - {zh: 已核销|已使用, en: already used, explanation: This code was scanned and will not work again.}
+
 - role: option
   importance: 3
   terms:
     - {zh: 护照|外国护照|普通护照, en: passport, explanation: Choose this as a foreign visitor.}
+
 - role: option
   importance: 2
   terms:
@@ -45,6 +105,10 @@
     - {zh: 外国人永久居留身份证, en: foreign permanent resident ID, explanation: Only for holders of a Chinese green card.}
     - {zh: 港澳居民来往内地通行证|港澳通行证|回乡证, en: Hong Kong and Macao travel permit, explanation: Not for foreign passports.}
     - {zh: 台湾居民来往大陆通行证|台胞证, en: Taiwan travel permit, explanation: Not for foreign passports.}
+    - {zh: 上午|上午场, en: morning, explanation: A time before noon.}
+    - {zh: 下午|下午场, en: afternoon, explanation: A time after noon.}
+    - {zh: 可预约|可订|有余票, en: available, explanation: There are still places.}
+
 - role: option
   importance: 1
   terms:
@@ -58,59 +122,3 @@
     - {zh: 老人票|老年票, en: senior ticket, explanation: Bring your passport as proof of age.}
     - {zh: 优惠票|半价票, en: discounted ticket, explanation: Check that foreign visitors qualify.}
     - {zh: 设为默认|设为默认地址, en: set as default, explanation: Uses this for future orders.}
-- role: button
-  importance: 3
-  terms:
-    - {zh: 立即预约|预约|去预约|我要预约|马上预约, en: reserve now, explanation: Starts a reservation. Have each visitor's passport ready.}
-    - {zh: 提交预约|确认预约, en: confirm reservation, explanation: Sends your reservation with the details shown., warning: shares_identity}
-    - {zh: 门票预约|参观预约|预约参观|个人预约|散客预约, en: reserve a visit, explanation: Books entry for individual visitors.}
-    - {zh: 购票|立即购票|在线购票|购买门票|门票预订, en: buy tickets, explanation: Opens the dates and ticket types.}
-    - {zh: 添加游客|添加观众|添加参观人|新增游客|添加出行人|新增出行人, en: add a visitor, explanation: Enter each person's name and passport number.}
-- role: button
-  importance: 2
-  terms:
-    - {zh: 团队预约|团体预约, en: group reservation, explanation: For tour groups and schools.}
-    - {zh: 我的预约|预约记录|预约查询, en: my reservations, explanation: Your bookings and their entry codes.}
-    - {zh: 取消预约, en: cancel reservation, explanation: Gives up this booking., warning: cancels}
-    - {zh: 预约须知|购票须知|参观须知|预订须知|购买须知, en: booking rules, explanation: "Covers ID, entry times and refunds."}
-    - {zh: 语音导览|语音讲解, en: audio guide, explanation: "Spoken commentary, sometimes in English."}
-    - {zh: 入园码|入馆码|核销码|预约码, en: entry code, explanation: Show this at the gate with your passport.}
-- role: field
-  importance: 2
-  terms:
-    - {zh: 参观日期|游玩日期|使用日期|预约日期|入园日期, en: visit date, explanation: The ticket works only on this day.}
-    - {zh: 参观时段|预约时段|入园时间|入馆时间|预约时间|场次, en: time slot, explanation: Arrive within this period.}
-    - {zh: 游客信息|观众信息|出行人|出行人信息|参观人, en: visitor details, explanation: Each person needs a name and passport number.}
-- role: option
-  importance: 2
-  terms:
-    - {zh: 上午, en: morning, explanation: A time before noon.}
-    - {zh: 下午, en: afternoon, explanation: A time after noon.}
-    - {zh: 可预约|可订|有余票, en: available, explanation: There are still places.}
-- role: message
-  importance: 3
-  terms:
-    - {zh: 约满|已约满|预约已满, en: fully booked, explanation: Choose another date or time.}
-    - {zh: 闭馆|闭园, en: closed, explanation: It is not open on this date.}
-    - {zh: 预约成功, en: reservation confirmed, explanation: Take a screenshot and bring your passport.}
-    - {zh: 预约失败, en: reservation failed, explanation: Nothing is booked. Check the details and try again.}
-    - {zh: 未放票|暂未开放|未开售, en: not on sale yet, explanation: Come back when booking opens.}
-- role: message
-  importance: 2
-  terms:
-    - {zh: 开放时间|营业时间, en: opening hours, explanation: Times use the 24-hour clock.}
-- role: button
-  importance: 3
-  terms:
-    - {zh: 实名认证|去认证|立即认证|身份认证|身份验证|去实名, en: verify your identity (real name), explanation: Asks for your passport details and often a photo., warning: shares_identity}
-    - {zh: 人脸识别|刷脸验证|开始人脸识别|人脸认证, en: face verification, explanation: Scans your face with the front camera., warning: shares_identity}
-    - {zh: 上传证件|上传护照|上传证件照片, en: upload your ID document, explanation: Sends a photo of your passport's photo page., warning: shares_identity}
-- role: message
-  importance: 2
-  terms:
-    - {zh: 待核验|未核验|核验中, en: identity not verified yet, explanation: "Upload your passport, or show it at a counter."}
-    - {zh: 已通过|已认证|已实名|核验通过, en: verified, explanation: Your identity check has passed.}
-    - {zh: 审核中, en: under review, explanation: Wait for the result.}
-    - {zh: 未通过|审核未通过|认证失败, en: verification failed, explanation: Check that your name and number match your passport.}
-    - {zh: "请输入{x}|输入{x}|请填写{x}|填写{x}|点击输入{x}", en: "enter {x}", explanation: Tap here and type it.}
-    - {zh: "请选择{x}|选择{x}", en: "select {x}", explanation: Tap to choose from a list.}

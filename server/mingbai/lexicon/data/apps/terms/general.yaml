@@ -1,5 +1,6 @@
 # Controls and messages that most apps share. Model-written.
 # The format is described in lexicon/app_terms.py.
+
 - role: button
   importance: 2
   terms:
@@ -16,7 +17,7 @@
     - {zh: 我知道了|知道了|我知道啦|知道啦, en: got it (OK), explanation: Closes this message.}
     - {zh: 重试|再试一次|点击重试|重新加载, en: retry, explanation: Tries the same step again.}
     - {zh: 跳过, en: skip, explanation: Leaves out this step or closes an ad.}
-    - {zh: 以后再说|稍后再说|下次再说|暂不|暂不需要|暂时不用|不用了|残忍拒绝, en: not now, explanation: Closes this prompt and changes nothing.}
+    - {zh: 以后再说|稍后再说|下次再说|暂不|暂不需要|暂不开通|暂不开启|暂不更新|暂不授权|暂时不用|不用了|残忍拒绝, en: not now, explanation: Closes this prompt and changes nothing.}
     - {zh: 再想想|我再想想|再看看, en: let me think (go back), explanation: Closes this prompt and changes nothing.}
     - {zh: 搜索|搜一搜|搜一下, en: search, explanation: "Looks for what you type. Chinese names work best, so paste one in."}
     - {zh: 查询|立即查询|开始搜索, en: search, explanation: Shows the results for your choices.}
@@ -28,12 +29,17 @@
     - {zh: 语言|多语言|语言设置|切换语言, en: language, explanation: Changes the app's language. Look for English.}
     - {zh: 删除, en: delete, explanation: Removes this item., warning: deletes}
     - {zh: 清空|全部清空, en: clear all, explanation: Removes everything in this list., warning: deletes}
+    - {zh: 去完善|完善信息|完善资料, en: complete your details, explanation: Opens a form for the missing information.}
+    - {zh: 确认添加, en: confirm and add, explanation: Saves what you entered.}
+    - {zh: 联系我们, en: contact us, explanation: Shows the business's phone number or chat., is_also_printed: true}
+    - {zh: 使用说明|使用须知|使用指南|用户指南|操作指南, en: instructions, explanation: Explains how this works., is_also_printed: true}
+
 - role: button
   importance: 1
   terms:
-    - {zh: 返回, en: back, explanation: Goes to the previous screen.}
+    - {zh: 返回, en: back, explanation: Goes to the previous screen., is_also_printed: true}
     - {zh: 返回首页|回到首页|回首页, en: back to home, explanation: Goes to the app's first screen.}
-    - {zh: 关闭, en: close, explanation: Closes this screen or message.}
+    - {zh: 关闭, en: close, explanation: Closes this screen or message., is_also_printed: true}
     - {zh: 退出, en: exit, explanation: Leaves this screen.}
     - {zh: 更多|查看更多|更多服务|更多功能, en: more, explanation: Shows more choices.}
     - {zh: 查看|去查看|立即查看|去看看, en: view, explanation: Opens this item.}
@@ -60,83 +66,45 @@
     - {zh: 上传, en: upload, explanation: Sends a file or photo from your phone., warning: shares}
     - {zh: 下载|立即下载, en: download, explanation: Saves this to your phone.}
     - {zh: 安装, en: install, explanation: Installs an app on your phone.}
-    - {zh: 打开|立即打开, en: open, explanation: Opens this item or app.}
+    - {zh: 打开|立即打开, en: open, explanation: Opens this item or app., is_also_printed: true}
     - {zh: 打开APP|APP内打开|在APP中打开|下载APP, en: open in the app, explanation: "Leaves this page for the full app, which you may need to install."}
     - {zh: 立即更新|立即升级|更新, en: update now, explanation: Downloads a newer version of the app.}
-    - {zh: 拍照|拍摄, en: take a photo, explanation: Opens the camera.}
+    - {zh: 拍照|拍摄, en: take a photo, explanation: Opens the camera., is_also_printed: true}
     - {zh: 相册|从相册选择|从手机相册选择, en: photo album, explanation: Picks a picture from your phone.}
     - {zh: 保存图片|保存到相册|保存到手机, en: save image, explanation: Saves this picture to your phone.}
     - {zh: 排序, en: sort, explanation: Changes the order of the list.}
     - {zh: 切换, en: switch, explanation: Changes to another choice.}
     - {zh: 管理, en: manage, explanation: Lets you edit or remove items.}
-    - {zh: 帮助|帮助中心|常见问题|使用帮助|帮助与反馈, en: help, explanation: Opens answers to common questions.}
+    - {zh: 帮助|帮助中心|常见问题|使用帮助|帮助与反馈, en: help, explanation: Opens answers to common questions., is_also_printed: true}
     - {zh: 反馈|意见反馈|问题反馈, en: feedback, explanation: Sends a comment to the company.}
-    - {zh: 投诉|举报, en: report a problem, explanation: Files a complaint with the platform.}
+    - {zh: 投诉|举报, en: report a problem, explanation: Files a complaint with the platform., is_also_printed: true}
     - {zh: 关于|关于我们, en: about, explanation: Shows information about the app.}
     - {zh: 通用, en: general, explanation: General settings. Language and translation are usually here.}
     - {zh: 隐私|隐私设置, en: privacy, explanation: Controls what the app collects and shows.}
-    - {zh: 通知|消息通知|新消息通知, en: notifications, explanation: Shows or controls alerts.}
+    - {zh: 通知|消息通知|新消息通知, en: notifications, explanation: Shows or controls alerts., is_also_printed: true}
     - {zh: 清除缓存|清理缓存, en: clear cache, explanation: Frees storage. Your account is not affected.}
     - {zh: 评论, en: comments, explanation: Shows what other people wrote.}
     - {zh: 点赞, en: like, explanation: Marks that you like this.}
     - {zh: 回复, en: reply, explanation: Answers this message.}
     - {zh: 转发, en: forward, explanation: Sends this on to someone else.}
     - {zh: 撤回, en: recall, explanation: Takes back the message that you sent.}
-    - {zh: 电话|拨打电话|打电话|呼叫, en: phone call, explanation: Starts a phone call. A data-only eSIM cannot call.}
+    - {zh: 电话|拨打电话|打电话|呼叫, en: phone call, explanation: Starts a phone call. A data-only eSIM cannot call., is_also_printed: true}
     - {zh: 历史记录|搜索历史|历史搜索|最近搜索, en: search history, explanation: Things that you looked for before.}
     - {zh: 浏览记录|足迹|浏览历史, en: browsing history, explanation: Pages that you viewed before.}
-    - {zh: 使用|去使用|立即使用, en: use now, explanation: Applies this item or opens the place where it works.}
-    - {zh: 开始, en: start, explanation: Begins this step.}
-    - {zh: 结束, en: end, explanation: Stops what is running.}
+    - {zh: 使用|去使用|立即使用, en: use now, explanation: Applies this item or opens the place where it works., is_also_printed: true}
+    - {zh: 开始, en: start, explanation: Begins this step., is_also_printed: true}
+    - {zh: 结束, en: end, explanation: Stops what is running., is_also_printed: true}
     - {zh: 长辈模式|关怀模式|敬老版|爱心版, en: large-text mode, explanation: A simpler layout with larger text.}
-    - {zh: 是, en: "yes", explanation: Agrees to the question above.}
-    - {zh: 否, en: "no", explanation: Declines the question above.}
-- role: tab
-  importance: 2
-  terms:
-    - {zh: 首页|主页, en: home, explanation: The app's first screen.}
-    - {zh: 我的|我|个人中心, en: me (my account), explanation: "Your profile, orders and settings."}
-    - {zh: 订单|我的订单|全部订单|订单列表|订单中心, en: orders, explanation: "Your bookings and purchases, with refunds and receipts."}
-    - {zh: 消息|消息中心, en: messages, explanation: Chats and notices about your orders.}
-- role: tab
-  importance: 1
-  terms:
-    - {zh: 全部, en: all, explanation: "Shows everything, with no filter."}
-    - {zh: 推荐|为你推荐|猜你喜欢, en: recommended, explanation: "The app's suggestions, which may be paid placements."}
-    - {zh: 发现, en: discover, explanation: Feeds and extra features.}
-    - {zh: 附近|周边, en: nearby, explanation: Places near you.}
-    - {zh: 分类|全部分类, en: categories, explanation: Browse by type.}
-    - {zh: 热门|热搜|热门搜索, en: popular, explanation: What other people look for most.}
-    - {zh: 最新, en: newest, explanation: The latest items first.}
-    - {zh: 精选, en: featured, explanation: Items that the app promotes.}
-    - {zh: 视频, en: videos, explanation: A feed of short videos.}
-    - {zh: 直播, en: live streams, explanation: "Live video, usually selling things."}
-    - {zh: 社区|广场, en: community, explanation: Posts by other users.}
-    - {zh: 服务, en: services, explanation: "Payments, travel and other services."}
-    - {zh: 其他|其它, en: other, explanation: Choices that fit no other group.}
-    - {zh: 常用, en: frequently used, explanation: What you use most.}
-    - {zh: 今天|今日, en: today, explanation: Shows today's results.}
-    - {zh: 明天|明日, en: tomorrow, explanation: Shows tomorrow's results.}
-    - {zh: 后天, en: day after tomorrow, explanation: Shows the results for two days from now.}
-    - {zh: 前一天, en: previous day, explanation: Shows the results for one day earlier.}
-    - {zh: 后一天, en: next day, explanation: Shows the results for one day later.}
-    - {zh: 日历, en: calendar, explanation: Picks another date.}
-- role: option
-  importance: 1
-  terms:
-    - {zh: 不限, en: any (no limit), explanation: Applies no filter.}
-    - {zh: 默认, en: default, explanation: The choice that is used unless you change it.}
-    - {zh: 综合排序|智能排序|推荐排序|综合, en: recommended sort order, explanation: The app's own ranking. Tap to sort another way.}
-    - {zh: 距离优先|距离最近|离我最近, en: nearest first, explanation: Sorts by distance from you.}
-    - {zh: 好评优先|评分最高, en: top rated first, explanation: Sorts by customer rating.}
-    - {zh: 销量|销量优先|销量最高, en: best selling, explanation: Sorts by number sold.}
-    - {zh: 低价优先|价格最低|价格从低到高, en: lowest price first, explanation: Sorts from cheapest.}
-    - {zh: 高价优先|价格从高到低, en: highest price first, explanation: Sorts from most expensive.}
-    - {zh: 价格, en: price, explanation: Sorts or filters by price.}
-    - {zh: 距离, en: distance, explanation: Sorts or filters by distance.}
-    - {zh: 不再提示|不再提醒|不再询问, en: don't ask again, explanation: Stops this prompt from coming back.}
-    - {zh: 简体中文, en: simplified Chinese, explanation: The current language. Tap to look for English.}
-    - {zh: 跟随系统, en: match the phone, explanation: Uses your phone's own setting.}
+    - {zh: 是, en: "yes", explanation: Agrees to the question above., is_also_printed: true}
+    - {zh: 否, en: "no", explanation: Declines the question above., is_also_printed: true}
+    - {zh: 换一批|换一换, en: show others, explanation: Loads different suggestions.}
+    - {zh: 了解更多|了解详情, en: learn more, explanation: Opens the full information.}
+    - {zh: 加载更多, en: load more, explanation: Shows more of the list.}
+    - {zh: 工具|常用工具|我的工具, en: tools, explanation: More of the app's features.}
+    - {zh: 检查更新|版本更新, en: check for updates, explanation: Looks for a newer version of the app.}
+    - {zh: 深色模式|夜间模式, en: dark mode, explanation: Switches to a dark background.}
+    - {zh: 字体大小, en: text size, explanation: Makes text larger or smaller.}
+
 - role: message
   importance: 2
   terms:
@@ -154,3 +122,54 @@
     - {zh: 没有更多了|到底了, en: end of the list, explanation: There is nothing more to load.}
     - {zh: 必填, en: required, explanation: You must fill this in.}
     - {zh: 选填, en: optional, explanation: You can leave this empty.}
+    - {zh: 公告|通知公告|商家公告, en: announcement, explanation: "News from the business, such as changed hours."}
+    - {zh: 简介|介绍, en: introduction, explanation: A short description.}
+
+- role: option
+  importance: 1
+  terms:
+    - {zh: 不限, en: any (no limit), explanation: Applies no filter.}
+    - {zh: 默认, en: default, explanation: The choice that is used unless you change it.}
+    - {zh: 综合排序|智能排序|推荐排序|综合, en: recommended sort order, explanation: The app's own ranking. Tap to sort another way.}
+    - {zh: 距离优先|距离最近|离我最近, en: nearest first, explanation: Sorts by distance from you.}
+    - {zh: 好评优先|评分最高, en: top rated first, explanation: Sorts by customer rating.}
+    - {zh: 销量|销量优先|销量最高, en: best selling, explanation: Sorts by number sold.}
+    - {zh: 低价优先|价格最低|价格从低到高, en: lowest price first, explanation: Sorts from cheapest.}
+    - {zh: 高价优先|价格从高到低, en: highest price first, explanation: Sorts from most expensive.}
+    - {zh: 价格, en: price, explanation: Sorts or filters by price.}
+    - {zh: 距离, en: distance, explanation: Sorts or filters by distance.}
+    - {zh: 不再提示|不再提醒|不再询问, en: don't ask again, explanation: Stops this prompt from coming back.}
+    - {zh: 简体中文, en: simplified Chinese, explanation: The current language. Tap to look for English.}
+    - {zh: 跟随系统, en: match the phone, explanation: Uses your phone's own setting.}
+
+- role: tab
+  importance: 2
+  terms:
+    - {zh: 首页|主页, en: home, explanation: The app's first screen.}
+    - {zh: 我的|我|个人中心, en: me (my account), explanation: "Your profile, orders and settings."}
+    - {zh: 订单|我的订单|全部订单|订单列表|订单中心, en: orders, explanation: "Your bookings and purchases, with refunds and receipts."}
+    - {zh: 消息|消息中心, en: messages, explanation: Chats and notices about your orders.}
+
+- role: tab
+  importance: 1
+  terms:
+    - {zh: 全部, en: all, explanation: "Shows everything, with no filter.", is_also_printed: true}
+    - {zh: 推荐|为你推荐|猜你喜欢, en: recommended, explanation: "The app's suggestions, which may be paid placements.", is_also_printed: true}
+    - {zh: 发现, en: discover, explanation: Feeds and extra features.}
+    - {zh: 附近|周边, en: nearby, explanation: Places near you.}
+    - {zh: 分类|全部分类, en: categories, explanation: Browse by type.}
+    - {zh: 热门|热搜|热门搜索, en: popular, explanation: What other people look for most.}
+    - {zh: 最新, en: newest, explanation: The latest items first.}
+    - {zh: 精选, en: featured, explanation: Items that the app promotes., is_also_printed: true}
+    - {zh: 视频, en: videos, explanation: A feed of short videos.}
+    - {zh: 直播, en: live streams, explanation: "Live video, usually selling things."}
+    - {zh: 社区|广场, en: community, explanation: Posts by other users., is_also_printed: true}
+    - {zh: 服务, en: services, explanation: "Payments, travel and other services.", is_also_printed: true}
+    - {zh: 其他|其它, en: other, explanation: Choices that fit no other group., is_also_printed: true}
+    - {zh: 常用, en: frequently used, explanation: What you use most.}
+    - {zh: 今天|今日, en: today, explanation: Shows today's results., is_also_printed: true}
+    - {zh: 明天|明日, en: tomorrow, explanation: Shows tomorrow's results., is_also_printed: true}
+    - {zh: 后天, en: day after tomorrow, explanation: Shows the results for two days from now.}
+    - {zh: 前一天, en: previous day, explanation: Shows the results for one day earlier.}
+    - {zh: 后一天, en: next day, explanation: Shows the results for one day later.}
+    - {zh: 日历, en: calendar, explanation: Picks another date.}

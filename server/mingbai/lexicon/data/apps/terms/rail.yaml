@@ -1,37 +1,42 @@
 # Train booking, as in 12306. Model-written.
 # The format is described in lexicon/app_terms.py.
+
 - role: button
   importance: 3
   terms:
     - {zh: 查询车票|车票查询|搜索车票|查询车次|火车票查询, en: search train tickets, explanation: Lists the trains for your stations and date.}
     - {zh: 添加乘车人|选择乘车人|添加乘客|选择乘客|新增乘客|添加旅客|新增乘车人, en: add or select passenger, explanation: Enter each name and passport number exactly as printed.}
     - {zh: 候补|候补购票|提交候补|候补下单, en: join the waiting list, explanation: "This train is sold out. You pay now, get a seat if one frees up, and are refunded if none does.", warning: pays}
-    - {zh: 改签, en: change ticket (rebook), explanation: Moves you to another train. A fee or fare difference may apply., warning: cancels}
-    - {zh: 退票, en: refund ticket, explanation: Cancels the ticket. The fee rises near departure., warning: cancels}
+    - {zh: 改签, en: change ticket (rebook), explanation: Moves you to another train. A fee or fare difference may apply., warning: cancels, is_also_printed: true}
+    - {zh: 退票, en: refund ticket, explanation: Cancels the ticket. The fee rises near departure., warning: cancels, is_also_printed: true}
     - {zh: 抢票|去抢票|立即抢票, en: try for a sold-out ticket, explanation: "The agent keeps trying to buy it. A seat is not guaranteed, and extras cost more.", warning: orders}
-    - {zh: 预订|立即预订|订|预定|去预订|立即预定, en: book, explanation: Opens the booking form for this choice.}
+    - {zh: 预订|立即预订|订|预定|去预订|立即预定, en: book, explanation: Opens the booking form for this choice., is_also_printed: true}
+
 - role: button
   importance: 2
   terms:
-    - {zh: 火车票|火车|高铁票|火车高铁, en: train tickets, explanation: Searches and books trains.}
+    - {zh: 火车票|火车|高铁票|火车高铁, en: train tickets, explanation: Searches and books trains., is_also_printed: true}
     - {zh: 变更到站, en: change destination, explanation: Rebooks the ticket to another station., warning: cancels}
     - {zh: 车站大屏, en: station departure board, explanation: "Live departures, gates and delays."}
-    - {zh: 时刻表|列车时刻表|经停站|经停信息, en: timetable and stops, explanation: Every stop with its times.}
+    - {zh: 时刻表|列车时刻表|经停站|经停信息, en: timetable and stops, explanation: Every stop with its times., is_also_printed: true}
     - {zh: 正晚点|正晚点查询, en: delay status, explanation: Shows whether a train is on time.}
     - {zh: 本人车票|我的车票, en: my tickets, explanation: Your tickets. Your passport is what gets you through the gate.}
     - {zh: 选座|在线选座|选座服务, en: choose seats, explanation: A and F are window seats. C and D are on the aisle.}
     - {zh: 候补订单, en: waiting list orders, explanation: "These are requests, not tickets."}
     - {zh: 餐饮特产|订餐, en: order food to your seat, explanation: Meals delivered on the train.}
+    - {zh: 开售提醒|起售提醒, en: sale reminder, explanation: Alerts you when tickets go on sale.}
+    - {zh: 常用联系人|常用旅客|常用信息, en: saved travelers, explanation: People whose details you entered before.}
+
 - role: button
   importance: 1
   terms:
-    - {zh: 汽车票, en: bus tickets, explanation: Long-distance coaches.}
-    - {zh: 船票, en: ferry tickets, explanation: Boats and ferries.}
+    - {zh: 汽车票, en: bus tickets, explanation: Long-distance coaches., is_also_printed: true}
+    - {zh: 船票, en: ferry tickets, explanation: Boats and ferries., is_also_printed: true}
     - {zh: 起售时间, en: sale start time, explanation: When tickets for a date go on sale.}
     - {zh: 票价查询, en: fare search, explanation: Looks up ticket prices.}
-    - {zh: 遗失物品|遗失物品查找, en: lost property, explanation: Reports something left on a train.}
-    - {zh: 重点旅客|重点旅客预约, en: special assistance, explanation: Books help for older or disabled passengers.}
-    - {zh: 临时身份证明|临时身份证, en: temporary ID, explanation: For Chinese citizens who forgot their ID card.}
+    - {zh: 遗失物品|遗失物品查找, en: lost property, explanation: Reports something left on a train., is_also_printed: true}
+    - {zh: 重点旅客|重点旅客预约, en: special assistance, explanation: Books help for older or disabled passengers., is_also_printed: true}
+    - {zh: 临时身份证明|临时身份证, en: temporary ID, explanation: For Chinese citizens who forgot their ID card., is_also_printed: true}
     - {zh: 计次定期票, en: multi-ride passes, explanation: For regular commuters.}
     - {zh: 铁路e卡通, en: rail e-card, explanation: "Scan-and-ride on some short lines, for residents."}
     - {zh: 报销凭证, en: expense receipt, explanation: "A receipt, not a ticket."}
@@ -39,6 +44,7 @@
     - {zh: 出行服务, en: travel services, explanation: Station and onboard services.}
     - {zh: 铁路会员, en: railway membership, explanation: The rail loyalty program.}
     - {zh: 温馨服务, en: passenger help, explanation: Assistance and lost property.}
+
 - role: field
   importance: 3
   terms:
@@ -46,6 +52,7 @@
     - {zh: 到达地|到达站|到达城市|终点站, en: To (arrival), explanation: Big cities have several stations. Check the full name.}
     - {zh: 出发日期|乘车日期, en: departure date, explanation: Tap to pick the day.}
     - {zh: 乘车人|乘客|旅客|乘客信息|旅客信息, en: passenger, explanation: The name and number must match the passport.}
+
 - role: field
   importance: 2
   terms:
@@ -54,6 +61,34 @@
     - {zh: 到达时间, en: arrival time, explanation: Times use the 24-hour clock.}
     - {zh: 席别|座席|席别类型|坐席, en: seat class, explanation: 二等座 is the standard class.}
     - {zh: 旅客类型|优惠类型|票种, en: ticket type, explanation: Choose 成人 for an adult.}
+
+- role: message
+  importance: 2
+  terms:
+    - {zh: 有票, en: tickets available, explanation: You can book this class.}
+    - {zh: 无票|售完|已售完, en: sold out, explanation: Try another train or class.}
+    - {zh: 余票, en: tickets left, explanation: How many are still on sale.}
+    - {zh: 检票口, en: boarding gate, explanation: Gates close several minutes before departure.}
+    - {zh: 车厢, en: car, explanation: The number of your train car.}
+    - {zh: 座位号|座位, en: seat, explanation: Your row and seat letter.}
+    - {zh: 历时|耗时, en: trip duration, explanation: The total travel time.}
+    - {zh: 票价, en: fare, explanation: The price for one person.}
+    - {zh: 已出票|出票成功, en: ticket issued, explanation: Your booking is confirmed.}
+    - {zh: 出票中|占座中, en: issuing ticket, explanation: Not confirmed yet. Wait for the result.}
+    - {zh: 出票失败, en: ticket not issued, explanation: You have no ticket. Check the order for a refund.}
+    - {zh: 列车停运, en: train canceled, explanation: Request a refund or another train.}
+    - {zh: 停运|暂停运营, en: service suspended (not running), explanation: "Choose another train, station or route."}
+    - {zh: 未出行|待出行, en: upcoming trips, explanation: Tickets that you have not used yet.}
+    - {zh: 电子客票, en: e-ticket, explanation: Show your passport at the staffed gate.}
+    - {zh: 复兴号, en: Fuxing train, explanation: The newest type of high-speed train.}
+    - {zh: "{n}人候补", en: "{n} on the waiting list", explanation: A seat is not guaranteed.}
+
+- role: message
+  importance: 1
+  terms:
+    - {zh: "剩{n}张|余{n}张|仅剩{n}张", en: "{n} tickets left", explanation: Book soon.}
+    - {zh: "{n}车{n2}号", en: "car {n}, seat {n2}", explanation: Your place on the train.}
+
 - role: option
   importance: 3
   terms:
@@ -65,6 +100,7 @@
     - {zh: 硬卧|二等卧, en: hard sleeper, explanation: An open compartment with six bunks.}
     - {zh: 软卧|一等卧, en: soft sleeper, explanation: A closed compartment with four bunks.}
     - {zh: 只看高铁/动车|只看高铁|高铁动车|高铁, en: high-speed trains only, explanation: Hides the slow trains.}
+
 - role: option
   importance: 2
   terms:
@@ -87,26 +123,8 @@
     - {zh: 上铺, en: upper berth, explanation: The top bunk.}
     - {zh: 静音车厢, en: quiet car, explanation: No calls or loud audio.}
     - {zh: 接受无座, en: accept standing tickets, explanation: You may get a ticket with no seat.}
-- role: message
-  importance: 2
-  terms:
-    - {zh: 有票, en: tickets available, explanation: You can book this class.}
-    - {zh: 无票|售完|已售完, en: sold out, explanation: Try another train or class.}
-    - {zh: 余票, en: tickets left, explanation: How many are still on sale.}
-    - {zh: 检票口, en: boarding gate, explanation: Gates close several minutes before departure.}
-    - {zh: 车厢, en: car, explanation: The number of your train car.}
-    - {zh: 座位号|座位, en: seat, explanation: Your row and seat letter.}
-    - {zh: 历时|耗时, en: trip duration, explanation: The total travel time.}
-    - {zh: 票价, en: fare, explanation: The price for one person.}
-    - {zh: 已出票|出票成功, en: ticket issued, explanation: Your booking is confirmed.}
-    - {zh: 出票中|占座中, en: issuing ticket, explanation: Not confirmed yet. Wait for the result.}
-    - {zh: 出票失败, en: ticket not issued, explanation: You have no ticket. Check the order for a refund.}
-    - {zh: 列车停运|停运, en: train canceled, explanation: Request a refund or another train.}
-    - {zh: 未出行|待出行, en: upcoming trips, explanation: Tickets that you have not used yet.}
-    - {zh: 电子客票, en: e-ticket, explanation: Show your passport at the staffed gate.}
-    - {zh: 复兴号, en: Fuxing train, explanation: The newest type of high-speed train.}
-- role: message
-  importance: 1
-  terms:
-    - {zh: "剩{n}张|余{n}张|仅剩{n}张", en: "{n} tickets left", explanation: Book soon.}
-    - {zh: "{n}车{n2}号", en: "car {n}, seat {n2}", explanation: Your place on the train.}
+    - {zh: 优选一等座|优选一等, en: premium first class, explanation: Between first and business class.}
+    - {zh: 智能动车|智能动车组, en: smart bullet train, explanation: A newer train with more amenities.}
+    - {zh: 有票车次, en: trains with tickets available, explanation: Hides sold-out trains.}
+    - {zh: 卧铺, en: sleeper, explanation: A bunk for an overnight trip.}
+    - {zh: 积分兑换, en: redeem points, explanation: Pays with loyalty points.}

@@ -1,5 +1,6 @@
 # Sign-in screens and permission dialogs. Model-written.
 # The format is described in lexicon/app_terms.py.
+
 - role: button
   importance: 3
   terms:
@@ -11,8 +12,21 @@
     - {zh: 一键登录|本机号码一键登录|本机号码登录, en: one-tap login with this phone number, explanation: Signs in with your SIM's number. It works only with a Chinese SIM., warning: shares_phone}
     - {zh: 微信登录|微信一键登录|微信授权登录|微信快捷登录|微信用户一键登录, en: log in with WeChat, explanation: Signs in with your WeChat account., warning: shares_profile}
     - {zh: 支付宝登录|支付宝授权登录, en: log in with Alipay, explanation: Signs in with your Alipay account., warning: shares_profile}
-    - {zh: 手机号快捷登录|手机号一键登录|授权手机号|授权登录|快捷登录, en: quick login with your phone number, explanation: Signs in with the number on your wallet account., warning: shares_phone}
+    - {zh: 手机号快捷登录|手机号码快捷登录|手机号一键登录|授权手机号|授权登录|快捷登录, en: quick login with your phone number, explanation: "Signs in with your phone number, with no password.", warning: shares_phone}
     - {zh: 同意并登录, en: agree and log in, explanation: Accepts the terms and signs you in., warning: agrees}
+    - {zh: 允许, en: allow, explanation: Gives the app the access that it asks for., warning: shares}
+    - {zh: 不允许|拒绝|禁止, en: don't allow (deny), explanation: Refuses the request. You can change this later in settings., is_also_printed: true}
+    - {zh: 始终允许, en: always allow, explanation: Gives access even when the app is closed., warning: shares}
+    - {zh: 仅在使用中允许|使用App时允许|仅使用期间允许|使用时允许|仅在使用该应用时允许, en: allow while using the app, explanation: Gives access only while the app is open., warning: shares}
+    - {zh: 允许一次|仅本次允许|本次运行允许|仅限这一次, en: allow once, explanation: Gives access this time only., warning: shares}
+    - {zh: 同意|同意并继续|同意并使用|接受, en: agree and continue, explanation: Accepts the terms and continues., warning: agrees}
+    - {zh: 不同意|不同意并退出|暂不同意, en: disagree, explanation: Refuses the terms. The app may close.}
+    - {zh: 授权|确认授权|同意授权|去授权|立即授权, en: authorize, explanation: Lets this service use the details listed., warning: shares}
+    - {zh: 去设置|前往设置, en: go to settings, explanation: Opens your phone's settings to change a permission.}
+    - {zh: 去开启|立即开启|开启, en: turn on, explanation: Switches on the feature described.}
+    - {zh: 开启定位|打开定位|开启定位服务, en: turn on location, explanation: Lets the app see where you are., warning: shares_location}
+    - {zh: 仅浏览|仅使用基本功能, en: browse only, explanation: Uses the app without sharing extra data.}
+
 - role: button
   importance: 2
   terms:
@@ -27,6 +41,11 @@
     - {zh: 语音验证码, en: voice verification code, explanation: "Calls you and reads the code, usually in Chinese."}
     - {zh: 暂不登录|游客模式|随便看看|先逛逛, en: continue without logging in, explanation: Lets you look around as a guest.}
     - {zh: 绑定手机号|绑定手机, en: link a phone number, explanation: Adds a number to this account., warning: shares_phone}
+    - {zh: 登录遇到问题|遇到问题, en: trouble logging in, explanation: Opens help for signing in.}
+    - {zh: 换个方式登录|切换登录方式|换个验证方式, en: log in another way, explanation: Shows the other sign-in methods.}
+    - {zh: 刷脸登录, en: log in with your face, explanation: Scans your face with the front camera., warning: shares_identity}
+    - {zh: 更多选项, en: more options, explanation: Shows the other choices.}
+
 - role: button
   importance: 1
   terms:
@@ -38,6 +57,13 @@
     - {zh: 个人信息|个人资料, en: personal information, explanation: "Your name, photo and other details."}
     - {zh: 用户协议|服务协议|服务条款|用户服务协议, en: user agreement, explanation: Opens the terms of use.}
     - {zh: 隐私政策|隐私协议|隐私权政策|隐私保护指引|用户隐私保护提示, en: privacy policy, explanation: Explains what data the app collects.}
+
+- role: field
+  importance: 3
+  terms:
+    - {zh: 中国大陆|中国内地, en: mainland China, explanation: The country of the phone number. Tap to choose your own.}
+    - {zh: 国家|国家代码|区号|国际区号, en: country code, explanation: Tap to choose the country of your phone number.}
+
 - role: field
   importance: 2
   terms:
@@ -50,15 +76,7 @@
     - {zh: 国家/地区|国家和地区|国家或地区, en: country or region, explanation: "Choose your country. For a phone number, this sets the dialing code."}
     - {zh: 昵称, en: nickname, explanation: The name that other users see.}
     - {zh: 邀请码, en: invitation code, explanation: Optional. Leave it empty.}
-- role: option
-  importance: 2
-  terms:
-    - {zh: 记住密码, en: remember password, explanation: Keeps you signed in on this phone.}
-    - {zh: 自动登录, en: log in automatically, explanation: Keeps you signed in on this phone.}
-- role: option
-  importance: 3
-  terms:
-    - {zh: 我已阅读并同意|已阅读并同意|阅读并同意|我已阅读并接受|我同意, en: I have read and agree, explanation: "Tick the small circle beside this, or the main button will not work.", warning: agrees}
+
 - role: message
   importance: 3
   terms:
@@ -71,30 +89,26 @@
     - {zh: 安全验证|请完成安全验证, en: security check, explanation: Finish the puzzle to show that you are a person.}
     - {zh: 向右滑动完成验证|拖动滑块完成拼图|请按住滑块拖动到最右边|向右拖动滑块填充拼图, en: drag the slider to verify, explanation: Slide right until the piece fits or the bar fills.}
     - {zh: 请依次点击, en: tap these in order, explanation: "Tap the matching characters in the picture, from left to right as listed."}
-- role: button
-  importance: 3
-  terms:
-    - {zh: 允许, en: allow, explanation: Gives the app the access that it asks for., warning: shares}
-    - {zh: 不允许|拒绝|禁止, en: don't allow (deny), explanation: Refuses the request. You can change this later in settings.}
-    - {zh: 始终允许, en: always allow, explanation: Gives access even when the app is closed., warning: shares}
-    - {zh: 仅在使用中允许|使用App时允许|仅使用期间允许|使用时允许|仅在使用该应用时允许, en: allow while using the app, explanation: Gives access only while the app is open., warning: shares}
-    - {zh: 允许一次|仅本次允许|本次运行允许|仅限这一次, en: allow once, explanation: Gives access this time only., warning: shares}
-    - {zh: 同意|同意并继续|同意并使用|接受, en: agree and continue, explanation: Accepts the terms and continues., warning: agrees}
-    - {zh: 不同意|不同意并退出|暂不同意, en: disagree, explanation: Refuses the terms. The app may close.}
-    - {zh: 授权|确认授权|同意授权|去授权|立即授权, en: authorize, explanation: Lets this service use the details listed., warning: shares}
-    - {zh: 去设置|前往设置, en: go to settings, explanation: Opens your phone's settings to change a permission.}
-    - {zh: 去开启|立即开启|开启, en: turn on, explanation: Switches on the feature described.}
-    - {zh: 开启定位|打开定位|开启定位服务, en: turn on location, explanation: Lets the app see where you are., warning: shares_location}
-    - {zh: 仅浏览|仅使用基本功能, en: browse only, explanation: Uses the app without sharing extra data.}
-- role: message
-  importance: 3
-  terms:
     - {zh: 获取你的位置信息|获取您的位置信息|获取你的地理位置|获取位置信息, en: wants your location, explanation: "Needed for taxis, maps and nearby shops.", warning: shares_location}
     - {zh: 获取你的手机号|获取您的手机号|申请获取并验证你的手机号|获取手机号, en: wants your phone number, explanation: "Shops often ask for it, but many work without it.", warning: shares_phone}
     - {zh: 获取你的昵称、头像|获取你的公开信息, en: wants your nickname and profile photo, explanation: The service will see your public profile., warning: shares_profile}
     - {zh: 发送一次以下消息|发送以下消息, en: wants to send you these messages, explanation: "Allows order updates, such as when your food is ready."}
     - {zh: 定位失败|无法获取位置|定位服务未开启, en: location unavailable, explanation: "Turn on location for this app, or type the address."}
+
+- role: message
+  importance: 2
+  terms:
+    - {zh: 未注册的手机号验证后自动创建账户|未注册手机号验证后自动注册|未注册的手机号将自动注册|未注册手机号登录后将自动创建账号, en: a new number gets an account automatically, explanation: You do not need to register first.}
+    - {zh: 登录即代表同意|登录即表示同意|登录代表您已同意|登录即同意, en: logging in means that you agree to, explanation: The linked terms apply once you sign in., warning: agrees}
+
+- role: option
+  importance: 3
+  terms:
+    - {zh: 我已阅读并同意|已阅读并同意|阅读并同意|我已阅读并接受|我同意, en: I have read and agree, explanation: "Tick the small circle beside this, or the main button will not work.", warning: agrees}
+
 - role: option
   importance: 2
   terms:
+    - {zh: 记住密码, en: remember password, explanation: Keeps you signed in on this phone.}
+    - {zh: 自动登录, en: log in automatically, explanation: Keeps you signed in on this phone.}
     - {zh: 总是保持以上选择, en: always keep this choice, explanation: Stops the app from asking again.}

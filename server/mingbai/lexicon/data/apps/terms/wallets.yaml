@@ -1,32 +1,45 @@
 # WeChat and Alipay. Model-written.
 # The format is described in lexicon/app_terms.py.
+
 - role: button
   importance: 3
   terms:
-    - {zh: 扫一扫|扫码|扫描二维码, en: scan a QR code, explanation: "Opens the camera to pay, order or unlock by QR code."}
+    - {zh: 扫一扫|扫码|扫描二维码, en: scan a QR code, explanation: "Opens the camera to pay, order or unlock by QR code.", is_also_printed: true}
     - {zh: 收付款, en: pay or receive money, explanation: Shows your payment code for a cashier to scan., warning: shows_code}
-    - {zh: 付款码|付钱|向商家付款|向商家付钱|付钱码, en: payment code (pay a merchant), explanation: Shows your code for a cashier to scan., warning: shows_code}
+    - {zh: 付款码|付钱|向商家付款|向商家付钱|付钱码, en: payment code (pay a merchant), explanation: Shows your code for a cashier to scan., warning: shows_code, is_also_printed: true}
+
 - role: button
   importance: 2
   terms:
-    - {zh: 收款码|收钱|二维码收款|收钱码|收款, en: receive money, explanation: Shows a code that others scan to pay you.}
+    - {zh: 收款码|收钱|二维码收款|收钱码|收款, en: receive money, explanation: Shows a code that others scan to pay you., is_also_printed: true}
     - {zh: 转账|转帐, en: transfer money, explanation: Sends money to a person. Foreign cards usually cannot do this., warning: pays}
     - {zh: 红包|发红包, en: red packet, explanation: A cash gift or a discount voucher. Foreign cards cannot send gifts.}
     - {zh: 钱包|我的钱包, en: wallet, explanation: "Your cards, balance and bill list."}
     - {zh: 账单|我的账单|交易记录|账单明细|交易明细, en: bills (transaction history), explanation: Lists your payments. Check here before you pay a second time.}
-    - {zh: 银行卡|我的银行卡, en: bank cards, explanation: Your linked cards. Add a Visa or Mastercard here.}
+    - {zh: 银行卡|我的银行卡, en: bank cards, explanation: Your linked cards. Add a Visa or Mastercard here., is_also_printed: true}
     - {zh: 添加银行卡|绑定银行卡|添加新卡|使用新卡支付|添加新卡支付|添加银行卡支付, en: add a bank card, explanation: Links a card to this wallet., warning: shares_card}
-    - {zh: 余额|账户余额|我的余额, en: balance, explanation: Money held in the app. It is usually empty for visitors.}
+    - {zh: 余额|账户余额|我的余额, en: balance, explanation: Money held in the app. It is usually empty for visitors., is_also_printed: true}
     - {zh: 零钱, en: WeChat balance, explanation: Money held in WeChat. It is usually empty for visitors.}
     - {zh: 卡包, en: cards and passes, explanation: "Your coupons, tickets and membership cards."}
     - {zh: 出行, en: travel and transport, explanation: "Metro and bus codes, taxis, bikes and trains."}
     - {zh: 乘车码|地铁码|公交码|地铁乘车码|公交地铁, en: transit ride code, explanation: A code to scan at metro gates and on buses. Each city has its own.}
-    - {zh: 充值|立即充值|去充值, en: top up, explanation: Adds money to this account. It can be hard to get back., warning: pays}
+    - {zh: 充值|立即充值|去充值, en: top up, explanation: Adds money to this account. It can be hard to get back., warning: pays, is_also_printed: true}
     - {zh: 手机充值|充值中心|话费充值, en: mobile top-up, explanation: Adds credit to a Chinese phone number.}
     - {zh: 支付设置|支付管理, en: payment settings, explanation: "Your payment password, card order and automatic charges."}
     - {zh: 自动扣款|自动续费|扣费服务|免密支付/自动扣款, en: automatic charges (auto-renewal), explanation: Lets a service charge you again without asking., warning: subscribes}
     - {zh: 免密支付|开通免密支付|小额免密, en: password-free payment, explanation: Lets this service charge you with no password., warning: auto_debits}
+    - {zh: 委托扣款|扣款授权|扣款授权书|委托扣款授权书|代扣协议, en: automatic debit agreement, explanation: Lets this service charge you with no password., warning: auto_debits}
     - {zh: 国际版|切换国际版, en: international version, explanation: Switches to a simpler version in English.}
+    - {zh: 添加朋友|添加好友|加好友|添加到通讯录, en: add a friend (contact), explanation: Sends a friend request.}
+    - {zh: 小程序, en: mini programs, explanation: "Small apps that run inside this one, for ordering and tickets."}
+    - {zh: 发消息, en: send a message, explanation: Opens a chat.}
+    - {zh: 按住说话, en: hold to talk, explanation: Records a voice message while you hold it.}
+    - {zh: 转文字, en: convert to text, explanation: Writes out a voice message so that you can translate it.}
+    - {zh: 位置|发送位置, en: location, explanation: Shows or sends a place on the map., is_also_printed: true}
+    - {zh: 共享实时位置, en: share live location, explanation: Lets this chat follow where you are., warning: shares_location}
+    - {zh: 我的二维码|二维码名片, en: my QR code, explanation: Others scan it to add you as a friend.}
+    - {zh: 关注公众号, en: follow official account, explanation: Follows this business. Booking is often in its bottom menu., warning: follows}
+
 - role: button
   importance: 1
   terms:
@@ -37,15 +50,15 @@
     - {zh: 借呗|微粒贷|借钱, en: loans, explanation: A loan product for residents., warning: borrows}
     - {zh: 白条|美团月付|分期|分期付款|花呗分期, en: pay later or in installments, explanation: A credit product for residents., warning: borrows}
     - {zh: 理财|理财通|财富|基金, en: investments, explanation: Financial products for residents.}
-    - {zh: 保险|保险服务|蚂蚁保, en: insurance, explanation: Insurance products. They are optional.}
+    - {zh: 保险|保险服务|蚂蚁保, en: insurance, explanation: Insurance products. They are optional., is_also_printed: true}
     - {zh: 信用卡还款, en: credit card repayment, explanation: Pays off a Chinese credit card.}
     - {zh: 生活缴费, en: utility bills, explanation: "Pays for water, power and gas."}
     - {zh: 城市服务|市民中心, en: city services, explanation: Government services for residents.}
-    - {zh: 医疗健康, en: health care, explanation: Hospital appointments and medicine.}
+    - {zh: 医疗健康, en: health care, explanation: Hospital appointments and medicine., is_also_printed: true}
     - {zh: 芝麻信用|微信支付分, en: credit score, explanation: Waives deposits for residents with a good score.}
     - {zh: 蚂蚁森林|蚂蚁庄园|芭芭农场, en: Alipay game, explanation: A points game that you can ignore.}
     - {zh: 汇率|汇率换算, en: exchange rates, explanation: Converts between currencies.}
-    - {zh: 退税|离境退税, en: tax refund, explanation: Claims back sales tax when you leave China.}
+    - {zh: 退税|离境退税, en: tax refund, explanation: Claims back sales tax when you leave China., is_also_printed: true}
     - {zh: 亲属卡|亲情卡, en: family card, explanation: Lets a relative spend from your account.}
     - {zh: 总资产, en: total assets, explanation: All the money held in this app.}
     - {zh: 群收款, en: split a bill, explanation: Collects money from a group chat.}
@@ -55,34 +68,6 @@
     - {zh: 解除绑定|解绑, en: unlink, explanation: Removes this card or account from the app.}
     - {zh: 设置金额, en: set amount, explanation: Fixes the amount on your receiving code.}
     - {zh: 保存收款码, en: save receiving code, explanation: Saves the code as a picture.}
-- role: field
-  importance: 2
-  terms:
-    - {zh: 卡号|银行卡号, en: card number, explanation: The long number on your card.}
-    - {zh: 持卡人|持卡人姓名, en: cardholder name, explanation: Your name as printed on the card.}
-    - {zh: 有效期, en: valid until, explanation: The expiration date.}
-    - {zh: 安全码, en: security code (CVV), explanation: The three digits on the back of your card.}
-    - {zh: 账单地址, en: billing address, explanation: The address that your bank has for you.}
-- role: tab
-  importance: 2
-  terms:
-    - {zh: 微信, en: WeChat (chats), explanation: "Your conversations, or WeChat as a way to pay or share."}
-    - {zh: 通讯录, en: contacts, explanation: "Your friends, groups and followed accounts."}
-- role: button
-  importance: 2
-  terms:
-    - {zh: 添加朋友|添加好友|加好友|添加到通讯录, en: add a friend (contact), explanation: Sends a friend request.}
-    - {zh: 小程序, en: mini programs, explanation: "Small apps that run inside this one, for ordering and tickets."}
-    - {zh: 发消息, en: send a message, explanation: Opens a chat.}
-    - {zh: 按住说话, en: hold to talk, explanation: Records a voice message while you hold it.}
-    - {zh: 转文字, en: convert to text, explanation: Writes out a voice message so that you can translate it.}
-    - {zh: 位置|发送位置, en: location, explanation: Shows or sends a place on the map.}
-    - {zh: 共享实时位置, en: share live location, explanation: Lets this chat follow where you are., warning: shares_location}
-    - {zh: 我的二维码|二维码名片, en: my QR code, explanation: Others scan it to add you as a friend.}
-    - {zh: 关注公众号, en: follow official account, explanation: Follows this business. Booking is often in its bottom menu., warning: follows}
-- role: button
-  importance: 1
-  terms:
     - {zh: 朋友圈, en: moments, explanation: Your friends' posts.}
     - {zh: 视频号, en: channels, explanation: WeChat's video feed.}
     - {zh: 公众号|服务号|订阅号|订阅号消息, en: official accounts, explanation: Businesses and venues that you follow.}
@@ -109,3 +94,18 @@
     - {zh: 我的小程序, en: my mini programs, explanation: Mini programs that you saved.}
     - {zh: 重新进入小程序, en: restart mini program, explanation: "Reloads it, which often fixes a stuck page."}
     - {zh: 游戏, en: games, explanation: Games inside the app.}
+
+- role: field
+  importance: 2
+  terms:
+    - {zh: 卡号|银行卡号, en: card number, explanation: The long number on your card.}
+    - {zh: 持卡人|持卡人姓名, en: cardholder name, explanation: Your name as printed on the card.}
+    - {zh: 有效期, en: valid until, explanation: The expiration date.}
+    - {zh: 安全码, en: security code (CVV), explanation: The three digits on the back of your card.}
+    - {zh: 账单地址, en: billing address, explanation: The address that your bank has for you.}
+
+- role: tab
+  importance: 2
+  terms:
+    - {zh: 微信, en: WeChat (chats), explanation: "Your conversations, or WeChat as a way to pay or share."}
+    - {zh: 通讯录, en: contacts, explanation: "Your friends, groups and followed accounts."}

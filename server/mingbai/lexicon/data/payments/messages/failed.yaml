@@ -128,7 +128,7 @@
   card_id: payment-cash
 - id: payee_restricted
   outcome: failed
-  pattern: (商户|商家|对方|收款方|卖家).{0,8}(异常|被?限制|受限|冻结|违规|无法收款|不能收款|暂停)|收款功能.{0,4}(限制|关闭|暂停)
+  pattern: (商户|商家|对方|收款方|卖家).{0,8}(异常|被?限制|受限|冻结|违规|无法收款|不能收款|暂停收款)|收款功能.{0,4}(限制|关闭|暂停)
   title: The payee can't receive money
   explanation: The problem is with their account, not with yours.
   options: [merchant_code, other_wallet, cash]
@@ -148,7 +148,7 @@
   card_id: payment-cash
 - id: risk_control
   outcome: failed
-  pattern: (存在|有)(安全|交易)?风险|风控|(风险|环境)(交易|拦截|异常)|安全.{0,12}(中止|终止|拦截|无法|不能|暂停|限制)
+  pattern: (存在|有)(安全|交易)?风险|风控|(交易|支付|付款)已?被?(中止|终止|拦截)|(风险|环境)(交易|拦截|异常)|安全.{0,12}(中止|终止|拦截|无法|不能|暂停|限制)
   title: A security check stopped the payment
   explanation: The wallet found the payment unusual. This is common with a new account or a foreign card.
   options: [stop_retrying, turn_off_vpn, verify_identity, cash]
@@ -169,7 +169,7 @@
   card_id: payment-cash
 - id: identity_required
   outcome: failed
-  pattern: (请|需|未).{0,5}(实名|身份认证|身份验证)|(完善|补充|补全).{0,3}(身份|实名)信息
+  pattern: (请|需要?)[你您]?先?(完成|进行)?(实名|身份)(认证|验证)|未(完成|进行|通过)?实名|(完善|补充|补全).{0,3}(身份|实名)信息
   title: Identity verification is needed
   explanation: The wallet needs to verify your passport (real-name check) before it will pay.
   options: [verify_identity, other_wallet, cash]
@@ -252,10 +252,10 @@
   card_id: payment-cash
 - id: invalid_amount
   outcome: failed
-  pattern: 金额(错误|有误|不正确|无效|不一致|不符)
+  pattern: 金额(异常|错误|有误|不正确|无效|不一致|不符)
   title: The amount wasn't accepted
   explanation: The amount is not valid or does not match the order.
-  options: [check_amount, new_code]
+  options: [tell_staff, check_bills_after_failure, new_code]
   card_id: payment-new-code
 - id: app_outdated
   outcome: failed
@@ -286,7 +286,7 @@
   card_id: payment-new-code
 - id: order_closed
   outcome: failed
-  pattern: (订单|交易)已经?被?(关闭|撤销|取消)|^(交易|订单)(关闭|撤销)$
+  pattern: (订单|交易)已经?被?(关闭|撤销|取消)|^(交易|订单)(关闭|撤销)$|^已(取消|关闭)$
   title: The order is closed
   explanation: It was canceled or reversed and can no longer be paid.
   options: [check_bills_after_failure, new_order]
@@ -302,5 +302,21 @@
   pattern: (支付|付款|交易|转账|扣款|扣费|充值)(失败|未成功|不成功|没有?成功|未能成功|被拒)|未能?(支付|付款|扣款)成功|(无法|未能)(完成|继续)(本次|该笔|此次)?(支付|付款|交易)|^payment(failed|declined)
   title: The payment failed
   explanation: The screen says that this payment did not go through.
+  options: [check_bills_after_failure, other_card, be_scanned, cash]
+  card_id: payment-foreign-card-failed
+- id: security_notice
+  outcome: failed
+  is_hint: true
+  pattern: ^为了?(保障|保护|确保).{0,6}(资金|账户)安全
+  title: A security check stopped the payment
+  explanation: The wallet shows this notice when it finds a payment unusual.
+  options: [check_bills_after_failure, turn_off_vpn, verify_identity, cash]
+  card_id: payment-cash
+- id: payment_refused
+  outcome: failed
+  is_hint: true
+  pattern: (支付|付款|交易).{0,8}(失败|出错|无法|不能|受限)|(无法|不能|不允许|不支持|禁止).{0,14}(支付|付款|交易)
+  title: The payment was refused
+  explanation: The screen says that this payment cannot be made.
   options: [check_bills_after_failure, other_card, be_scanned, cash]
   card_id: payment-foreign-card-failed

@@ -2,7 +2,7 @@
 # The format is described in lexicon/payment_messages.py. Specific messages come first.
 - id: refund_in_progress
   outcome: refunding
-  pattern: 退款(处理|审核|受理)?中$|退款申请已(提交|受理)|等待(商家|卖家)?(处理)?退款|正在退款|^已(申请|发起)退款
+  pattern: 退款(处理|审核|受理|申请)?中$|退款待(处理|审核)|待退款|退款申请已(提交|受理)|等待(商家|卖家)?(处理)?退款|正在退款|^已(申请|发起)退款
   title: The refund is being processed
   explanation: A refund was requested. The screen does not say that it has arrived.
   options: [wait_refund, ask_refund, keep_record]
@@ -58,6 +58,13 @@
   title: The payment isn't finished
   explanation: The app is asking whether you want to continue or leave without paying.
   options: [check_amount, finish_in_wallet, check_bills_after_failure]
+- id: scan_prompt
+  outcome: awaiting
+  pattern: ^请?(使用|用|打开)(手机)?(微信|支付宝).{0,6}(扫一扫|扫码|扫描)
+  title: Waiting for you to scan and pay
+  explanation: This code is for your wallet app to scan. It does not show a completed payment.
+  options: [matching_app, check_amount, be_scanned]
+  card_id: payment-scan-my-code
 - id: unpaid_order
   outcome: awaiting
   pattern: ^(订单|(当前|订单|支付|交易)状态)?(等?待(买家)?|尚?未(完成)?)(支付|付款)([¥\d]|$)|(支付|付款)(尚?未完成|剩余时间)|剩余(支付|付款)时间|请(尽快|在.{1,16}[内前])(完成)?(支付|付款)
@@ -66,14 +73,14 @@
   options: [check_amount, finish_in_wallet, check_bills_after_failure]
 - id: checkout
   outcome: awaiting
-  pattern: ^(立即|确认|确定|马上|去|同意协议并|确认并)(支付|付款|交易|转账)[¥\d.元]*$|^.{0,5}收银台$|^请?选择(支付|付款)方式$|^(支付|付款)¥[\d.]+$
+  pattern: ^[¥\d.元]*(立即|确认|确定|马上|去|同意协议并|确认并)(支付|付款|交易|转账)[¥\d.元]*$|^请?选择(支付|付款)方式$
   title: Waiting for you to confirm
   explanation: This is a checkout screen. It does not show a completed payment.
   options: [check_amount, finish_in_wallet, other_card]
 - id: amount_entry
   outcome: awaiting
   is_hint: true
-  pattern: ^请?输入(付款|支付|消费|转账)?金额|^添加(付款)?备注$|^添加转账说明$|^(付款|支付)$|^(支付订单|订单支付|在线支付)$
+  pattern: ^请?输入(付款|支付|消费|转账)?金额|^添加(付款)?备注$|^添加转账说明$|^(付款|支付)$|^(微信|支付宝)?(支付|付款)¥?[\d.]+元?$|^(支付订单|订单支付|在线支付)$|收银台$|^(付款|转账)给
   title: Waiting for you to pay
   explanation: Check or type the amount in yuan, then confirm. This screen does not show a completed payment.
   options: [check_amount, finish_in_wallet, be_scanned]

@@ -30,7 +30,7 @@
   card_id: payment-check-received
 - id: charged_without_order
   outcome: unknown
-  pattern: 已扣款.{0,8}(未|失败)|扣款成功.{0,8}(未|失败)|商[家户]未收到(款|付款)
+  pattern: ^(银行卡?)?已扣款|扣款成功.{0,8}(未|失败)|商[家户]未收到(款|付款)
   title: The charge and the order do not match
   explanation: The screen mentions a charge that the merchant has not confirmed.
   options: [check_bills, ask_received, keep_record, wallet_support]
@@ -91,8 +91,8 @@
   card_id: payment-check-received
 - id: bill_list
   outcome: unknown
-  is_hint: true
-  pattern: ^(全部|我的)?账单$|^(交易|支付|消费)记录$|^(零钱|余额|账单)明细$
-  title: This is a list of payments
-  explanation: A minus sign is money out and a plus sign is money in.
+  is_title: true
+  pattern: ^\W?((全部|我的)?(账单|订单)(列表|中心)?|(交易|支付|消费|充值)记录|(零钱|余额)明细)$
+  title: This is a list of payments or orders
+  explanation: Each row has its own status, so the list does not show the result of one payment.
   options: [check_bills, check_details]
