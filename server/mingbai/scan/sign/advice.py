@@ -76,8 +76,8 @@ def list_findings(passages: Sequence[Passage]) -> list[Finding]:
     for passage in passages:
         size_score = FONT_SIZE_WEIGHT * passage.paragraph.font_size / max_font_size
         for topic, english, share in _find_topics(passage):
-            is_short = len(passage.english) <= MAX_TITLE_LENGTH
-            phrase = passage.english if is_short else capitalize_first(english)
+            whole = passage.composition.english
+            phrase = capitalize_first(whole if len(whole) <= MAX_TITLE_LENGTH else english)
             # A topic with its own title is more specific than one that only quotes the sign.
             score = (
                 URGENCY_BY_CATEGORY[topic.category] + size_score + share / 2 + bool(topic.title) / 2
@@ -94,7 +94,7 @@ def build_advice(passages: Sequence[Passage], findings: Sequence[Finding]) -> Ad
     if _is_directory(passages) and main.topic.category in ("facility", "name"):
         return Advice(
             title="Floor directory",
-            summary=f"This directory lists what is on each floor. {_build_summary(main, findings)}",
+            summary=_build_summary(main, findings),
             steps=("Find your floor in the list below. 1F is the ground floor.", *main.topic.steps),
         )
     others = [
@@ -145,7 +145,7 @@ def _is_asserted(match: PhraseMatch[SignEntry], passage: Passage) -> bool:
 def _build_summary(main: Finding, findings: Sequence[Finding]) -> str:
     """Return the topic's meaning, or the sign's own sentence where that has the specifics."""
     passage = main.passage
-    has_specifics = re.search(r"\d", passage.text) or passage.composition.places
+    has_specifics = any(match.slots for match in passage.composition.matches)
     is_quotable = (
         not passage.composition.is_word_by_word and len(passage.english) <= MAX_SUMMARY_LENGTH
     )

@@ -11,7 +11,7 @@ from mingbai.scan.sign.advice import Advice, Finding, build_advice, list_finding
 from mingbai.scan.sign.boards import (
     BoardRow,
     build_board_advice,
-    has_board_headings,
+    is_board,
     read_board_rows,
 )
 from mingbai.scan.sign.ingredients import build_ingredient_advice, find_label_cues
@@ -25,9 +25,9 @@ MAX_LABEL_COUNT = 40
 
 def interpret_sign(page: Page, context: ScanContext) -> ScanResponse:
     """Return the meaning of `page`, which has at least one line."""
-    rows = read_board_rows(page.lines, context.translate_to_english)
     ticket = read_ticket(page.lines)
-    if rows or (has_board_headings(page.lines) and not ticket):
+    rows = read_board_rows(page.lines, context.translate_to_english)
+    if is_board(page.lines, rows) and not ticket:
         return _interpret_board(page, rows, context)
     passages = read_passages(page, context.translate_to_english)
     findings = list_findings(passages)

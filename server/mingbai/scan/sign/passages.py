@@ -51,14 +51,16 @@ class Passage:
         """The translation, followed by the printed English where that says something else."""
         english = self.composition.english
         english = english if english.startswith(("www", "http")) else capitalize_first(english)
-        words, printed_words = (
-            set(_ENGLISH_WORD_PATTERN.findall(text.lower()))
-            for text in (english, self.printed_english)
-        )
-        is_redundant = printed_words <= words or (
-            not self.composition.is_word_by_word and not printed_words.isdisjoint(words)
-        )
-        return english if is_redundant else f"{english} ({self.printed_english})"
+        tokens, printed_tokens = _list_tokens(english), _list_tokens(self.printed_english)
+        new_tokens = printed_tokens - tokens
+        is_paraphrase = new_tokens != printed_tokens and not any(map(str.isdigit, new_tokens))
+        if not new_tokens or (is_paraphrase and not self.composition.is_word_by_word):
+            return english
+        return f"{english} ({self.printed_english})"
+
+
+def _list_tokens(english: str) -> set[str]:
+    return set(re.findall(r"[a-z]{3,}|\d+", english.lower()))
 
 
 def read_passages(page: Page, translate_to_english: Translator) -> list[Passage]:

@@ -41,3 +41,15 @@ def test_recognizes_a_board_by_its_headings_when_no_row_is_legible():
     scan = interpret_lines(create_table(["车次", "始发站", "到点", "站台"]))
 
     assert (scan.title, scan.facts) == ("Train arrival board", [])
+
+
+def test_does_not_take_a_terminal_for_the_flight_number():
+    lines = create_table(["T2", "CA1405", "08:00"], ["T3", "MU583", "08:15"])
+
+    assert list(get_facts(interpret_lines(lines))) == ["CA1405", "MU583"]
+
+
+def test_does_not_read_ticket_availability_as_departures():
+    lines = create_table(["剩余票额"], ["G205", "09:40", "12"], ["G207", "09:55", "0"])
+
+    assert interpret_lines(lines).title == "Seats available"
