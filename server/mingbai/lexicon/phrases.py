@@ -14,8 +14,8 @@ Of two entries for the same text and part of speech, the earlier one wins.
 
 import re
 from collections import defaultdict
-from collections.abc import Iterable
-from dataclasses import dataclass
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
 from typing import Generic, Self, TypeVar
 
 from pydantic import model_validator
@@ -86,6 +86,14 @@ class Composition(Generic[EntryT]):
     is_word_by_word: bool
 
 
+@dataclass(frozen=True)
+class _Clause(Generic[EntryT]):
+    text: str
+    # Empty if `text` has no Han characters.
+    nodes: tuple[Node[EntryT], ...]
+    delimiter: str
+
+
 class PhraseComposer(Generic[EntryT]):
     def __init__(self, entries: Iterable[EntryT]) -> None:
         rules_by_term: dict[str, list[Rule[EntryT]]] = defaultdict(list)
@@ -111,30 +119,18 @@ class PhraseComposer(Generic[EntryT]):
         `matches` and `coverage`.
         """
         normalized_text = _IGNORED_PATTERN.sub("", normalize_chinese(text)).strip()
-        writer: EnglishWriter[EntryT] = EnglishWriter(translate_to_english)
         parts = _CLAUSE_DELIMITER_PATTERN.split(normalized_text)
-        english = ""
-        for clause, delimiter in zip(parts[::2], [*parts[1::2], ""], strict=True):
-            delimiter = delimiter.strip()
-            if has_han(clause):
-                english = writer.append_clause(english, clause, self._parse_clause(clause))
-            else:
-                english += clause
-            english += _ENGLISH_DELIMITERS.get(delimiter, f"{delimiter} ")
-        english = re.sub(r" +(?=[ ,.)])", "", english).strip(" ,.")
-        is_word_by_word = writer.is_word_by_word
-        if is_word_by_word and translate_to_english:
-            translation = translate_to_english(normalized_text)
-            if translation.method != "gloss":
-                english, is_word_by_word = translation.target, False
-        han_count = len(HAN_PATTERN.findall(normalized_text))
-        return Composition(
-            english=capitalize_first(english) if has_han(normalized_text[:1]) else english,
-            matches=tuple(writer.matches),
-            places=tuple(writer.places),
-            coverage=1 - writer.unknown_count / han_count if han_count else 1.0,
-            is_word_by_word=is_word_by_word,
-        )
+        clauses = [
+            _Clause(text, self._parse_clause(text) if has_han(text) else (), delimiter.strip())
+            for text, delimiter in zip(parts[::2], [*parts[1::2], ""], strict=True)
+        ]
+        composition = _compose_clauses(clauses, None)
+        if translate_to_english is None or not composition.is_word_by_word:
+            return composition
+        translation = translate_to_english(normalized_text)
+        if translation.method == "gloss":
+            return _compose_clauses(clauses, translate_to_english)
+        return replace(composition, english=translation.target, is_word_by_word=False)
 
     def _parse_clause(self, clause: str) -> tuple[Node[EntryT], ...]:
         candidates = {
@@ -149,3 +145,25 @@ class PhraseComposer(Generic[EntryT]):
         )
         patterns = [pattern for pattern in expressions if pattern[0].search(clause)]
         return ClauseParser(clause, self.terms, patterns).parse_nodes()
+
+
+def _compose_clauses(
+    clauses: Sequence[_Clause[EntryT]], translate_to_english: Translator | None
+) -> Composition[EntryT]:
+    writer: EnglishWriter[EntryT] = EnglishWriter(translate_to_english)
+    english = ""
+    for clause in clauses:
+        if clause.nodes:
+            english = writer.append_clause(english, clause.text, clause.nodes)
+        else:
+            english += clause.text
+        english += _ENGLISH_DELIMITERS.get(clause.delimiter, f"{clause.delimiter} ")
+    english = re.sub(r" +(?=[ ,.)])", "", english).strip(" ,.")
+    han_count = sum(len(HAN_PATTERN.findall(clause.text)) for clause in clauses)
+    return Composition(
+        english=capitalize_first(english) if has_han(clauses[0].text[:1]) else english,
+        matches=tuple(writer.matches),
+        places=tuple(writer.places),
+        coverage=1 - writer.unknown_count / han_count if han_count else 1.0,
+        is_word_by_word=writer.is_word_by_word,
+    )

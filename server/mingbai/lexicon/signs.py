@@ -49,6 +49,12 @@ class SignLexicon:
     def has_term(self, text: str) -> bool:
         return text in self.composer.terms.values_by_term
 
+    def has_name_term(self, text: str) -> bool:
+        """Return whether `text` has a term, such as 酒店, that usually follows a proper name."""
+        matches = self.composer.terms.find_longest_matches(text)
+        topics = (rule.entry.topic for match in matches for rule in match.value)
+        return any(topic and topic.category == "name" for topic in topics)
+
     def find_english_topic(self, english: str) -> SignTopic | None:
         """Return the topic of the term whose English is printed as `english`."""
         return self.topics_by_english.get(_normalize_english(english))

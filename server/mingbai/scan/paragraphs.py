@@ -54,7 +54,8 @@ def join_paragraphs(lines: Iterable[TextLine]) -> list[Paragraph]:
     for line in sorted(lines, key=lambda line: _get_cross_extent(line)[0]):
         if id(line) in joined_ids:
             continue
-        block = next((block for block in reversed(blocks) if _is_wrapped(block[-1], line)), None)
+        candidates = reversed(blocks) if has_han(line.text) else ()
+        block = next((block for block in candidates if _is_wrapped(block[-1], line)), None)
         if block is None:
             blocks.append([line])
         else:
@@ -99,7 +100,7 @@ def _is_wrapped(previous: TextLine, line: TextLine) -> bool:
     if not -size / 2 < gap < MAX_LINE_GAP * size or previous.is_vertical != line.is_vertical:
         return False
     previous_text, text = previous.normalized_text.strip(), line.normalized_text.strip()
-    if not (has_han(previous_text) and has_han(text) and _has_same_size(previous, line)):
+    if not (has_han(previous_text) and _has_same_size(previous, line)):
         return False
     if _SENTENCE_END_PATTERN.search(previous_text) or _ITEM_START_PATTERN.match(text):
         return False

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import partial
+from itertools import permutations
 
 from mingbai.chinese import has_han
 from mingbai.lexicon.dictionary import load_dictionary
@@ -19,6 +20,7 @@ from mingbai.translation.schemas import Translation
 MAX_FRAGMENT_GAP = 3.0
 MAX_CAPTION_GAP = 1.0
 MAX_FRAGMENT_LENGTH = 6
+MAX_TERM_LENGTH = 12
 MIN_ISOLATED_CONFIDENCE = 0.8
 # More lines of bare numbers and codes than this are a table, which needs no translation.
 MAX_BARE_VALUE_COUNT = 8
@@ -80,16 +82,15 @@ def translate_paragraph(paragraph: Paragraph, translate_to_english: Translator) 
     printed_english = ""
     if has_han(text) and (caption := _TRAILING_ENGLISH_PATTERN.search(text)):
         text, printed_english = text[: caption.start()], caption[0]
-    composition = lexicon.composer.compose_english(text)
-    if not composition.is_word_by_word:
+    translate = partial(_translate_unknown_text, translate_to_english, lexicon.has_name_term(text))
+    composition = lexicon.composer.compose_english(text, translate)
+    if composition.coverage == 1 or not 1 < len(text) <= MAX_TERM_LENGTH:
         return Passage(paragraph, composition, printed_english)
-    if len(text) > 1 and (food := load_dish_lexicon().translate_food(text)):
+    if food := load_dish_lexicon().translate_food(text):
         composition = replace(composition, english=food, coverage=1, is_word_by_word=False)
         return Passage(paragraph, composition, printed_english, is_food=True)
-    corrected_text = lexicon.correct_term(text) if composition.coverage < 1 else None
-    is_name = any(m.entry.topic and m.entry.topic.category == "name" for m in composition.matches)
-    translate = partial(_translate_unknown_text, translate_to_english, is_name)
-    composition = lexicon.composer.compose_english(corrected_text or text, translate)
+    if corrected_text := lexicon.correct_term(text):
+        composition = lexicon.composer.compose_english(corrected_text)
     return Passage(paragraph, composition, printed_english, corrected_text)
 
 
@@ -98,11 +99,11 @@ def _translate_unknown_text(
 ) -> Translation:
     """Translate `text`, but spell out a business name rather than gloss its characters."""
     translation = translate_to_english(text)
-    if translation.method != "gloss":
+    if translation.method != "gloss" or not 1 < len(text) <= MAX_TERM_LENGTH:
         return translation
     pairs = (text[index : index + 2] for index in range(len(text) - 1))
     has_word = any(map(load_dictionary().has_word, pairs))
-    english = load_dish_lexicon().translate_food(text) if len(text) > 1 else None
+    english = load_dish_lexicon().translate_food(text)
     if english is None and is_name and not has_word:
         english = romanize_name(text)
     return translation.model_copy(update={"target": english}) if english else translation
@@ -110,26 +111,28 @@ def _translate_unknown_text(
 
 def _join_fragments(paragraphs: Sequence[Paragraph]) -> list[Paragraph]:
     """Join nearby short paragraphs that form one term, such as 安全 and 出口 around an icon."""
-    joined: list[Paragraph] = []
-    for paragraph in paragraphs:
-        for index, other in enumerate(joined):
-            if term := _join_as_term(other, paragraph) or _join_as_term(paragraph, other):
-                joined[index] = term
-                break
-        else:
-            joined.append(paragraph)
-    return joined
+    joined = dict(enumerate(paragraphs))
+    texts = {
+        index: paragraph.normalized_text.replace(" ", "") for index, paragraph in joined.items()
+    }
+    indexes = [i for i, text in texts.items() if has_han(text) and len(text) <= MAX_FRAGMENT_LENGTH]
+    has_term = load_sign_lexicon().has_term
+    for first, second in permutations(indexes, 2):
+        if (
+            first not in joined
+            or second not in joined
+            or not has_term(texts[first] + texts[second])
+        ):
+            continue
+        if _is_adjacent(joined[first].lines[-1], joined[second].lines[0]):
+            joined[first] = Paragraph(joined[first].lines + joined.pop(second).lines)
+            texts[first] += texts[second]
+    return list(joined.values())
 
 
-def _join_as_term(first: Paragraph, second: Paragraph) -> Paragraph | None:
-    last_line, line = first.lines[-1], second.lines[0]
-    if max(len(last_line.text), len(line.text)) > MAX_FRAGMENT_LENGTH:
-        return None
-    is_in_order = line.left > last_line.center_x or line.top > last_line.center_y
-    if not is_in_order or _compute_gap(last_line, line) > MAX_FRAGMENT_GAP * line.font_size:
-        return None
-    text = (first.normalized_text + second.normalized_text).replace(" ", "")
-    return Paragraph(first.lines + second.lines) if load_sign_lexicon().has_term(text) else None
+def _is_adjacent(first: TextLine, second: TextLine) -> bool:
+    is_in_order = second.left > first.center_x or second.top > first.center_y
+    return is_in_order and _compute_gap(first, second) <= MAX_FRAGMENT_GAP * second.font_size
 
 
 def _attach_captions(passages: Sequence[Passage]) -> list[Passage]:
