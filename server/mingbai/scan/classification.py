@@ -43,7 +43,7 @@ _FOOD_LABEL_PATTERN = re.compile(r"配料表|营养成分|致敏(?:物质|原)|�
 _FOOD_NOTICE_PATTERN = re.compile(r"^\W*(?:配料|原料|成分)\s*[:】\]]|禁止|严禁|请勿|不得")
 _PAYMENT_TOPIC_PATTERN = re.compile(
     r"支付(?!宝)|付[款钱]|交易|收[款钱银]|退款|转账|扣[款费]|余额|零钱|银行|[外发绑用]卡|二维码已|"
-    r"商[家户]参数|订单已|充值成功|押金已|[Pp]ayment"
+    r"商[家户](?:参数|号)|订单已|充值|缴费|指纹|押金已|[Pp]ayment"
 )
 # A notice of what a counter accepts uses the words of a payment error.
 _PREMISES_PATTERN = re.compile("本(?:店|站|机|馆|窗口|餐厅|酒店|景区|停车场)")

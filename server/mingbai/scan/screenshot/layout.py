@@ -1,7 +1,6 @@
-"""The geometry of a phone screenshot: its status bar, its rows and their reading order."""
+"""The geometry of a phone screenshot: its status bar and its rows."""
 
 import re
-from collections.abc import Iterable
 
 from mingbai.lexicon.app_terms import extract_han
 from mingbai.scan.page import Page, TextLine
@@ -34,17 +33,6 @@ def find_content_lines(page: Page) -> list[TextLine]:
 
 def is_same_row(first: TextLine, second: TextLine) -> bool:
     return abs(first.center_y - second.center_y) < max(first.height, second.height) / 2
-
-
-def group_rows(lines: Iterable[TextLine]) -> list[list[TextLine]]:
-    """Return the rows of `lines` from top to bottom, each from left to right."""
-    rows: list[list[TextLine]] = []
-    for line in sorted(lines, key=lambda line: line.center_y):
-        if rows and is_same_row(rows[-1][0], line):
-            rows[-1].append(line)
-        else:
-            rows.append([line])
-    return [sorted(row, key=lambda line: line.left) for row in rows]
 
 
 def _is_status_item(text: str) -> bool:

@@ -39,10 +39,9 @@
 - {zh: "是否允许{x}", en: "allow {x}"}
 - {zh: "(想要|想|申请|请求)(访问|获取|使用)(你的|您的|){x}", en: "wants access to your {x}"}
 - {zh: "(你|您)的{x}", en: "your {x}"}
-- {zh: "{place}(到|至){place2}", en: "{place} to {place2}"}
 - {zh: "预计{x}(到达|送达)", en: "estimated arrival {x}"}
 - {zh: "{n}(元|块)", en: "¥{n}"}
-- {zh: "{n}(元|)起", en: "from ¥{n}"}
+- {zh: "{n}元起|¥{n}起", en: "from ¥{n}"}
 - {zh: "{n}人", en: "{n} people"}
 - {zh: "{n}张", en: "{n} ticket(s)"}
 - {zh: "{n}间", en: "{n} room(s)"}
@@ -138,6 +137,10 @@
 - {zh: "每{n}小时", en: "every {n} hours"}
 - {zh: "{n}种车型", en: "{n} ride types"}
 - {zh: "(点击|提交订单|登录|注册|继续)(即|即表示|即代表|表示|代表)(你|您|)(已阅读并|)同意{x}", en: "by continuing you agree to {x}."}
+- {zh: "(仅|只)(看|显示){x}", en: "show only {x}"}
+- {zh: "{noun}优先", en: "{noun} first"}
+- {zh: "{noun}选择", en: "choose {noun}"}
+- {zh: 即将到达, en: arriving soon}
 
 # Verbs
 - {zh: 支付|付款, en: to pay}
@@ -308,3 +311,11 @@
 - {zh: 要求, en: requests}
 - {zh: 车型, en: ride type}
 - {zh: 个人, en: personal}
+- {zh: 配送, en: delivery}
+- {zh: 方案, en: option}
+- {zh: 项目, en: item}
+- {zh: 上述, en: the above}
+- {zh: 仅, en: only}
+- {zh: 用于, en: used for}
+- {zh: 本页|本页面, en: this page}
+- {zh: 短信, en: SMS}

@@ -104,6 +104,7 @@
     - {zh: 标价|当地价|外币金额, en: local price, explanation: The price in the merchant's currency.}
     - {zh: 付款账户|付款账号|付款人, en: paying account, explanation: Who pays.}
     - {zh: 待接单|等待接单|等待商家接单, en: waiting for the shop to accept, explanation: The shop has not confirmed the order yet.}
+    - {zh: 充值金额, en: top-up amount, explanation: "How much is added, in yuan."}
 
 - role: message
   importance: 1
@@ -126,6 +127,9 @@
     - {zh: 已过期|已失效, en: expired, explanation: This can no longer be used.}
     - {zh: "满{n}减{n2}", en: "¥{n2} off when you spend ¥{n}", explanation: A discount above a minimum spend.}
     - {zh: "共{n}件|共{n}件商品|共{n}份", en: "{n} items in total", explanation: How many things are in this order.}
+    - {zh: 满减|满减优惠, en: spend-and-save discount, explanation: Money off above a minimum spend.}
+    - {zh: 极速退款, en: fast refund, explanation: The platform refunds you without waiting for the seller.}
+    - {zh: 积分抵扣, en: points discount, explanation: Loyalty points taken off the price.}
 
 - role: option
   importance: 3

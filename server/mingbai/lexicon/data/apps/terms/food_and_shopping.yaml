@@ -40,6 +40,11 @@
     - {zh: 单独购买, en: buy alone, explanation: "The regular price, with no group.", warning: orders}
     - {zh: 闪购|小时达|秒送, en: instant delivery, explanation: "Goods from nearby shops, brought within about an hour."}
     - {zh: 拼好饭, en: budget group meals, explanation: "Cheap set meals, delivered together with other orders."}
+    - {zh: 一起点|一起点餐|多人点餐, en: order together, explanation: Lets everyone at the table add to one order.}
+    - {zh: 扫码下单, en: scan to order, explanation: Scans the code on your table.}
+    - {zh: 附近美食, en: food nearby, explanation: Finds restaurants around you.}
+    - {zh: 到店, en: in store, explanation: Deals and orders for when you go there yourself.}
+    - {zh: 查看菜单, en: view menu, explanation: Opens the list of dishes.}
 
 - role: button
   importance: 1
@@ -99,6 +104,8 @@
     - {zh: 颜色|颜色分类, en: color, explanation: Choose one.}
     - {zh: 尺码|尺寸, en: size, explanation: Chinese sizes often run small.}
     - {zh: 取件码, en: parcel pickup code, explanation: Enter or show it to collect your parcel.}
+    - {zh: 做法, en: preparation, explanation: How it is cooked.}
+    - {zh: 锅底, en: hot pot broth, explanation: Choose one. It is charged separately.}
 
 - role: message
   importance: 2
@@ -112,7 +119,7 @@
     - {zh: 餐位费|茶位费|餐具费, en: cover charge, explanation: A small fee for each person.}
     - {zh: 打包费|包装费|餐盒费, en: packaging fee, explanation: A charge for takeout boxes.}
     - {zh: 未选购商品|购物车是空的, en: your cart is empty, explanation: Add something first.}
-    - {zh: 配送费|配送, en: delivery fee, explanation: Added to the price.}
+    - {zh: 配送费, en: delivery fee, explanation: Added to the price.}
     - {zh: 免配送费, en: free delivery, explanation: No delivery fee.}
     - {zh: 起送|起送价, en: minimum order, explanation: The least that you must spend for delivery.}
     - {zh: "{n}起送|¥{n}起送|起送¥{n}|{n}元起送|起送{n}", en: "minimum order ¥{n}", explanation: The least that you must spend for delivery.}
@@ -124,6 +131,11 @@
     - {zh: 随时退, en: refundable at any time, explanation: Until you use it.}
     - {zh: 过期退|过期自动退, en: refunded if it expires, explanation: Unused vouchers are paid back.}
     - {zh: 券码, en: voucher code, explanation: Show it to staff before you order.}
+    - {zh: 单点不送, en: not delivered on its own, explanation: Add a main item to order this.}
+    - {zh: 商家配送|商家自配, en: delivered by the shop, explanation: There may be no live tracking.}
+    - {zh: 美团专送|美团快送|蜂鸟专送, en: delivered by the platform's courier, explanation: You can follow the rider on a map.}
+    - {zh: 前方等待|前面还有, en: ahead of you in the queue, explanation: How many tables or orders come first.}
+    - {zh: 已过号|过号, en: number missed, explanation: "Ask staff, or take a new number."}
 
 - role: message
   importance: 1
@@ -149,7 +161,7 @@
   terms:
     - {zh: 堂食|店内就餐|店内用餐|堂食点餐, en: dine in, explanation: You eat at the restaurant.}
     - {zh: 打包|外带|打包带走, en: takeout (to go), explanation: Packed to take away. A box fee may apply.}
-    - {zh: 自取|到店自取|自提|到店取|门店自取|到店自提, en: self pickup, explanation: You collect the order at the counter.}
+    - {zh: 自取|到店自取|自提|到店取|门店自取|到店自提|门店自提, en: self pickup, explanation: You collect the order at the counter.}
 
 - role: option
   importance: 2

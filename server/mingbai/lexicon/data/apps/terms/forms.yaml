@@ -66,6 +66,13 @@
     - {zh: 可预约时段|可选时段|选择时段|时段|时间段, en: available time slots, explanation: Choose when you will come.}
     - {zh: 预约人数|参观人数, en: number of visitors, explanation: How many are in your group.}
     - {zh: 预约人|预约人姓名, en: name for the reservation, explanation: As in your passport.}
+    - {zh: 身份信息|实名信息, en: identity information, explanation: Your name and passport details.}
+    - {zh: 就诊人, en: patient, explanation: Who will see the doctor.}
+    - {zh: 科室|选择科室, en: hospital department, explanation: Ask the information desk if you are unsure.}
+    - {zh: 预约项目|服务项目, en: service to book, explanation: Choose what you are coming for.}
+    - {zh: 使用人|取票人, en: ticket holder, explanation: Who will use the booking.}
+    - {zh: 发票抬头, en: invoice name, explanation: Choose 个人 (individual) unless it is for a Chinese company.}
+    - {zh: 职业, en: occupation, explanation: Your job.}
 
 - role: message
   importance: 3
@@ -92,6 +99,12 @@
     - {zh: 剩余名额|余量|名额, en: places left, explanation: How many people can still book.}
     - {zh: 待核销, en: not checked in yet, explanation: Show the code to staff when you arrive.}
     - {zh: 已核销|已使用, en: already used, explanation: This code was scanned and will not work again.}
+    - {zh: 预约截止|截止时间, en: booking deadline, explanation: You cannot book after this.}
+    - {zh: 即将开放|即将开售, en: opening soon, explanation: Come back when booking starts.}
+    - {zh: 余票充足|充足, en: plenty available, explanation: There is no rush.}
+    - {zh: 余票紧张|紧张|少量, en: few left, explanation: Book soon.}
+    - {zh: 无需取票|无需换票, en: no ticket pickup needed, explanation: Go straight to the gate with your passport.}
+    - {zh: 需取票|需换票, en: collect a paper ticket, explanation: Take your passport to the ticket office first.}
 
 - role: option
   importance: 3

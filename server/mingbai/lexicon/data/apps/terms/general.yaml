@@ -104,6 +104,19 @@
     - {zh: 检查更新|版本更新, en: check for updates, explanation: Looks for a newer version of the app.}
     - {zh: 深色模式|夜间模式, en: dark mode, explanation: Switches to a dark background.}
     - {zh: 字体大小, en: text size, explanation: Makes text larger or smaller.}
+    - {zh: 添加到桌面, en: add to home screen, explanation: Puts a shortcut on your phone.}
+    - {zh: 发送给朋友|转发给朋友, en: send to a friend, explanation: Shares this in a chat.}
+    - {zh: 分享到朋友圈, en: share to Moments, explanation: Posts this for your WeChat friends.}
+    - {zh: 复制链接, en: copy link, explanation: Copies this page's address.}
+    - {zh: 在浏览器打开|在浏览器中打开, en: open in browser, explanation: Opens this page where your browser can translate it.}
+    - {zh: 切换城市|选择城市, en: change city, explanation: Shows results for another city.}
+    - {zh: 兑换|立即兑换|去兑换, en: redeem, explanation: Swaps points or a code for a reward.}
+    - {zh: 客服电话|客服热线|服务热线, en: customer service phone, explanation: Calls support. A data-only eSIM cannot call.}
+    - {zh: 订阅, en: subscribe, explanation: Signs you up for updates. Check whether it costs money.}
+    - {zh: 提醒我|设置提醒|开启提醒, en: remind me, explanation: Sends you an alert later.}
+    - {zh: 忽略, en: ignore, explanation: Closes this and changes nothing.}
+    - {zh: 不感兴趣, en: not interested, explanation: Hides this suggestion.}
+    - {zh: 语音搜索, en: voice search, explanation: "Searches for what you say, usually in Chinese only."}
 
 - role: message
   importance: 2
@@ -124,6 +137,12 @@
     - {zh: 选填, en: optional, explanation: You can leave this empty.}
     - {zh: 公告|通知公告|商家公告, en: announcement, explanation: "News from the business, such as changed hours."}
     - {zh: 简介|介绍, en: introduction, explanation: A short description.}
+
+- role: message
+  importance: 1
+  terms:
+    - {zh: 已选|已选择, en: selected, explanation: What you have chosen so far.}
+    - {zh: 热门城市, en: popular cities, explanation: "Tap one, or search for your city."}
 
 - role: option
   importance: 1

@@ -26,6 +26,8 @@
     - {zh: 餐饮特产|订餐, en: order food to your seat, explanation: Meals delivered on the train.}
     - {zh: 开售提醒|起售提醒, en: sale reminder, explanation: Alerts you when tickets go on sale.}
     - {zh: 常用联系人|常用旅客|常用信息, en: saved travelers, explanation: People whose details you entered before.}
+    - {zh: 订返程|预订返程|购买返程, en: book the return trip, explanation: Searches for tickets back.}
+    - {zh: 历史行程|历史订单, en: past trips and orders, explanation: What you booked before.}
 
 - role: button
   importance: 1
@@ -52,6 +54,8 @@
     - {zh: 到达地|到达站|到达城市|终点站, en: To (arrival), explanation: Big cities have several stations. Check the full name.}
     - {zh: 出发日期|乘车日期, en: departure date, explanation: Tap to pick the day.}
     - {zh: 乘车人|乘客|旅客|乘客信息|旅客信息, en: passenger, explanation: The name and number must match the passport.}
+    - {zh: 出发车站, en: departure station, explanation: Big cities have several stations. Check the full name.}
+    - {zh: 到达车站, en: arrival station, explanation: Big cities have several stations. Check the full name.}
 
 - role: field
   importance: 2
@@ -82,6 +86,9 @@
     - {zh: 电子客票, en: e-ticket, explanation: Show your passport at the staffed gate.}
     - {zh: 复兴号, en: Fuxing train, explanation: The newest type of high-speed train.}
     - {zh: "{n}人候补", en: "{n} on the waiting list", explanation: A seat is not guaranteed.}
+    - {zh: 同站换乘, en: transfer in the same station, explanation: You do not need to leave the station.}
+    - {zh: 跨站换乘|不同站换乘, en: transfer between stations, explanation: You must cross town. Allow plenty of time.}
+    - {zh: 次日|次日到达|次日达, en: arrives the next day, explanation: This runs overnight.}
 
 - role: message
   importance: 1
@@ -128,3 +135,9 @@
     - {zh: 有票车次, en: trains with tickets available, explanation: Hides sold-out trains.}
     - {zh: 卧铺, en: sleeper, explanation: A bunk for an overnight trip.}
     - {zh: 积分兑换, en: redeem points, explanation: Pays with loyalty points.}
+    - {zh: 仅看直达|只看直达, en: direct only, explanation: Hides trips with a change.}
+    - {zh: 高铁优先, en: high-speed trains first, explanation: Lists the fast trains at the top.}
+    - {zh: 加速包|光速抢票, en: paid priority for sold-out tickets, explanation: An agent's extra. It does not guarantee a seat., warning: adds_cost}
+    - {zh: 出发最晚|最晚出发, en: latest departure, explanation: "Sorts by departure time, latest first."}
+    - {zh: 车型|车次类型, en: train or vehicle type, explanation: Filters by kind of train or car.}
+    - {zh: 跨站|多买几站, en: buy a longer trip, explanation: Buys extra stops to get a seat on a sold-out train., warning: adds_cost}

@@ -45,6 +45,14 @@
     - {zh: 换个方式登录|切换登录方式|换个验证方式, en: log in another way, explanation: Shows the other sign-in methods.}
     - {zh: 刷脸登录, en: log in with your face, explanation: Scans your face with the front camera., warning: shares_identity}
     - {zh: 更多选项, en: more options, explanation: Shows the other choices.}
+    - {zh: 会员登录, en: member login, explanation: Signs you in to the shop's loyalty program., warning: shares_phone}
+    - {zh: 手机号注册, en: register with a phone number, explanation: Change +86 to your own country code first.}
+    - {zh: 同意并注册, en: agree and register, explanation: Accepts the terms and creates an account., warning: agrees}
+    - {zh: 用短信验证码登录|使用验证码登录|使用短信验证码登录, en: log in with an SMS verification code, explanation: Signs in with a code sent by text message.}
+    - {zh: 用微信号/QQ号/邮箱登录|微信号/QQ号/邮箱登录, en: "log in with WeChat ID, QQ or email", explanation: Signs in without a phone number.}
+    - {zh: 找回账号, en: recover account, explanation: Helps you get back into your account.}
+    - {zh: 冻结账号|紧急冻结, en: freeze account, explanation: Locks your account if your phone is lost.}
+    - {zh: 更换手机号|换绑手机, en: change phone number, explanation: Moves your account to another number.}
 
 - role: button
   importance: 1
@@ -76,6 +84,7 @@
     - {zh: 国家/地区|国家和地区|国家或地区, en: country or region, explanation: "Choose your country. For a phone number, this sets the dialing code."}
     - {zh: 昵称, en: nickname, explanation: The name that other users see.}
     - {zh: 邀请码, en: invitation code, explanation: Optional. Leave it empty.}
+    - {zh: 设置密码, en: set a password, explanation: Choose a password for this app.}
 
 - role: message
   importance: 3

@@ -22,6 +22,11 @@
     - {zh: 押金租借|支付押金|交押金|缴纳押金, en: pay a deposit, explanation: "Holds a deposit, which you can claim back after returning it.", warning: pays}
     - {zh: 退押金|退还押金|押金退还, en: refund deposit, explanation: Returns your deposit to the way that you paid.}
     - {zh: 归还|我要归还|如何归还, en: return it, explanation: Push the power bank into any station of the same brand.}
+    - {zh: 呼叫快车, en: call an Express car, explanation: Books a standard car. You pay after the trip., warning: orders}
+    - {zh: 呼叫出租车, en: call a taxi, explanation: Books a metered cab., warning: orders}
+    - {zh: 骑行导航, en: cycling navigation, explanation: Gives turn-by-turn directions by bike.}
+    - {zh: 开始骑行, en: start riding, explanation: Begins the ride or its directions.}
+    - {zh: 关锁|锁车|我要锁车, en: lock the bike, explanation: Check that the app shows the ride as ended.}
 
 - role: button
   importance: 2
@@ -59,6 +64,12 @@
     - {zh: 途经线路|途经路线, en: lines that stop here, explanation: The metro or bus lines at this station.}
     - {zh: 首末班车|首末车|首末班时间, en: first and last service, explanation: When the line starts and stops each day., is_also_printed: true}
     - {zh: 换向|切换方向|反向, en: switch direction, explanation: Shows the line going the other way.}
+    - {zh: 路线详情, en: route details, explanation: Every step of the way.}
+    - {zh: 更多方案|其他方案, en: more routes, explanation: Other ways to get there.}
+    - {zh: 顺路搜|沿途搜|沿途搜索, en: search along the route, explanation: Finds places on your way.}
+    - {zh: 未来用时, en: travel time later on, explanation: Estimates the trip for another departure time.}
+    - {zh: 报障|故障报修, en: report a problem, explanation: Reports a broken bike or charger.}
+    - {zh: 寻车|响铃寻车|寻车铃, en: ring the bike, explanation: Makes it sound so that you can find it.}
 
 - role: button
   importance: 1
@@ -97,6 +108,11 @@
     - {zh: 查找地点、公交、地铁|搜索地点|搜地点|搜地点、查公交、找路线, en: "search places, buses and metro", explanation: Type or paste a place name.}
     - {zh: 我的位置|当前位置, en: my location, explanation: Where your phone is now.}
 
+- role: field
+  importance: 2
+  terms:
+    - {zh: 车辆编号|单车编号, en: bike number, explanation: It is printed under the QR code.}
+
 - role: message
   importance: 3
   terms:
@@ -117,6 +133,7 @@
     - {zh: 可借, en: available to rent, explanation: Power banks are in stock here.}
     - {zh: 可还, en: returns accepted, explanation: There are empty slots here.}
     - {zh: 在这里上车|从这里上车|在此上车|上车, en: get in here (pickup point), explanation: Wait at this spot for the car.}
+    - {zh: 司机即将到达, en: the driver is almost there, explanation: Go to the pickup point now.}
 
 - role: message
   importance: 2
@@ -140,6 +157,13 @@
     - {zh: 即将到站, en: arriving soon, explanation: The bus or train is almost here.}
     - {zh: 暂未开通|建设中|在建, en: not open yet (under construction), explanation: You cannot use this yet.}
     - {zh: 封闭|临时封闭|暂时关闭, en: closed, explanation: Use another exit or route.}
+    - {zh: 进站口|进站, en: station entrance, explanation: Where to go in.}
+    - {zh: 出站口|出站, en: station exit, explanation: The exit letter matches the signs.}
+    - {zh: 站内换乘, en: transfer inside the station, explanation: Stay inside the gates.}
+    - {zh: 下车|下车点, en: get off, explanation: "Where to leave the bus, train or car."}
+    - {zh: 押金已缴纳|已交押金, en: deposit paid, explanation: Claim it back when you are done.}
+    - {zh: 拥堵, en: heavy traffic, explanation: Expect delays.}
+    - {zh: 畅通, en: clear roads, explanation: No delays.}
 
 - role: message
   importance: 1
@@ -177,12 +201,16 @@
     - {zh: 躲避拥堵, en: avoid traffic, explanation: Steers around congestion.}
     - {zh: 打表计价|打表, en: metered fare, explanation: You pay what the taxi's meter shows.}
     - {zh: 个人支付, en: pay personally, explanation: "You pay, rather than a company account."}
+    - {zh: 感谢费|加价|加小费, en: tip to attract a driver, explanation: An extra that you add to the fare., warning: adds_cost}
+    - {zh: 愿意等待|继续等待, en: keep waiting, explanation: Continues looking for a driver.}
+    - {zh: 全选车型, en: select all ride types, explanation: You may get a more expensive car., warning: adds_cost}
+    - {zh: 不走高速, en: avoid highways, explanation: A route with no tolls.}
 
 - role: tab
   importance: 3
   terms:
     - {zh: 驾车|开车|自驾, en: drive, explanation: Routes by car., is_also_printed: true}
-    - {zh: 公交|公共交通, en: bus and public transit, explanation: Routes by bus and metro., is_also_printed: true}
+    - {zh: 公交|公共交通|公交地铁, en: public transit (bus and metro), explanation: Routes by bus and metro., is_also_printed: true}
     - {zh: 地铁, en: metro (subway), explanation: Routes by metro., is_also_printed: true}
     - {zh: 步行, en: walk, explanation: Routes on foot., is_also_printed: true}
     - {zh: 骑行, en: cycle (bike), explanation: "Routes by bicycle, or shared bikes."}

@@ -17,6 +17,8 @@
     - {zh: 选择房间|查看房型|房型, en: room types, explanation: Shows the rooms and prices.}
     - {zh: 联系酒店, en: contact the hotel, explanation: Calls or messages the front desk.}
     - {zh: 门票|景点门票|景点|门票/活动|景点游玩, en: attraction tickets, explanation: Books sights and activities., is_also_printed: true}
+    - {zh: 地图找房|地图选房, en: find hotels on the map, explanation: Shows rooms by location.}
+    - {zh: 住客点评|住客评价, en: guest reviews, explanation: What other guests say.}
 
 - role: button
   importance: 1
@@ -73,6 +75,10 @@
     - {zh: 起飞|起飞时间, en: departure (takeoff), explanation: Times are local and use the 24-hour clock.}
     - {zh: 准点率, en: on-time rate, explanation: How often this flight is punctual.}
     - {zh: 含税价|含税总价, en: price with taxes, explanation: Airport fees are included.}
+    - {zh: "每间限住{n}人|可住{n}人", en: "up to {n} guests per room", explanation: More guests need another room.}
+    - {zh: "{n}份早餐", en: "{n} breakfast(s)", explanation: Included in the price.}
+    - {zh: 担保|需担保, en: guarantee required, explanation: You pay or hold money now to keep the room.}
+    - {zh: 行李寄存, en: luggage storage, explanation: Bags can be left here.}
 
 - role: message
   importance: 1
@@ -106,3 +112,5 @@
     - {zh: 特价机票|低价机票, en: discount flights, explanation: "Cheap fares, often with no baggage or refund."}
     - {zh: 特价酒店|特惠酒店, en: discount hotels, explanation: "Cheap rooms, often with no refund."}
     - {zh: 舱位|舱等, en: cabin class, explanation: 经济舱 is economy.}
+    - {zh: 到店后付款|到店付款, en: pay at the hotel, explanation: A card may still be needed to hold the room.}
+    - {zh: 早订优惠, en: early booking discount, explanation: Often not refundable.}

@@ -22,7 +22,7 @@
     - {zh: 零钱, en: WeChat balance, explanation: Money held in WeChat. It is usually empty for visitors.}
     - {zh: 卡包, en: cards and passes, explanation: "Your coupons, tickets and membership cards."}
     - {zh: 出行, en: travel and transport, explanation: "Metro and bus codes, taxis, bikes and trains."}
-    - {zh: 乘车码|地铁码|公交码|地铁乘车码|公交地铁, en: transit ride code, explanation: A code to scan at metro gates and on buses. Each city has its own.}
+    - {zh: 乘车码|地铁码|公交码|地铁乘车码, en: transit ride code, explanation: A code to scan at metro gates and on buses. Each city has its own.}
     - {zh: 充值|立即充值|去充值, en: top up, explanation: Adds money to this account. It can be hard to get back., warning: pays, is_also_printed: true}
     - {zh: 手机充值|充值中心|话费充值, en: mobile top-up, explanation: Adds credit to a Chinese phone number.}
     - {zh: 支付设置|支付管理, en: payment settings, explanation: "Your payment password, card order and automatic charges."}
@@ -39,6 +39,9 @@
     - {zh: 共享实时位置, en: share live location, explanation: Lets this chat follow where you are., warning: shares_location}
     - {zh: 我的二维码|二维码名片, en: my QR code, explanation: Others scan it to add you as a friend.}
     - {zh: 关注公众号, en: follow official account, explanation: Follows this business. Booking is often in its bottom menu., warning: follows}
+    - {zh: 扫码乘车|刷码乘车, en: scan to ride, explanation: Shows a code for the metro gate or the bus reader.}
+    - {zh: 碰一下, en: tap to pay, explanation: Pays when you touch your phone to Alipay's reader., warning: pays}
+    - {zh: 扣款顺序|付款顺序|优先支付方式, en: payment method order, explanation: Sets which card is tried first.}
 
 - role: button
   importance: 1
@@ -94,6 +97,10 @@
     - {zh: 我的小程序, en: my mini programs, explanation: Mini programs that you saved.}
     - {zh: 重新进入小程序, en: restart mini program, explanation: "Reloads it, which often fixes a stuck page."}
     - {zh: 游戏, en: games, explanation: Games inside the app.}
+    - {zh: 消费者保护|安全保障, en: consumer protection, explanation: The wallet's help with fraud and disputes.}
+    - {zh: 添加到我的小程序, en: add to my mini programs, explanation: Saves this mini program for later.}
+    - {zh: 乘车记录, en: ride history, explanation: Your past metro and bus trips.}
+    - {zh: 企业微信, en: WeCom (WeChat for work), explanation: Chats with a company's staff.}
 
 - role: field
   importance: 2

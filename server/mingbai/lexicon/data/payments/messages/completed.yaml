@@ -51,8 +51,8 @@
 - id: top_up_completed
   outcome: succeeded
   pattern: (充值|缴费)成功
-  title: The screen says the top-up went through
-  explanation: The new balance can take a few minutes to appear.
+  title: The screen says the top-up or fee was paid
+  explanation: It can take a few minutes to reach the other account.
   options: [do_not_repeat, keep_record]
 - id: payment_completed
   outcome: succeeded

@@ -73,7 +73,7 @@
   options: [check_amount, finish_in_wallet, check_bills_after_failure]
 - id: checkout
   outcome: awaiting
-  pattern: ^[¥\d.元]*(立即|确认|确定|马上|去|同意协议并|确认并)(支付|付款|交易|转账)[¥\d.元]*$|^请?选择(支付|付款)方式$
+  pattern: ^[¥\d.元]*(立即|确认|确定|马上|去|同意协议并|确认并)(支付|付款|交易|转账|充值|缴费)[¥\d.元]*$|^请?选择(支付|付款)方式$
   title: Waiting for you to confirm
   explanation: This is a checkout screen. It does not show a completed payment.
   options: [check_amount, finish_in_wallet, other_card]
