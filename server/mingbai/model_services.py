@@ -2,6 +2,7 @@
 
 import gc
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import TYPE_CHECKING
@@ -40,11 +41,14 @@ def load_model_services(settings: Settings) -> ModelServices:
     from mingbai.translation.speech import load_speech_service
 
     model_directory = settings.model_directory
-    translation = load_translation_service(model_directory)
-    return ModelServices(
-        scan=load_scan_service(model_directory, translation, settings.max_image_pixels),
-        translation=translation,
-        speech=load_speech_service(
-            model_directory, settings.min_audio_seconds, settings.max_audio_seconds
-        ),
-    )
+    # The speech models load in native code, which overlaps with parsing the lexicons.
+    with ThreadPoolExecutor(max_workers=1) as pool:
+        speech = pool.submit(
+            load_speech_service,
+            model_directory,
+            settings.min_audio_seconds,
+            settings.max_audio_seconds,
+        )
+        translation = load_translation_service(model_directory)
+        scan = load_scan_service(model_directory, translation, settings.max_image_pixels)
+    return ModelServices(scan, translation, speech.result())
