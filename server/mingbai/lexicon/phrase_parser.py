@@ -40,6 +40,8 @@ TRANSITION_COSTS: dict[tuple[PartOfSpeech, PartOfSpeech], float] = {
     ("verb", "verb"): 0.2,
     ("noun", "noun"): 0.05,
 }
+# An unknown word may be an adverb, so it does not end a negation: 请勿 + 猛力 + 拉门.
+UNCERTAIN_SCOPE_COST = 3.0
 ROMANIZED_CHARACTER_COST = 0.7
 UNKNOWN_WORD_COST = 1.0
 UNKNOWN_CHARACTER_COST = 1.5
@@ -76,6 +78,13 @@ class Node(Generic[EntryT]):
     entry: EntryT | None = None
     slots: tuple[tuple[str, tuple["Node[EntryT]", ...]], ...] = ()
     is_place: bool = False
+
+    @property
+    def has_unknown_end(self) -> bool:
+        last_child = self.slots[-1][1][-1] if self.slots else None
+        if last_child is None or last_child.end < self.end:
+            return self.english is None
+        return last_child.has_unknown_end
 
 
 Reading = tuple[float, tuple[Node[EntryT], ...]]
@@ -169,7 +178,10 @@ class ClauseParser(Generic[EntryT]):
     ) -> None:
         cost = prefix[0] + node.cost
         if prefix[1]:
-            cost += TRANSITION_COSTS.get((prefix[1][-1].part_of_speech, node.part_of_speech), 0)
+            previous = prefix[1][-1]
+            cost += TRANSITION_COSTS.get((previous.part_of_speech, node.part_of_speech), 0)
+            if previous.part_of_speech == "statement" and previous.has_unknown_end:
+                cost += UNCERTAIN_SCOPE_COST
         if key not in self._readings or cost < self._readings[key][0] - 1e-6:
             self._readings[key] = (cost, (*prefix[1], node))
 

@@ -15,8 +15,8 @@ Translator = Callable[[str], Translation]
 
 # More words than this in sequence, with no pattern to order them, are only a gloss.
 MAX_COMPOUND_WORD_COUNT = 3
-NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
 
+_NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
 # A subject slot can absorb the negation of its predicate, as in 电梯未 + 停用.
 _TRAILING_NEGATION_PATTERN = re.compile("[不未没勿][有会再曾]?$")
 
@@ -61,13 +61,19 @@ class EnglishWriter(Generic[EntryT]):
         is_sentence_start = english.endswith((". ", "! ", "? "))
         return english + (capitalize_first(clause_english) if is_sentence_start else clause_english)
 
-    def _render_nodes(self, nodes: Sequence[Node[EntryT]]) -> str:
+    def _render_nodes(self, nodes: Sequence[Node[EntryT]], is_slot: bool = False) -> str:
+        """Return the English of `nodes`. A slot stays one sentence, in the scope of its pattern."""
         english = ""
         word_count = 0
         previous: PartOfSpeech = "noun"
         for node in _merge_unknown_nodes(nodes):
             node_english = self._render_node(node)
             separator = _get_separator(previous, node.part_of_speech, node_english)
+            if is_slot and "statement" in (previous, node.part_of_speech):
+                separator = " "
+                node_english = re.sub(
+                    r"^[A-Z](?=[a-z]+\b(?! [A-Z0-9]))", _lower_match, node_english
+                )
             if not english or node_english == ",":
                 english += node_english
             elif separator == " ":
@@ -93,7 +99,7 @@ class EnglishWriter(Generic[EntryT]):
         if node.entry is None:
             return node.english
         match_index, is_negated = len(self.matches), self._is_negated(node)
-        slots = {name: self._render_nodes(nodes) for name, nodes in node.slots}
+        slots = {name: self._render_nodes(nodes, is_slot=True) for name, nodes in node.slots}
         english = fill_slots(node.english, slots)
         if node.part_of_speech == "statement":
             english = capitalize_first(english) if has_han(text[0]) else english
@@ -103,9 +109,15 @@ class EnglishWriter(Generic[EntryT]):
 
     def _is_negated(self, node: Node[EntryT]) -> bool:
         slot_ends = (nodes[-1].end for _, nodes in node.slots if nodes[-1].end < node.end)
-        return bool(NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start)) or any(
+        return bool(
+            _NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start)
+        ) or any(
             _TRAILING_NEGATION_PATTERN.search(self._clause, node.start, end) for end in slot_ends
         )
+
+
+def _lower_match(match: re.Match[str]) -> str:
+    return match[0].lower()
 
 
 def _get_separator(previous: PartOfSpeech, following: PartOfSpeech, following_english: str) -> str:

@@ -10,7 +10,6 @@ from rapidfuzz.distance import Hamming
 
 from mingbai.lexicon.dictionary import load_dictionary
 from mingbai.lexicon.loading import LexiconEntry, load_entries
-from mingbai.lexicon.phrase_writer import NEGATION_PATTERN
 from mingbai.lexicon.phrases import PhraseComposer, PhraseEntry
 from mingbai.scan.schemas import CardId
 
@@ -44,6 +43,7 @@ class SignLexicon:
     entries: tuple[SignEntry, ...]
     composer: PhraseComposer[SignEntry]
     terms: tuple[str, ...]
+    characters: frozenset[str]
     topics_by_english: dict[str, SignTopic]
 
     def has_term(self, text: str) -> bool:
@@ -69,10 +69,10 @@ class SignLexicon:
             return None
         term = candidates[0]
         index = next(index for index, character in enumerate(text) if character != term[index])
-        # A character that negates, is a value or forms a word was probably printed that way.
+        # A character that signs use, or that forms a word here, was probably printed that way.
         pairs = {text[max(index - 1, 0) : index + 1], text[index : index + 2]} - {text[index]}
-        is_meaningful = text[index].isascii() or any(map(load_dictionary().has_word, pairs))
-        return None if is_meaningful or NEGATION_PATTERN.match(text[index]) else term
+        is_meaningful = text[index].isascii() or text[index] in self.characters
+        return None if is_meaningful or any(map(load_dictionary().has_word, pairs)) else term
 
 
 @cache
@@ -88,7 +88,9 @@ def load_sign_lexicon() -> SignLexicon:
         for entry in reversed(entries)
         if entry.topic and "{" not in entry.en
     }
-    return SignLexicon(entries, composer, tuple(composer.terms.values_by_term), topics_by_english)
+    terms = tuple(composer.terms.values_by_term)
+    characters = frozenset("".join(entry.zh for entry in entries))
+    return SignLexicon(entries, composer, terms, characters, topics_by_english)
 
 
 def _normalize_english(english: str) -> str:

@@ -12,6 +12,8 @@ from tests.scan.sign.builders import gloss_text
 
 TERMS = {
     "(禁止|请勿){verb}": "Do not {verb}.",
+    "请勿{x}": "Do not {x}.",
+    "拉门": "Pull the door.",
     "禁止吸烟": "No smoking.",
     "请到{noun}{verb}": "Go to the {noun} to {verb}.",
     "{noun}停用": "{noun} out of service.",
@@ -65,6 +67,13 @@ def test_composes_covered_text(text, expected):
 
 def test_keeps_a_list_inside_its_negation():
     assert compose_text("禁止吸烟、饮食").english == "Do not smoke, eat"
+
+
+def test_does_not_end_a_negation_at_an_unknown_word():
+    composition = compose_text("请勿猛力拉门")
+
+    assert composition.english == "Do not <猛力> pull the door"
+    assert composition.matches[-1].is_negated
 
 
 def test_ends_a_slot_before_the_next_statement():

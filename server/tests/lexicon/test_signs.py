@@ -73,6 +73,6 @@ def test_corrects_one_misread_character():
     assert LEXICON.correct_term("禁止吸姻") == "禁止吸烟"
 
 
-@pytest.mark.parametrize("text", ["禁止游戏", "非烟区域", "出囗"])
-def test_leaves_a_word_a_negation_and_a_short_text_uncorrected(text):
+@pytest.mark.parametrize("text", ["禁止游戏", "请勿靠右", "出囗"])
+def test_leaves_a_word_a_common_character_and_a_short_text_uncorrected(text):
     assert LEXICON.correct_term(text) is None

@@ -47,7 +47,8 @@ FOOD_TOPIC = SignTopic(
 
 _HEADING_PATTERN = re.compile(r".{2,8}(?:公告|通知|通告|告示)")
 _FLOOR_PATTERN = re.compile(r"(?:B\d|\d{1,2}F|F\d{1,2}|[\d一二三四五六七八九十]{1,2}[楼层])")
-_CONDITION_PATTERN = "(?:如遇|如有|如果|如因|若|一旦|可能)[^,。;!]*"
+_LIFTED_SUFFIX = "[^,。;!至到]{0,4}(?:解除|恢复)"
+_CONDITION_PREFIX = "(?:如遇|如有|如果|如因|若|一旦|可能)[^,。;!]*"
 
 
 @dataclass(frozen=True)
@@ -136,10 +137,11 @@ def _find_topics(passage: Passage) -> Iterator[tuple[SignTopic, str, float]]:
 
 
 def _is_asserted(match: PhraseMatch[SignEntry], passage: Passage) -> bool:
-    """Return whether `match` is neither negated nor a disruption that only might happen."""
+    """Return whether `match` is neither negated nor a disruption that is over or conditional."""
     is_disruption = match.entry.topic is not None and match.entry.topic.category == "disruption"
-    is_conditional = re.search(_CONDITION_PATTERN + re.escape(match.text[-2:]), passage.text)
-    return not match.is_negated and not (is_disruption and is_conditional)
+    ending = re.escape(match.text[-2:])
+    is_inactive = re.search(f"{_CONDITION_PREFIX}{ending}|{ending}{_LIFTED_SUFFIX}", passage.text)
+    return not match.is_negated and not (is_disruption and is_inactive)
 
 
 def _build_summary(main: Finding, findings: Sequence[Finding]) -> str:

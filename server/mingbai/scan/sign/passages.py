@@ -86,7 +86,8 @@ def translate_paragraph(paragraph: Paragraph, translate_to_english: Translator) 
     composition = lexicon.composer.compose_english(text, translate)
     if composition.coverage == 1 or not 1 < len(text) <= MAX_TERM_LENGTH:
         return Passage(paragraph, composition, printed_english)
-    if food := load_dish_lexicon().translate_food(text):
+    has_topic = any(match.entry.topic for match in composition.matches)
+    if not has_topic and (food := _translate_dish(text)):
         composition = replace(composition, english=food, coverage=1, is_word_by_word=False)
         return Passage(paragraph, composition, printed_english, is_food=True)
     if corrected_text := lexicon.correct_term(text):
@@ -103,10 +104,16 @@ def _translate_unknown_text(
         return translation
     pairs = (text[index : index + 2] for index in range(len(text) - 1))
     has_word = any(map(load_dictionary().has_word, pairs))
-    english = load_dish_lexicon().translate_food(text)
+    english = load_dish_lexicon().translate_food(text) if is_name else _translate_dish(text)
     if english is None and is_name and not has_word:
         english = romanize_name(text)
     return translation.model_copy(update={"target": english}) if english else translation
+
+
+def _translate_dish(text: str) -> str | None:
+    """Translate a listed dish only, since ordinary words such as 小心 also parse as food."""
+    dish_lexicon = load_dish_lexicon()
+    return dish_lexicon.translate_food(text) if dish_lexicon.is_known_dish(text) else None
 
 
 def _join_fragments(paragraphs: Sequence[Paragraph]) -> list[Paragraph]:

@@ -39,8 +39,10 @@ def test_states_the_specifics_of_a_disruption_as_printed():
     assert scan.summary == "Train D941: ticket gate changed to 7A."
 
 
-@pytest.mark.parametrize("text", ["如遇列车晚点，请留意广播", "列车未晚点", "列车不会晚点"])
-def test_reports_no_delay_that_is_conditional_or_negated(text):
+@pytest.mark.parametrize(
+    "text", ["如遇列车晚点，请留意广播", "列车未晚点", "列车不会晚点", "晚点列车已恢复正常"]
+)
+def test_reports_no_delay_that_is_conditional_negated_or_over(text):
     assert interpret_texts(text).title != "Delay"
 
 
@@ -77,6 +79,10 @@ def test_says_so_when_the_sign_is_not_understood():
 
     assert scan.title == "Sign not understood"
     assert scan.labels[0].is_word_by_word
+
+
+def test_does_not_read_a_warning_as_a_dish():
+    assert list_translations(interpret_texts("小心鱼刺")) == ["Beware of <鱼刺>"]
 
 
 def test_joins_a_term_that_an_icon_divides():

@@ -23,5 +23,5 @@
      莘庄: Xinzhuang, 迪士尼: Disney Resort, 东方明珠: Oriental Pearl Tower, 广州塔: Canton Tower,
      珠江新城: Zhujiang New Town, 世界之窗: Window of the World, 西湖: West Lake, 钟楼: Bell Tower,
      鼓楼: Drum Tower, 大雁塔: Giant Wild Goose Pagoda, 兵马俑: Terracotta Army,
-     宽窄巷子: Kuanzhai Alley, 夫子庙: Confucius Temple, 二环: Second Ring Road, 三环: Third Ring Road,
-     四环: Fourth Ring Road, 五环: Fifth Ring Road, 内环: Inner Ring Road, 外环: Outer Ring Road}
+     宽窄巷子: Kuanzhai Alley, 夫子庙: Confucius Temple, 二环: Second Ring, 三环: Third Ring,
+     四环: Fourth Ring, 五环: Fifth Ring, 内环: Inner Ring, 外环: Outer Ring}

@@ -168,6 +168,7 @@
   terms:
     "{noun}(暂停|停止|暂不能|暂时停止)(使用|服务)|{noun}停用": "{noun} out of service."
     "{noun}(正在维修|维修中|正在检修|检修中|维护中|已坏|已损坏)": "{noun} under repair."
+    "{noun}(发生故障|出现故障|故障中)": "{noun} out of order."
     "{noun}(因|由于){noun2}(原因|)(暂停使用|停止使用|停用|暂停服务)|{noun}{noun2}中暂停使用": "{noun} out of service due to {noun2}."
     (暂停|停止|暂不能|暂时停止)(使用|服务|办理)|停用: Out of service.
     正在(维修|检修|维护)|(维修|检修|维护)中: Under repair.
@@ -330,6 +331,7 @@
     洗手液: hand soap
     (干|烘)手(器|机): hand dryer
     手纸|厕纸|卫生纸|纸巾: toilet paper
+    擦手纸: paper towels
     轮椅: wheelchair
     婴儿车: strollers
     无障碍: accessible

@@ -81,6 +81,7 @@
     药剂科|药学部: hospital pharmacy
     变态反应科|过敏(科|门诊): allergy clinic
     重症(监护|医学)(室|科|病房): intensive care
+    (血液|)透析(室|中心|): dialysis
     (特需|专家)门诊: specialist clinic
     (治疗|处置)(室|区|中心): treatment room
     换药室: wound dressing room
@@ -242,3 +243,5 @@
     糖尿病: diabetes
     救护车: ambulance
     科: department
+    (用量|剂量|)减半: half the amount
+    酒|酒精: alcohol

@@ -78,8 +78,16 @@
   terms:
     消防(车|)(通道|车道): fire lane
     (常闭|常闭式|常开|)防火门: fire door
-    (请|)保持(通道|)畅通: Keep clear.
     (请|)保持(关闭|常闭)(状态|): Keep closed.
+
+- topic:
+    category: rule
+    title: Keep clear
+    meaning: This space must not be blocked.
+    steps:
+      - Do not park, stand or leave luggage here.
+  terms:
+    (请|)保持(通道|)畅通: Keep clear.
     (禁止|严禁|请勿)(占用|堵塞|阻塞): Do not block.
 
 - topic:
@@ -191,6 +199,7 @@
       - Take care here. Keep children close and stay behind any barrier.
   terms:
     (小心|当心|注意|谨防)(夹手|夹伤|门夹): "Caution: keep hands clear of the door."
+    (小心|当心|注意|谨防)夹脚: "Caution: keep your feet clear."
     (小心|当心|注意|谨防)(烫伤|烫手|高温|开水): "Caution: hot."
     (小心|当心|注意)玻璃: "Caution: glass."
     (小心|当心|注意)(落石|滚石): "Caution: falling rocks."
@@ -306,7 +315,7 @@
     (请|)靠右(站立|行走|通行|行): Keep right.
     (请|)(关闭手机|将手机调至静音|将手机静音): Silence your phone.
     (请|)(自觉|依次|有序)排队: Please wait in line.
-    (请|)在(一米|安全|白|白色安全)线(外|以外|后|以内|内)(排队|)(等候|候车): Wait behind the line.
+    (请|)(在|)(一米|安全|白|白色安全)线(外|以外|后|以内|内)(排队|)(等候|候车): Wait behind the line.
     (请|)在此(处|)(排队|等候|排队等候|候车|排队候车): Wait in line here.
     (请|)(站|)在(黄|黄色安全)线(外|以外|后|以内|内)(排队|)(等候|候车): Wait behind the yellow line.
     先下后上: Let passengers off first.

@@ -445,3 +445,4 @@
     台球: billiards
     棋牌(室|): card and mahjong room
     瑜伽: yoga
+    报刊|报纸: newspapers

@@ -24,9 +24,10 @@
     (公共|收费|)停车(场|库|楼)|车库: parking lot
     地下(停车场|车库|停车库): underground parking garage
     停车(位|泊位)|车位: parking space
-    停车(处|区|点)|停放(处|区|点): parking area
+    (停车|停放)(处|区|点|区域): parking area
     (剩余|空余|空)车位: parking spaces free
     车位已满: Parking lot full.
+    车位紧张: Few parking spaces left.
     停车收费|收费停车: paid parking
     免费停车: free parking
     停车(入口|进口): parking entrance
@@ -115,6 +116,7 @@
     (地下|过街|人行地下)通道|地道: pedestrian underpass
     人行(道|通道)|行人通道: pedestrian walkway
     步行街: pedestrian street
+    盲道: tactile path for blind people
 
 - topic:
     category: facility
@@ -196,6 +198,9 @@
     驾驶|行驶|开车: to drive
     掉头|调头: to make a U-turn
     逆行: to go the wrong way
+    绕行: to take a detour
+    靠右: to keep right
+    靠左: to keep left
     步行: to walk
     过马路|过街: to cross the street
     收费: fee charged

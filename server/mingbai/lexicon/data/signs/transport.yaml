@@ -52,6 +52,7 @@
     "{noun}(取消|已取消)": "{noun} canceled."
     停运|停开|停航|停驶|临时停运|暂停运营|暂停运行: Service canceled or suspended.
     取消|已取消: Canceled.
+    取消{noun}: "{noun} canceled."
     "{noun}(因|由于){noun2}(原因|影响|)(停运|停开|停航|取消|暂停运营)": "{noun} canceled due to {noun2}."
 
 - topic:
@@ -129,7 +130,7 @@
       - Join the line and allow extra time.
       - Try a nearby station or entrance if you are in a hurry.
   terms:
-    (采取|实施|)(限流|客流管制|客流控制)(措施|): Crowd control in effect.
+    (采取|实施|)(限流|客流管制|客流控制)(措施|): Crowd control.
     客流(较大|过大|量大)|大客流: heavy crowds
 
 - topic:
@@ -192,6 +193,7 @@
     (右侧|右边)(车门|)(将会|将|)(开门|开启|打开|下车)|(将|)(开启|打开)(右侧|右边)(车|)门: Doors open on the right.
     (车门|屏蔽门|站台门)(即将|正在)关闭: The doors are closing.
     (列车|车辆|)即将(进站|到站|到达): The train is arriving.
+    列车进站: Train approaching.
     (即将到达|前方到站(是|)|下一站是){place}: "Next stop: {place}."
     "{place}(到了|已到)": "This stop: {place}."
     (下一|下|后续)(班|趟|次)(列车|车|): next train
@@ -688,3 +690,4 @@
     (请|)勿尾随: Do not follow others through the gate.
     车头: front of the train
     车尾: rear of the train
+    排队(区|处): waiting line

@@ -200,3 +200,4 @@
     区: area
     处: office
     部: department
+    取消(实名|)预约(制|要求|)|免预约: Booking is no longer required.

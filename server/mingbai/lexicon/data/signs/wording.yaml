@@ -10,7 +10,7 @@
   terms:
     (请勿|切勿|勿|请不要|不要|不得|不准|不许|不可|严禁|禁止|谢绝|不允许){verb}: Do not {verb}.
     (严禁|禁止|谢绝|不准){noun}: No {noun}.
-    (请勿|切勿|请不要|不要|不得|不许){x}: Do not {x}.
+    (请勿|切勿|请不要|不要|不得|不许|不准|严禁|禁止){x}: Do not {x}.
     "{noun}(请勿|切勿|不得|不准|不许|不可|严禁|禁止|谢绝){verb}": "{noun}: do not {verb}."
     "{noun}(禁止|不得|严禁|请勿|谢绝)(入内|进入)|{noun}(止步|免进|莫入|禁入)|(禁止|严禁|谢绝){noun}(入内|进入)": No entry for {noun}.
     "{noun}(禁止|不得|严禁)(通行|驶入)|(禁止|严禁){noun}(通行|驶入)|{noun}禁行": "{noun} may not pass."
@@ -25,7 +25,7 @@
     非{noun}(请勿|禁止|不得|严禁|勿){verb}: Do not {verb}, except for {noun}.
     非{noun}(请勿|禁止|不得|严禁|谢绝)(入内|进入)|非{noun}(止步|免进|莫入|勿入): No entry except for {noun}.
     (仅限|只限|仅供){noun}(使用|通行|)|{noun}专用: "{noun} only."
-    禁止|严禁|不准: Prohibited.
+    禁止|严禁|不准: prohibited
 
 - topic:
     category: danger
@@ -88,6 +88,7 @@
     只进不出: Entry only, no exit.
     (无需|无须|不必|不用|不需要|免){verb}: No need to {verb}.
     (不能|无法|不可以|暂不能|暂时无法){verb}: You cannot {verb}.
+    (不能|无法|不可以|不可){x}: You cannot {x}.
     (可以|可|允许){verb}: You can {verb}.
     "{noun}(可以|可){verb}": "{noun} can {verb}."
     (建议|建议您){verb}: You are advised to {verb}.
@@ -108,6 +109,14 @@
     无{noun}: no {noun}
     非{noun}: non-{noun}
     不是{noun}: not {noun}
+    (不宜|不建议){verb}: You should not {verb}.
+    "{noun}(不宜|不建议){verb}": "{noun} should not {verb}."
+    "{x}(已|已经|)解除": "Lifted: {x}."
+    (即可|方可){verb}: in order to {verb}
+    (没有|未|不会|并未)(取消|停运): not canceled
+    (没有|未|不会|并未)(晚点|延误): not delayed
+    (没有|未|不会|不)(关闭|闭馆|闭园): not closed
+    (不得|不可|不能|禁止|请勿)与{noun}(同服|同时服用): Do not take with {noun}.
     "{noun}(无|没有|不设){noun2}": "{noun} has no {noun2}."
     "{noun}(在|位于|设在){noun2}": "{noun} is at {noun2}."
     前方有{noun}: "{noun} ahead"
@@ -480,8 +489,11 @@
     聚集: to gather
     玩耍|嬉戏: to play
     睡觉: to sleep
-    随意|擅自|私自: without permission
-    随地: on the ground
+    (随意|随便|乱){verb}: to {verb} carelessly
+    (擅自|私自){verb}: to {verb} without permission
+    (用力|强行){verb}: to {verb} by force
+    (长时间|久){verb}: to {verb} for long
+    随地{verb}: to {verb} on the ground
     仅供参考: For reference only.
     (具体|实际|)(情况|信息|时间|)以(现场|实际|车站)(公告|情况|运行情况|显示|)为准: Check on site for the latest information.
     深表歉意|抱歉|对不起: We apologize.
@@ -558,3 +570,26 @@
     干燥: dry
     (已|)预留|已(预订|预定)|留座: reserved
     上下楼(梯|): on the stairs
+    推: to push
+    拉: to pull
+    停: to stop
+    倒: to dump
+    进: to enter
+    入: to go in
+    堆物: to store things
+    通话: to talk
+    (与|和){noun}通话: to talk to the {noun}
+    (出售|销售|售卖|售): to sell
+    售票: to sell tickets
+    节约使用: to use sparingly
+    (请|)保持{noun}(清洁|整洁|卫生): Keep the {noun} clean.
+    (请|)保持{noun}(畅通|通畅): Keep the {noun} clear.
+    (请|)保持{noun}安静: Keep the {noun} quiet.
+    (已|)(上锁|锁闭): Locked.
+    如有需要|如需帮助|需要帮助(时|): if you need help
+    (遇|)紧急情况(下|时): in an emergency
+    早{time}: "{time} in the morning"
+    晚{time}: "{time} in the evening"
+    访客|来宾: visitors
+    (呼叫|服务|门)铃: call bell
+    线(内|外): behind the line
