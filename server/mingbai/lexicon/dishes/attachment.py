@@ -4,9 +4,7 @@ from dataclasses import replace
 
 from mingbai.lexicon.dishes.cues import merge_cues
 from mingbai.lexicon.dishes.inflection import fill_slot, make_plural, make_singular, remove_slot
-from mingbai.lexicon.dishes.terms import FORM_ROLES, NOUN_ROLES, Term
-
-_CUTTABLE_ROLES = frozenset({"animal", "protein", "ingredient", "dish"})
+from mingbai.lexicon.dishes.terms import CUTTABLE_ROLES, FORM_ROLES, NOUN_ROLES, Term
 
 
 def attach_dependents(terms: list[Term]) -> list[Term]:
@@ -22,7 +20,7 @@ def _attach_suffixes(terms: list[Term]) -> list[Term]:
             attached[-1] = _merge_part(previous, term)
         elif term.role == "part":
             attached.append(replace(term, role="protein", english=term.standalone_english))
-        elif term.role == "cut" and previous and previous.role in _CUTTABLE_ROLES:
+        elif term.role == "cut" and previous and previous.role in CUTTABLE_ROLES:
             attached[-1] = _merge_cut(previous, term)
         elif term.role == "cut" and term.standalone_english:
             attached.append(replace(term, role="adjective", english=term.standalone_english))
@@ -68,7 +66,7 @@ def _attach_inner_forms(terms: list[Term]) -> list[Term]:
     for index, term in enumerate(terms):
         is_inner_form = term.role in FORM_ROLES and len(term.text) == 1 and index < head_index
         is_joined = is_inner_form and terms[index + 1].role not in ("connector", "separator")
-        if is_joined and attached and attached[-1].role in _CUTTABLE_ROLES:
+        if is_joined and attached and attached[-1].role in CUTTABLE_ROLES:
             noun = attached[-1]
             attached[-1] = replace(
                 _merge_cut(noun, term),
@@ -91,6 +89,7 @@ def _attach_adjectives(terms: list[Term]) -> list[Term]:
                 text=term.text + noun.text,
                 english=noun.english if is_repeated else fill_slot(term.english, noun.english),
                 cues=merge_cues([noun.cues, term.cues]),
+                denied_cues=merge_cues([noun.denied_cues, term.denied_cues]),
             )
         else:
             attached.append(term)

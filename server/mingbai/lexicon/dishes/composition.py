@@ -23,7 +23,7 @@ def compose_english(terms: Sequence[Term]) -> str:
             phrase.append(term)
     words = [*words, _compose_phrase(phrase)] if phrase else words[:-1]
     english = make_plural(" ".join(" ".join(words).split()))
-    sizes = ", ".join(term.english for term in terms if term.role == "size")
+    sizes = ", ".join(make_plural(term.english) for term in terms if term.role == "size")
     return f"{english} ({sizes})" if english and sizes else english or sizes
 
 

@@ -3,7 +3,9 @@
 from collections import defaultdict
 from collections.abc import Iterator
 
+from mingbai.lexicon.dishes.attachment import attach_dependents
 from mingbai.lexicon.dishes.entries import Misreading
+from mingbai.lexicon.dishes.recognition import is_understood
 from mingbai.lexicon.dishes.segmentation import segment_text
 from mingbai.lexicon.dishes.terms import CONTENT_ROLES, UNLISTED_ROLES, Term
 from mingbai.lexicon.dishes.vocabulary import Vocabulary
@@ -56,8 +58,11 @@ class NameCorrector:
         for character in self._similar_characters.get(name[index], ""):
             candidate = _replace_at(name, index, character)
             candidate_terms = segment_text(candidate, self._index)
-            term = _get_term_at(candidate_terms, index)
-            if _is_strong_evidence(term, is_unknown) and len(candidate_terms) <= len(terms):
+            if (
+                _is_strong_evidence(_get_term_at(candidate_terms, index), is_unknown)
+                and len(candidate_terms) <= len(terms)
+                and is_understood(attach_dependents(candidate_terms))
+            ):
                 yield candidate
         if is_unknown:
             for dish in self._dishes_by_pattern.get(_replace_at(name, index, _WILDCARD), []):

@@ -39,6 +39,7 @@ class ComponentGroup(LexiconEntry):
     role: Role
     cues: str = ""
     seasoning: str = ""
+    denies: str = ""
     has_no_lard: bool = False
     entries: list[Line]
 

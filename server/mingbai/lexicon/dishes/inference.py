@@ -49,6 +49,15 @@ def find_overlapping_cues(terms: Sequence[Term], index: TermIndex[Term]) -> CueM
     return cap_cues(merge_cues(cue_maps), "possible")
 
 
+def weaken_denied_cues(cues: CueMap, terms: Sequence[Term]) -> CueMap:
+    """Return `cues` with each usual cue that `terms` deny as possible, since woks are shared."""
+    denied_cues = merge_cues(term.denied_cues for term in terms)
+    return {
+        tag: "possible" if tag in denied_cues and likelihood == "usual" else likelihood
+        for tag, likelihood in cues.items()
+    }
+
+
 def _is_rival(term: Term) -> bool:
     return term.is_named_dish or term.role in ("animal", "protein", "ingredient")
 

@@ -1,27 +1,31 @@
 """The dish lexicon: reads a food name and says what arrives and what it may contain."""
 
+import re
 from dataclasses import dataclass
 from functools import cache
 
-from mingbai.chinese import has_han
 from mingbai.lexicon.dictionary import Dictionary, load_dictionary
 from mingbai.lexicon.dishes.attachment import attach_dependents
 from mingbai.lexicon.dishes.composition import compose_english
 from mingbai.lexicon.dishes.correction import NameCorrector
 from mingbai.lexicon.dishes.cues import (
-    CueMap,
     convert_to_cue_list,
     merge_cues,
     select_named_cues,
 )
 from mingbai.lexicon.dishes.entries import normalize_name
-from mingbai.lexicon.dishes.inference import find_overlapping_cues, infer_cues
+from mingbai.lexicon.dishes.inference import find_overlapping_cues, infer_cues, weaken_denied_cues
 from mingbai.lexicon.dishes.inflection import convert_to_title_case
 from mingbai.lexicon.dishes.notes import extract_quantities, split_notes
 from mingbai.lexicon.dishes.recognition import is_understood, score_terms
 from mingbai.lexicon.dishes.sections import SectionTranslator
 from mingbai.lexicon.dishes.segmentation import segment_text
-from mingbai.lexicon.dishes.statements import SENTENCE_END_PATTERN, apply_cautions, apply_negations
+from mingbai.lexicon.dishes.statements import (
+    SENTENCE_END_PATTERN,
+    apply_cautions,
+    apply_negations,
+    weaken_chance_matches,
+)
 from mingbai.lexicon.dishes.terms import CONTENT_ROLES, Term
 from mingbai.lexicon.dishes.unknown_words import translate_unknown_words
 from mingbai.lexicon.dishes.vocabulary import Vocabulary, load_vocabulary
@@ -29,6 +33,8 @@ from mingbai.schemas import Cue
 
 MAX_INGREDIENT_COUNT = 6
 UNREADABLE_NAME = "Unknown Item"
+
+_HAN_SPACING_PATTERN = re.compile(r"(?<=[\u3400-\u9fff])\s+(?=[\u3400-\u9fff])")
 
 
 @dataclass(frozen=True)
@@ -39,14 +45,6 @@ class DishDescription:
     is_recognized: bool
     # The name in simplified characters if an OCR error was corrected.
     corrected_name: str | None = None
-
-
-@dataclass(frozen=True)
-class _Reading:
-    """The terms of a text, ready for composition, and the cues that the text denies."""
-
-    terms: list[Term]
-    denied_cues: CueMap
 
 
 class DishLexicon:
@@ -60,29 +58,29 @@ class DishLexicon:
 
     def describe_dish(self, name: str, description: str = "") -> DishDescription:
         """Describe the dish printed as `name`. Its printed `description` adds ingredients."""
-        text = normalize_name(name)
+        text = _normalize_text(name)
         printed_name, notes = split_notes(text)
         printed_terms = self._segment_name(printed_name)
         corrected_name = self._corrector.correct_name(printed_name, printed_terms)
         is_corrected = corrected_name != printed_name
 
-        reading = self._read_name(corrected_name)
-        note_readings = [self._read_name(note) for note in notes]
-        details = [*note_readings, *self._read_statement(description)]
-        detail_terms = [term for detail in details for term in detail.terms]
+        name_terms = self._read_name(corrected_name)
+        terms_by_note = [self._read_name(note) for note in notes]
+        note_terms = [term for terms in terms_by_note for term in terms]
+        all_terms = [*name_terms, *note_terms, *self._read_statement(description)]
 
-        index = self._vocabulary.index
-        cue_maps = [infer_cues(reading.terms), find_overlapping_cues(reading.terms, index)]
-        cue_maps += [term.cues for term in detail_terms]
+        cue_maps = [
+            infer_cues(name_terms),
+            find_overlapping_cues(name_terms, self._vocabulary.index),
+            *(term.cues for term in all_terms),
+        ]
         if is_corrected:
-            cue_maps.append(select_named_cues(infer_cues(attach_dependents(printed_terms))))
-        denied_cues = merge_cues(part.denied_cues for part in [reading, *details])
-        ingredients = [item for term in reading.terms + detail_terms for item in term.ingredients]
+            cue_maps += [select_named_cues(term.cues) for term in attach_dependents(printed_terms)]
         return DishDescription(
-            en=_compose_title(reading, note_readings),
-            ingredients=list(dict.fromkeys(ingredients))[:MAX_INGREDIENT_COUNT],
-            cues=convert_to_cue_list(_weaken_denied_cues(merge_cues(cue_maps), denied_cues)),
-            is_recognized=is_understood(reading.terms, [note.terms for note in note_readings]),
+            en=_compose_title(name_terms, terms_by_note),
+            ingredients=_list_ingredients(all_terms),
+            cues=convert_to_cue_list(weaken_denied_cues(merge_cues(cue_maps), all_terms)),
+            is_recognized=is_understood(name_terms, note_terms),
             corrected_name=text.replace(printed_name, corrected_name) if is_corrected else None,
         )
 
@@ -101,38 +99,36 @@ class DishLexicon:
 
     def translate_food(self, text: str) -> str | None:
         """Return `text` in running English, or None unless all of it is understood as a food."""
-        terms = self._read_name(normalize_name(text).strip()).terms
-        has_other_words = any(term.role in ("ornament", "literal") for term in terms)
-        return compose_english(terms) if is_understood(terms) and not has_other_words else None
+        name = _normalize_text(text)
+        words = self._segment_name(name)
+        # Outside a menu, one-character terms also spell other words: 叉子 is a fork.
+        is_other_word = len(words) == len(name) > 1 and self._dictionary.has_word(name)
+        if is_other_word or any(word.role in ("ornament", "literal") for word in words):
+            return None
+        terms = self._read_name(name)
+        return compose_english(terms) if is_understood(terms) else None
 
     def find_ingredient_cues(self, text: str) -> list[Cue]:
         """Return the cues of an ingredient list or an allergen statement."""
-        readings = self._read_statement(text)
-        cue_maps = [term.cues for reading in readings for term in reading.terms]
-        return convert_to_cue_list(merge_cues(cue_maps))
+        return convert_to_cue_list(merge_cues(term.cues for term in self._read_statement(text)))
 
     def _segment_name(self, name: str) -> list[Term]:
         if name in self._vocabulary.dishes:
             return [self._vocabulary.dishes[name]]
         return segment_text(name, self._vocabulary.index)
 
-    def _read_name(self, name: str) -> _Reading:
+    def _read_name(self, name: str) -> list[Term]:
         quantities: list[str] = []
         if name not in self._vocabulary.index.values_by_term:
             name, quantities = extract_quantities(name)
-        terms = self._segment_name(_remove_han_spacing(name))
-        terms = translate_unknown_words(terms, self._dictionary)
-        terms, denied_cues = apply_negations(attach_dependents(terms))
-        sizes = [Term("", "size", quantity) for quantity in quantities]
-        return _Reading(apply_cautions(terms) + sizes, denied_cues)
+        terms = translate_unknown_words(self._segment_name(name), self._dictionary)
+        return _resolve_terms(terms) + [Term("", "size", quantity) for quantity in quantities]
 
-    def _read_statement(self, text: str) -> list[_Reading]:
-        readings = []
-        for sentence in SENTENCE_END_PATTERN.split(normalize_name(text)):
-            terms = segment_text(_remove_han_spacing(sentence), self._vocabulary.index)
-            terms, denied_cues = apply_negations(attach_dependents(terms))
-            readings.append(_Reading(apply_cautions(terms), denied_cues))
-        return readings
+    def _read_statement(self, text: str) -> list[Term]:
+        terms: list[Term] = []
+        for sentence in SENTENCE_END_PATTERN.split(_normalize_text(text)):
+            terms += _resolve_terms(segment_text(sentence, self._vocabulary.index))
+        return weaken_chance_matches(terms)
 
 
 @cache
@@ -140,25 +136,27 @@ def load_dish_lexicon() -> DishLexicon:
     return DishLexicon(load_vocabulary(), load_dictionary())
 
 
+def _normalize_text(text: str) -> str:
+    """Return `text` as the lexicon spells it, without the spaces of letter-spaced print."""
+    return _HAN_SPACING_PATTERN.sub("", normalize_name(text)).strip()
+
+
 def _extract_bare_name(text: str) -> str:
-    name, _ = split_notes(normalize_name(text))
-    return _remove_han_spacing(extract_quantities(name)[0])
+    name, _ = split_notes(_normalize_text(text))
+    return extract_quantities(name)[0].strip()
 
 
-def _remove_han_spacing(text: str) -> str:
-    """Return `text` without the spaces that letter-spaced print leaves between Han characters."""
-    return "".join(word if has_han(word) else f" {word} " for word in text.split()).strip()
+def _resolve_terms(terms: list[Term]) -> list[Term]:
+    # Negation comes first: in 不加冰牛奶 it must not reach the milk through the adjective.
+    return apply_cautions(attach_dependents(apply_negations(terms)))
 
 
-def _compose_title(name: _Reading, notes: list[_Reading]) -> str:
-    title = compose_english(name.terms) or UNREADABLE_NAME
-    note_text = ", ".join(filter(None, (compose_english(note.terms) for note in notes)))
+def _compose_title(name_terms: list[Term], terms_by_note: list[list[Term]]) -> str:
+    title = compose_english(name_terms) or UNREADABLE_NAME
+    note_text = ", ".join(filter(None, map(compose_english, terms_by_note)))
     return convert_to_title_case(f"{title} ({note_text})" if note_text else title)
 
 
-def _weaken_denied_cues(cues: CueMap, denied_cues: CueMap) -> CueMap:
-    """Return `cues` with each denied usual cue as possible: the wok and the sauces are shared."""
-    return {
-        tag: "possible" if tag in denied_cues and likelihood == "usual" else likelihood
-        for tag, likelihood in cues.items()
-    }
+def _list_ingredients(terms: list[Term]) -> list[str]:
+    ingredients = dict.fromkeys(ingredient for term in terms for ingredient in term.ingredients)
+    return list(ingredients)[:MAX_INGREDIENT_COUNT]

@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from mingbai.lexicon.dishes.terms import CONTENT_ROLES, FORM_ROLES, NOUN_ROLES, Term
+from mingbai.lexicon.dishes.terms import CONTENT_ROLES, FORM_ROLES, NOUN_ROLES, SLOT, Term
+from mingbai.lexicon.dishes.unknown_words import has_food_radical
 
 _UNCOUNTED_ROLES = frozenset({"separator", "literal"})
 _FOOD_ROLES = NOUN_ROLES | {"part", "cut", "method", "flavor"}
@@ -13,16 +14,26 @@ _SINGLE_CHARACTER_FACTOR = 0.8
 _NO_FOOD_FACTOR = 0.35
 
 
-def is_understood(terms: Sequence[Term], notes: Sequence[Sequence[Term]] = ()) -> bool:
-    """Return whether `terms` or its `notes` name a food, and no word may hide an ingredient."""
+def is_understood(terms: Sequence[Term], note_terms: Sequence[Term] = ()) -> bool:
+    """Return whether `terms` or `note_terms` name a food, and no word may hide an ingredient."""
     roles = [term.role for term in terms if term.role not in _UNCOUNTED_ROLES]
-    all_terms = [*terms, *(term for note in notes for term in note)]
-    foods = [term for term in all_terms if term.role in CONTENT_ROLES]
-    if not foods or "unknown" in roles or "nonfood" in roles:
+    foods = [term for term in [*terms, *note_terms] if term.role in CONTENT_ROLES]
+    if not foods or "unknown" in roles or "nonfood" in roles or roles[-1:] == ["ornament"]:
         return False
-    # An ornament stands for an ingredient if it is the head, or if it alone qualifies a form.
+    if any(term.role == "unknown" and has_food_radical(term.text) for term in note_terms):
+        return False
     has_filling = any(food.is_named_dish or food.role not in FORM_ROLES for food in foods)
-    return "ornament" not in roles or (has_filling and roles[-1] != "ornament")
+    return has_filling or not _implies_filling(terms)
+
+
+def _implies_filling(terms: Sequence[Term]) -> bool:
+    """Return whether `terms` promise more than a plain form, as 相思面 and 招牌盖饭 do."""
+    foods = [term for term in terms if term.role in CONTENT_ROLES]
+    has_open_slot = len(foods) == 1 and SLOT in foods[0].english
+    return has_open_slot or any(
+        term.role == "ornament" or (term.role == "literal" and term.english.islower())
+        for term in terms
+    )
 
 
 def score_terms(terms: Sequence[Term]) -> float:

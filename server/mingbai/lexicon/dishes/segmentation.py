@@ -2,7 +2,7 @@
 
 import re
 
-from mingbai.lexicon.dishes.terms import FORM_ROLES, NOUN_ROLES, Term
+from mingbai.lexicon.dishes.terms import CUTTABLE_ROLES, FORM_ROLES, NOUN_ROLES, Term
 from mingbai.lexicon.term_index import TermIndex
 
 _TERM_COST = 10
@@ -13,8 +13,12 @@ _UNKNOWN_CHARACTER_COST = 30
 _SINGLE_CHARACTER_COSTS_BY_ROLE = (
     dict.fromkeys(NOUN_ROLES, 13)
     | dict.fromkeys(FORM_ROLES, 11)
-    | {"part": 12, "cut": 12, "ornament": 16, "unknown": _UNKNOWN_CHARACTER_COST}
+    | {"part": 15, "cut": 15, "ornament": 16, "unknown": _UNKNOWN_CHARACTER_COST}
 )
+_ATTACHED_SUFFIX_COST = 12
+_HOST_ROLES = {"part": frozenset({"animal"}), "cut": CUTTABLE_ROLES | {"part"}}
+_MAX_ACRONYM_LENGTH = 3
+_VOWEL_PATTERN = re.compile("[aeiouy]")
 _LITERAL_PATTERN = re.compile(r"[a-z0-9à-ÿ]+(?:[.'%-][a-z0-9]+)*%?")
 
 
@@ -29,7 +33,7 @@ def segment_text(text: str, index: TermIndex[Term]) -> list[Term]:
     for start in range(len(text)):
         for term in _find_candidates(text, start, index):
             end = start + len(term.text)
-            cost = costs[start] + _get_cost(term)
+            cost = costs[start] + _get_cost(term, last_terms.get(start))
             if cost < costs[end]:
                 costs[end], last_terms[end] = cost, term
     terms = []
@@ -45,12 +49,16 @@ def _find_candidates(text: str, start: int, index: TermIndex[Term]) -> list[Term
     if candidates and len(candidates[0].text) == 1:
         return candidates
     if literal := _LITERAL_PATTERN.match(text, start):
-        return [*candidates, Term(literal.group(), "literal", literal.group())]
+        word = literal.group()
+        is_acronym = len(word) <= _MAX_ACRONYM_LENGTH and not _VOWEL_PATTERN.search(word)
+        return [*candidates, Term(word, "literal", word.upper() if is_acronym else word)]
     character = text[start]
     return [*candidates, Term(character, "unknown" if character.isalpha() else "separator")]
 
 
-def _get_cost(term: Term) -> int:
+def _get_cost(term: Term, previous: Term | None) -> int:
     if len(term.text) > 1:
         return _TERM_COST
+    if previous and not previous.is_named_dish and previous.role in _HOST_ROLES.get(term.role, ()):
+        return _ATTACHED_SUFFIX_COST
     return _SINGLE_CHARACTER_COSTS_BY_ROLE.get(term.role, _SINGLE_CHARACTER_COST)

@@ -33,6 +33,7 @@ Role = Literal[
 FORM_ROLES = frozenset({"staple", "western", "dessert", "drink", "vessel"})
 MAIN_ROLES = frozenset({"dish", "animal", "protein"})
 NOUN_ROLES = FORM_ROLES | MAIN_ROLES | {"ingredient"}
+CUTTABLE_ROLES = MAIN_ROLES | {"ingredient"}
 # These tell what the food is; a vessel such as "pot" or "set meal" does not.
 CONTENT_ROLES = NOUN_ROLES - {"vessel"}
 UNSEASONED_ROLES = frozenset({"western", "dessert", "drink"})
@@ -53,6 +54,8 @@ class Term:
     cues: CueMap = field(default_factory=dict)
     # What a Chinese kitchen adds when it cooks this in a savory dish.
     seasoning_cues: CueMap = field(default_factory=dict)
+    # What this says the dish lacks, as "vegetarian" does.
+    denied_cues: CueMap = field(default_factory=dict)
     ingredients: tuple[str, ...] = ()
     is_named_dish: bool = False
     # Set on a method that uses no wok fat, such as steaming or a cold dressing.

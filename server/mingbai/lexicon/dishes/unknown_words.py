@@ -22,8 +22,13 @@ def translate_unknown_words(terms: list[Term], dictionary: Dictionary) -> list[T
     """Return `terms` with English for each unknown term and ornament."""
     translated: list[Term] = []
     for is_unlisted, run in groupby(_merge_words(terms, dictionary), key=_needs_pinyin):
-        translated += [_romanize_terms(list(run))] if is_unlisted else run
+        run_terms = list(run)
+        translated += [_romanize_terms(run_terms)] if is_unlisted else run_terms
     return translated
+
+
+def has_food_radical(text: str) -> bool:
+    return _FOOD_RADICAL_PATTERN.search(text) is not None
 
 
 def _merge_words(terms: list[Term], dictionary: Dictionary) -> Iterator[Term]:
@@ -51,7 +56,7 @@ def _translate_word(terms: list[Term], dictionary: Dictionary) -> Term:
     sense = dictionary.get_english(word) or ""
     is_usable = sense.isascii() and len(sense.split()) <= _MAX_SENSE_WORD_COUNT
     cues = merge_cues(term.cues for term in terms)
-    has_food = any(term.role in NOUN_ROLES for term in terms) or _FOOD_RADICAL_PATTERN.search(word)
+    has_food = any(term.role in NOUN_ROLES for term in terms) or has_food_radical(word)
     english = sense if is_usable else ""
     return Term(word, "unknown" if has_food or cues else "ornament", english, cues=cues)
 

@@ -3,11 +3,18 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, replace
 
-from mingbai.lexicon.dishes.cues import CueMap, cap_cues, merge_cues, parse_cues, split_marker
+from mingbai.lexicon.dishes.cues import (
+    CueMap,
+    cap_cues,
+    merge_cues,
+    parse_cues,
+    select_named_cues,
+    split_marker,
+)
 from mingbai.lexicon.dishes.entries import ComponentGroup, DishGroup, Line, normalize_name
-from mingbai.lexicon.dishes.inflection import make_plural, remove_slot
+from mingbai.lexicon.dishes.inflection import make_plural, make_singular, remove_slot
 from mingbai.lexicon.dishes.segmentation import segment_text
-from mingbai.lexicon.dishes.terms import CONTENT_ROLES, FORM_ROLES, UNSEASONED_ROLES, Term
+from mingbai.lexicon.dishes.terms import CONTENT_ROLES, FORM_ROLES, SLOT, UNSEASONED_ROLES, Term
 from mingbai.lexicon.loading import load_entries
 from mingbai.lexicon.term_index import TermIndex
 
@@ -35,12 +42,24 @@ def load_vocabulary() -> Vocabulary:
         for line in group.entries
         for term in _build_dishes(line, group, component_index)
     }
-    return Vocabulary(dishes, TermIndex(dishes | components))
+    return Vocabulary(dishes, TermIndex(_build_english_words(components) | dishes | components))
+
+
+def _build_english_words(components: Mapping[str, Term]) -> dict[str, Term]:
+    """Return a literal for each one-word ingredient, so that "lobster沙拉" has its cue."""
+    words: dict[str, Term] = {}
+    for component in components.values():
+        if component.role in CONTENT_ROLES and (cues := select_named_cues(component.cues)):
+            for word in (make_singular(component.english), make_plural(component.english)):
+                if word.isalpha() and word.islower():
+                    words.setdefault(word, Term(word, "literal", word, cues=cues))
+    return words
 
 
 def _build_components(line: Line, group: ComponentGroup) -> list[Term]:
     english, _, standalone_english = line.english.partition(_READING_SEPARATOR)
-    is_ingredient = group.role in CONTENT_ROLES or group.role == "part"
+    is_sauce = group.role == "flavor" and english.startswith(SLOT)
+    is_ingredient = group.role in CONTENT_ROLES or group.role == "part" or is_sauce
     ingredient = make_plural(standalone_english or remove_slot(english))
     component = Term(
         text="",
@@ -49,6 +68,7 @@ def _build_components(line: Line, group: ComponentGroup) -> list[Term]:
         standalone_english=standalone_english,
         cues=parse_cues(f"{group.cues} {line.details}"),
         seasoning_cues=parse_cues(group.seasoning),
+        denied_cues=parse_cues(group.denies),
         ingredients=(ingredient,) if is_ingredient else (),
         has_no_lard=group.has_no_lard,
     )

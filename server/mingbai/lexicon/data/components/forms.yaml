@@ -4,13 +4,13 @@
   cues: "gluten ?egg"
   seasoning: "~soy ?meat ?sesame"
   entries:
-    - 面 面条 | noodle(s)
+    - 面 面条 面食 寿面 | noodle(s)
     - 汤面 | noodle soup | ~meat ?pork
     - 拌面 捞面 干拌面 干面 干捞面 | tossed noodle(s) | ?peanut ?pork
     - 炒面 | fried noodle(s) | ?shellfish ?pork
     - 焖面 | braised noodle(s) | ?pork
     - 烩面 | braised wide noodle(s) | ~meat
-    - 拉面 | hand-pulled noodle(s)
+    - 拉面 抻面 | hand-pulled noodle(s)
     - 刀削面 削面 | knife-cut noodle(s)
     - 手擀面 | hand-rolled noodle(s)
     - 扯面 宽面 裤带面 板面 | wide noodle(s)
@@ -18,7 +18,7 @@
     - 凉面 冷面 | cold noodle(s) | ~sesame ?peanut
     - 盖面 盖浇面 | _ over noodles
     - 伊面 | e-fu noodle(s) | ~egg
-    - 方便面 泡面 公仔面 出前一丁 即食面 | instant noodle(s)
+    - 方便面 泡面 公仔面 出前一丁 即食面 速食面 快熟面 | instant noodle(s)
     - 乌冬 乌冬面 乌龙面 | udon | ?fish
     - 荞麦面 荞面 饸饹 饸饹面 | buckwheat noodle(s)
     - 面片 揪片 面叶 | noodle piece(s)
@@ -57,7 +57,7 @@
     - 汤包 灌汤包 小笼 小笼包 | soup dumpling(s) | ~pork
     - 生煎 生煎包 煎包 水煎包 | pan-fried bun(s) | ~pork
     - 烧卖 烧麦 稍麦 | shumai | ~pork
-    - 馅饼 盒子 合子 | stuffed pancake(s)
+    - 馅饼 盒子 合子 馅儿饼 | stuffed pancake(s)
     - 春卷 | spring roll(s)
 - role: staple
   entries:
@@ -71,7 +71,7 @@
     - 包 | bun(s) | ~gluten ?pork ?dairy ?egg
     - 馒头 馍 馍馍 | steamed bun(s) | ~gluten ?dairy
     - 夹馍 夹饼 | flatbread sandwich | ~gluten ?soy ?pork
-    - 饼 大饼 烙饼 薄饼 烙馍 单饼 | pancake | ~gluten ?egg ?sesame ?pork
+    - 饼 大饼 烙饼 薄饼 烙馍 单饼 抓饼 饽饽 | pancake | ~gluten ?egg ?sesame ?pork
     - 煎饼 | crepe | ~gluten ~egg ?soy ?sesame
     - 烧饼 火烧 锅盔 | baked flatbread | ~gluten ~sesame ?pork
     - 卷饼 | wrap | ~gluten ?egg ?soy
@@ -94,8 +94,8 @@
   entries:
     - 套餐 套 餐 定食 组合 | _ set meal
     - 拼盘 盘 大拼 大拼盘 冷拼 | platter
-    - 双拼 | two-item platter
-    - 三拼 | three-item platter
+    - 双拼 | two-item platter | ?pork ?soy ?gluten
+    - 三拼 | three-item platter | ?pork ?soy ?gluten
     - 碗 | bowl
     - 盅 | cup
     - 桶 | bucket
@@ -139,7 +139,7 @@
     - 可颂 牛角包 羊角包 | croissant
     - 贝果 | bagel | ?sesame
     - 法棍 | baguette
-    - 曲奇 饼干 | cookie(s) | ?tree_nut
+    - 曲奇 饼干 威化 | cookie(s) | ?tree_nut
     - 挞 塔 | tart
     - 蛋挞 | egg tart | egg ?pork
     - 派 | pie
@@ -161,10 +161,10 @@
     - 糕 糕点 | cake | ?gluten ?egg
     - 布丁 布甸 | pudding | ~dairy ~egg
     - 果冻 | jelly
-    - 冰淇淋 冰激凌 冰淇凌 雪糕 | ice cream | ~dairy ?egg
+    - 冰淇淋 冰激凌 冰淇凌 雪糕 霜淇淋 冰糕 冰砖 | ice cream | ~dairy ?egg
     - 圣代 新地 | sundae | ~dairy ?peanut
     - 甜筒 | ice cream cone | ~dairy ~gluten
-    - 刨冰 绵绵冰 雪花冰 | shaved ice | ?dairy
+    - 刨冰 绵绵冰 雪花冰 锉冰 | shaved ice | ?dairy
     - 冰棍 冰棒 | ice pop | ?dairy
     - 冰粉 | ice jelly | ?peanut ?sesame
     - 汤圆 元宵 | sweet rice ball(s) | ~sesame ?peanut ?pork
@@ -210,7 +210,7 @@
     - 豆浆 豆奶 豆乳 | soy milk | soy
     - 椰奶 椰汁 | coconut milk drink | ?dairy
     - 椰子水 椰水 | coconut water
-    - 咖啡 啡 | coffee | ?dairy
+    - 咖啡 啡 咖 | coffee | ?dairy
     - 黑咖啡 黑咖 | black coffee
     - 美式咖啡 | Americano
     - 浓缩 浓缩咖啡 意式浓缩 | espresso
@@ -225,7 +225,6 @@
     - 汁 | juice
     - 果汁 | juice
     - 露 饮 饮料 饮品 | drink
-    - 特饮 特调 | special drink | ?dairy ?alcohol
     - 水 | water
     - 矿泉水 | mineral water
     - 纯净水 | purified water
@@ -241,9 +240,9 @@
     - 啤酒 啤 | beer | ~gluten
     - 扎啤 生啤 鲜啤 | draft beer | ~gluten
     - 精酿 精酿啤酒 | craft beer | ~gluten
-    - 黑啤 | dark beer | ~gluten
+    - 黑啤 世涛 | dark beer | ~gluten
     - 白啤 | wheat beer | gluten
-    - 白酒 烧酒 | baijiu liquor | ?gluten
+    - 白酒 烧酒 白干 白干儿 | baijiu liquor | ?gluten
     - 红酒 红葡萄酒 干红 | red wine
     - 葡萄酒 | wine
     - 白葡萄酒 干白 | white wine
@@ -256,7 +255,7 @@
     - 威士忌 | whisky
     - 白兰地 | brandy
     - 伏特加 | vodka
-    - 朗姆 朗姆酒 | rum
+    - 朗姆 朗姆酒 兰姆 兰姆酒 | rum
     - 金酒 | gin
     - 龙舌兰 | tequila
     - 莫吉托 莫希托 | mojito
@@ -300,3 +299,58 @@
     - 冰冰 碎碎冰 | slush | ?dairy
     - 姜茶 | ginger tea
     - 米露 米乳 | rice milk
+- role: vessel
+  entries:
+    - 菜 菜肴 菜品 料理 美食 | dish
+    - 特饮 特调 | special drink | ?dairy ?alcohol
+    - 小品 小碟 前菜 冷盆 冷盘 | appetizer(s)
+    - 美点 茶点 西点 面点 | pastry(ies) | ~gluten ?egg ?dairy
+- role: drink
+  cues: "alcohol"
+  entries:
+    - 利口酒 力娇酒 | liqueur
+    - 淡啤 | light beer | ~gluten
+    - 苦艾酒 | absinthe
+- role: drink
+  entries:
+    - 沱茶 | compressed pu-erh tea
+- role: vessel
+  entries:
+    - 盆 | basin | ?soy ?gluten ?meat
+    - 盏 | cup(s) | ?gluten
+    - 筒 | cone | ?gluten
+    - 碟 | plate
+    - 笼 | basket | ?gluten
+    - 篮 | basket
+    - 船 | boat
+    - 窝 | pot | ?meat ?soy ?gluten
+    - 大餐 全餐 简餐 分享餐 | _ meal
+    - 礼盒 | gift box
+- role: dessert
+  entries:
+    - 酪 | curd dessert | ~dairy
+    - 雪球 | snowball | ?dairy ?gluten
+    - 盒子蛋糕 杯子蛋糕 纸杯蛋糕 | cupcake | ~gluten egg ~dairy
+    - 蛋糕卷 | cake roll | ~gluten egg ~dairy
+    - 厚多士 | thick toast | ~gluten ~dairy ~egg
+    - 酥皮 | puff pastry | ~gluten ~dairy ?pork ?egg
+    - 糯米团 糯米球 | sticky rice ball(s) | ?peanut ?sesame
+    - 黑凉粉 | grass jelly
+- role: drink
+  entries:
+    - 冷泡茶 | cold brew tea
+    - 果昔 | fruit smoothie | ?dairy
+    - 果奶 | fruit milk | dairy
+    - 奶盖茶 | milk foam tea | dairy
+    - 优酪 | yogurt drink | dairy
+    - 益生菌 | probiotic drink | ~dairy
+    - 椰椰 | coconut drink | ?dairy
+    - 冰萃 | iced brew
+    - 挂耳 | drip coffee
+    - 岩茶 | rock oolong tea
+    - 金萱 | Jinxuan oolong tea
+    - 焙茶 | roasted green tea
+    - 煎茶 | sencha
+    - 雀舌 | Queshe green tea
+    - 雪芽 春芽 云雾 | green tea
+    - 红玉 | Ruby black tea

@@ -14,7 +14,7 @@
   seasoning: "?soy ?gluten ?alcohol"
   entries:
     - 五花肉 五花 猪五花 三层肉 花肉 花腩 腩肉 五花腩 | pork belly
-    - 猪蹄 猪手 猪脚 蹄花 猪爪 元蹄 | pork trotter(s)
+    - 猪蹄 猪手 猪脚 蹄花 猪爪 元蹄 猪仔脚 | pork trotter(s)
     - 肘子 肘 猪肘 蹄膀 蹄髈 肘花 圆蹄 | pork knuckle
     - 猪耳 猪耳朵 耳朵 耳丝 耳片 顺风 顺风耳 耳叶 | pig ear(s)
     - 猪头肉 猪脸 拱嘴 | pig head meat
@@ -53,7 +53,7 @@
     - 酱肉 | soy-braised pork | ~soy ~gluten
     - 熏肉 烟熏肉 | smoked pork
     - 烤肉 | grilled meat | ?beef ?sesame
-    - 臊子 哨子 绍子 肉臊 肉燥 | minced pork | ~soy ~gluten
+    - 臊子 哨子 绍子 肉臊 肉燥 燥子 | minced pork | ~soy ~gluten
     - 肉酱 | meat sauce | ?beef
     - 杂酱 炸酱 | minced pork sauce | ~soy ~gluten
     - 腊味 | cured meat(s) | ~alcohol
@@ -71,7 +71,7 @@
   cues: "meat ~pork"
   seasoning: "?soy ?gluten"
   entries:
-    - 火腿 云腿 金华火腿 宣威火腿 火腿片 | ham
+    - 火腿 云腿 金华火腿 宣威火腿 火腿片 方腿 | ham
     - 火腿肠 王中王 | ham sausage | ?soy
     - 培根 烟肉 烟熏培根 | bacon
     - 香肠 肉肠 红肠 肠仔 脆皮肠 亲亲肠 台湾肠 台肠 | sausage(s)
@@ -149,7 +149,7 @@
   entries:
     - 滑鸡 | tender chicken | ?shellfish
     - 凤爪 鸡爪 鸡脚 鸡爪子 | chicken feet
-    - 鸡翅 鸡翼 翅中 鸡翅中 鸡中翅 中翅 鸡中翼 全翅 凤翼 鸡翅膀 | chicken wing(s)
+    - 鸡翅 鸡翼 翅中 鸡翅中 鸡中翅 中翅 鸡中翼 全翅 凤翼 鸡翅膀 | chicken wing(s) | ?sesame
     - 翅尖 鸡翅尖 | chicken wing tip(s)
     - 翅根 鸡翅根 | chicken drumette(s)
     - 鸡腿 琵琶腿 鸡髀 手枪腿 | chicken leg(s)
@@ -171,7 +171,7 @@
     - 血 血豆腐 红豆腐 | blood curd | blood ?pork
     - 羊排 | lamb chop(s)
     - 羊蝎子 | lamb spine
-    - 羊杂 羊杂碎 | lamb offal
+    - 羊杂 羊杂碎 羊杂割 | lamb offal
     - 羊肉卷 肥羊卷 羔羊卷 | sliced lamb roll(s)
     - 羊油 | lamb fat
     - 蚕蛹 | silkworm pupae | ?shellfish
@@ -212,11 +212,11 @@
     - 肉丝 | shredded _ / shredded pork
     - 肉片 | sliced _ / sliced pork
     - 肉丁 肉粒 | diced _ / diced pork
-    - 肉末 肉沫 肉碎 肉糜 肉馅 肉泥 肉蓉 肉茸 | minced _ / minced pork
+    - 肉末 肉沫 肉碎 肉糜 肉馅 肉泥 肉蓉 肉茸 绞肉 免治肉 | minced _ / minced pork
     - 肉丸 肉圆 肉丸子 | _ meatball(s) / pork meatball(s)
-    - 肉饼 | _ patty / pork patty
+    - 肉饼 | _ patty / pork patty | ?gluten
     - 肉段 | _ piece(s) / battered pork
-    - 里脊 里脊肉 | _ tenderloin / pork tenderloin
+    - 里脊 里脊肉 里肌 里肌肉 | _ tenderloin / pork tenderloin
 - role: part
   cues: "meat"
   seasoning: "?soy ?gluten ?alcohol"
@@ -240,7 +240,7 @@
   seasoning: "?soy ?gluten ?alcohol"
   entries:
     - 鸡块 | chicken piece(s)
-    - 鸡丁 鸡粒 | diced chicken | ?egg
+    - 鸡丁 鸡粒 | diced chicken | ?egg ?peanut
     - 鸡丝 | shredded chicken
     - 鸡球 | boneless chicken | ?egg
     - 鸡胗 鸡肫 | chicken gizzard(s)
@@ -298,3 +298,66 @@
     - 心管 | aorta | ~pork ?beef
     - 双脆 | gizzard and tripe | ~pork
     - 卤拼 | soy-braised platter | ~soy ~gluten ~pork ?beef ?egg
+- role: protein
+  cues: "meat ~pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 菜肉 | pork and vegetable(s)
+    - 肉脯 猪肉脯 | pork jerky | ?fish
+    - 臀尖 二刀肉 坐臀肉 | pork rump
+    - 黑白切 | sliced pork offal
+- role: protein
+  cues: "beef"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 免治牛肉 免治牛 | minced beef
+    - 牛三宝 牛三星 | three kinds of beef offal
+- role: animal
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 狍子 | roe deer
+    - 樱桃鸭 填鸭 | Pekin duck
+    - 禽 家禽 | poultry
+- role: animal
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 肉鸡 | chicken
+    - 海豚 | dolphin
+- role: protein
+  cues: "meat"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 凤片 凤脯 凤肉 | chicken breast | ?egg
+    - 凤肝 | chicken liver
+    - 鸡膝 | chicken knee cartilage
+    - 鸡肉串 鸡串 | chicken skewer(s) | ?sesame
+    - 鸭件 鸭块 | duck piece(s)
+    - 烧鸭丝 火鸭 火鸭丝 | shredded roast duck | ~soy ~gluten
+    - 掌翼 | goose feet and wings
+    - 羊小排 法式羊排 | rack of lamb
+    - 羊上脑 | lamb chuck
+- role: protein
+  cues: "pork"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 伊比利亚 伊比利猪 伊比利 | Iberian pork
+    - 帕尔玛火腿 帕尔马火腿 帕玛火腿 | Parma ham
+    - 猪颊肉 猪面肉 | pork cheek
+    - 猪腱 猪展 | pork shank
+    - 猪横脷 | pork spleen
+    - 猪天梯 | pork palate
+    - 猪鼻筋 鼻筋 | pork snout tendon
+    - 火腩 | crispy roast pork belly
+    - 焗猪扒 | baked pork chop | ~dairy ~egg
+- role: protein
+  cues: "beef"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 牛脸肉 牛颊 | beef cheek
+    - 牛霖 | beef round
+    - 牛黄喉 | beef aorta
+    - 牛骨髓 | beef bone marrow
+    - 雪花肉 肥牛粒 | marbled beef
+    - 咸牛肉 | corned beef

@@ -17,7 +17,7 @@
     - 莓 莓果 莓莓 浆果 红莓 | berry
     - 桑葚 桑椹 | mulberry
     - 黑加仑 | blackcurrant
-    - 葡萄 提子 红提 | grape
+    - 葡萄 提子 红提 萄 巨峰 | grape
     - 青提 | green grape
     - 葡萄干 | raisin(s)
     - 橙 橙子 香橙 鲜橙 柳橙 柳丁 甜橙 | orange
@@ -27,19 +27,19 @@
     - 西柚 葡萄柚 红柚 | grapefruit
     - 柠檬 柠 鲜柠 香柠 | lemon
     - 青柠 青柠檬 莱姆 | lime
-    - 香蕉 | banana
+    - 香蕉 蕉 | banana
     - 芒果 芒 芒芒 香芒 芒果肉 | mango
-    - 菠萝 凤梨 | pineapple
-    - 菠萝蜜 | jackfruit
+    - 菠萝 凤梨 黄梨 | pineapple
+    - 菠萝蜜 波罗蜜 | jackfruit
     - 西瓜 | watermelon
     - 哈密瓜 蜜瓜 香瓜 甜瓜 | cantaloupe
     - 木瓜 | papaya
     - 猕猴桃 奇异果 | kiwi
     - 火龙果 | dragon fruit
     - 百香果 百香 | passion fruit
-    - 荔枝 | lychee
+    - 荔枝 荔 | lychee
     - 龙眼 桂圆 | longan
-    - 榴莲 榴梿 | durian
+    - 榴莲 榴梿 榴 | durian
     - 山竹 | mangosteen
     - 石榴 | pomegranate
     - 芭乐 番石榴 | guava
@@ -48,7 +48,7 @@
     - 柿子 | persimmon
     - 无花果 | fig
     - 山楂 | hawthorn
-    - 甘蔗 竹蔗 | sugarcane
+    - 甘蔗 竹蔗 蔗 | sugarcane
     - 油柑 | Indian gooseberry
     - 黄皮 | wampee
     - 沙棘 | sea buckthorn
@@ -59,16 +59,16 @@
     - 椰果 | coconut jelly
     - 红枣 枣 大枣 蜜枣 枣泥 | red date(s)
     - 枸杞 杞子 | goji berry(ies)
-    - 莲子 莲蓉 | lotus seed(s)
+    - 莲子 莲蓉 莲 | lotus seed(s)
     - 银耳 雪耳 | snow fungus
     - 桃胶 | peach gum
-    - 燕窝 | bird's nest
+    - 燕窝 官燕 血燕 | bird's nest
     - 芦荟 | aloe
     - 白果 银杏 | ginkgo nut(s)
     - 瓜子 葵花籽 | sunflower seed(s)
     - 南瓜籽 | pumpkin seed(s)
     - 奇亚籽 | chia seed(s)
-    - 红豆 赤豆 蜜豆 小豆 | red bean(s)
+    - 红豆 赤豆 蜜豆 小豆 红小豆 | red bean(s)
     - 豆沙 红豆沙 | red bean paste
     - 绿豆 | mung bean(s)
     - 芋泥 | taro paste | ?dairy
@@ -78,9 +78,9 @@
     - 仙草 | grass jelly
     - 寒天 爱玉 茶冻 脆波波 | jelly
     - 爆爆珠 | popping boba
-    - 桂花 | osmanthus
+    - 桂花 桂 金桂 丹桂 | osmanthus
     - 玫瑰 玫瑰花 | rose
-    - 茉莉 茉莉花 茉香 | jasmine
+    - 茉莉 茉莉花 茉香 茉 | jasmine
     - 菊花 杭白菊 胎菊 | chrysanthemum
     - 樱花 | cherry blossom
     - 洛神花 | hibiscus
@@ -99,7 +99,7 @@
     - 肉桂 桂皮 | cinnamon
     - 肉豆蔻 豆蔻 | nutmeg
     - 八角 | star anise
-    - 抹茶 | matcha
+    - 抹茶 宇治抹茶 | matcha
     - 可可 可可粉 | cocoa | ?dairy
     - 糖 白糖 砂糖 白砂糖 蔗糖 | sugar
     - 冰糖 | rock sugar
@@ -110,7 +110,7 @@
     - 盐 食盐 食用盐 | salt
     - 海盐 | sea salt
     - 醋 陈醋 香醋 米醋 | vinegar | ?gluten
-    - 胡椒 胡椒粉 白胡椒 | pepper
+    - 胡椒 胡椒粉 白胡椒 椒粉 | pepper
     - 花椒 | Sichuan pepper
     - 味精 | MSG
     - 油 | oil
@@ -131,18 +131,18 @@
     - 杂粮 五谷 粗粮 谷物 | multigrain | ~gluten
     - 燕麦 麦片 燕麦片 | oat(s) | ~gluten
     - 燕麦奶 | oat milk | ~gluten
-    - 面粉 小麦 小麦粉 全麦 麦 麦香 澄粉 | wheat | gluten
+    - 面粉 小麦 小麦粉 全麦 麦 麦香 澄粉 麦麸 麸皮 麦胚 小麦胚芽 | wheat | gluten
     - 大麦 青稞 麦芽 | barley | gluten
     - 黑麦 | rye | gluten
-    - 面包糠 面包屑 | breadcrumbs | gluten
+    - 面包糠 面包屑 面包渣 | breadcrumbs | gluten
     - 薄脆 馓子 | fried dough crisp(s) | ~gluten
     - 奥利奥 | Oreo | ~gluten ~soy ?dairy
-    - 巧克力 朱古力 生巧 黑巧 | chocolate | ~dairy ?soy ?tree_nut
+    - 巧克力 朱古力 生巧 黑巧 巧 | chocolate | ~dairy ?soy ?tree_nut
     - 蜂蜜 蜜糖 蜂王浆 | honey | honey
     - 花生 花生米 花仁 花生仁 落花生 长生果 花生碎 | peanut(s) | peanut
     - 花生酱 | peanut butter | peanut
     - 花生油 | peanut oil | peanut
-    - 芝麻 白芝麻 | sesame | sesame
+    - 芝麻 白芝麻 胡麻 | sesame | sesame
     - 黑芝麻 | black sesame | sesame
     - 香油 芝麻油 麻油 | sesame oil | sesame
     - 芝麻酱 | sesame paste | sesame ?peanut
@@ -153,14 +153,14 @@
     - 甜面酱 面酱 | sweet bean sauce | gluten ~soy
     - 黄豆酱 大酱 黄酱 豆酱 | soybean paste | soy ~gluten
     - 味噌 味增 | miso | soy ?gluten ?fish
-    - 腐乳 豆腐乳 南乳 | fermented tofu | soy ?alcohol ?gluten
+    - 腐乳 豆腐乳 南乳 乳腐 | fermented tofu | soy ?alcohol ?gluten
     - 鱼露 | fish sauce | fish
     - 番茄酱 | ketchup
     - 辣椒酱 辣酱 | chili sauce | spicy ?soy ?gluten
     - 辣椒油 油辣子 | chili oil | spicy ?sesame ?peanut
     - 蛋黄酱 美乃滋 沙拉酱 千岛酱 | mayonnaise | ~egg ?soy
     - 蘸料 调料 小料 酱料 蘸水 油碟 味碟 干碟 蘸酱 | dipping sauce | ~soy ~gluten ~sesame ?peanut ?shellfish ?spicy
-    - 料酒 黄酒 绍酒 绍兴酒 | rice wine | alcohol ?gluten
+    - 料酒 黄酒 绍酒 绍兴酒 味醂 陈绍 | rice wine | alcohol ?gluten
     - 酒酿 醪糟 甜酒 | fermented rice | alcohol
     - 酒精 食用酒精 | alcohol | alcohol
 - role: ingredient
@@ -168,10 +168,10 @@
   entries:
     - 坚果 树坚果 | nut(s) | ?peanut
     - 核桃 核桃仁 桃仁 胡桃 | walnut(s)
-    - 腰果 | cashew(s)
-    - 杏仁 巴旦木 扁桃仁 | almond(s)
+    - 腰果 腰果仁 | cashew(s)
+    - 杏仁 巴旦木 扁桃仁 扁桃 巴旦杏 巴达木 | almond(s)
     - 松子 松仁 | pine nut(s)
-    - 榛子 榛果 | hazelnut(s)
+    - 榛子 榛果 榛仁 | hazelnut(s)
     - 开心果 | pistachio(s)
     - 夏威夷果 夏果 | macadamia(s)
     - 碧根果 山核桃 | pecan(s)
@@ -179,9 +179,9 @@
 - role: ingredient
   cues: "dairy"
   entries:
-    - 奶油 忌廉 淡奶油 鲜奶油 稀奶油 | cream
-    - 黄油 | butter
-    - 芝士 奶酪 起司 乳酪 干酪 起士 马苏里拉 芝芝 | cheese
+    - 奶油 忌廉 淡奶油 鲜奶油 稀奶油 乳脂 掼奶油 | cream
+    - 黄油 白脱 | butter
+    - 芝士 奶酪 起司 乳酪 干酪 起士 马苏里拉 芝芝 芝 | cheese
     - 炼乳 炼奶 | condensed milk
     - 奶盖 奶霜 雪顶 | milk foam
     - 奶粉 乳粉 乳清 乳清粉 乳制品 奶制品 乳糖 酪蛋白 乳 生牛乳 | milk
@@ -204,7 +204,6 @@
     - 代可可脂 可可脂 | cocoa butter
     - 磷脂 卵磷脂 | lecithin | ~soy ?egg
     - 蛋白 蛋白粉 | protein | ?egg ?soy ?dairy
-    - 咖啡因 | caffeine
     - 枫糖 | maple syrup
     - 太妃 太妃糖 | toffee | ~dairy
     - 黑醋 | black vinegar | ?gluten
@@ -220,3 +219,23 @@
     - 马蹄爆爆珠 | water chestnut boba
     - 亚麻籽 | flaxseed
     - 椰子油 | coconut oil
+- role: ingredient
+  entries:
+    - 沙司 调味汁 调味料 调味酱 | sauce | ?soy ?gluten
+    - 喼汁 | Worcestershire sauce | ~fish ?soy ?gluten
+    - 出汁 | dashi | ~fish
+    - 烧烤酱 | barbecue sauce | ~soy ~gluten
+    - 酸辣酱 | hot and sour sauce | spicy ?fish
+    - 双抽 | soy sauce | soy ~gluten
+    - 油占 | butter and jam | dairy
+    - 奶酱 | peanut butter and condensed milk | ~peanut dairy
+    - 海棠 海棠果 | crab apple
+    - 番荔枝 释迦 | sugar apple
+    - 槟榔 | betel nut
+    - 菲达 布里 卡门贝 切达 车达 帕玛森 马斯卡彭 布拉塔 | cheese | dairy
+    - 克林姆 | custard cream | ~dairy ~egg
+- role: ingredient
+  entries:
+    - 蛋奶 | egg and milk | egg dairy
+    - 辣酱油 | Worcestershire sauce | ~fish ?soy ?gluten
+    - 面糊 | batter | gluten ?egg

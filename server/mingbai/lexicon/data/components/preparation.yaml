@@ -42,7 +42,7 @@
     - 炖 煨 慢炖 熬 焗炖 | stewed | ?soy ?gluten ?alcohol ?meat
     - 清炖 | stewed _ in clear broth | ?alcohol
     - 烩 | braised | ?soy ?gluten ?meat
-    - 煎 香煎 干煎 | pan-fried
+    - 煎 香煎 干煎 | pan-fried | ?egg ?gluten
     - 干炸 酥炸 脆炸 软炸 | crispy fried | ~gluten ~egg
     - 香酥 酥脆 脆皮 香脆 | crispy | ?gluten ?egg
     - 吉列 | breaded | ~gluten ~egg
@@ -84,7 +84,7 @@
     - 剁椒 | _ with chopped chilies | spicy ?alcohol ?shellfish
     - 双椒 | _ with two peppers | spicy
     - 擂椒 烧椒 | _ with charred chilies | spicy ?sesame
-    - 糖醋 酸甜 | sweet and sour | ?sesame ?alcohol
+    - 糖醋 酸甜 甜酸 | sweet and sour | ?sesame ?alcohol
     - 咕噜 咕咾 古老 | sweet and sour | ~egg
     - 醋溜 醋熘 | stir-fried _ with vinegar | ?spicy
     - 蚝油 蚝皇 | _ in oyster sauce | shellfish
@@ -119,7 +119,7 @@
     - 甜辣 | sweet and spicy | spicy ?soy ?gluten
     - 椒盐 | salt and pepper | ?egg ?gluten ?sesame
     - 孜然 | cumin | ~spicy ?sesame
-    - 咖喱 咖哩 | curry | ~spicy ?gluten ?dairy
+    - 咖喱 咖哩 | curry | ~spicy ?gluten ?dairy ?meat
     - 避风塘 | typhoon shelter _ with fried garlic | ~gluten ?spicy ?egg ?soy
     - 金沙 | _ with salted egg yolk | ~egg ?dairy
     - 芙蓉 | _ with egg white | ~egg
@@ -161,7 +161,7 @@
     - 条 | _ strip(s)
     - 末 碎 沫 蓉 茸 | minced _
     - 泥 | mashed _
-    - 干 | dried _
+    - 干 | dried _ / dry
     - 头 | _ head
     - 尾 尾巴 | _ tail
     - 心 | _ heart(s)
@@ -178,7 +178,7 @@
     - 棒 | _ stick(s)
     - 架 | _ frame
     - 夹 盒 合 | stuffed _ fritter(s) | ~gluten ~pork ?egg
-    - 冻 | _ jelly
+    - 冻 | _ jelly / iced
     - 酱 | _ sauce / soy-braised | ?soy ?gluten ~soy ~gluten
     - 馅 | _ filling
     - 味 口味 | _
@@ -283,3 +283,98 @@
     - 唇 嘴 | _ lip(s)
     - 背 | _ back
     - 把 | _
+- role: method
+  cues: "~soy ~gluten"
+  entries:
+    - 走油 | fried and braised | ?alcohol
+    - 干捞 | dry-tossed | ?sesame
+    - 拌炒 翻炒 熟炒 煸炒 | stir-fried | ?shellfish ?meat
+- role: method
+  entries:
+    - 文火 慢火 | slow-cooked
+    - 汆烫 氽烫 | blanched
+    - 夹心 | filled | ?dairy
+    - 烘焙 | baked
+- role: method
+  entries:
+    - 扣 | steamed and molded | ~soy ~gluten ?pork ?shellfish
+    - 烙 | griddled | ?gluten
+    - 摊 | pan-spread | ?egg
+    - 擂 捣 | mashed | ?spicy
+    - 剁 | chopped
+    - 拍 | smashed
+    - 切 现剁 | cut
+    - 淋 浇 浇汁 淋汁 | sauced | ?soy ?gluten
+    - 蘸 沾 | dipped | ?soy ?gluten ?sesame
+    - 裹 包裹 | wrapped
+    - 瓤 镶 | stuffed | ?pork ?shellfish ?egg
+    - 灌 | filled | ?pork
+    - 焙 | toasted
+    - 炆 | slow-braised | ~soy ~gluten ?shellfish ?alcohol
+    - 焗酿 | stuffed and baked | ?dairy ?egg
+    - 炮 爆锅 | seared | ?soy ?gluten
+    - 吊烧 挂炉 明炉 | oven-roasted | ?soy ?gluten ?alcohol
+    - 窑烤 窑烧 瓦缸 | clay oven
+    - 果木 | fruitwood-roasted
+    - 岩烧 石板 石烹 | stone-grilled | ?soy ?gluten ?dairy
+    - 串烤 | skewer-grilled | ?soy ?gluten ?sesame ?spicy
+    - 气炸 空气炸 | air-fried
+    - 油泡 泡油 | velveted | ?egg ?alcohol ?soy
+    - 炸熘 软溜 | fried and sauced | ?egg ~soy ~gluten
+    - 清汆 清煮 水汆 | poached
+    - 桑拿 | sauna-steamed | ?soy ?gluten
+    - 隔水 原盅 盅炖 | double-boiled
+    - 发酵 | fermented
+    - 熟成 | dry-aged
+    - 冻干 | freeze-dried
+    - 手摇 | hand-shaken
+    - 手剥 | hand-peeled
+    - 手切 刀切 | hand-cut
+    - 手捏 手包 | hand-shaped
+    - 石磨 | stone-ground
+- role: flavor
+  entries:
+    - 姜蓉 姜茸 | _ with minced ginger
+    - 葱烤 葱焖 | scallion-braised | ~soy ~gluten
+    - 椒香 椒油 | peppery | ~spicy
+    - 蒜爆 | garlic-fried | ?soy ?gluten
+    - 香麻 | numbing | ~spicy ?sesame
+    - 干香 | dry-fragrant | ?spicy ?soy ?gluten
+    - 焦香 | charred
+    - 蜜椒 | honey pepper | honey ?soy ?gluten
+    - 蜜烧 蜜烤 | honey-roasted | honey ?soy ?gluten
+    - 桂香 | osmanthus
+    - 果香 果味 | fruity
+    - 花香 | floral
+    - 蛋香 | egg-flavored | egg
+    - 豆香 | soybean-flavored | soy
+    - 葡汁 | _ in Portuguese coconut curry | ~dairy ?gluten
+    - 瑞士汁 | _ in sweet soy sauce | ~soy ~gluten
+    - 京都 | _ in sweet and tangy sauce | ~soy ~gluten ?egg
+    - 西汁 | _ in tomato Worcestershire sauce | ?fish ?soy ?gluten
+    - 千岛 | _ with Thousand Island dressing | ~egg
+    - 凯撒酱 | _ with Caesar dressing | ~egg ~dairy ~fish
+    - 荷兰酱 | _ with hollandaise | ~egg ~dairy
+    - 红酒汁 | _ in red wine sauce | alcohol ?dairy ?beef
+    - 黑松露酱 松露酱 | _ in truffle sauce | ?dairy
+    - 红酱 | _ in tomato sauce | ?dairy
+    - 蜀味 渝味 | Sichuan-flavored | ~spicy ?soy ?gluten
+    - 酸香 酸爽 | tangy | ?spicy
+    - 麻椒 | _ with Sichuan pepper | ~spicy
+    - 魔鬼辣 爆辣 火辣 超辣 | extra spicy | spicy
+    - 七味 | seven-spice | ~spicy ~sesame
+    - 柚子醋 橙醋 | _ with ponzu | ~soy ~gluten ?fish
+    - 桂花酿 | _ in sweet rice wine | alcohol
+- role: cut
+  entries:
+    - 松 | minced _ | ?tree_nut ?peanut
+    - 角 | _ wedge(s)
+    - 脯 | _ jerky
+    - 饯 | candied _
+    - 浆 | _ purée
+    - 瓣 | _ petal(s)
+    - 梗 杆 茎 | _ stem(s)
+    - 壳 | _ shell(s)
+    - 钳 螯 | _ claw(s)
+    - 鳍 | _ fin
+    - 结 | _ knot(s)

@@ -60,7 +60,7 @@
     - 鱼头 | fish head
     - 鱼丸 鱼蛋 鱼圆 | fish ball(s) | ?egg ?pork
     - 鱼豆腐 | fish tofu | ~soy ?egg
-    - 鱼饼 鱼糕 甜不辣 竹轮 鱼板 | fish cake | ?egg
+    - 鱼饼 鱼糕 甜不辣 竹轮 鱼板 黑轮 | fish cake | ?egg
     - 鱼肚 花胶 鱼泡 鱼鳔 鱼胶 | fish maw
     - 鱼翅 | shark fin
     - 鱼籽 鱼子 飞鱼籽 明太子 | fish roe
@@ -79,7 +79,7 @@
     - 虎虾 黑虎虾 老虎虾 | tiger prawn(s)
     - 河虾 小河虾 | river shrimp
     - 甜虾 北极虾 | sweet shrimp
-    - 龙虾 大龙虾 澳龙 波龙 波士顿龙虾 小青龙 | lobster
+    - 龙虾 大龙虾 澳龙 波龙 波士顿龙虾 小青龙 伊势虾 | lobster
     - 小龙虾 | crayfish
     - 皮皮虾 濑尿虾 虾蛄 虾爬子 琵琶虾 | mantis shrimp
     - 蟹 螃蟹 海蟹 河蟹 花蟹 蟳 | crab
@@ -89,13 +89,13 @@
     - 帝王蟹 | king crab
     - 面包蟹 | brown crab
     - 软壳蟹 | soft-shell crab
-    - 鱿鱼 鲜鱿 鱿 枪乌贼 小管 透抽 中卷 | squid
+    - 鱿鱼 鲜鱿 鱿 枪乌贼 小管 透抽 中卷 小卷 锁管 | squid
     - 墨鱼 乌贼 花枝 目鱼 墨斗鱼 | cuttlefish
     - 章鱼 八爪鱼 八带 | octopus
-    - 鲍鱼 鲍 鲜鲍 鲍仔 鲍鱼仔 | abalone
+    - 鲍鱼 鲍 鲜鲍 鲍仔 鲍鱼仔 大连鲍 九孔 | abalone
     - 扇贝 带子 元贝 鲜贝 | scallop(s)
-    - 生蚝 蚝 牡蛎 海蛎 海蛎子 蚵仔 蚵 蚝仔 | oyster(s)
-    - 蛤蜊 花甲 花蛤 蛤 蚬 蚬子 文蛤 白蛤 白贝 蛤仔 嘎啦 | clam(s)
+    - 生蚝 蚝 牡蛎 海蛎 海蛎子 蚵仔 蚵 蚝仔 蛎黄 蛎 | oyster(s)
+    - 蛤蜊 花甲 花蛤 蛤 蚬 蚬子 文蛤 白蛤 白贝 蛤仔 嘎啦 蛤蛎 | clam(s)
     - 蛏子 蛏 圣子 竹蛏 圣子皇 | razor clam(s)
     - 青口 青口贝 贻贝 淡菜 海虹 | mussel(s)
     - 北极贝 | surf clam(s)
@@ -111,7 +111,7 @@
   seasoning: "?soy ?gluten ?alcohol"
   entries:
     - 虾仁 虾球 | shrimp | ?egg
-    - 虾滑 虾胶 | shrimp paste | ?egg ?fish ?pork
+    - 虾滑 虾胶 | shrimp paste | ?egg ?fish ?pork ?gluten
     - 虾丸 | shrimp ball(s) | ?egg ?fish
     - 虾尾 龙虾尾 小龙虾尾 | crayfish tail(s)
     - 蟹肉 | crab meat
@@ -138,8 +138,8 @@
   entries:
     - 虾米 海米 虾皮 开洋 金钩 虾干 樱花虾 | dried shrimp
     - 虾籽 | shrimp roe
-    - 干贝 瑶柱 | dried scallop
-    - 虾酱 虾膏 | fermented shrimp paste
+    - 干贝 瑶柱 江珧柱 贝柱 | dried scallop
+    - 虾酱 虾膏 马拉盏 | fermented shrimp paste
 - role: animal
   cues: "fish"
   seasoning: "?soy ?gluten ?alcohol"
@@ -190,3 +190,13 @@
     - 兰花蚌 桂花蚌 | sea clam(s)
     - 沙虫 沙蚕 | sandworm(s)
     - 蚝豉 蚝干 | dried oyster(s)
+- role: animal
+  cues: "fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 鲐鱼 鲐鲅鱼 鲐 | chub mackerel
+    - 鳎目鱼 鳎鱼 舌鳎 | tonguefish
+    - 鲃鱼 | small pufferfish
+    - 弹涂鱼 | mudskipper
+    - 湟鱼 | naked carp
+    - 时鱼 | seasonal fish

@@ -3,7 +3,7 @@
 - role: ingredient
   seasoning: "?soy ?gluten"
   entries:
-    - 菜 蔬菜 蔬 素菜 蔬食 野蔬 | vegetable(s)
+    - 蔬菜 蔬 素菜 蔬食 野蔬 | vegetable(s)
     - 时蔬 时菜 时令蔬菜 | seasonal vegetable(s)
     - 杂菜 杂蔬 什菜 | mixed vegetable(s)
     - 青菜 绿叶菜 | green vegetable(s)
@@ -47,7 +47,7 @@
     - 蒜苔 蒜薹 蒜台 蒜心 | garlic scape(s)
     - 洋葱 圆葱 葱头 | onion(s)
     - 大葱 京葱 | leek(s)
-    - 西兰花 西蓝花 青花菜 | broccoli
+    - 西兰花 西蓝花 青花菜 绿菜花 | broccoli
     - 花菜 菜花 花椰菜 椰菜花 松花菜 | cauliflower
     - 黄花菜 金针菜 | daylily bud(s)
     - 茄子 茄 矮瓜 | eggplant
@@ -83,7 +83,7 @@
     - 西葫芦 角瓜 小瓜 节瓜 | zucchini
     - 佛手瓜 | chayote
     - 瓜 | melon
-    - 玉米 粟米 苞米 玉米粒 甜玉米 | corn
+    - 玉米 粟米 苞米 玉米粒 甜玉米 包米 包谷 苞谷 粟 | corn
     - 玉米笋 | baby corn
     - 四季豆 芸豆 刀豆 扁豆 豆角 | green bean(s)
     - 豇豆 长豆角 江豆 | long bean(s)
@@ -97,9 +97,9 @@
     - 黄豆芽 | soybean sprout(s) | soy
     - 毛豆 | edamame | soy
     - 海带 海带丝 海带结 昆布 海带苗 | kelp
-    - 紫菜 海苔 海草 海藻 裙带菜 海白菜 苔菜 发菜 | seaweed
+    - 紫菜 海苔 海草 海藻 裙带菜 海白菜 苔菜 发菜 藻 苔条 | seaweed | ?sesame
     - 魔芋 蒟蒻 魔芋丝 | konjac
-    - 蘑菇 菇 菌 菌菇 菌子 蘑 鲜菇 口蘑 白蘑菇 鲜蘑 | mushroom(s)
+    - 蘑菇 菇 菌 菌菇 菌子 蘑 鲜菇 口蘑 白蘑菇 鲜蘑 蕈 松蘑 松菌 洋菇 | mushroom(s)
     - 杂菌 什菌 杂菇 | mixed mushroom(s)
     - 野菌 山菌 野生菌 山珍 野山菌 | wild mushroom(s)
     - 香菇 冬菇 花菇 北菇 | shiitake mushroom(s)
@@ -156,7 +156,7 @@
     - 姜 生姜 姜丝 老姜 | ginger
     - 仔姜 子姜 嫩姜 | young ginger
     - 蒜 大蒜 蒜头 蒜子 蒜片 | garlic
-    - 香菜 芫荽 芫茜 | cilantro
+    - 香菜 芫荽 芫茜 香荽 | cilantro
     - 茴香 | fennel
     - 紫苏 | perilla
     - 薄荷 | mint
@@ -168,7 +168,7 @@
   cues: "soy"
   seasoning: "?gluten"
   entries:
-    - 豆腐 水豆腐 嫩豆腐 老豆腐 内酯豆腐 白豆腐 | tofu
+    - 豆腐 水豆腐 嫩豆腐 老豆腐 内酯豆腐 白豆腐 腐 | tofu
     - 冻豆腐 | frozen tofu
     - 油豆腐 豆泡 豆腐泡 豆卜 | tofu puff(s)
     - 豆干 香干 豆腐干 干子 熏干 茶干 | dried tofu
@@ -192,17 +192,13 @@
   cues: "egg"
   entries:
     - 蛋 鸡蛋 土鸡蛋 蛋类 全蛋 蛋液 鸡子 蛋制品 玉子 | egg(s)
-    - 蛋花 | egg drop
-    - 蛋黄 | egg yolk
-    - 蛋清 | egg white
     - 煎蛋 荷包蛋 太阳蛋 | fried egg
     - 炒蛋 滑蛋 炒鸡蛋 | scrambled egg(s)
-    - 蒸蛋 水蛋 蛋羹 鸡蛋羹 蒸水蛋 炖蛋 | steamed egg | ?soy ?gluten ?sesame
+    - 蒸蛋 水蛋 蛋羹 鸡蛋羹 蒸水蛋 炖蛋 | steamed egg | ?soy ?gluten ?sesame ?shellfish
     - 溏心蛋 温泉蛋 流心蛋 | soft-boiled egg
-    - 卤蛋 | soy-braised egg | ~soy ~gluten
+    - 卤蛋 铁蛋 | soy-braised egg | ~soy ~gluten
     - 皮蛋 松花蛋 变蛋 | century egg
     - 咸蛋 咸鸭蛋 | salted duck egg
-    - 咸蛋黄 | salted egg yolk
     - 鸭蛋 | duck egg(s)
     - 鹅蛋 | goose egg(s)
     - 鹌鹑蛋 | quail egg(s)
@@ -253,7 +249,7 @@
     - 腊八豆 | fermented soybean(s) | soy ~spicy
     - 豆渣 | okara | soy
     - 五指毛桃 | hairy fig root
-    - 沙参 玉竹 麦冬 土茯苓 鸡骨草 黄精 杜仲 甘草 药材 | Chinese herb(s)
+    - 沙参 玉竹 麦冬 土茯苓 鸡骨草 黄精 杜仲 甘草 药材 灵芝 胖大海 | Chinese herb(s)
 - role: ingredient
   seasoning: "?soy ?gluten"
   entries:
@@ -264,3 +260,52 @@
     - 双笋 | asparagus and bamboo shoot(s)
     - 双菇 | two kinds of mushroom(s)
     - 双冬 | shiitake and bamboo shoot(s)
+- role: ingredient
+  cues: "egg"
+  entries:
+    - 蛋花 | egg drop
+    - 蛋黄 | egg yolk
+    - 蛋清 | egg white
+    - 咸蛋黄 | salted egg yolk
+    - 蛋丝 蛋皮 | shredded omelet
+- role: ingredient
+  seasoning: "?soy ?gluten"
+  entries:
+    - 三丝 | three shredded ingredient(s) | ?pork ?egg
+    - 三丁 | three diced ingredient(s) | ?pork ?peanut
+    - 宝塔菜 | Romanesco broccoli
+    - 灰菜 灰灰菜 | goosefoot greens
+    - 菜干 | dried bok choy
+    - 菜头 青菜头 | mustard stem
+    - 菜梗 菜帮 | vegetable stem(s)
+    - 瓜条 | melon strip(s)
+- role: ingredient
+  seasoning: "?soy ?gluten"
+  entries:
+    - 耳 | wood ear or pig ear | ?pork
+    - 苔 | flowering stem(s)
+    - 山苏 | bird's nest fern
+    - 过猫 | vegetable fern
+    - 水莲 | water snowflake stem(s)
+    - 川七 | Madeira vine leaves
+    - 桂竹笋 箭笋 剑笋 雷笋 鞭笋 方竹笋 苦笋 | bamboo shoot(s)
+    - 大陆妹 唐生菜 | lettuce
+    - 芥菜胆 芥胆 | mustard heart(s)
+    - 苦麦菜 | bitter lettuce
+    - 枸杞叶 枸杞菜 | goji leaves
+    - 桑叶 | mulberry leaves
+    - 苋 | amaranth
+    - 蕨 | fern
+    - 芥 | mustard greens
+    - 破布子 树子 | cordia berry(ies) | ?soy
+    - 花瓜 酱瓜 | pickled cucumber | ~soy ~gluten
+    - 福菜 | pickled mustard greens
+    - 酸白菜 | pickled cabbage
+    - 洋姜 | Jerusalem artichoke
+    - 洋蓟 | artichoke
+    - 栉瓜 | zucchini
+    - 水瓜 | luffa
+    - 白瓜 | white melon
+    - 青红椒 红绿椒 三椒 | red and green pepper(s) | ?spicy
+    - 美人椒 | red chili(es) | spicy
+    - 墨西哥辣椒 | jalapeño(s) | spicy

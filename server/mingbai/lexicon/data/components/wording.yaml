@@ -54,12 +54,10 @@
     - 爆浆 流心 熔岩 | molten
     - 多肉 | pulpy
     - 蜜 | honeyed | ?honey
-    - 素 纯素 全素 斋 素食 | vegetarian
     - 什锦 杂锦 综合 混合 缤纷 | assorted
     - 八宝 | eight-treasure | ?peanut ?tree_nut
     - 五彩 七彩 三色 多彩 | colorful
     - 双色 | two-color
-    - 三丝 | three-shred | ?pork ?egg ?soy
 - role: modifier
   entries:
     - 招牌 | signature
@@ -101,7 +99,6 @@
     - 皇家 宫廷 御品 御膳 | imperial
     - 江湖 | rustic
     - 渔家 | fisherman's
-    - 清真 | halal
     - 低脂 | low-fat
     - 低卡 轻食 | light
     - 进口 | imported
@@ -218,7 +215,6 @@
     - 微辣 小辣 少辣 | mildly spicy | spicy
     - 中辣 | medium spicy | spicy
     - 特辣 重辣 变态辣 加辣 | extra spicy | spicy
-    - 不辣 免辣 | not spicy
     - 无糖 | sugar-free
     - 少糖 半糖 低糖 | less sugar
     - 去冰 | no ice
@@ -237,10 +233,10 @@
     - 不含 不含有 未添加 不添加 不加 不放 不要 没有 无 免 走 | without
 - role: caution
   entries:
-    - 可能含有 可能含 可能带有 可能存在 生产线 生产设备 同一设备 该设备 也加工 也生产 亦加工 还加工 | may contain
+    - 可能含有 可能含 可能带有 可能存在 生产线 生产设备 同一设备 该设备 也加工 也生产 亦加工 还加工 不保证不含 不能保证不含 无法保证不含 不排除 微量 | may contain
 - role: nonfood
   entries:
-    - 酒店 酒楼 酒家 酒吧 | hotel
+    - 酒店 酒楼 酒家 酒吧 酒庄 | hotel
     - 饭店 饭馆 餐厅 餐馆 菜馆 面馆 饭庄 茶楼 茶餐厅 食堂 小吃店 | restaurant
     - 菜单 菜谱 菜牌 价目表 餐牌 | menu
     - 表面 方面 里面 外面 上面 下面 前面 后面 对面 背面 正面 侧面 页面 全面 面积 地面 | side
@@ -362,10 +358,14 @@
     - 王 皇 系列 类 风格 风 版 装 款式 做法 用 以 为 是 有 可 另 选 各 每 一份 一 起 |
 - role: ornament
   entries:
-    - 张 李 刘 陈 杨 赵 吴 周 徐 孙 马 朱 胡 郭 何 高 林 罗 郑 梁 谢 宋 唐 许 韩 冯 邓 曹 彭 曾 肖 田 董 袁 潘 于 蒋 蔡 余 杜 程 苏 魏 吕 任 沈 姚 卢 崔 钟 谭 陆 汪 范 廖 贾 夏 韦 方 邹 孟 邱 尹 薛 雷 侯 史 陶 黎 贺 顾 毛 郝 邵 万 钱 严 武 戴 莫 孔 向 |
-    - 记 氏 家 府 阿 哥 姐 嫂 妈 婆 爷 叔 娘 妹 公 师 傅 乡 村 庄 坊 轩 阁 居 堂 苑 园 楼 城 都 州 街 巷 寨 门 |
-    - 东 南 西 北 江 湖 溪 泉 云 星 月 阳 光 春 秋 冬 雪 霜 雨 石 竹 松 木 古 |
-    - 福 禄 寿 喜 财 吉 祥 旺 发 富 贵 顺 安 康 乐 美 好 妙 奇 绝 神 仙 御 帝 尊 圣 秘 特 真 正 极 至 超 爽 劲 满 多 情 恋 爱 梦 缘 彩 银 锦 翠 碧 |
+    - 张 李 刘 陈 杨 赵 吴 周 徐 孙 马 朱 胡 郭 何 林 罗 郑 梁 谢 宋 唐 许 韩 冯 邓 曹 彭 曾 肖 田 |
+    - 董 袁 潘 于 蒋 蔡 余 杜 程 苏 魏 吕 任 沈 姚 卢 崔 钟 谭 陆 汪 范 廖 贾 夏 韦 方 邹 孟 邱 尹 薛 |
+    - 雷 侯 史 陶 黎 贺 顾 毛 郝 邵 万 钱 严 武 戴 莫 孔 向 |
+    - 记 氏 家 府 阿 哥 姐 嫂 妈 婆 爷 叔 娘 妹 公 师 傅 乡 村 庄 坊 轩 阁 居 堂 苑 园 楼 城 都 州 街 |
+    - 巷 寨 门 |
+    - 东 南 西 北 江 湖 溪 泉 云 星 月 阳 光 春 秋 冬 雪 霜 雨 石 竹 木 古 |
+    - 福 禄 寿 喜 财 吉 祥 旺 发 富 贵 顺 安 乐 美 好 妙 奇 绝 神 仙 御 帝 尊 圣 秘 特 真 正 极 至 |
+    - 超 爽 劲 满 多 情 恋 爱 梦 缘 彩 银 锦 翠 碧 |
     - 二 八 十 百 千 两 上 下 手 口 色 原 本 自 现 |
 - role: adjective
   entries:
@@ -417,4 +417,170 @@
     - / | or
 - role: ornament
   entries:
-    - 天 火 巴 哒 啦 呀 嘟 萌 妞 胖 人 客 友 民 朝 汉 明 华 国 军 庆 兴 隆 盛 德 义 宏 鸿 永 恒 元 泰 运 开 馨 韵 雅 逸 悦 怡 润 艺 膳 宴 尚 臻 道 坛 缸 炉 灶 岭 峰 湾 岛 桥 塘 坝 沟 坡 屯 镇 县 市 |
+    - 天 火 巴 哒 啦 呀 嘟 萌 妞 胖 人 客 友 民 朝 汉 明 华 国 军 庆 兴 隆 盛 德 义 宏 鸿 永 恒 元 泰 |
+    - 运 开 馨 韵 雅 逸 悦 怡 润 艺 膳 宴 尚 臻 道 坛 缸 炉 灶 岭 峰 湾 岛 桥 塘 坝 沟 坡 屯 镇 县 市 |
+- role: modifier
+  entries:
+    - 净 | plain
+    - 陈年 | aged
+    - 散养 放养 | free-range
+    - 碱水 | alkaline
+    - 麦辣 | crispy spicy | ~gluten spicy
+- role: nonfood
+  entries:
+    - 茶位 茶位费 餐位 餐位费 | cover charge
+    - 餐具 碗筷 | tableware
+    - 纸巾 餐巾纸 湿巾 | napkins
+    - 打包盒 餐盒 | takeout box
+    - 酒石酸 蛋氨酸 咖啡因 乳酸钠 乳酸钙 | additive
+    - 舌尖 味蕾 口感 入口 | taste
+- role: ornament
+  entries:
+    - 赖 康 施 文 洪 常 樊 葛 邢 齐 易 乔 伍 庞 颜 倪 聂 章 鲁 岳 翟 殷 詹 申 欧 耿 关 兰 焦 俞 左 甘 |
+    - 祝 宁 符 舒 阮 柯 纪 童 凌 毕 单 季 裴 霍 涂 成 谷 曲 冉 骆 蓝 路 游 辛 管 柴 蒙 喻 祁 蒲 房 滕 |
+    - 屈 饶 牟 尤 穆 司 卓 简 车 项 连 娄 窦 戚 景 党 费 卜 晏 席 卫 柏 宗 佟 闵 邬 边 姬 仇 隋 商 |
+    - 刁 沙 荣 巫 寇 桑 郎 甄 仲 虞 敖 佘 池 查 |
+    - 伯 姨 婶 弟 姑 侠 将 帅 君 霸 豪 雄 杰 英 俊 俏 娇 媚 靓 宫 殿 馆 铺 店 号 行 社 院 舍 屋 亭 台 |
+    - 寺 洲 洋 滩 潭 源 沧 浪 波 涛 流 漓 淮 渭 汾 沪 津 冀 晋 豫 赣 琼 陇 辽 |
+    - 幸 欢 笑 悠 闲 醇 惊 艳 绚 炫 酷 狂 疯 魔 幻 灵 妖 怪 诱 惑 迷 思 念 忆 想 望 愿 初 晨 夕 晚 夜 |
+    - 曦 晴 霞 虹 雾 烈 焰 炎 燃 暴 轰 赞 优 佳 良 顶 冠 首 第 独 唯 尽 享 赏 尝 食 吃 啖 馋 饱 丰 裕 |
+    - 盈 昌 祺 瑞 平 宜 意 知 足 诚 信 礼 智 勇 年 岁 代 世 时 日 节 今 昔 旧 传 承 创 作 造 匠 私 |
+    - 农 渔 牧 猎 樵 间 里 外 前 后 长 短 圆 高 低 深 浅 重 轻 密 飞 跑 跳 舞 翻 摇 抱 拥 遇 见 逢 会 |
+    - 聚 来 回 归 过 出 入 进 得 了 也 又 更 最 很 太 就 这 那 我 你 他 她 们 |
+- role: adjective
+  denies: "pork beef fish shellfish"
+  entries:
+    - 素 纯素 全素 斋 素食 | vegetarian
+- role: modifier
+  denies: "pork alcohol blood"
+  entries:
+    - 清真 | halal
+- role: size
+  denies: "spicy"
+  entries:
+    - 不辣 免辣 不要辣 不加辣 不放辣 无辣 | not spicy
+- role: modifier
+  entries:
+    - 精美 精致 | fine
+- role: modifier
+  entries:
+    - 翠玉 碧玉 碧绿 翠绿 | emerald
+    - 白玉 | white jade
+    - 金玉 金银 | gold and silver
+    - 黄袍 | golden-coated | ?egg
+    - 玲珑 | dainty
+    - 锦绣 | colorful
+    - 鸿运 好运 开运 五福 幸运 招财 发财 | lucky
+    - 团圆 合家 | family
+    - 龙凤 | dragon and phoenix | ~meat ?shellfish
+    - 凤凰 | phoenix | ~egg ?meat
+    - 百花 | shrimp paste | ~shellfish
+    - 麒麟 | layered | ?pork
+    - 八珍 | eight-delicacy | ?shellfish ?pork
+    - 四宝 三宝 | assorted | ?pork ?shellfish ?egg
+    - 双鲜 | two-delicacy | ?shellfish ?fish ?pork
+    - 天鹅 | swan-shaped
+    - 兔仔 | bunny-shaped
+    - 酒鬼 | crispy spicy | ~peanut ~spicy
+    - 醇香 香浓 浓郁 香醇 | rich
+    - 丝滑 顺滑 | silky
+    - 清凉 冰凉 沁凉 | cool
+    - 清新 清甜 | light
+    - 酥香 咔滋 | crunchy | ?gluten
+    - 软嫩 鲜美 多汁 | juicy
+    - 弹牙 q弹 劲道 筋道 | chewy
+    - 元气 活力 | energy
+    - 满满 好多 加倍 | extra
+    - 梦幻 | dreamy
+    - 浪漫 | romantic
+    - 初恋 | first love
+    - 夏日 夏季 | summer
+    - 冬日 冬季 | winter
+    - 春日 春季 | spring
+    - 秋日 秋季 | autumn
+    - 限定 限量 | limited
+    - 专属 定制 | custom
+    - 创意 | creative
+    - 老妈 老娘 | Mom's
+    - 老爸 爸爸 | Dad's
+    - 爷爷 阿公 | Grandpa's
+    - 老板 | owner's
+    - 大厨 名厨 | chef's
+    - 本店 本家 | house
+    - 镇店 当家 | signature
+    - 招财进宝 | fortune
+    - 农夫 | farmer's
+    - 渔夫 渔港 | fisherman's
+    - 高原 | highland
+    - 湖鲜 湖区 | lake
+    - 宜兰 兰阳 | Yilan
+    - 新竹 | Hsinchu
+    - 屏东 | Pingtung
+    - 澎湖 | Penghu
+    - 九份 | Jiufen
+    - 万峦 | Wanluan
+    - 东莞 | Dongguan
+    - 惠州 | Huizhou
+    - 江门 | Jiangmen
+    - 台山 | Taishan
+    - 新会 | Xinhui
+    - 化州 | Huazhou
+    - 南海 | Nanhai
+    - 西关 | Xiguan
+    - 大澳 | Tai O
+    - 阳江 | Yangjiang
+    - 阳朔 | Yangshuo
+    - 北海 | Beihai
+    - 三亚 | Sanya
+    - 永州 | Yongzhou
+    - 邵阳 | Shaoyang
+    - 宁乡 | Ningxiang
+    - 醴陵 | Liling
+    - 岳阳 | Yueyang
+    - 绵阳 | Mianyang
+    - 泸州 | Luzhou
+    - 简阳 | Jianyang
+    - 巫山 | Wushan
+    - 涪陵 | Fuling
+    - 大同 | Datong
+    - 平遥 | Pingyao
+    - 太原 | Taiyuan
+    - 延安 | Yan'an
+    - 宝鸡 | Baoji
+    - 敦煌 | Dunhuang
+    - 喀什 | Kashgar
+    - 伊犁 | Ili
+    - 呼伦贝尔 | Hulunbuir
+    - 沈阳 | Shenyang
+    - 保定 | Baoding
+    - 河间 | Hejian
+    - 烟台 | Yantai
+    - 潍坊 | Weifang
+    - 郑州 | Zhengzhou
+    - 合肥 | Hefei
+    - 芜湖 | Wuhu
+    - 常州 | Changzhou
+    - 南通 | Nantong
+    - 高邮 | Gaoyou
+    - 衢州 | Quzhou
+    - 萧山 | Xiaoshan
+    - 赣州 | Ganzhou
+    - 萍乡 | Pingxiang
+    - 宜昌 | Yichang
+    - 恩施 | Enshi
+    - 荆州 | Jingzhou
+    - 阿拉斯加 | Alaskan
+    - 波士顿 | Boston
+    - 加拿大 | Canadian
+    - 阿根廷 | Argentine
+    - 智利 | Chilean
+    - 德州 | Dezhou
+    - 九州 | Kyushu
+    - 东京 | Tokyo
+    - 大阪 | Osaka
+    - 首尔 | Seoul
+    - 曼谷 | Bangkok
+    - 清迈 | Chiang Mai
+    - 西贡 | Saigon
+    - 巴黎 | Paris
+    - 那不勒斯 | Neapolitan

@@ -41,7 +41,7 @@
     - 鱼饭 | Chaoshan cold steamed fish | 鱼 豆酱
     - 捞鸡 | tossed chicken salad | 鸡肉 花生 芝麻 洋葱
     - 蒸肉饼 | steamed pork patty | 猪肉 马蹄 ?蛋
-    - 豉汁凤爪 蒸凤爪 虎皮凤爪 | braised chicken feet | 凤爪 豆豉 蚝油 ?花生 ?辣椒
+    - 豉汁凤爪 虎皮凤爪 | braised chicken feet | 凤爪 豆豉 蚝油 ?花生 ?辣椒
     - 豉汁排骨 蒸排骨 | steamed pork ribs | 排骨 豆豉 料酒 ?蚝油 ?香油 ?蛋
     - 山竹牛肉 山竹牛肉球 陈皮牛肉球 | steamed beef balls | 牛肉 豆皮 陈皮 ?肥肉
     - 鲜竹卷 腐皮卷 | tofu skin rolls | 豆皮 猪肉 虾 蚝油

@@ -104,7 +104,7 @@
     - 干锅千叶豆腐 干锅千页豆腐 | dry pot springy tofu | 千页豆腐 五花肉 辣椒
     - 干锅茶树菇 | dry pot tea tree mushrooms | 茶树菇 腊肉 辣椒
     - 攸县香干 | stir-fried dried tofu with chilies | 香干 辣椒 五花肉
-    - 炒三丝 | stir-fried three shreds | 土豆 青椒 胡萝卜 ?猪肉
+    - 炒三丝 素炒三丝 | stir-fried three shreds | 土豆 青椒 胡萝卜 ?猪肉
     - 炒三丁 | stir-fried three dices | 黄瓜 胡萝卜 猪肉 ?花生
     - 农家小炒 | farmhouse stir-fry | 猪肉 尖椒 ?蛋 ?香干
     - 外婆菜炒蛋 | scrambled eggs with preserved vegetables | 外婆菜 蛋

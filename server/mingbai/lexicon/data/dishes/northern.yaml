@@ -16,7 +16,7 @@
     - 炸灌肠 灌肠 | fried starch slices with garlic | 淀粉 蒜 猪油
     - 麻豆腐 | fried mung bean pulp | 绿豆 羊油 雪菜 黄豆
     - 它似蜜 | sweet stir-fried lamb | 羊肉 甜面酱 糖 ?香油
-    - 涮羊肉 铜锅涮肉 涮肉 | instant-boiled lamb hot pot | 羊肉 芝麻酱 腐乳 ?牛肉
+    - 涮羊肉 铜锅涮肉 涮肉 涮锅子 | instant-boiled lamb hot pot | 羊肉 芝麻酱 腐乳 ?牛肉
     - 炙子烤肉 | Beijing griddled meat | 羊肉 牛肉 大葱 香油
     - 葱爆羊肉 | stir-fried lamb with scallions | 羊肉 大葱 料酒 ?香油
     - 九转大肠 | braised pork intestines in sweet brown sauce | 大肠 糖 醋 料酒

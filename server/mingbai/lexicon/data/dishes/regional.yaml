@@ -85,7 +85,7 @@
     - 三杯中卷 | three-cup squid | 鱿鱼 罗勒 香油 米酒
     - 凤梨虾球 | fried shrimp with pineapple and mayonnaise | 虾仁 凤梨 蛋黄酱
     - 月亮虾饼 | fried shrimp cake | 虾 面粉 肥肉
-    - 控肉 焢肉 | soy-braised pork belly | 五花肉 米酒
+    - 控肉 焢肉 爌肉 | soy-braised pork belly | 五花肉 米酒
     - 咸水鸡 | salted chicken with vegetables | 鸡肉 蔬菜 香油
     - 阿给 | tofu stuffed with glass noodles | 油豆腐 粉丝 鱼丸 ?猪肉
     - 棺材板 | fried toast filled with chowder | 吐司 鸡肉 海鲜 奶油
@@ -143,7 +143,6 @@
     - 扣碗 | steamed meat bowl | 五花肉 酥肉 ?鸡肉
     - 桶子鸡 | Kaifeng poached chicken | 鸡 料酒
     - 汴京烤鸭 | Kaifeng roast duck | 鸭 甜面酱
-    - 蒸菜 | steamed floured vegetables | 蔬菜 面粉 蒜 香油
 - role: staple
   recipe: "酱油"
   entries:

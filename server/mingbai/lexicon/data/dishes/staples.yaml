@@ -38,7 +38,7 @@
     - 沙县拌面 飘香拌面 | noodles with peanut sauce | 面条 花生酱 猪油
     - 臊子面 哨子面 | noodles with minced pork in sour broth | 面条 猪肉 蛋 豆腐 辣椒油
     - 油泼面 油泼扯面 | noodles with sizzling chili oil | 面条 辣椒 蒜 ?芝麻
-    - biangbiang面 裤带扯面 | biangbiang wide noodles | 面条 辣椒 猪肉 番茄 蛋
+    - biangbiang面 裤带扯面 𰻝𰻝面 | biangbiang wide noodles | 面条 辣椒 猪肉 番茄 蛋
     - 三合一面 | noodles with pork, tomato-egg and chili oil | 面条 猪肉 番茄 蛋 辣椒油
     - 蘸水面 | wide noodles with dipping broth | 面条 番茄 蛋 辣椒油 ?猪肉
     - 浆水面 | noodles in fermented vegetable broth | 面条 芹菜 ?辣椒油
@@ -87,7 +87,6 @@
     - 鳗鱼饭 | grilled eel rice | 米饭 鳗鱼 料酒 ?芝麻 ?蛋
     - 咖喱饭 | curry rice | 米饭 咖喱 土豆 胡萝卜 ?肉 ?牛肉
     - 油饭 | savory sticky rice | 糯米 猪肉 虾米 香菇 香油
-    - 糯米饭 | sticky rice with toppings | 糯米 ?腊肠 ?花生 ?虾米
     - 饭包 | lettuce wrap with rice and potato | 米饭 土豆 生菜 蛋 花生
     - 三鲜豆皮 | sticky rice in an egg and bean crepe | 糯米 蛋 猪肉 豆干 笋 ?虾仁
     - 肉粽 咸肉粽 鲜肉粽 | sticky rice dumpling with pork | 糯米 五花肉 ?咸蛋黄 ?花生 ?虾米
@@ -164,7 +163,7 @@
     - 八宝粥 腊八粥 | eight-treasure porridge | 糯米 红豆 花生 红枣 莲子 ?核桃 ?大麦
     - 美龄粥 | soy milk and yam porridge | 豆浆 山药 糯米
     - 棒子面粥 玉米糊 大碴粥 玉米糁 | cornmeal porridge | 玉米面
-    - 油条 | youtiao fried dough stick | 面粉 ?蛋 ?豆油 ?牛奶
+    - 油条 油炸鬼 油果子 | youtiao fried dough stick | 面粉 ?蛋 ?豆油 ?牛奶
     - 油饼 糖油饼 | fried flatbread | 面粉 ?蛋 ?豆油
     - 焦圈 | crispy fried dough ring | 面粉
     - 麻花 | fried dough twist | 面粉 ?芝麻 ?蛋 ?花生 ?牛奶
@@ -176,7 +175,7 @@
     - 窝头 窝窝头 | steamed cornmeal buns | 玉米面 ?面粉 ?黄豆
     - 贴饼子 玉米饼 | corn cakes | 玉米面 ?面粉 ?蛋 ?牛奶
     - 葱油饼 葱花饼 | scallion pancake | 面粉 葱 ?猪油 ?芝麻 ?蛋
-    - 手抓饼 | flaky pancake | 面粉 蛋 ?火腿 ?黄油 ?甜面酱
+    - 手抓饼 葱抓饼 | flaky pancake | 面粉 蛋 ?火腿 ?黄油 ?甜面酱
     - 千层饼 | layered flatbread | 面粉 芝麻 ?猪油
     - 鸡蛋饼 蛋饼 | egg pancake | 面粉 蛋 葱 ?火腿 ?牛奶
     - 糊塌子 | zucchini and egg pancake | 西葫芦 蛋 面粉

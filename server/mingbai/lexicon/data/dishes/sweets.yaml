@@ -4,7 +4,7 @@
   entries:
     - 驴打滚 | sticky rice rolls with soybean flour | 糯米 豆沙 黄豆
     - 豌豆黄 | sweet pea cake | 豌豆 糖
-    - 艾窝窝 | sticky rice balls with sweet filling | 糯米 芝麻 核桃 ?面粉
+    - 艾窝窝 爱窝窝 | sticky rice balls with sweet filling | 糯米 芝麻 核桃 ?面粉
     - 芸豆卷 | white bean rolls | 豆 豆沙 ?芝麻
     - 糖葫芦 冰糖葫芦 | candied hawthorn skewer | 山楂 糖 ?芝麻 ?核桃
     - 糖耳朵 蜜麻花 | syrup-soaked fried dough | 面粉 麦芽糖 ?蜂蜜
@@ -48,7 +48,7 @@
     - 凉虾 | rice jelly drops in syrup | 米 红糖
     - 麻团 麻球 煎堆 芝麻球 麻圆 | fried sesame balls | 糯米 芝麻 豆沙 ?花生 ?澄粉
     - 开口笑 笑口枣 | fried sesame dough balls | 面粉 芝麻 蛋
-    - 南瓜饼 | pumpkin cakes | 南瓜 糯米 ?芝麻 ?面包糠
+    - 南瓜饼 | pumpkin cakes | 南瓜 糯米 ?芝麻 ?面包糠 ?蛋
     - 豆沙包 | red bean buns | 面粉 豆沙 ?猪油 ?牛奶
     - 奶黄包 | custard buns | 面粉 蛋 牛奶 黄油
     - 流沙包 | molten salted egg custard buns | 面粉 咸蛋黄 黄油 牛奶

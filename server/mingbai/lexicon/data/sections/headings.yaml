@@ -103,3 +103,7 @@
 - 本帮菜 | Shanghai dishes
 - 菜品 菜肴 菜式 美食 佳肴 | dishes
 - 其他 其它 | other items
+- 农家小炒 | farmhouse stir-fries
+- 山珍 野味 山珍野味 | mountain specialties
+- 杂粮 粗粮 | whole grains
+- 营养粥 养生粥 | nourishing congee
