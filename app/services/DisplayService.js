@@ -1,0 +1,36 @@
+import * as Brightness from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
+
+const KEEP_AWAKE_TAG = 'presentation';
+
+let previousBrightness = null;
+// Calls are serialized so that a fast exit cannot restore the brightness before it is raised.
+let operationQueue = Promise.resolve();
+
+function enqueueOperation(operation) {
+  operationQueue = operationQueue.then(operation, operation);
+  return operationQueue;
+}
+
+async function raiseBrightness() {
+  await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  previousBrightness ??= await Brightness.getBrightnessAsync();
+  await Brightness.setBrightnessAsync(1);
+}
+
+async function restoreBrightness() {
+  if (previousBrightness === null) return;
+  // iOS brightness is system-wide; Android's is an override on the app's window.
+  await (Platform.OS === 'android'
+    ? Brightness.restoreSystemBrightnessAsync()
+    : Brightness.setBrightnessAsync(previousBrightness));
+  previousBrightness = null;
+  await deactivateKeepAwake(KEEP_AWAKE_TAG);
+}
+
+/** A presentation keeps the screen awake at full brightness while another person reads it. */
+export const deviceDisplay = {
+  startPresentation: () => enqueueOperation(raiseBrightness),
+  endPresentation: () => enqueueOperation(restoreBrightness),
+};
