@@ -1,0 +1,9 @@
+import { styled, YStack } from 'tamagui';
+
+/** A card-colored surface on the page. */
+export const Panel = styled(YStack, {
+  backgroundColor: '$card',
+  borderRadius: '$card',
+  padding: '$md',
+  gap: '$ms',
+});

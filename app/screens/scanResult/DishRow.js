@@ -1,0 +1,118 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, XStack, YStack } from 'tamagui';
+
+import { AppText, Caption, SectionTitle } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { ChineseText } from '../../components/ChineseText';
+import { FlagBadges } from '../../components/FlagBadges';
+import { Ban } from '../../components/icons';
+import { NumberBadge } from '../../components/NumberBadge';
+import { QuantityStepper } from '../../components/QuantityStepper';
+import { Touchable } from '../../components/Touchable';
+import { isConflict } from '../../models/dishFlags';
+import { listOrderItems } from '../../models/order';
+import { formatIngredients, formatItemPrice, listPriceNotes } from '../../utils/menuText';
+
+export function DishNumber({ dish }) {
+  const unflaggedVariant = dish.isRecognized ? 'primary' : 'neutral';
+  return (
+    <NumberBadge
+      number={dish.labelNumber}
+      variant={dish.flags.some(isConflict) ? 'danger' : unflaggedVariant}
+    />
+  );
+}
+
+function ItemPrice({ item }) {
+  const { t } = useTranslation();
+  const isPriced = item.priceCny !== null;
+  return (
+    <AppText
+      variant={isPriced ? 'label' : 'captionStrong'}
+      color={isPriced ? '$text' : '$textSecondary'}
+      textAlign="right"
+      flexShrink={1}
+    >
+      {formatItemPrice(item, t)}
+    </AppText>
+  );
+}
+
+function DishContent({ scanId, dish, onOpen }) {
+  const { t } = useTranslation();
+  const items = listOrderItems(dish);
+  const hasVariants = dish.variants.length > 0;
+  return (
+    <YStack flex={1} gap="$xs">
+      <XStack flexWrap="wrap" justifyContent="flex-end" alignItems="flex-start" columnGap="$sm">
+        <Touchable
+          onPress={() => onOpen(dish)}
+          accessibilityProps={{ accessibilityHint: t('dish.openHint') }}
+          flexGrow={1}
+          flexBasis={150}
+          gap={2}
+        >
+          <AppText variant="label">{dish.en}</AppText>
+          <Caption>
+            <ChineseText size={14}>{dish.zh}</ChineseText> {dish.pinyin}
+          </Caption>
+          {dish.ingredients.length > 0 && <Caption>{formatIngredients(dish)}</Caption>}
+        </Touchable>
+        {!hasVariants && (
+          <YStack alignItems="flex-end" maxWidth={120}>
+            <ItemPrice item={items[0]} />
+            {!dish.isSoldOut && <QuantityStepper scanId={scanId} item={items[0]} />}
+          </YStack>
+        )}
+      </XStack>
+      {hasVariants &&
+        items.map((item) => (
+          <XStack key={item.key} flexWrap="wrap" alignItems="center" columnGap="$sm">
+            <Caption flexGrow={1}>{item.variant.en}</Caption>
+            <ItemPrice item={item} />
+            {!dish.isSoldOut && <QuantityStepper scanId={scanId} item={item} />}
+          </XStack>
+        ))}
+      {listPriceNotes(dish, t).map((note) => (
+        <Caption key={note} color="$secondary">
+          {note}
+        </Caption>
+      ))}
+      {dish.isSoldOut && (
+        <Badge tone="neutral" icon={Ban} text={t('dish.soldOut')} alignSelf="flex-start" />
+      )}
+      <FlagBadges flags={dish.flags} isRecognized={dish.isRecognized} />
+    </YStack>
+  );
+}
+
+/** One row of buildMenuRows. The rows of a section join into one card. */
+export const DishRow = memo(function DishRow({ scanId, row, isSelected, onOpen }) {
+  const { dish, isFirst, isLast, sectionTitle } = row;
+  const topRadius = isFirst ? '$card' : 0;
+  const bottomRadius = isLast ? '$card' : 0;
+  return (
+    <YStack paddingHorizontal="$md" paddingBottom={isLast ? '$ms' : 0}>
+      {sectionTitle && (
+        <SectionTitle padding="$xs" paddingBottom="$sm">
+          {sectionTitle}
+        </SectionTitle>
+      )}
+      <YStack
+        paddingHorizontal="$ms"
+        backgroundColor={isSelected ? '$primaryTint' : '$card'}
+        borderTopLeftRadius={topRadius}
+        borderTopRightRadius={topRadius}
+        borderBottomLeftRadius={bottomRadius}
+        borderBottomRightRadius={bottomRadius}
+      >
+        <XStack gap={10} paddingVertical="$ms">
+          <DishNumber dish={dish} />
+          <DishContent scanId={scanId} dish={dish} onOpen={onOpen} />
+        </XStack>
+        {!isLast && <View height={1} backgroundColor="$divider" />}
+      </YStack>
+    </YStack>
+  );
+});

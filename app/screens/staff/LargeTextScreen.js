@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { YStack } from 'tamagui';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { ChineseText } from '../../components/ChineseText';
+import { PresentationFrame } from '../../templates/PresentationFrame';
+
+function selectChineseSize(text) {
+  if (text.length <= 10) return 64;
+  return text.length <= 28 ? 52 : 40;
+}
+
+/**
+ * One phrase, full screen. Route parameters: `phrase`, and optionally `answerSet`, `hasDisclaimer`,
+ * `isWordByWord`, and `isForTraveler`, which makes the English the large text.
+ */
+export function LargeTextScreen({ route }) {
+  const { t } = useTranslation();
+  const { phrase, answerSet, hasDisclaimer, isWordByWord, isForTraveler } = route.params;
+
+  const renderForStaff = (isEnglishShown) => (
+    <>
+      {isWordByWord && (
+        <ChineseText size={20} color="$warning">
+          {t('speak.wordByWordInChinese')}
+        </ChineseText>
+      )}
+      <ChineseText size={selectChineseSize(phrase.zh)} isBold>
+        {phrase.zh}
+      </ChineseText>
+      {isEnglishShown && <AppText variant="heading">{phrase.en}</AppText>}
+      {isEnglishShown && <AppText color="$textSecondary">{phrase.pinyin}</AppText>}
+    </>
+  );
+  const renderForTraveler = () => (
+    <>
+      <AppText variant="display" fontSize={40} lineHeight={48} maxFontSizeMultiplier={1.3}>
+        {phrase.en}
+      </AppText>
+      <ChineseText size={24}>{phrase.zh}</ChineseText>
+      <AppText color="$textSecondary">{phrase.pinyin}</AppText>
+    </>
+  );
+
+  return (
+    <PresentationFrame
+      spokenText={isForTraveler ? phrase.en : phrase.zh}
+      isChinese={!isForTraveler}
+      answerSet={answerSet}
+      renderBody={(isEnglishShown) => (
+        <>
+          {hasDisclaimer && <Banner text={t('disclaimer.allergy')} />}
+          {isWordByWord && <Banner text={t('speak.wordByWordHint')} />}
+          <YStack flexGrow={1} justifyContent="center" gap="$ms">
+            {isForTraveler ? renderForTraveler() : renderForStaff(isEnglishShown)}
+          </YStack>
+        </>
+      )}
+    />
+  );
+}
