@@ -8,11 +8,29 @@ import cn2an
 
 CHINESE_DIGITS = "零〇一幺二两三四五六七八九壹贰叁肆伍陆柒捌玖"
 CHINESE_NUMERALS = CHINESE_DIGITS + "十廿百千万亿拾佰仟"
-ENGLISH_UNITS = (
-    "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen "
-    "fifteen sixteen seventeen eighteen nineteen"
-).split()
-ENGLISH_TENS = "twenty thirty forty fifty sixty seventy eighty ninety".split()
+ENGLISH_UNITS = [
+    "zero",
+    "one",
+    "two",
+    "three",
+    "four",
+    "five",
+    "six",
+    "seven",
+    "eight",
+    "nine",
+    "ten",
+    "eleven",
+    "twelve",
+    "thirteen",
+    "fourteen",
+    "fifteen",
+    "sixteen",
+    "seventeen",
+    "eighteen",
+    "nineteen",
+]
+ENGLISH_TENS = ["twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety"]
 ENGLISH_SCALES = {"hundred": 100, "thousand": 1_000, "million": 1_000_000}
 ENGLISH_VALUES = {word: value for value, word in enumerate(ENGLISH_UNITS)} | {
     word: 10 * value for value, word in enumerate(ENGLISH_TENS, 2)

@@ -1,0 +1,117 @@
+# Model-written. Irregular English forms by marker: ed (past), en (past participle), pl (plural),
+# er (comparative) and est (superlative).
+- {base: be, forms: {ed: was, en: been}}
+- {base: become, forms: {ed: became, en: become}}
+- {base: begin, forms: {ed: began, en: begun}}
+- {base: bite, forms: {ed: bit, en: bitten}}
+- {base: bleed, forms: {ed: bled, en: bled}}
+- {base: blow, forms: {ed: blew, en: blown}}
+- {base: break, forms: {ed: broke, en: broken}}
+- {base: bring, forms: {ed: brought, en: brought}}
+- {base: build, forms: {ed: built, en: built}}
+- {base: buy, forms: {ed: bought, en: bought}}
+- {base: catch, forms: {ed: caught, en: caught}}
+- {base: choose, forms: {ed: chose, en: chosen}}
+- {base: come, forms: {ed: came, en: come}}
+- {base: cost, forms: {ed: cost, en: cost}}
+- {base: cut, forms: {ed: cut, en: cut}}
+- {base: do, forms: {ed: did, en: done}}
+- {base: draw, forms: {ed: drew, en: drawn}}
+- {base: drink, forms: {ed: drank, en: drunk}}
+- {base: drive, forms: {ed: drove, en: driven}}
+- {base: eat, forms: {ed: ate, en: eaten}}
+- {base: fall, forms: {ed: fell, en: fallen}}
+- {base: feed, forms: {ed: fed, en: fed}}
+- {base: feel, forms: {ed: felt, en: felt}}
+- {base: fight, forms: {ed: fought, en: fought}}
+- {base: find, forms: {ed: found, en: found}}
+- {base: fly, forms: {ed: flew, en: flown}}
+- {base: forget, forms: {ed: forgot, en: forgotten}}
+- {base: forgive, forms: {ed: forgave, en: forgiven}}
+- {base: freeze, forms: {ed: froze, en: frozen}}
+- {base: get, forms: {ed: got, en: gotten}}
+- {base: give, forms: {ed: gave, en: given}}
+- {base: go, forms: {ed: went, en: gone}}
+- {base: grow, forms: {ed: grew, en: grown}}
+- {base: hang, forms: {ed: hung, en: hung}}
+- {base: have, forms: {ed: had, en: had}}
+- {base: hear, forms: {ed: heard, en: heard}}
+- {base: hide, forms: {ed: hid, en: hidden}}
+- {base: hit, forms: {ed: hit, en: hit}}
+- {base: hold, forms: {ed: held, en: held}}
+- {base: hurt, forms: {ed: hurt, en: hurt}}
+- {base: keep, forms: {ed: kept, en: kept}}
+- {base: know, forms: {ed: knew, en: known}}
+- {base: lead, forms: {ed: led, en: led}}
+- {base: leave, forms: {ed: left, en: left}}
+- {base: lend, forms: {ed: lent, en: lent}}
+- {base: let, forms: {ed: let, en: let}}
+- {base: lose, forms: {ed: lost, en: lost}}
+- {base: make, forms: {ed: made, en: made}}
+- {base: mean, forms: {ed: meant, en: meant}}
+- {base: meet, forms: {ed: met, en: met}}
+- {base: pay, forms: {ed: paid, en: paid}}
+- {base: put, forms: {ed: put, en: put}}
+- {base: quit, forms: {ed: quit, en: quit}}
+- {base: read, forms: {ed: read, en: read}}
+- {base: ride, forms: {ed: rode, en: ridden}}
+- {base: ring, forms: {ed: rang, en: rung}}
+- {base: rise, forms: {ed: rose, en: risen}}
+- {base: run, forms: {ed: ran, en: run}}
+- {base: say, forms: {ed: said, en: said}}
+- {base: see, forms: {ed: saw, en: seen}}
+- {base: sell, forms: {ed: sold, en: sold}}
+- {base: send, forms: {ed: sent, en: sent}}
+- {base: set, forms: {ed: set, en: set}}
+- {base: shake, forms: {ed: shook, en: shaken}}
+- {base: shoot, forms: {ed: shot, en: shot}}
+- {base: show, forms: {ed: showed, en: shown}}
+- {base: shut, forms: {ed: shut, en: shut}}
+- {base: sing, forms: {ed: sang, en: sung}}
+- {base: sink, forms: {ed: sank, en: sunk}}
+- {base: sit, forms: {ed: sat, en: sat}}
+- {base: sleep, forms: {ed: slept, en: slept}}
+- {base: speak, forms: {ed: spoke, en: spoken}}
+- {base: spend, forms: {ed: spent, en: spent}}
+- {base: split, forms: {ed: split, en: split}}
+- {base: stand, forms: {ed: stood, en: stood}}
+- {base: steal, forms: {ed: stole, en: stolen}}
+- {base: sting, forms: {ed: stung, en: stung}}
+- {base: sweep, forms: {ed: swept, en: swept}}
+- {base: swim, forms: {ed: swam, en: swum}}
+- {base: take, forms: {ed: took, en: taken}}
+- {base: teach, forms: {ed: taught, en: taught}}
+- {base: tear, forms: {ed: tore, en: torn}}
+- {base: tell, forms: {ed: told, en: told}}
+- {base: think, forms: {ed: thought, en: thought}}
+- {base: throw, forms: {ed: threw, en: thrown}}
+- {base: understand, forms: {ed: understood, en: understood}}
+- {base: wake, forms: {ed: woke, en: woken}}
+- {base: wear, forms: {ed: wore, en: worn}}
+- {base: win, forms: {ed: won, en: won}}
+- {base: withdraw, forms: {ed: withdrew, en: withdrawn}}
+- {base: write, forms: {ed: wrote, en: written}}
+- {base: child, forms: {pl: children}}
+- {base: person, forms: {pl: people}}
+- {base: man, forms: {pl: men}}
+- {base: woman, forms: {pl: women}}
+- {base: foot, forms: {pl: feet}}
+- {base: tooth, forms: {pl: teeth}}
+- {base: mouse, forms: {pl: mice}}
+- {base: knife, forms: {pl: knives}}
+- {base: wife, forms: {pl: wives}}
+- {base: leaf, forms: {pl: leaves}}
+- {base: life, forms: {pl: lives}}
+- {base: shelf, forms: {pl: shelves}}
+- {base: scarf, forms: {pl: scarves}}
+- {base: thief, forms: {pl: thieves}}
+- {base: fish, forms: {pl: fish}}
+- {base: sheep, forms: {pl: sheep}}
+- {base: shrimp, forms: {pl: shrimp}}
+- {base: tomato, forms: {pl: tomatoes}}
+- {base: potato, forms: {pl: potatoes}}
+- {base: cookie, forms: {pl: cookies}}
+- {base: movie, forms: {pl: movies}}
+- {base: good, forms: {er: better, est: best}}
+- {base: bad, forms: {er: worse, est: worst}}
+- {base: far, forms: {er: farther, est: farthest}}

@@ -1,0 +1,884 @@
+# Model-written. Common words and loose constructions. They serve the gloss, and never make a phrasebook match.
+# Format: "English wordings = Chinese wordings"; docs/translation.md gives the syntax.
+
+- category: word
+  is_exact: false
+  entries:
+    - not = 不
+    - no => 没有
+    - not <= 没 | 未 | 非
+    - do not have | have no <= 没有
+    - do not <= 别 | 勿 | 不要 | 莫
+    - without => 不含
+    - without | no <= 无
+    - does not contain <= 不含
+    - never = 从不 | 从来不
+    - nothing => 没有什么
+    - nobody | no one = 没有人 | 没人
+    - none => 没有
+    - neither => 都不
+    - nor => 也不
+    - do not => 不
+    - did not => 没有
+    - have not => 还没有
+    - will not => 不会
+    - cannot = 不能 | 不可 | 无法 | 不可以 | 没法
+    - must not = 不得 | 不许 | 不准
+    - should not = 不应该 | 不宜
+    - be not => 不是
+    - is not <= 不是
+    - was not => 不是
+    - there is no => 没有
+    - no longer | not anymore = 不再
+    - not yet = 还没 | 尚未 | 还没有
+    - no need to <= 不用 | 无需 | 不必 | 无须
+    - "prohibited: <= 禁止"
+    - "strictly prohibited: <= 严禁"
+    - be sure not to <= 千万别 | 千万不要 | 切勿
+    - not allowed = 不允许
+    - not supported <= 不支持
+    - temporarily not <= 暂不
+    - hardly | barely = 几乎不
+    - except | except for | other than = 除了
+    - unless = 除非
+    - instead of | rather than = 而不是
+    - instead => 代替
+    - avoid => 避免
+    - allergic = 过敏
+    - allergy => 过敏
+    - allergic to => 过敏于
+    - free of | free from => 不含
+    - free => 免费
+    - be => 是
+    - is <= 是
+    - was => 是
+    - been => 是
+    - there is => 有
+    - has <= 有
+    - can = 可以 | 能 | 能够 | 可
+    - could => 可以
+    - may | might = 可能
+    - will = 会 | 将
+    - would => 会
+    - shall => 将
+    - should = 应该 | 应 | 应当
+    - must = 必须 | 须
+    - have to => 必须
+    - need to <= 得 | 需
+    - want <= 想
+    - did => 做了
+    - let = 让
+    - to => 到
+    - of => 的
+    - "'s => 的"
+    - for => 为
+    - with => 和
+    - at = 在 | 于
+    - in => 在
+    - on => 在
+    - by => 由
+    - from = 从 | 自
+    - about = 关于
+    - into => 进入
+    - through = 通过
+    - between = 之间
+    - during = 期间
+    - until | till = 直到
+    - since = 自从
+    - before = 之前 | 以前 | 前
+    - after = 之后 | 以后 | 后
+    - under | below = 下面 | 以下
+    - above | over = 上面 | 以上
+    - up = 向上
+    - down = 向下
+    - out => 出
+    - off => 离开
+    - against = 反对
+    - toward | towards = 向 | 往 | 朝
+    - per => 每
+    - than = 比
+    - as = 作为
+    - like => 像
+    - according to = 根据 | 按照 | 按
+    - because of | due to = 由于 | 因
+    - in order to = 为了
+    - for <= 为 | 给
+    - to <= 至 | 对
+    - by <= 被
+    - with <= 跟 | 与
+    - and = 和 | 及 | 以及 | 并 | 并且
+    - or = 或 | 或者 | 还是
+    - but = 但是 | 但 | 可是 | 不过 | 而 | 却
+    - so = 所以 | 因此
+    - because = 因为
+    - if = 如果 | 要是 | 如 | 若
+    - whether = 是否
+    - whether there is <= 有没有
+    - whether it is <= 是不是
+    - whether one can <= 能不能 | 可不可以
+    - although | though = 虽然
+    - when => 当
+    - while => 当
+    - then = 然后 | 就 | 那么
+    - otherwise = 否则 | 不然
+    - even = 甚至
+    - as long as = 只要
+    - that => 那
+    - what = 什么
+    - which = 哪个 | 哪
+    - who | whom = 谁
+    - whose = 谁的
+    - where = 哪里
+    - when <= 什么时候 | 何时
+    - why = 为什么
+    - how = 怎么 | 如何 | 怎样
+    - how many | how much = 多少 | 几
+    - how long = 多久 | 多长时间
+    - very = 很 | 非常
+    - too = 太
+    - also = 也
+    - still = 还 | 仍 | 仍然
+    - already = 已经 | 已
+    - yet => 还
+    - just = 刚 | 刚刚
+    - only = 只 | 仅 | 只有 | 才
+    - again = 再 | 又
+    - always = 总是 | 一直 | 始终
+    - often = 经常 | 常
+    - ever = 曾经
+    - almost | nearly = 几乎 | 差不多
+    - really = 真的 | 真
+    - quite = 相当
+    - maybe | perhaps = 也许
+    - probably = 大概
+    - approximately <= 约 | 大约
+    - certainly | definitely = 一定 | 肯定
+    - absolutely = 绝对
+    - completely | totally = 完全
+    - especially = 特别 | 尤其
+    - finally = 终于 | 最后
+    - suddenly = 突然
+    - actually <= 其实
+    - directly = 直接
+    - together = 一起 | 一块儿
+    - currently <= 正在 | 当前
+    - away => 离开
+    - back => 回
+    - ago => 以前
+    - else => 其他
+    - more = 更多 | 更
+    - most = 最
+    - less | fewer = 更少
+    - at least = 至少
+    - at most = 最多
+    - all = 所有 | 全部 | 都 | 全
+    - both => 都
+    - every | each = 每 | 每个 | 各
+    - some <= 一些 | 些 | 有些
+    - any <= 任何
+    - many | much | lot of | lots of = 很多 | 许多 | 多
+    - few | several = 几个
+    - a little | bit = 一点 | 一点点
+    - other = 其他 | 别的 | 其它
+    - another = 另一个
+    - such = 这样的
+    - like this = 这样
+    - own = 自己的
+    - oneself <= 自己 | 本人
+    - myself => 我自己
+    - yourself => 你自己
+    - himself => 他自己
+    - herself => 她自己
+    - everything = 一切
+    - anything => 任何东西
+    - anyone | anybody = 任何人
+    - somewhere = 某个地方
+    - everywhere = 到处
+    - here = 这里 | 此处
+    - there = 那里
+    - this <= 这 | 此 | 本 | 该
+    - that <= 那
+    - next = 下一个
+    - last = 最后的
+    - first = 第一 | 首先 | 先
+    - half = 一半 | 半
+    - left = 左 | 左边 | 左侧
+    - right = 右 | 右边 | 右侧
+    - inside <= 里 | 内 | 里面 | 中
+    - outside <= 外 | 外面
+    - on <= 上
+    - below <= 下
+    - front <= 前面 | 前方
+    - beside <= 旁边 | 旁
+    - opposite <= 对面
+    - nearby <= 附近
+    - yes = 是的
+    - percent => %
+    - yuan = 元 | 块 | 块钱
+    - number <= 号
+    - times <= 次 | 遍
+    - (item) <= 个
+    - years old <= 岁
+    - including = 包括
+    - etc. <= 等等
+    - o'clock => 点
+    - a.m => 上午
+    - p.m => 下午
+
+- category: word
+  is_exact: false
+  entries:
+    - <number> <= <number>~mw
+    - <digits>% = <digits>% | 百分之<digits>
+    - <ordinal> = 第<ordinal> | 第<ordinal>~mw
+    - <digits> <= <digits>号
+    - <digits> degrees = <digits>度 | <digits>°(c/)
+    - <number> years old = <number>岁
+    - more than <number> <= <number>多
+    - <hour>:<minute> = <hour>:<minute>
+    - <measure> = <measure>
+    - this <= 这~mw
+    - that <= 那~mw
+    - which <= 哪~mw
+    - how many <= 几~mw
+    - every <= 每~mw
+    - <foods>-free => 不含<foods>
+    - without <object> | with no <object> => 不加<object>
+    - no <object> => 没有<object>
+    - allergic to <object> = 对<object>过敏
+    - not allergic to <object> = 对<object>不过敏
+    - <object> allergy => <object>过敏
+    - except <object> = 除了<object> | 除<object>(以外/外/之外) | 除了<object>(以外/外/之外)
+    - before <object> = <object>之前 | (在/)<object>(前/以前/之前)
+    - after <object> = <object>之后 | (在/)<object>(后/以后/之后)
+    - before ~ing <action> = <action>之前 | (在/)<action>(前/以前/之前)
+    - after ~ing <action> = <action>之后 | (在/)<action>(后/以后/之后)
+    - when ~ing <action> <= <action>(时/的时候)
+    - when <statement> = <statement>的时候 | (当/)<statement>(时/的时候)
+    - in ~def <item> <= <item>(里/里面/内/中)
+    - on ~def <item> <= <item>(上/上面)
+    - for <duration> => <duration>
+    - to <action> => <action>
+    - ~ing <action> => <action>
+    - <verb> <= <verb>(着/了/过)
+
+- category: verb
+  is_exact: false
+  entries:
+    - get = 得到
+    - take = 拿
+    - make = 做
+    - give = 给
+    - put | place = 放
+    - keep = 保持 | 保留
+    - know = 知道
+    - know <= 认识 | 了解
+    - think = 想 | 认为 | 觉得
+    - feel = 感觉 | 感到
+    - tell = 告诉
+    - speak => 说
+    - talk about | discuss = 讨论 | 谈
+    - call = 叫
+    - answer | reply = 回答 | 回复
+    - read = 读 | 阅读
+    - write = 写
+    - hear = 听到 | 听见
+    - see <= 看到 | 看见 | 见
+    - listen = 听
+    - look => 看
+    - meet = 见到 | 遇到 | 遇见
+    - play = 玩
+    - send = 发送 | 发 | 寄
+    - deliver = 送 | 配送
+    - leave => 离开
+    - stay = 待 | 停留
+    - live = 住 | 生活 | 居住
+    - become = 成为 | 变成 | 变
+    - seem = 好像 | 似乎
+    - mean = 意思是
+    - hope = 希望
+    - wish = 祝
+    - decide = 决定
+    - prefer = 更喜欢
+    - enjoy = 享受
+    - happen = 发生
+    - allow | permit = 允许
+    - provide | offer | serve = 提供
+    - include = 包含
+    - contain = 含有 | 含
+    - support = 支持
+    - accept = 接受
+    - refuse | reject | decline = 拒绝
+    - add = 加 | 添加
+    - cook = 煮
+    - fry = 炸
+    - cut = 切
+    - mix = 混合
+    - share = 分享
+    - pay = 支付 | 付
+    - pay for => 付
+    - cost = 花费
+    - spend = 花
+    - save = 保存
+    - charge = 收费
+    - owe = 欠
+    - lend = 借给
+    - return = 归还 | 返回
+    - pick up = 取
+    - hold = 拿着
+    - catch = 抓住
+    - throw | throw away = 扔
+    - drop = 掉
+    - break = 弄坏 | 打破
+    - hit = 打
+    - kill = 杀死
+    - hurt = 伤害
+    - bite = 咬
+    - push = 推
+    - pull = 拉
+    - press = 按
+    - tap | click = 点击
+    - swipe = 刷
+    - move = 移动
+    - lock = 锁
+    - build = 建造
+    - grow = 生长
+    - win = 赢
+    - fail = 失败
+    - succeed = 成功
+    - pass = 通过 | 经过
+    - reach => 到达
+    - join | attend = 参加 | 加入
+    - prepare = 准备
+    - finish | complete = 完成
+    - stop = 停止
+    - start | begin = 开始
+    - suspend | pause = 暂停
+    - solve = 解决
+    - handle = 办理 | 处理
+    - apply for = 申请
+    - verify = 验证 | 核验
+    - submit = 提交
+    - delete = 删除
+    - edit | modify = 修改 | 编辑
+    - view = 查看
+    - search | search for = 搜索 | 查询 | 查找
+    - log in | sign in = 登录
+    - log out = 退出
+    - link = 绑定
+    - set = 设置
+    - update = 更新
+    - upload = 上传
+    - install = 安装
+    - copy = 复制
+    - claim = 领取
+    - obtain <= 获取 | 获得
+    - protect = 保护
+    - take care of | look after = 照顾 | 保管 | 爱护
+    - watch out for | beware of = 当心 | 小心 | 谨防
+    - pay attention to = 注意
+    - obey = 遵守
+    - climb = 爬 | 攀爬 | 攀登
+    - lean on = 倚靠
+    - feed = 喂 | 投喂
+    - step on = 踩 | 踩踏 | 践踏
+    - approach = 靠近
+    - pass through <= 通行
+    - enter <= 进 | 进入
+    - exit <= 出
+    - ride = 骑
+    - fly = 飞
+    - drive => 开
+    - stand = 站
+    - fall = 摔倒 | 跌落
+    - die = 死
+    - smile = 微笑
+    - draw = 画
+    - sing => 唱
+    - introduce = 介绍
+    - suggest = 建议
+    - promise = 答应
+    - expect = 期待
+    - notice = 注意到
+    - mind = 介意
+    - marry => 结婚
+    - thank = 感谢
+    - welcome = 欢迎
+    - bother | disturb = 打扰
+    - cause = 导致 | 引起
+    - prevent = 防止
+    - require = 要求
+    - limit = 限制 | 限
+    - exceed = 超过
+    - guarantee = 保证
+    - look like = 看起来像
+    - belong to = 属于
+    - depend on = 取决于
+    - give up = 放弃
+    - put on = 穿上
+    - take off = 脱下
+    - find out = 查明
+    - wait for => 等
+    - consult <= 咨询
+    - collect <= 收 | 收取
+    - go to <= 去 | 到 | 前往
+
+- category: action
+  is_exact: false
+  cost: 1.6
+  entries:
+    - <verb> = <verb>
+    - <verb> <word> = <verb><word>
+    - <verb> <name> = <verb><name>
+    - <verb> <language> = <verb><language>
+    - <verb> <person> <item> => <verb><person><item>
+    - <verb> <object> <= 把<object><verb>
+    - <verb> <object> <= <verb>(着/到/好/完)<object>
+    - <verb> to <action> => <verb><action>
+    - <verb> ~obj <person> to <action> = <verb><person><action>
+    - <action> for <duration> = <action><duration>
+    - <action> with <item> = 用<item><action>
+    - <action> from <object> = 从<object><action>
+    - <action> for <item> => 为<item><action>
+    - <action> to ~obj <person> = 对<person><action> | 向<person><action>
+    - <action> without <object> => <action>，不加<object>
+    - <action> without ~ing <action2> => <action>，不<action2>
+    - <action> <quality> => <action>得<quality>
+    - <reporting_verb> that <statement> | <reporting_verb> <statement> = <reporting_verb><statement>
+    - <reporting_verb> <clause_question> = <reporting_verb><clause_question>
+    - tell ~obj <person> about <object> => 告诉<person><object>的事
+    - ask ~obj <person> <clause_question> = 问<person><clause_question>
+    - tell ~obj <person> <clause_question> = 告诉<person><clause_question>
+    - want ~obj <person> to <action> = 想让<person><action> | 要<person><action>
+    - ask ~obj <person> to <action> = 请<person><action> | 叫<person><action>
+    - make ~obj <person> <quality> = 让<person><quality>
+    - try to <action> = 试着<action> | 尽量<action>
+    - stop ~ing <action> = 停止<action>
+    - finish ~ing <action> => <action>完
+    - <verb> <duration> <= <verb>了<duration>
+    - <action> early = 早点<action>
+    - <action> well => <action>得很好
+    - <action> <times> = <action><times>
+    - <action> <quality> <= <action>得<quality>
+    - (feel/look/seem/get/become) <quality> => <quality>
+    - be <adjective> => <adjective>
+
+- category: predicate
+  is_exact: false
+  cost: 1.6
+  entries:
+    - be <name> = 是<name>
+    - be ~en <verb> = 被<verb>了 | 被<verb>
+    - was ~en <verb> => 被<verb>了
+    - was ~en <verb> by <object> = 被<object><verb>了
+    - be not ~en <verb> | was not ~en <verb> => 没有被<verb>
+    - was ~ing <action> => 在<action>
+    - was not <quality> => 不是<quality>
+    - have been ~ing <action> => 一直在<action>
+    - would <action> => 会<action>
+    - could <action> => 能<action>
+    - used to <action> = 以前<action>
+    - have ~en <action> before <= <action>过
+    - be <quality> to <action> => <action><quality>
+    - be <quality> for <object> = 对<object>来说<quality>
+    - be too <adjective> to <action> => 太<adjective>了，不能<action>
+    - would rather <action> than <action2> => 宁愿<action>也不<action2>
+    - would rather <action> = 宁愿<action>
+    - be not <quality> <= 并不<quality>
+    - never ~ed <action> | have never ~en <action> => 从来没有<action>
+    - did not <action> <= 没能<action>
+    - be not <word> <= 不是<word>
+    - be under <digits> years old <= 未满<digits>(周岁/岁)
+    - be at least <digits> years old <= (年/)满<digits>(周岁/岁)
+    - seem to <action> | seem to be <action> = 好像<action>
+    - be about to <action> = 即将<action> | 快要<action>
+    - be ~ing <action> <= (正在/)<action>中
+    - be <predicate> <= 是<predicate>的
+
+- category: reporting_verb
+  is_exact: false
+  entries:
+    - say = 说
+    - think = 认为 | 觉得 | 以为
+    - know = 知道
+    - believe = 相信
+    - hope = 希望
+    - hear = 听说
+    - feel = 感觉
+    - remember = 记得
+    - forget = 忘了
+    - understand = 明白
+    - wonder = 想知道
+    - find = 发现
+    - guess = 猜
+    - realize = 意识到
+    - confirm = 确认
+    - make sure = 确保
+
+- category: clause_question
+  is_exact: false
+  entries:
+    - where <subject> ~s be = <subject>在哪里
+    - where <subject> ~s <predicate> = <subject>在哪里<predicate>
+    - what <subject> ~s be = <subject>是什么
+    - what <subject> ~s <verb> | what <subject> ~ed <verb> = <subject><verb>什么
+    - what to <verb> = 该<verb>什么
+    - who <subject> ~s be = <subject>是谁
+    - why <subject> ~s <predicate> = <subject>为什么<predicate>
+    - when <subject> ~s <predicate> = <subject>什么时候<predicate>
+    - how to <action> = 怎么<action>
+    - where to <action> = 在哪里<action>
+    - how much <subject> ~s be = <subject>多少钱
+    - whether <subject> ~s <predicate> | if <subject> <predicate> = <subject>是否<predicate>
+
+- category: sentence
+  is_exact: false
+  cost: 1.6
+  entries:
+    - it is <quality> to <action> => <action><quality>
+    - it is time to <action> = 该<action>了
+    - <action> ~s be <quality> <= <action><quality>
+    - ~ing <action> is <quality> => <action><quality>
+    - it is not that <statement> = 不是说<statement> | 并不是<statement>
+    - <statement> when <statement2> | when <statement2>, <statement> => <statement2>的时候，<statement>
+    - <statement> before <statement2> => 在<statement2>之前，<statement>
+    - <statement> after <statement2> => <statement2>之后，<statement>
+    - although <statement>, <statement2> = 虽然<statement>，但是<statement2>
+    - for <object>, <statement> <= 为了<object>，<statement>
+    - nothing with <foods> => 不要含<foods>的
+    - did you <verb> <item>? <= <item>(你/)<verb>了吗
+    - is it <adjective> to <action>? => <action><adjective>吗？
+    - why did <subject> not <action>? | why did not <subject> <action> = <subject>为什么没<action>？
+    - do not <subject> <action>? | do <subject> not <action> => <subject>不<action>吗？
+    - did not <subject> <action>? => <subject>没有<action>吗？
+    - cannot <subject> <action>? => <subject>不能<action>吗？
+    - is not <subject> <adjective>? => <subject>不<adjective>吗？
+    - is not there <item>? => 没有<item>吗？
+    - is <subject> <quality>? | was <subject> <quality> => <subject><quality>吗？
+    - is <subject> <thing>? => <subject><thing>吗？
+    - who ~s <predicate>? = 谁<predicate>？
+    - how many ~pl <noun> <predicate>? = 有多少<noun><predicate>？
+    - how many ~pl <noun> are there? = 有多少<noun>？ | 有几~mw<noun>
+    - which ~bare <noun> ~s <predicate>? = 哪个<noun><predicate>？ | 哪~mw<noun><predicate>
+    - which ~bare <noun> ~s do <person> <verb>? = <person><verb>哪个<noun>？ | <person><verb>哪~mw<noun>
+    - how long ~s do <subject> <action>? | how long will <subject> <action> = <subject><action>多久？
+    - how long ~s have <subject> been ~ing <action>? | how long have <subject> ~en <action> = <subject><action>多久了？
+    - how often ~s do <subject> <action>? = <subject>多久<action>一次？
+    - how <adjective> ~s be <subject>? = <subject>有多<adjective>？ | <subject>多<adjective>
+    - how did <subject> <action>? = <subject>是怎么<action>的？ | <subject>怎么<action>的
+    - how ~s do <subject> <action>? = <subject>怎么<action>？
+    - what ~s be <item>? => <item>是什么？
+    - whose ~bare <noun> is this? = 这是谁的<noun>？
+    - what <adjective> <noun> => 多么<adjective>的<noun>啊
+    - how <adjective> => 真<adjective>啊
+    - would <subject> <action>? => <subject>会<action>吗？
+    - where ~s be <subject> ~ing <action>? => <subject>在哪里<action>？
+
+- category: item
+  is_exact: false
+  cost: 2.5
+  entries:
+    - ~def <noun> that <person> ~s <verb> | <noun> (that/) <person> (~ed/) <verb> = <person><verb>的<noun>
+    - what <person> ~s <verb> | what <person> ~ed <verb> = <person><verb>的
+    - <item> from <place> => 来自<place>的<item>
+    - <noun> for <object> => 给<object>的<noun>
+    - <noun> with <item> => 带<item>的<noun>
+    - <noun> about <object> = 关于<object>的<noun>
+    - <noun> for <day> => <day>的<noun>
+    - <noun> for <time> => <time>的<noun>
+    - something to <verb> | anything to <verb> => <verb>的东西
+    - <noun> to <verb> => 要<verb>的<noun>
+    - no <noun> => 没有<noun>
+
+- category: food
+  is_exact: false
+  cost: 2
+  entries:
+    - <thing> => <thing>
+
+- category: allergen
+  is_exact: false
+  cost: 2
+  entries:
+    - <item> = <item>
+
+- category: location
+  is_exact: false
+  entries:
+    - in it | in this | in there => 在里面
+
+- category: subject
+  is_exact: false
+  entries:
+    - do <subject> => <subject>
+
+- category: word
+  is_exact: false
+  entries:
+    - altogether = 一共 | 总共
+    - non => 非
+    - non <foods> => 不含<foods>
+    - unsweetened => 不加糖
+    - non- <= 非
+    - not bad <= 不错
+    - soon <= 不久
+    - not only = 不仅 | 不但
+    - no matter = 不管 | 无论
+    - quite a few <= 不少
+    - have to <= 不得不
+    - better to <= 不如
+    - sorry for the inconvenience <= 给你带来不便敬谅解 | 给你带来(的/)不便(，/)(敬/)谅解
+    - thank you for your understanding <= 敬谅解
+    - thank you for your cooperation <= 谢谢合作 | 谢谢配合
+    - please <= 敬
+    - ahead <= 前方
+    - within <= 以内 | 之内
+    - outside <= 以外
+    - for <= 为了
+    - temporarily closed <= 暂停营业 | 暂停开放
+    - out of service <= 暂停服务 | 暂停使用
+    - payment method <= 支付方式 | 付款方式
+    - deep water <= 水深
+    - the yellow line <= 黄线
+    - do not want to <= 不想
+    - did not expect <= 没想到
+    - just => 只是
+    - ago => 前
+
+- category: thing
+  is_exact: false
+  entries:
+    - a thing = 东西 | 事情 | 事
+    - a way | method = 方法 | 办法 | 方式
+    - a reason = 原因 | 理由
+    - an idea = 主意 | 想法
+    - a plan = 计划
+    - a mistake | error = 错误
+    - a chance | opportunity = 机会
+    - a result = 结果
+    - information = 信息 | 资料
+    - news = 新闻
+    - a story = 故事
+    - a word = 词 | 单词
+    - a sentence = 句子
+    - a language = 语言
+    - meaning = 意思
+    - a number = 号码 | 数字
+    - a kind | type = 种类 | 类型
+    - a part = 部分
+    - a side = 边 | 侧
+    - a direction = 方向
+    - a line = 线
+    - a route = 路线 | 线路
+    - an area = 区域 | 区
+    - a floor = 层 | 楼层
+    - a building = 楼 | 大楼 | 建筑
+    - a street = 街 | 街道
+    - a village = 村 | 村子
+    - the world = 世界
+    - home = 家
+    - a family = 家庭
+    - life = 生活 | 生命
+    - work => 工作
+    - business = 生意 | 业务
+    - a meeting = 会议
+    - a class | lesson = 课
+    - homework = 作业
+    - an exam | test = 考试
+    - a holiday | vacation = 假期
+    - a birthday = 生日
+    - a party = 聚会
+    - a festival = 节日
+    - history = 历史
+    - culture = 文化
+    - health = 健康
+    - the body = 身体
+    - a dream = 梦
+    - love => 爱
+    - a day = 天 | 日
+    - a night = 夜晚
+    - morning = 早上
+    - afternoon = 下午
+    - evening = 晚上
+    - a week = 星期 | 周
+    - a month = 月
+    - a year = 年
+    - an hour = 小时
+    - a minute = 分钟
+    - a date = 日期
+    - spring = 春天
+    - summer = 夏天
+    - autumn | fall = 秋天
+    - winter = 冬天
+    - the sun = 太阳
+    - the moon = 月亮
+    - the sky = 天空
+    - the sea | ocean = 海 | 大海
+    - air = 空气
+    - wind = 风
+    - rain = 雨
+    - snow = 雪
+    - fire = 火
+    - smoke => 烟
+    - electricity | power = 电
+    - grass = 草 | 草坪
+    - the ground = 地面 | 地
+    - a wall = 墙
+    - a sound | voice | noise = 声音
+    - a smell = 气味
+    - temperature = 温度
+    - weight = 重量
+    - height = 身高 | 高度
+    - age = 年龄
+    - an amount = 金额
+    - a balance = 余额
+    - a quantity = 数量
+    - a total = 合计 | 总计 | 总额
+    - a payment = 付款
+    - a transaction = 交易
+    - a merchant = 商家 | 商户
+    - a product = 商品 | 产品
+    - an item <= 物品
+    - belongings = 随身物品
+    - valuables = 贵重物品
+    - a member = 会员
+    - a coupon = 优惠券
+    - a user = 用户
+    - an app = 应用
+    - a website = 网站
+    - a system = 系统
+    - a record = 记录
+    - details = 详情
+    - a notice = 通知 | 公告 | 须知
+    - a reminder <= 提示 | 温馨提示
+    - a rule = 规定 | 规则
+    - safety = 安全
+    - danger = 危险
+    - an emergency = 紧急情况
+    - a risk = 风险
+    - construction = 施工
+    - maintenance = 维修 | 维护
+    - equipment = 设备
+    - a vehicle = 车辆
+    - a pedestrian = 行人
+    - personnel <= 人员
+    - a passage <= 通道
+    - business hours | opening hours = 营业时间 | 开放时间
+    - a trace | traces = 微量
+    - a reaction = 反应
+    - a symptom = 症状
+    - a side effect = 副作用
+    - a dose = 剂量
+    - a meal = 餐 | 饭
+    - a recipe = 食谱
+    - a batter = 面糊
+    - people = 人 | 人们
+    - a friend => 朋友
+    - a team = 团队
+    - a group = 团体
+    - the government = 政府
+    - the truth = 真相
+    - a secret = 秘密
+    - an answer = 答案
+    - advice = 建议
+
+- category: adjective
+  is_exact: false
+  entries:
+    - old <= 老
+    - different = 不同 | 不一样
+    - same => 一样
+    - special = 特别 | 特殊
+    - possible => 可能
+    - impossible = 不可能
+    - necessary = 必要
+    - true => 真
+    - sure | certain = 确定
+    - strong = 强
+    - weak = 弱
+    - rich = 富有
+    - poor = 穷
+    - empty = 空
+    - main = 主要
+    - public = 公共
+    - private = 私人
+    - local = 当地 | 本地
+    - foreign = 外国
+    - international = 国际
+    - domestic = 国内
+    - temporary = 临时
+    - valid = 有效
+    - invalid = 无效
+    - successful => 成功
+    - extra = 额外
+    - separate = 单独
+    - whole | entire = 整个
+    - favorite | favourite = 最喜欢
+    - funny = 好笑
+    - stupid = 笨
+    - lazy = 懒
+    - lonely = 孤独
+    - proud = 骄傲
+    - surprised = 惊讶
+    - excited = 兴奋
+    - careful => 小心
+    - honest = 诚实
+    - perfect = 完美
+    - terrible | awful = 可怕
+    - slippery = 滑
+    - fat = 胖
+    - mild = 清淡
+    - frozen = 冷冻
+    - toxic | poisonous = 有毒
+    - flammable = 易燃
+    - <color> = <color>
+
+- category: noun
+  is_exact: false
+  cost: 1.5
+  entries:
+    - a <adjective> ~bare <noun> = <adjective>的<noun> | <adjective><noun>
+    - a very <adjective> ~bare <noun> = 很<adjective>的<noun> | 非常<adjective>的<noun>
+    - the ~est <adjective> ~bare <noun> | most <adjective> <noun> = 最<adjective>的<noun>
+    - a ~er <adjective> ~bare <noun> = 更<adjective>的<noun>
+    - a <language> ~bare <noun> = <language><noun>
+    - the <body> = <body>
+    - <ailment> = <ailment>
+    - <method> = <method>
+    - a <kin> = <kin>
+
+- category: noun
+  is_exact: false
+  cost: 2.5
+  entries:
+    - ~sg <thing> ~bare <noun> = <thing><noun>
+    - ~sg <place> ~bare <noun> = <place><noun>
+    - ~sg <food> ~bare <noun> = <food><noun>
+    - ~sg <vehicle> ~bare <noun> = <vehicle><noun>
+    - <name> ~bare <place> <= <name><place>
+
+- category: item
+  is_exact: false
+  cost: 1.5
+  entries:
+    - <name> = <name>
+    - <language> = <language>
+    - ~def <noun> of <item> = <item>的<noun>
+    - <item>'s <noun> => <item>的<noun>
+    - <name>'s ~bare <noun> = <name>的<noun>
+    - <day>'s ~bare <noun> = <day>的<noun>
+    - <owner> <kin>'s ~bare <noun> => <owner><kin>的<noun>
+    - <noun> that ~s <predicate> | <noun> (who/which) <predicate> = <predicate>的<noun>
+    - all ~pl <noun> = 所有<noun> | 所有的<noun>
+    - every ~sg <noun> | each <noun> = 每个<noun> | 每~mw<noun>
+    - other ~pl <noun> => 其他<noun>
+    - <number> = <number>个 | <number>~mw
+
+- category: location
+  is_exact: false
+  cost: 1.5
+  entries:
+    - in ~def <item> = 在<item>里 | 在<item>(里面/内/中)
+    - on ~def <item> = 在<item>上 | 在<item>上面
+    - under ~def <item> = 在<item>下面 | 在<item>下
+    - at <item> = 在<item>

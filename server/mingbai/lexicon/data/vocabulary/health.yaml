@@ -1,0 +1,161 @@
+# Model-written. Body parts, ailments and medicines.
+# Format: "English wordings = Chinese wordings"; docs/translation.md gives the syntax.
+
+- category: body
+  entries:
+    - head = 头
+    - eye = 眼睛
+    - ear = 耳朵
+    - nose = 鼻子
+    - mouth = 嘴 | 嘴巴
+    - lips | lip = 嘴唇
+    - tongue = 舌头
+    - tooth = 牙 | 牙齿
+    - throat = 喉咙 | 嗓子
+    - face = 脸
+    - neck = 脖子
+    - shoulder = 肩膀
+    - chest = 胸口 | 胸
+    - heart = 心脏
+    - stomach | belly | tummy = 肚子 | 胃
+    - back = 背 | 后背
+    - lower back = 腰
+    - arm = 胳膊 | 手臂
+    - elbow = 手肘
+    - wrist = 手腕
+    - hand = 手
+    - finger = 手指
+    - leg = 腿
+    - knee = 膝盖
+    - ankle = 脚踝
+    - foot = 脚
+    - toe = 脚趾
+    - skin = 皮肤
+    - hair = 头发
+
+- category: ailment
+  entries:
+    - asthma = 哮喘
+    - diabetes = 糖尿病
+    - epilepsy = 癫痫
+    - high blood pressure | hypertension = 高血压
+    - low blood pressure = 低血压
+    - low blood sugar = 低血糖
+    - heart disease | heart (condition/problem/trouble) = 心脏病
+    - kidney disease = 肾病
+    - celiac disease | coeliac disease = 乳糜泻
+    - hay fever = 花粉症
+    - a food allergy = 食物过敏
+    - allergies = 过敏症 | 过敏
+    - a migraine = 偏头痛
+    - arthritis = 关节炎
+    - an infection = 感染
+    - food poisoning = 食物中毒
+    - altitude sickness = 高原反应
+    - motion sickness | (travel/car) sickness = 晕车
+    - heatstroke | heat stroke = 中暑
+    - insomnia = 失眠
+    - constipation = 便秘
+    - diarrhea | diarrhoea = 腹泻 | 拉肚子
+    - a cold = 感冒
+    - the flu | influenza = 流感
+    - a fever = 发烧
+    - a cough = 咳嗽
+    - a headache = 头疼 | 头痛
+    - a toothache = 牙疼 | 牙痛
+    - a stomachache | stomach ache | stomach pain = 肚子疼 | 胃疼 | 胃痛
+    - a sore throat = 嗓子疼 | 喉咙痛
+    - a rash = 皮疹 | 疹子
+    - hives = 荨麻疹
+    - nausea = 恶心
+    - pain = 疼痛
+    - sunburn = 晒伤
+    - mosquito bites | insect bites = 蚊虫叮咬
+    - indigestion = 消化不良
+
+- category: symptom
+  entries:
+    - have a fever | have a temperature = 发烧 | 发热
+    - have a high fever = 发高烧
+    - have a cold | catch a cold = 感冒
+    - have a cough | cough = 咳嗽
+    - have a headache = 头疼 | 头痛
+    - have a toothache = 牙疼 | 牙痛
+    - have a stomachache | have (stomach ache/stomach pain/upset stomach) = 肚子疼 | 肚子痛 | 胃疼 | 胃痛 | 腹痛
+    - have a sore throat = 嗓子疼 | 喉咙痛 | 喉咙疼
+    - have chest pain = 胸口疼 | 胸痛 | 胸口痛
+    - have back pain | have backache = 背疼 | 腰疼
+    - have diarrhea | have diarrhoea = 拉肚子 | 腹泻
+    - have a runny nose = 流鼻涕
+    - have a stuffy nose | have blocked nose = 鼻塞
+    - have a rash = 起疹子 | 起皮疹
+    - have chills = 发冷
+    - have trouble breathing | have difficulty breathing = 呼吸困难
+    - feel dizzy = 头晕
+    - feel nauseous | feel (sick/nauseated) = 恶心 | 想吐
+    - feel itchy | itch = 痒 | 发痒
+    - feel weak = 没力气 | 乏力
+    - get carsick | get car sick = 晕车
+    - get seasick = 晕船
+    - vomit | throw up = 呕吐 | 吐
+    - bleed = 流血 | 出血
+
+- category: medicine
+  entries:
+    - medicine | medication | drugs = 药 | 药物 | 药品
+    - painkillers | painkiller | pain (medicine/reliever/relief) = 止痛药 | 止疼药
+    - antibiotics | antibiotic = 抗生素
+    - anti-inflammatories = 消炎药
+    - antihistamines | antihistamine | allergy medicine = 抗过敏药 | 抗组胺药 | 过敏药
+    - cold medicine = 感冒药
+    - cough medicine | cough syrup = 止咳药
+    - fever medicine = 退烧药
+    - diarrhea medicine = 止泻药
+    - stomach medicine = 胃药
+    - motion sickness pills = 晕车药
+    - sleeping pills = 安眠药
+    - birth control pills = 避孕药
+    - blood thinners = 抗凝药
+    - eye drops = 眼药水
+    - ointment = 药膏
+    - penicillin = 青霉素
+    - amoxicillin = 阿莫西林
+    - cephalosporins | cephalosporin = 头孢
+    - sulfa drugs | sulfa | sulfonamides = 磺胺类药物 | 磺胺
+    - aspirin = 阿司匹林
+    - ibuprofen = 布洛芬
+    - acetaminophen | paracetamol | Tylenol = 对乙酰氨基酚 | 扑热息痛
+    - codeine = 可待因
+    - morphine = 吗啡
+    - insulin = 胰岛素
+    - epinephrine | adrenaline = 肾上腺素
+    - an EpiPen | epi pen | (epinephrine/adrenaline) (pen/injector/auto injector) = 肾上腺素笔 | 肾上腺素自动注射器
+    - an inhaler = 吸入器
+    - anesthetic | anesthesia | anaesthetic = 麻醉药 | 麻药
+    - iodine = 碘
+    - vitamins | vitamin = 维生素
+    - Chinese medicine | herbal medicine = 中药
+    - a bandage = 绷带
+    - Band-Aids | band aid | plasters = 创可贴
+    - disinfectant | antiseptic = 消毒液
+    - oxygen = 氧气
+    - this medicine | this (medication/drug) = 这个药 | 这种药 | 这药
+
+- category: allergen
+  entries:
+    - <foods> = <foods>
+    - <medicine> = <medicine>
+    - pollen = 花粉
+    - dust = 灰尘
+    - dust mites = 尘螨
+    - latex = 乳胶
+    - mold | mould = 霉菌
+    - bee stings | bees = 蜂毒
+    - cats = 猫 | 猫毛
+    - dogs = 狗 | 狗毛
+    - smoke = 烟味
+    - perfume = 香水
+    - this | it = 这个
+    - that = 那个
+    - <allergen> ~and <allergen2> | <allergen>, and <allergen2> = <allergen>和<allergen2>
+    - <allergen> or <allergen2> = <allergen>或<allergen2>

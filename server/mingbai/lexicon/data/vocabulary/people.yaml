@@ -1,0 +1,116 @@
+# Model-written. Relatives, occupations, nationalities and languages.
+# Format: "English wordings = Chinese wordings"; docs/translation.md gives the syntax.
+
+- category: kin
+  entries:
+    - child | kid = 孩子 | 小孩
+    - children | kids => 孩子们
+    - son = 儿子
+    - daughter = 女儿
+    - baby = 宝宝 | 婴儿
+    - wife = 妻子 | 太太 | 老婆
+    - husband = 丈夫 | 老公
+    - partner = 伴侣 | 爱人
+    - mother | mom | mum = 妈妈 | 母亲 | 妈
+    - father | dad = 爸爸 | 父亲 | 爸
+    - parents = 父母 | 爸妈
+    - brother = 兄弟
+    - sister = 姐妹
+    - older brother | (big/elder) brother = 哥哥
+    - younger brother | little brother = 弟弟
+    - older sister | (big/elder) sister = 姐姐
+    - younger sister | little sister = 妹妹
+    - grandmother | grandma = 奶奶 | 祖母 | 外婆
+    - grandfather | grandpa = 爷爷 | 祖父 | 外公
+    - grandson = 孙子
+    - granddaughter = 孙女
+    - uncle = 叔叔 | 舅舅
+    - aunt = 阿姨 | 姑姑
+    - family = 家人
+    - friend = 朋友
+    - boyfriend = 男朋友
+    - girlfriend = 女朋友
+    - colleague | coworker = 同事
+    - companion | travel companion = 同伴
+    - classmate = 同学
+    - neighbor | neighbour = 邻居
+
+- category: role
+  entries:
+    - a doctor = 医生 | 大夫
+    - an English-speaking doctor | doctor who speaks English = 会说英语的医生
+    - a nurse = 护士
+    - a dentist = 牙医
+    - a pharmacist = 药剂师 | 药师
+    - the police | police officer | policeman = 警察
+    - a security guard = 保安
+    - a driver = 司机
+    - a waiter | waitress | server = 服务员
+    - the chef | cook = 厨师
+    - the manager = 经理
+    - the owner | boss = 老板
+    - a staff member | staff = 工作人员
+    - the conductor = 列车员 | 乘务员
+    - a guide | tour guide = 导游
+    - an English-speaking guide = 英语导游
+    - an interpreter | translator = 翻译
+    - a lawyer = 律师
+    - a teacher = 老师 | 教师
+    - a student = 学生
+    - an engineer = 工程师
+    - a tourist = 游客
+    - a foreigner = 外国人
+    - a passenger = 乘客 | 旅客
+    - a customer = 顾客
+    - a guest = 客人
+    - a thief | pickpocket = 小偷
+    - an adult = 成人 | 大人
+    - a man = 男人
+    - a woman = 女人
+    - a boy = 男孩
+    - a girl = 女孩
+    - a person = 人
+    - a friend = 朋友
+    - a child = 孩子 | 小孩 | 儿童
+
+- category: nationality
+  entries:
+    - Chinese = 中国人
+    - American = 美国人
+    - British | English = 英国人
+    - Canadian = 加拿大人
+    - Australian = 澳大利亚人
+    - French = 法国人
+    - German = 德国人
+    - Italian = 意大利人
+    - Spanish = 西班牙人
+    - Russian = 俄罗斯人
+    - Japanese = 日本人
+    - Korean = 韩国人
+    - Indian = 印度人
+    - Irish = 爱尔兰人
+    - Dutch = 荷兰人
+    - Muslim = 穆斯林
+    - Jewish = 犹太人
+    - Buddhist = 佛教徒
+    - Hindu = 印度教徒
+    - Christian = 基督徒
+    - vegetarian = 素食者
+    - vegan = 纯素食者
+    - a local = 本地人 | 当地人
+
+- category: language
+  entries:
+    - English = 英语 | 英文
+    - Chinese = 中文 | 汉语
+    - Mandarin = 普通话
+    - Cantonese = 粤语 | 广东话
+    - French = 法语 | 法文
+    - German = 德语 | 德文
+    - Spanish = 西班牙语
+    - Italian = 意大利语
+    - Russian = 俄语
+    - Japanese = 日语 | 日文
+    - Korean = 韩语
+    - Arabic = 阿拉伯语
+    - Portuguese = 葡萄牙语

@@ -1,0 +1,145 @@
+"""A chart parser that finds the cheapest phrase of each category over each span of a sentence.
+
+Token `i` spans positions `2i` to `2i + 2`. An inflected word also reads as a marker and then
+its base ("went" as "~ed go"), with the odd position between them, so that the pattern
+"~ed <action>" matches the past tense of every action.
+"""
+
+import heapq
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from dataclasses import dataclass, field
+
+from mingbai.translation.grammar import Grammar, TrieNode
+from mingbai.translation.inflection import find_base_forms
+from mingbai.translation.tokens import Token
+
+POSITIONS_PER_TOKEN = 2
+# Bounds the work on a long text with no sentence punctuation.
+MAX_PHRASE_TOKENS = 40
+BASE_FORM_COST = 0.05
+MEASURE_WORD_MARKER = "~mw"
+MEASURE_WORDS = frozenset("个张只件条本位间辆把台部家支根颗座趟道块头首封棵场名幅顶副枚班节")
+
+
+@dataclass(frozen=True, slots=True)
+class Phrase:
+    """A span and its translation: `template` with its slots filled by `children`."""
+
+    category: str
+    start: int
+    end: int
+    template: str
+    cost: float = 1
+    children: Mapping[str, "Phrase"] = field(default_factory=dict)
+
+
+@dataclass(frozen=True, slots=True)
+class _Edge:
+    symbol: str
+    end: int
+    cost: float = 0
+
+
+def create_leaf(
+    category: str, start_index: int, end_index: int, text: str, cost: float = 1
+) -> Phrase:
+    """Return a phrase over the tokens from `start_index` up to `end_index`."""
+    start, end = start_index * POSITIONS_PER_TOKEN, end_index * POSITIONS_PER_TOKEN
+    return Phrase(category, start, end, text, cost)
+
+
+class Chart:
+    """Every phrase of `tokens`, built from `grammar` and the `leaves` that it does not list.
+
+    `boundary_costs` penalizes a phrase that starts at one of its positions.
+    """
+
+    def __init__(
+        self,
+        grammar: Grammar,
+        tokens: Sequence[Token],
+        leaves: Iterable[Phrase],
+        *,
+        is_exact: bool,
+        boundary_costs: Mapping[int, float] | None = None,
+    ) -> None:
+        self.tokens = tokens
+        self.end = len(tokens) * POSITIONS_PER_TOKEN
+        self._root = grammar.root
+        self._is_exact = is_exact
+        self._boundary_costs = boundary_costs or {}
+        self._edges = _create_edges(grammar, tokens)
+        self._phrases: list[dict[str, list[Phrase]]] = [{} for _ in range(self.end + 1)]
+        leaves_by_start = defaultdict(list)
+        for leaf in leaves:
+            leaves_by_start[leaf.start].append(leaf)
+        for start in reversed(range(self.end)):
+            self._parse_from(start, leaves_by_start[start])
+
+    def get_phrases(self, start: int) -> list[Phrase]:
+        return [phrase for phrases in self._phrases[start].values() for phrase in phrases]
+
+    def _parse_from(self, start: int, leaves: list[Phrase]) -> None:
+        """Add the phrases at `start`, cheapest first. Those at later positions are complete."""
+        candidates = [*leaves, *self._extend_match(self._root, start, start, (), 0)]
+        agenda = [(phrase.cost, order, phrase) for order, phrase in enumerate(candidates)]
+        heapq.heapify(agenda)
+        order = len(agenda)
+        completed = set()
+        while agenda:
+            phrase = heapq.heappop(agenda)[-1]
+            if (phrase.category, phrase.end) in completed:
+                continue
+            completed.add((phrase.category, phrase.end))
+            self._phrases[start].setdefault(phrase.category, []).append(phrase)
+            if node := self._root.by_category.get(phrase.category):
+                for parent in self._extend_match(node, start, phrase.end, (phrase,), phrase.cost):
+                    order += 1
+                    heapq.heappush(agenda, (parent.cost, order, parent))
+
+    def _extend_match(
+        self, node: TrieNode, start: int, position: int, children: tuple[Phrase, ...], cost: float
+    ) -> Iterator[Phrase]:
+        """Yield a phrase for each rule at or below `node` that matches from `position` on."""
+        if position - start > MAX_PHRASE_TOKENS * POSITIONS_PER_TOKEN:
+            return
+        for rule in node.rules:
+            if rule.is_exact or not self._is_exact:
+                yield Phrase(
+                    rule.category,
+                    start,
+                    position,
+                    rule.template,
+                    cost + rule.cost + self._boundary_costs.get(start, 0),
+                    dict(zip(rule.slots, children, strict=True)),
+                )
+        for edge in self._edges[position]:
+            if child := node.by_symbol.get(edge.symbol):
+                yield from self._extend_match(child, start, edge.end, children, cost + edge.cost)
+        for category, phrases in self._phrases[position].items():
+            if child := node.by_category.get(category):
+                for phrase in phrases:
+                    yield from self._extend_match(
+                        child, start, phrase.end, (*children, phrase), cost + phrase.cost
+                    )
+
+
+def _create_edges(grammar: Grammar, tokens: Sequence[Token]) -> list[list[_Edge]]:
+    """Return the symbols that can be read at each position."""
+    edges: list[list[_Edge]] = []
+    for index, token in enumerate(tokens):
+        middle, end = index * POSITIONS_PER_TOKEN + 1, (index + 1) * POSITIONS_PER_TOKEN
+        start_edges, middle_edges = [_Edge(token.text, end)], []
+        if token.text in MEASURE_WORDS:
+            start_edges.append(_Edge(MEASURE_WORD_MARKER, end))
+        if token.text == "'s":
+            start_edges.append(_Edge("be", end, BASE_FORM_COST))
+        for base, form in find_base_forms(token.text) if grammar.language == "en" else []:
+            if form in ("s", "pl"):
+                start_edges.append(_Edge(base, end, BASE_FORM_COST))
+            else:
+                start_edges.append(_Edge(f"~{form}", middle, BASE_FORM_COST))
+                middle_edges.append(_Edge(base, end))
+        edges += [start_edges, middle_edges]
+    return [*edges, []]
