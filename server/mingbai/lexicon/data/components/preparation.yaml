@@ -38,7 +38,7 @@
     - 地锅 铁锅 铁锅炖 柴火 | iron pot | ?alcohol ?pork
 - role: method
   entries:
-    - 清炒 素炒 | stir-fried | ?meat ?shellfish ?soy ?gluten
+    - 清炒 素炒 | stir-fried | ?meat ?soy ?gluten
     - 炖 煨 慢炖 熬 焗炖 | stewed | ?soy ?gluten ?alcohol ?meat
     - 清炖 | stewed _ in clear broth | ?alcohol
     - 烩 | braised | ?soy ?gluten ?meat
