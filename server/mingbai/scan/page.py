@@ -60,13 +60,15 @@ class Page:
     height: float
     # Maps page pixels to fractions of the upload; None if the page is the upload, unrotated.
     upload_matrix: AffineMatrix | None = None
+    # The estimated share of the image's text that was read correctly, unreadable lines included.
+    legible_share: float = 1.0
 
     @property
     def confidence(self) -> float:
-        """The mean recognition confidence per character, or 0 for a page without text."""
+        """The mean confidence per character, at most `legible_share`. 0 if there is no text."""
         character_count = sum(len(line.text) for line in self.lines)
         total = sum(line.confidence * len(line.text) for line in self.lines)
-        return total / character_count if character_count else 0.0
+        return min(total / character_count, self.legible_share) if character_count else 0.0
 
     def compute_box(self, lines: Iterable[TextLine]) -> Box:
         """Return the rectangle of the upload that encloses `lines`."""

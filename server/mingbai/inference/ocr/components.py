@@ -44,7 +44,7 @@ def _find_components(probabilities: ProbabilityMap, threshold: float) -> list[Co
             continue
         window = np.s_[y : y + height, x : x + width]
         if cv2.mean(probabilities[window], mask[window])[0] >= MIN_REGION_SCORE:
-            components.append(np.asarray(contour))
+            components.append(np.asarray(contour, np.int32))
     return components
 
 

@@ -73,7 +73,7 @@ class CtcDecoder:
         dot leader wins and the character would be dropped with no sign of doubt.
         """
         classes: list[int] = probabilities.argmax(axis=1).tolist()
-        doubtful_steps = np.flatnonzero(han_totals >= MIN_HIDDEN_HAN_PROBABILITY)
+        doubtful_steps = np.flatnonzero(han_totals >= MIN_HIDDEN_HAN_PROBABILITY).tolist()
         for step in sorted(doubtful_steps, key=lambda each: -han_totals[each]):
             nearby = classes[max(step - CHARACTER_RADIUS, 0) : step + CHARACTER_RADIUS + 1]
             if not any(self._alphabet[index].isalnum() for index in nearby):
@@ -81,7 +81,7 @@ class CtcDecoder:
         return classes
 
     def _list_alternatives(self, step: Probabilities, best_index: int) -> list[tuple[str, float]]:
-        indexes = np.flatnonzero(step >= MIN_ALTERNATIVE_PROBABILITY)
+        indexes = np.flatnonzero(step >= MIN_ALTERNATIVE_PROBABILITY).tolist()
         return [
             (self._alphabet[index], float(step[index]))
             for index in indexes

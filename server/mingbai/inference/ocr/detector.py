@@ -35,7 +35,7 @@ class TextDetector:
         height, width = image.shape[:2]
         size = [_round_to_stride(side * scale) for side in (width, height)]
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
-        resized = np.asarray(cv2.resize(image, size, interpolation=interpolation))
+        resized = np.asarray(cv2.resize(image, size, interpolation=interpolation), np.uint8)
         return extract_regions(self._compute_probabilities(resized), width, height)
 
     def _compute_probabilities(self, image: RgbImage) -> ProbabilityMap:

@@ -13,7 +13,6 @@ from mingbai.errors import ApiError
 from mingbai.inference.ocr.sessions import RgbImage
 
 FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_TILE_COUNT = 8
 # JPEG's own limit. Pillow allocates memory per row, which a pixel count alone does not bound.
 MAX_SIDE_LENGTH = 65_535
 # A larger image is reduced to these limits after decoding.
@@ -26,8 +25,6 @@ MIN_LIGHT_CONTENT_LUMINANCE = 200
 
 def decode_tiles(tiles: Sequence[bytes], max_pixel_count: int) -> RgbImage:
     """Return `tiles` stacked from top to bottom, each scaled to the width of the first."""
-    if len(tiles) > MAX_TILE_COUNT:
-        raise ApiError(413, "too_many_tiles", f"image has more than {MAX_TILE_COUNT} tiles.")
     if not tiles or not all(tiles):
         raise ApiError(400, "image_empty", "image is empty.")
     with _convert_decoder_errors():
@@ -49,7 +46,7 @@ def _convert_decoder_errors() -> Iterator[None]:
         raise ApiError(422, "image_corrupt", "image is truncated or corrupt.") from error
 
 
-def _check_size(images: list[Image.Image], max_pixel_count: int) -> None:
+def _check_size(images: Sequence[Image.Image], max_pixel_count: int) -> None:
     if sum(image.width * image.height for image in images) > max_pixel_count:
         raise ApiError(413, "image_too_large", f"image has more than {max_pixel_count} pixels.")
     if any(max(image.size) > MAX_SIDE_LENGTH for image in images):

@@ -3,6 +3,7 @@
 As in regrouping, the code describes rows, and a transposed frame joins columns.
 """
 
+import re
 from collections.abc import Sequence
 
 from mingbai.chinese import has_han
@@ -20,6 +21,8 @@ MAX_HEIGHT_RATIO = 1.5
 # Overlapping pieces can both contain one character, so a correct join can score lower.
 MAX_ROW_SCORE_LOSS = 0.8
 MIN_COLUMN_SCORE_GAIN = 0.5
+
+_NUMBER_PATTERN = re.compile(r"\d{2,}")
 
 
 def join_fragments(
@@ -39,9 +42,16 @@ def join_fragments(
     min_gain = MIN_COLUMN_SCORE_GAIN if frame.is_transposed else -MAX_ROW_SCORE_LOSS
     result = list(readings)
     for chain, joined in zip(chains, reader.read_regions(image, regions), strict=True):
-        if lexicon.score_reading(joined) - sum(map(lexicon.score_reading, chain)) > min_gain:
+        gain = lexicon.score_reading(joined) - sum(map(lexicon.score_reading, chain))
+        if gain > min_gain and _keeps_numbers(chain, joined):
             result = [reading for reading in result if reading not in chain] + [joined]
     return result
+
+
+def _keeps_numbers(pieces: Sequence[Reading], joined: Reading) -> bool:
+    """Return whether `joined` has every number of `pieces` whole: 24 and 25 are not 2425."""
+    numbers = {number for piece in pieces for number in _NUMBER_PATTERN.findall(piece.text)}
+    return numbers <= set(_NUMBER_PATTERN.findall(joined.text))
 
 
 def _can_join(reading: Reading, frame: Frame) -> bool:

@@ -1,8 +1,9 @@
 """Reads an image into a `Page`: detect, orient, recognize, repair, deskew."""
 
+from dataclasses import replace
+
 import numpy as np
 
-from mingbai.chinese import has_han
 from mingbai.inference.ocr.detector import TextDetector
 from mingbai.inference.ocr.sessions import RgbImage, count_usable_processors
 from mingbai.scan.page import Page
@@ -10,16 +11,14 @@ from mingbai.scan.reading.deskew import build_page, estimate_skew
 from mingbai.scan.reading.detection import detect_text
 from mingbai.scan.reading.fragments import join_fragments
 from mingbai.scan.reading.frame import Frame
+from mingbai.scan.reading.legibility import estimate_legible_share, remove_noise
+from mingbai.scan.reading.numbers import separate_numbers, split_price_rows
 from mingbai.scan.reading.orientation import find_quarter_turns
 from mingbai.scan.reading.plausibility import load_pair_lexicon
-from mingbai.scan.reading.price_rows import split_price_rows
-from mingbai.scan.reading.readings import MIN_LINE_CONFIDENCE, Reading, RegionReader
+from mingbai.scan.reading.readings import Reading, RegionReader
 from mingbai.scan.reading.refinement import refine_readings
 from mingbai.scan.reading.regrouping import Regrouper
 from mingbai.scan.reading.script import unify_script
-
-MIN_EVIDENCE_CONFIDENCE = 0.7
-MIN_LONE_CHARACTER_CONFIDENCE = 0.95
 
 
 class PageReader:
@@ -37,8 +36,9 @@ class PageReader:
         if quarter_turns:
             image = np.ascontiguousarray(np.rot90(image, quarter_turns))
             readings = self._read_regions(image)
-        readings = remove_noise(self._repair_readings(image, readings))
-        return build_page(readings, image.shape[1], image.shape[0], quarter_turns)
+        readings = self._repair_readings(image, readings)
+        page = build_page(remove_noise(readings), image.shape[1], image.shape[0], quarter_turns)
+        return replace(page, legible_share=estimate_legible_share(readings))
 
     def warm_up(self) -> None:
         image = np.zeros((32, 32, 3), np.uint8)
@@ -57,22 +57,5 @@ class PageReader:
         for frame in (rows, columns):
             readings = join_fragments(reader, lexicon, image, readings, frame)
         readings = split_price_rows(reader, image, readings, rows)
-        return unify_script(refine_readings(reader, lexicon, image, readings))
-
-
-def remove_noise(readings: list[Reading]) -> list[Reading]:
-    """Return the legible readings, or none if all of them could be marks on a wall."""
-    legible = [reading for reading in readings if reading.confidence >= MIN_LINE_CONFIDENCE]
-    return legible if any(map(_is_evidence_of_text, legible)) else []
-
-
-def _is_evidence_of_text(reading: Reading) -> bool:
-    text = "".join(each.text for each in reading.characters if each.is_significant)
-    if len(text) > 1:
-        return reading.confidence >= MIN_EVIDENCE_CONFIDENCE
-    # A door can say only 推, but a crack reads as 一 and a socket as 口.
-    return (
-        has_han(text)
-        and text not in "一二三十口日"
-        and reading.confidence >= MIN_LONE_CHARACTER_CONFIDENCE
-    )
+        readings = refine_readings(reader, lexicon, image, readings)
+        return unify_script([separate_numbers(reading) for reading in readings])

@@ -118,7 +118,7 @@ class Regrouper:
         rows = []
         for top, bottom in find_bands(ink, WORKING_THICKNESS):
             height = bottom - top
-            for left, right in find_spans(ink[top:bottom].any(axis=0), MAX_CHARACTER_GAP * height):
+            for left, right in find_spans(ink[top:bottom].max(axis=0), MAX_CHARACTER_GAP * height):
                 row = Bounds(
                     block.left + left / scale,
                     block.top + top / scale,

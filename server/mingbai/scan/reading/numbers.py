@@ -1,14 +1,13 @@
-"""Cuts a row of prices under vertical dish names into one reading per column.
+"""Separates numbers that were detected as one line and read without spaces, as in 303080."""
 
-Closely set prices are detected as one line and read without spaces, as in 303080.
-"""
-
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
 import numpy as np
 
+from mingbai.inference.ocr.ctc import Character
 from mingbai.inference.ocr.sessions import RgbImage
 from mingbai.scan.reading.frame import Bounds, Frame
 from mingbai.scan.reading.ink import find_ink, find_spans
@@ -19,11 +18,31 @@ from mingbai.scan.reading.readings import Reading, RegionReader
 MAX_PRICE_DISTANCE = 8
 MIN_DIGIT_SHARE = 0.5
 WORKING_HEIGHT = 48
+# The distance between the centers of two digits that belong to different numbers.
+MIN_GAP_IN_DIGITS = 1.9
+MIN_GAP_IN_CELLS = 0.8
+
+_LONG_NUMBER_PATTERN = re.compile(r"\d{4,}")
+
+
+def separate_numbers(reading: Reading) -> Reading:
+    """Insert a space at each wide gap inside a long run of digits."""
+    characters = list(reading.characters)
+    cell_count = reading.region.length / reading.region.thickness
+    for match in reversed(list(_LONG_NUMBER_PATTERN.finditer(reading.text))):
+        positions = [each.position for each in characters[match.start() : match.end()]]
+        steps = np.diff(positions)
+        min_step = max(MIN_GAP_IN_DIGITS * float(np.median(steps)), MIN_GAP_IN_CELLS / cell_count)
+        for index in np.flatnonzero(steps >= min_step)[::-1].tolist():
+            space = Character(" ", 1.0, (positions[index] + positions[index + 1]) / 2)
+            characters.insert(match.start() + index + 1, space)
+    return Reading(reading.region, tuple(characters))
 
 
 def split_price_rows(
     reader: RegionReader, image: RgbImage, readings: Sequence[Reading], frame: Frame
 ) -> list[Reading]:
+    """Cut each row of prices under vertical dish names into one reading per column."""
     columns = [
         frame.project_region(reading.region)
         for reading in readings
@@ -60,7 +79,7 @@ def _is_price_row(text: str, column_count: int) -> bool:
 def _cut_cells(crop: RgbImage, row: Bounds, centers: Sequence[float]) -> list[Bounds]:
     """Return `row` cut at the widest gap in the ink between each two of `centers`."""
     scale = crop.shape[1] / row.width
-    is_blank = ~find_ink(crop, np.ones(crop.shape[:2], np.bool_)).any(axis=0)
+    is_blank = ~find_ink(crop, np.ones(crop.shape[:2], np.bool_)).max(axis=0)
     gaps = [
         (row.left + (start + end) / 2 / scale, end - start) for start, end in find_spans(is_blank)
     ]
