@@ -3,8 +3,9 @@
 import math
 from collections import defaultdict
 
-from mingbai.scan.menu.row_alignment import Pair
+from mingbai.scan.menu.row_alignment import Pair, discount_adjacent_cost
 from mingbai.scan.menu.segments import (
+    MIN_ROW_DISTANCE,
     Segment,
     SegmentIndex,
     compute_horizontal_gap,
@@ -36,7 +37,11 @@ def find_prices_before(
         name = index.find_next_in_row(price)
         if name and not name.prices:
             gap = max(compute_horizontal_gap(name, price), 0) / name.font_size
-            score = PRICE_FIRST_SCORE - costs[name] - PRICE_FIRST_GAP_COST * gap
+            score = (
+                PRICE_FIRST_SCORE
+                - discount_adjacent_cost(costs[name], gap)
+                - PRICE_FIRST_GAP_COST * gap
+            )
             pairs.append(Pair(name, price, score))
     return pairs
 
@@ -49,9 +54,9 @@ def find_stacked_prices(
     pairs = []
     for price in prices:
         if is_price_below:
-            others = index.find_in_band(price, MAX_STACK_DISTANCE, -0.5)[::-1]
+            others = index.find_in_band(price, MAX_STACK_DISTANCE, -MIN_ROW_DISTANCE)[::-1]
         else:
-            others = index.find_in_band(price, -0.5, MAX_STACK_DISTANCE)
+            others = index.find_in_band(price, -MIN_ROW_DISTANCE, MAX_STACK_DISTANCE)
         for other in others:
             if not other.prices:
                 score = base_score - costs[other] - _compute_stack_cost(other, price)
@@ -114,10 +119,12 @@ def find_isolated_pairs(names: list[Segment], prices: list[Segment]) -> dict[Seg
     for price in prices:
         nearby = index.find_in_band(price, MAX_DISTANT_OFFSET, MAX_DISTANT_OFFSET)
         distances = {name: _compute_distance(name, price) for name in nearby}
-        nearest, *others = sorted(distances, key=distances.__getitem__) or [None]
-        if nearest is None or distances[nearest] > MAX_ISOLATED_DISTANCE * nearest.font_size:
+        if not distances:
             continue
-        if not others or distances[nearest] < MAX_NEAREST_DISTANCE_RATIO * distances[others[0]]:
+        nearest = min(distances, key=distances.__getitem__)
+        distance = distances.pop(nearest)
+        is_distinct = all(distance < MAX_NEAREST_DISTANCE_RATIO * d for d in distances.values())
+        if is_distinct and distance < MAX_ISOLATED_DISTANCE * nearest.font_size:
             pairs[nearest] = price
     return pairs
 

@@ -1,4 +1,4 @@
-"""Step 4: finds the lines that describe or translate a dish's name."""
+"""Finds the lines that describe or translate a dish's name."""
 
 from collections import Counter
 from dataclasses import dataclass

@@ -1,7 +1,11 @@
 """Builds the scan result of a menu."""
 
+from collections import defaultdict
+from dataclasses import dataclass
+
 from mingbai.chinese import convert_to_pinyin, has_han
 from mingbai.lexicon.dishes import DishLexicon, load_dish_lexicon
+from mingbai.lexicon.dishes.inflection import convert_to_title_case
 from mingbai.scan.context import ScanContext
 from mingbai.scan.menu.conditions import (
     SOLD_OUT_PATTERN,
@@ -14,11 +18,18 @@ from mingbai.scan.menu.layout import analyze_layout
 from mingbai.scan.menu.names import parse_name
 from mingbai.scan.menu.prices import format_yuan
 from mingbai.scan.menu.pricing import resolve_pricing
-from mingbai.scan.menu.roles import get_bare_name
+from mingbai.scan.menu.roles import CATEGORY_SUFFIX_PATTERN, get_bare_name
 from mingbai.scan.menu.segments import Segment
 from mingbai.scan.menu.summary import build_summary, build_title
 from mingbai.scan.page import Page, TextLine
 from mingbai.scan.schemas import Dish, Fee, Label, ScanResponse
+from mingbai.schemas import Cue
+
+
+@dataclass(frozen=True)
+class _Section:
+    en: str | None
+    cues: list[Cue]
 
 
 def interpret_menu(page: Page, context: ScanContext) -> ScanResponse:
@@ -29,16 +40,13 @@ def interpret_menu(page: Page, context: ScanContext) -> ScanResponse:
         summary = "No dishes were found. Move closer, so that the names and prices fill the photo."
         return ScanResponse(kind="menu", title="No dishes found", summary=summary, confidence=0)
     headings = {item.heading for item in layout.dishes}
-    sections = {heading: _translate_heading(heading, lexicon, context) for heading in headings}
-    items_by_section: dict[str | None, list[Item]] = {}
-    for item in _drop_repeats(layout.dishes, sections):
-        items_by_section.setdefault(sections[item.heading], []).append(item)
-    dishes: list[Dish] = []
-    labels = []
-    for section, items in items_by_section.items():
-        for item in items:
-            dishes.append(_build_dish(item, len(dishes) + 1, section, lexicon))
-            labels.append(_build_label(item, dishes[-1], page))
+    sections = {heading: _describe_section(heading, lexicon, context) for heading in headings}
+    items = _group_by_section(layout.dishes, sections)
+    dishes = [
+        _build_dish(item, number, sections[item.heading], lexicon)
+        for number, item in enumerate(items, 1)
+    ]
+    labels = [_build_label(item, dish, page) for item, dish in zip(items, dishes, strict=True)]
     return ScanResponse(
         kind="menu",
         title=build_title(dishes),
@@ -51,32 +59,47 @@ def interpret_menu(page: Page, context: ScanContext) -> ScanResponse:
     )
 
 
-def _drop_repeats(items: list[Item], sections: dict[Segment | None, str | None]) -> list[Item]:
-    """Return the first of the items that have the same section, name and prices."""
-    unique: dict[tuple[str | None, ...], Item] = {}
-    for item in items:
-        prices = (price.text for price in item.price_segments)
-        unique.setdefault((sections[item.heading], item.name.text, *prices), item)
-    return list(unique.values())
-
-
-def _translate_heading(
+def _describe_section(
     heading: Segment | None, lexicon: DishLexicon, context: ScanContext
-) -> str | None:
+) -> _Section:
     if heading is None:
-        return None
+        return _Section(None, [])
     if heading.prices:
-        return f"{format_yuan(heading.prices[0].amount or 0)} Each"
+        return _Section(f"{format_yuan(heading.prices[0].amount or 0)} Each", [])
     name = get_bare_name(heading.text)
     english = (
         lexicon.translate_section(name)
+        or lexicon.translate_section(name.removesuffix("菜"))
         or lexicon.translate_food(name)
         or context.translate_to_english(name).target
     )
-    return english[0].upper() + english[1:] if english and not has_han(english) else None
+    food = CATEGORY_SUFFIX_PATTERN.sub("", name)
+    return _Section(
+        en=convert_to_title_case(english) if english and not has_han(english) else None,
+        cues=lexicon.describe_dish(food).cues if lexicon.is_known_dish(food) else [],
+    )
 
 
-def _build_dish(item: Item, number: int, section: str | None, lexicon: DishLexicon) -> Dish:
+def _group_by_section(items: list[Item], sections: dict[Segment | None, _Section]) -> list[Item]:
+    """Return `items` with sections of one English name together, and a repeated dish once."""
+    groups: dict[str | None, dict[tuple[str, ...], Item]] = defaultdict(dict)
+    for item in items:
+        key = (item.name.text, *(price.text for price in item.price_segments))
+        groups[sections[item.heading].en].setdefault(key, item)
+    return [item for group in groups.values() for item in group.values()]
+
+
+def _add_section_cues(cues: list[Cue], section: _Section) -> list[Cue]:
+    """Return `cues` with those of the heading: a filling under 水饺 comes in a wheat wrapper."""
+    tags = {cue.tag for cue in cues}
+    return cues + [
+        Cue(tag=cue.tag, likelihood="possible")
+        for cue in section.cues
+        if cue.tag not in tags and cue.likelihood != "possible"
+    ]
+
+
+def _build_dish(item: Item, number: int, section: _Section, lexicon: DishLexicon) -> Dish:
     name = parse_name(item)
     details = [name.remark, *(description.text for description in item.descriptions)]
     description = lexicon.describe_dish(name.printed, "，".join(filter(None, details)))
@@ -90,9 +113,9 @@ def _build_dish(item: Item, number: int, section: str | None, lexicon: DishLexic
         zh=zh,
         pinyin=pinyin,
         en=description.en if description.en and not has_han(description.en) else pinyin,
-        section=section,
-        ingredients=list(description.ingredients),
-        cues=list(description.cues),
+        section=section.en,
+        ingredients=description.ingredients,
+        cues=_add_section_cues(description.cues, section),
         is_recognized=description.is_recognized,
         price_cny=pricing.amount,
         price_unit=pricing.unit,

@@ -1,7 +1,7 @@
-"""Step 5: gives each price to one name, by the arrangement that explains most of the page."""
+"""Gives each price to one name, by the arrangement that explains most of the page."""
 
 import statistics
-from collections.abc import Callable, Iterable
+from collections.abc import Iterable
 from dataclasses import replace
 
 from mingbai.scan.menu.arrangements import (
@@ -10,14 +10,13 @@ from mingbai.scan.menu.arrangements import (
     find_repeated_offset,
     find_stacked_prices,
 )
+from mingbai.scan.menu.list_prices import find_names_with_list_price
 from mingbai.scan.menu.roles import TextInfo
 from mingbai.scan.menu.row_alignment import Pair, align_rows
 from mingbai.scan.menu.segments import (
     Segment,
     SegmentIndex,
-    compute_horizontal_gap,
-    compute_row_offset,
-    is_same_list,
+    is_same_row,
 )
 
 # A pair with a lower score is doubtful, and its dish gets no price.
@@ -36,14 +35,9 @@ UNFAMILIAR_NAME_COST = 0.15
 TITLE_COST = 0.3
 MIN_TITLE_FONT_RATIO = 1.9
 DESCRIPTION_COST = 0.15
-VERTICAL_NAME_COST = 0.1
 MINORITY_ARRANGEMENT_COST = 0.25
 OPPOSITE_ARRANGEMENT_COST = 0.3
-MAX_ROW_OFFSET = 0.5
-MIN_UNPRICED_NEIGHBOR_COUNT = 3
-MAX_LIST_ROW_DISTANCE = 2.5
 MAX_SPARSE_PRICE_SHARE = 0.35
-MIN_LIST_PRICE_FONT_RATIO = 1.25
 
 
 def pair_prices(
@@ -53,20 +47,22 @@ def pair_prices(
     costs = _compute_name_costs(texts, owners)
     horizontal = {name: cost for name, cost in costs.items() if not name.is_vertical}
     vertical = {name: cost for name, cost in costs.items() if name.is_vertical}
-    pairs = _find_pairs(horizontal, owners, prices) + _find_vertical_pairs(vertical, prices)
-    price_by_name = {pair.name: pair.price for pair in _select_pairs(pairs)}
+    pairs = _prefer_majority(
+        _find_pairs(horizontal, owners, prices),
+        _find_vertical_pairs(vertical, prices),
+        MINORITY_ARRANGEMENT_COST,
+    )
+    selected = _select_pairs(pairs)
+    price_by_name = {pair.name: pair.price for pair in selected}
+    doubtful = {pair.name for pair in selected if pair.is_doubtful}
 
     names = [name for name in costs if texts[name].role == "name" and name not in owners]
     foods = [name for name in names if texts[name].is_food and not texts[name].is_heading]
     price_by_name = _pair_distant_prices(foods, prices, price_by_name)
     is_sparse = len(prices) < MAX_SPARSE_PRICE_SHARE * len(foods)
-    index = SegmentIndex(names)
-    return {
-        name: price
-        for name, price in price_by_name.items()
-        if texts[name].is_heading
-        or not _is_price_of_list(name, price, index, price_by_name, is_sparse)
-    }
+    list_names = find_names_with_list_price(names, price_by_name, is_sparse)
+    withheld = doubtful | {name for name in list_names if not texts[name].is_heading}
+    return {name: price for name, price in price_by_name.items() if name not in withheld}
 
 
 def _compute_name_costs(
@@ -97,9 +93,9 @@ def _find_pairs(
     detail_costs = {
         text: cost + DESCRIPTION_COST * (text in owners) for text, cost in costs.items()
     }
-    row_pairs = align_rows(detail_costs, prices)
+    row_pairs = align_rows(detail_costs, owners, prices)
     right, left, below, above = (
-        [Pair(owners.get(pair.name, pair.name), pair.price, pair.score) for pair in pairs]
+        [replace(pair, name=owners[pair.name]) if pair.name in owners else pair for pair in pairs]
         for pairs in (
             row_pairs,
             find_prices_before(detail_costs, prices, index),
@@ -116,7 +112,9 @@ def _find_pairs(
     return pairs + [
         replace(pair, score=MIN_PAIR_SCORE)
         for pair in row_pairs
-        if pair.name in owners and not pair.price.is_labeled_price and pair.offset < MAX_ROW_OFFSET
+        if pair.name in owners
+        and not pair.price.is_labeled_price
+        and is_same_row(pair.name, pair.price)
     ]
 
 
@@ -124,13 +122,9 @@ def _find_vertical_pairs(costs: dict[Segment, float], prices: list[Segment]) -> 
     if not costs:
         return []
     originals = {segment.transpose(): segment for segment in [*costs, *prices]}
-    transposed_costs = {
-        name: costs[original] + VERTICAL_NAME_COST
-        for name, original in originals.items()
-        if not name.prices
-    }
+    transposed_costs = {name: costs[text] for name, text in originals.items() if not name.prices}
     pairs = _find_pairs(transposed_costs, {}, [price for price in originals if price.prices])
-    return [Pair(originals[pair.name], originals[pair.price], pair.score) for pair in pairs]
+    return [replace(pair, name=originals[pair.name], price=originals[pair.price]) for pair in pairs]
 
 
 def _select_pairs(pairs: Iterable[Pair]) -> list[Pair]:
@@ -149,11 +143,7 @@ def _prefer_majority(first: list[Pair], second: list[Pair], cost: float) -> list
     minority, majority = sorted(
         (second, first), key=lambda pairs: sum(pair.score for pair in _select_pairs(pairs))
     )
-    return majority + [Pair(pair.name, pair.price, pair.score - cost) for pair in minority]
-
-
-def _is_in_row(name: Segment, price: Segment) -> bool:
-    return abs(compute_row_offset(name, price)) < MAX_ROW_OFFSET * name.font_size
+    return majority + [replace(pair, score=pair.score - cost) for pair in minority]
 
 
 def _pair_distant_prices(
@@ -165,7 +155,7 @@ def _pair_distant_prices(
     if not unpaired_prices or paired.issuperset(names):
         return price_by_name
     # A price can be nearer to the next card's name. Only the right offset pairs every card.
-    in_row = {name: price for name, price in price_by_name.items() if _is_in_row(name, price)}
+    in_row = {name: price for name, price in price_by_name.items() if is_same_row(name, price)}
     paired_in_row = {*in_row, *in_row.values()}
     repeated = find_repeated_offset(
         [name for name in names if name not in paired_in_row],
@@ -175,42 +165,3 @@ def _pair_distant_prices(
         return in_row | repeated
     isolated = find_isolated_pairs(names, [p for p in unpaired_prices if not p.is_bare_number])
     return isolated | price_by_name
-
-
-def _is_price_of_list(
-    name: Segment,
-    price: Segment,
-    names: SegmentIndex,
-    price_by_name: dict[Segment, Segment],
-    is_sparse: bool,
-) -> bool:
-    """Return whether `price` is for a whole list, such as a banquet's courses, not for `name`."""
-    if name.is_vertical:
-        return False
-    counts = [
-        _count_unpriced_neighbors(name, find_neighbor, price_by_name)
-        for find_neighbor in (names.find_above, names.find_below)
-    ]
-    if is_sparse:
-        is_large = price.font_size > MIN_LIST_PRICE_FONT_RATIO * name.font_size
-        is_own = _is_in_row(name, price) and price.left > name.left and not is_large
-        following = names.find_next_in_row(name)
-        has_neighbor = any(counts) or (following is not None and following not in price_by_name)
-        return has_neighbor and not is_own
-    is_stacked = (
-        not _is_in_row(name, price) and compute_horizontal_gap(name, price) < name.font_size
-    )
-    return is_stacked and counts[price.center_y < name.center_y] == MIN_UNPRICED_NEIGHBOR_COUNT
-
-
-def _count_unpriced_neighbors(
-    name: Segment,
-    find_neighbor: Callable[[Segment, float], Segment | None],
-    price_by_name: dict[Segment, Segment],
-) -> int:
-    for count in range(MIN_UNPRICED_NEIGHBOR_COUNT):
-        neighbor = find_neighbor(name, MAX_LIST_ROW_DISTANCE)
-        if neighbor is None or neighbor in price_by_name or not is_same_list(neighbor, name):
-            return count
-        name = neighbor
-    return MIN_UNPRICED_NEIGHBOR_COUNT

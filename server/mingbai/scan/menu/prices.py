@@ -28,6 +28,7 @@ MAX_AMOUNT = 50_000
 # A longer number that touches a name is part of it, as in a vintage or a brand.
 MAX_ATTACHED_AMOUNT = 999
 MARKET_NOTE = PriceNote(kind="market", text="Market price: ask before you order")
+UNKNOWN_UNIT_NOTE = PriceNote(kind="other", text="The unit is unclear: ask what this price is for")
 FROM_NOTE = PriceNote(kind="from", text="Starting price: it may be higher")
 
 FOREIGN_CURRENCY_REGEX = r"(?:[$€£฿₩]|(?<![a-z])(?:(?:nt|hk|us|s|a|c)\$|nt|twd|hkd|mop|rm|sgd|usd))"
@@ -35,28 +36,41 @@ FOREIGN_CURRENCY_REGEX = r"(?:[$€£฿₩]|(?<![a-z])(?:(?:nt|hk|us|s|a|c)\$|n
 _NUMERALS = CHINESE_NUMERALS.translate(str.maketrans("", "", "幺万亿"))
 _COUNT = rf"(?:\d{{1,2}}|[{_NUMERALS}]{{1,2}})"
 _MARKET = build_alternation(WORDS["market_price"])
-# Without a slash these units would take the first character of the next name, as in 8元包子.
-_PRICE_PATTERN = re.compile(
-    rf"""
-    (?:\(?(?<![a-z\d.](?=[a-z]))(?<![大中小]/)(?P<size_before>{SIZE_REGEX})(?!\$)\)?[\s:.]*)?
+_HAN = r"[\u3400-\u9fff]"
+_PREFIX_REGEX = rf"""
+    (?:\(?(?<![a-z\d.](?=[a-z]))(?<![大中小]/)  # Not in a word, nor last in a list such as 小/大.
+       (?P<size_before>{SIZE_REGEX})(?!\$)\)?[\s:.]*)?
     (?:(?P<tier>{build_alternation(PRICE_TIERS)})[\s:]*)?
     (?:(?P<uniform>{build_alternation(WORDS["uniform_price"])})\s*)?
-    (?:(?:每|/)(?P<unit_before>{UNIT_REGEX})[\s:]*
-      |(?<![^\s(])(?P<count_before>{_COUNT})(?P<counted_before>{UNIT_REGEX})[\s/]*(?=[\d.]+元))?
-    (?:(?P<market>{_MARKET})
-      |(?P<currency>(?:[¥+]|rmb|cny|{FOREIGN_CURRENCY_REGEX}|(?<![a-z])[yv](?=\d)|^[羊半芈](?=\d))[\s:.]*)?
-       (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}}|,[05]0)?)(?!\d)
-         |(?P<numerals>[{_NUMERALS}]+)(?=[元圆块毛角]))
-       (?:\s*(?P<yuan>[元圆块毛角]|rmb|yuan|[¥€$](?!\s*\d)|\.-(?!\d))
-          (?P<fraction>(?<=[元块])[1-9一二三四五六七八九](?:[毛角](?:\w分)?|(?=$|/)))?(?:钱|专?区|系列|类)?)?)
+    (?:(?:每|/)(?P<unit_before>{UNIT_REGEX})[\s:]*  # 每斤68元
+      |(?<![^\s(])(?P<count_before>{_COUNT})  # 3串10元
+       (?P<counted_before>{UNIT_REGEX})[\s/]*(?=[\d.]+元))?
+"""
+_AMOUNT_REGEX = rf"""
+    (?P<currency>
+       (?:[¥+]|rmb|cny|{FOREIGN_CURRENCY_REGEX}
+         |(?<![a-z])[yv](?=\d)|^[羊半芈](?=\d)  # Misreadings of ¥.
+       )[\s:.]*)?
+    (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}}|,[05]0)?)(?!\d)
+      |(?P<numerals>[{_NUMERALS}]+)(?=[元圆块毛角]))
+    (?:\s*(?P<yuan>[元圆块毛角]|rmb|yuan|[¥€$](?!\s*\d)|\.-(?!\d))
+       (?P<fraction>(?<=[元块])[1-9一二三四五六七八九](?:[毛角](?:\w分)?|(?=$|/)))?  # 三块五
+       (?:钱|专?区|系列|类)?)?
+"""
+_SUFFIX_REGEX = rf"""
     (?P<from_before>起)?
-    (?:\s*[/每]\s*(?:(?P<size_after>{SIZE_REGEX})|(?P<count>{_COUNT})??\s*(?P<unit>{UNIT_REGEX}))
-      |(?<=[元块])\s*(?P<count_after>{_COUNT})?(?P<counted_after>{UNIT_REGEX})(?![\u3400-\u9fff])
+    (?:\s*[/每]\s*  # /大份, /斤, /3串
+       (?:(?P<size_after>{SIZE_REGEX})|(?P<count>{_COUNT})??\s*(?P<unit>{UNIT_REGEX}))
+      |(?<=[元块])\s*(?P<count_after>{_COUNT})?  # 10元3串, but not the 包 of 8元包子.
+       (?P<counted_after>{UNIT_REGEX})(?!{_HAN})
+      |\s*/\s*(?P<unknown_unit>{_HAN}{{1,2}})$
       |\s*\((?:(?P<size_enclosed>{SIZE_REGEX})|每?(?P<unit_enclosed>{UNIT_REGEX}))\)
-      |(?<=\d\d)\s*(?P<unit_last>[份例位])$|\s*一(?P<unit_each>{UNIT_REGEX})$)?
-    (?P<from_after>\s*起(?![\u3400-\u9fff]))?
-    """,
-    re.VERBOSE,
+      |(?<=\d\d)\s*(?P<unit_last>[份例位])$  # 28份; one digit is a quantity.
+      |\s*一(?P<unit_each>{UNIT_REGEX})$)?
+    (?P<from_after>\s*起(?!{_HAN}))?
+"""
+_PRICE_PATTERN = re.compile(
+    f"{_PREFIX_REGEX}(?:(?P<market>{_MARKET})|{_AMOUNT_REGEX}){_SUFFIX_REGEX}", re.VERBOSE
 )
 _PRICE_HINT_PATTERN = re.compile(rf"[\d元圆块毛角]|{_MARKET}")
 # Telephone numbers, clock times, dates and long codes.
@@ -68,7 +82,7 @@ _MEASURE_PATTERN = re.compile(
 )
 _COUNTER_PATTERN = re.compile(rf"(?:{build_alternation(WORDS['counter'])}|[a-z])$")
 _DECIMAL_COMMA_PATTERN = re.compile(r",(?=\d\d$)")
-_NUMERAL_LINE_PATTERN = re.compile(rf"[{_NUMERALS}]{{2,5}}")
+_NUMERAL_LINE_PATTERN = re.compile(rf"(?=.*[十廿百千拾佰仟])[{_NUMERALS}]{{2,5}}")
 
 
 @dataclass(frozen=True)
@@ -130,6 +144,12 @@ def _is_attached_to_name(match: re.Match[str]) -> bool:
     return match.start() > 0 and has_han(match.string[match.start() - 1])
 
 
+def _is_enclosed(match: re.Match[str]) -> bool:
+    """Return whether the number of `match` is inside brackets."""
+    text = match.string[: match.end("digits" if match["digits"] else "numerals")]
+    return text.rfind("(") > text.rfind(")")
+
+
 def _is_price(match: re.Match[str]) -> bool:
     if match["market"]:
         return True
@@ -137,27 +157,26 @@ def _is_price(match: re.Match[str]) -> bool:
     if not amount or amount > MAX_AMOUNT:
         return False
     before, after = match.string[: match.start()], match.string[match.end() :]
-    through_number = match.string[: match.end("digits" if match["digits"] else "numerals")]
-    is_enclosed = through_number.rfind("(") > through_number.rfind(")")
-    is_enclosed_alone = before.endswith("(") and after.startswith(")") and len(before) > 1
-    if match["numerals"]:
-        return not has_han(after[:1]) and not (is_enclosed and match["yuan"] == "块")
-    if match["yuan"] in ("块", "毛", "角") and (is_enclosed or has_han(after[:1])):
-        return False
+    # These also occur in names and counts: 三元牛奶, 2毛肚, 炸鸡(3块).
+    if match["numerals"] or match["yuan"] in ("块", "毛", "角"):
+        return not has_han(after[:1]) and not (match["yuan"] == "块" and _is_enclosed(match))
     if match["yuan"] or (match["currency"] and match["currency"] != "+"):
         return True
-    is_quantity = _MEASURE_PATTERN.match(after) or _COUNTER_PATTERN.search(before)
+    if _MEASURE_PATTERN.match(after) or _COUNTER_PATTERN.search(before):
+        return False
     if _is_marked(match):
-        return not is_quantity
-    is_code = re.match(r"0\d", match["digits"]) or (
-        amount > MAX_ATTACHED_AMOUNT and (_is_attached_to_name(match) or has_han(after[:1]))
-    )
-    return not (is_quantity or is_code or (is_enclosed and not is_enclosed_alone))
+        return True
+    is_attached = _is_attached_to_name(match) or has_han(after[:1])
+    is_code = re.match(r"0\d", match["digits"]) or (is_attached and amount > MAX_ATTACHED_AMOUNT)
+    is_alone_in_brackets = len(before) > 1 and before.endswith("(") and after.startswith(")")
+    return not is_code and (is_alone_in_brackets or not _is_enclosed(match))
 
 
 def _build_notes(match: re.Match[str]) -> tuple[PriceNote, ...]:
     if match["market"]:
         return (MARKET_NOTE,)
+    if match["unknown_unit"]:
+        return (UNKNOWN_UNIT_NOTE,)
     return (FROM_NOTE,) if _get_group(match, "from_before", "from_after") else ()
 
 

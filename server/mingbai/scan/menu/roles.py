@@ -1,4 +1,4 @@
-"""Step 3: decides from its words what each segment can be, and drops numbers that are no price."""
+"""Decides from its words what each segment can be, and drops numbers that are no price."""
 
 import re
 import statistics
@@ -33,12 +33,13 @@ MAX_BARE_TO_MARKED_RATIO = 4
 MIN_PRICE_FONT_RATIO = 0.3
 MIN_CODE = 100
 
-BRACKET_PATTERN = re.compile(r"\([^)]*\)?")
+_BRACKET_PATTERN = re.compile(r"\([^)]*\)?")
 _NOTICE_PATTERN = re.compile(
-    rf"{build_alternation(WORDS['notice'])}|[路街道]\d+号|\d折|满\d+元?[减送]|[!?]"
+    rf"{build_alternation(WORDS['notice'])}|[路街道]\d+号|\d折|满\d+元?[减送]|[!?]|\d{{6}}"
 )
+_INGREDIENT_WARNING_PATTERN = re.compile("含|过敏")
 _VENUE_PATTERN = re.compile(rf"{build_alternation(WORDS['venue_suffix'])}$")
-_HEADING_PATTERN = re.compile(rf"{build_alternation(WORDS['heading_suffix'])}$")
+CATEGORY_SUFFIX_PATTERN = re.compile(rf"{build_alternation(WORDS['heading_suffix'])}$")
 _DESCRIPTION_PATTERN = re.compile(
     rf"^{build_alternation(WORDS['description_prefix'])}|[,。]|[、+.].*[、+.]"
 )
@@ -61,7 +62,7 @@ class TextInfo:
 
 def get_bare_name(text: str) -> str:
     """Return `text` without its remarks in brackets, spaces and decorative slashes."""
-    name = BRACKET_PATTERN.sub("", text).replace(" ", "")
+    name = _BRACKET_PATTERN.sub("", text).replace(" ", "")
     return name[::2] if re.fullmatch(r"(?:./){2,}.", name) else name
 
 
@@ -83,7 +84,7 @@ def classify_text(text: str, lexicon: DishLexicon) -> TextInfo:
     if role:
         return TextInfo(role)
     score = lexicon.score_dish_name(name)
-    is_category = _HEADING_PATTERN.search(name) is not None
+    is_category = CATEGORY_SUFFIX_PATTERN.search(name) is not None
     is_heading = is_category or lexicon.translate_section(name) is not None
     can_be_dish = not is_category and score >= MIN_FOOD_SCORE
     return TextInfo("heading" if is_heading and not can_be_dish else "name", score, is_heading)
@@ -99,7 +100,7 @@ def _find_non_dish_role(text: str, name: str, lexicon: DishLexicon) -> Role | No
     if find_fee_type(name):
         return "fee"
     if _NOTICE_PATTERN.search(name):
-        return "notice"
+        return "description" if _INGREDIENT_WARNING_PATTERN.search(name) else "notice"
     han_count = len(HAN_PATTERN.findall(name))
     if han_count == 0:
         return "description"

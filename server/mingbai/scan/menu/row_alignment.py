@@ -5,9 +5,10 @@ row. The offset changes slowly down a column, so a column is aligned as a whole:
 top-to-bottom sequence of pairs with the highest total score.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from mingbai.scan.menu.segments import (
+    MIN_ROW_DISTANCE,
     Segment,
     SegmentIndex,
     compute_misalignment,
@@ -16,6 +17,7 @@ from mingbai.scan.menu.segments import (
 )
 
 MAX_PRICE_ROW_DISTANCE = 4.5
+SEARCH_DISTANCE = 3.0
 MAX_OFFSET = 2.2
 # The offset that costs OFFSET_COST grows with the distance from the name to the price.
 BASE_TOLERANCE = 0.7
@@ -26,11 +28,18 @@ GAP_COST = 0.004
 ADJACENT_COST_FACTOR = 0.4
 MAX_ADJACENT_DISTANCE = 1.5
 INTERVENING_NAME_COST = 0.3
+MAX_INTERVENING_OFFSET = 0.65
 OFFSET_CHANGE_COST = 0.4
 MISALIGNMENT_COST = 0.1
 MAX_TRANSITION_COST = 0.5
 # Pairs this many prices apart, or fewer, are compared for offset and alignment.
-LOOKBACK_COUNT = 3
+LOOKBACK_COUNT = 2
+MAX_CERTAIN_OFFSET = 0.45
+# In a shorter column no other rows confirm an offset.
+MIN_DRIFTING_COLUMN_LENGTH = 3
+LONE_OFFSET_COST = 0.3
+MIN_ALIGNMENT_MARGIN = 0.2
+MIN_CANDIDATE_SCORE = 0.15
 
 
 @dataclass(frozen=True, eq=False)
@@ -39,11 +48,15 @@ class Pair:
     price: Segment
     # 1 for a plausible name directly beside its price; lower with each doubt.
     score: float
+    # The pair keeps its name and price from other pairs, but the dish gets no price.
+    is_doubtful: bool = False
 
     @property
     def offset(self) -> float:
         """The font sizes by which the price is off the name's row."""
-        return abs(compute_row_offset(self.name, self.price)) / self.name.font_size
+        return abs(compute_row_offset(self.name, self.price)) / max(
+            self.name.font_size, self.price.font_size
+        )
 
 
 @dataclass(frozen=True)
@@ -53,13 +66,44 @@ class _Path:
     previous: "_Path | None"
 
 
-def align_rows(name_costs: dict[Segment, float], prices: list[Segment]) -> list[Pair]:
+def align_rows(
+    name_costs: dict[Segment, float], owners: dict[Segment, Segment], prices: list[Segment]
+) -> list[Pair]:
     """Return at most one pair for each price. Two columns may claim the same name."""
     index = SegmentIndex([*name_costs, *prices])
     return [
         pair
         for column in group_into_columns(prices, MAX_PRICE_ROW_DISTANCE)
-        for pair in _find_best_path([_find_candidates(p, index, name_costs) for p in column])
+        for pair in _align_column(
+            [_find_candidates(price, index, name_costs) for price in column], owners
+        )
+    ]
+
+
+def discount_adjacent_cost(name_cost: float, distance: float) -> float:
+    return name_cost * ADJACENT_COST_FACTOR if distance < MAX_ADJACENT_DISTANCE else name_cost
+
+
+def _align_column(
+    candidates_by_price: list[list[Pair]], owners: dict[Segment, Segment]
+) -> list[Pair]:
+    """Return the best alignment, without the pairs that an almost equal alignment contradicts."""
+    total, pairs = _find_best_path(candidates_by_price)
+    off_row = {pair for pair in pairs if pair.offset > MAX_CERTAIN_OFFSET}
+    if not off_row:
+        return pairs
+    if len(pairs) < MIN_DRIFTING_COLUMN_LENGTH:
+        return [replace(p, score=p.score - LONE_OFFSET_COST * p.offset) for p in pairs]
+    others = [[pair for pair in row if pair not in off_row] for row in candidates_by_price]
+    other_total, other_pairs = _find_best_path(others)
+    if other_total < total - MIN_ALIGNMENT_MARGIN:
+        return pairs
+    other_prices = {owners.get(pair.name, pair.name): pair.price.prices for pair in other_pairs}
+    return [
+        pair
+        if other_prices.get(owners.get(pair.name, pair.name)) == pair.price.prices
+        else replace(pair, is_doubtful=True)
+        for pair in pairs
     ]
 
 
@@ -68,13 +112,15 @@ def _is_between(other: Segment, name: Segment, price: Segment) -> bool:
         return False
     fraction = (other.center_x - name.center_x) / (price.center_x - name.center_x)
     row_y = name.center_y + fraction * (price.center_y - name.center_y)
-    return abs(other.center_y - row_y) < 0.65 * max(name.font_size, other.font_size)
+    return abs(other.center_y - row_y) < MAX_INTERVENING_OFFSET * max(
+        name.font_size, other.font_size
+    )
 
 
 def _find_candidates(
     price: Segment, index: SegmentIndex, name_costs: dict[Segment, float]
 ) -> list[Pair]:
-    band = index.find_in_band(price, 3, 3)
+    band = index.find_in_band(price, SEARCH_DISTANCE, SEARCH_DISTANCE)
     neighbors = [other for other in band if other.right < price.center_x + price.font_size / 4]
     candidates = []
     for name in neighbors:
@@ -84,15 +130,13 @@ def _find_candidates(
         gap = max(price.left - name.right, 0) / font_size
         offset = abs(compute_row_offset(name, price)) / font_size
         tolerance = BASE_TOLERANCE + TOLERANCE_PER_GAP * gap
-        name_cost = name_costs[name] * (
-            ADJACENT_COST_FACTOR if gap + offset < MAX_ADJACENT_DISTANCE else 1
-        )
+        name_cost = discount_adjacent_cost(name_costs[name], gap + offset)
         score = 1 - name_cost - GAP_COST * gap - OFFSET_COST * (offset / tolerance) ** 2
-        if offset > MAX_OFFSET or score <= 0:
+        if offset > MAX_OFFSET or score < MIN_CANDIDATE_SCORE:
             continue
         between = [other for other in neighbors if _is_between(other, name, price)]
         score -= INTERVENING_NAME_COST * len(between)
-        if score > 0 and not any(other.prices for other in between):
+        if score >= MIN_CANDIDATE_SCORE and not any(other.prices for other in between):
             candidates.append(Pair(name, price, score))
     return candidates
 
@@ -110,14 +154,14 @@ def _compute_transition_cost(upper: Pair, lower: Pair) -> float:
 def _extend_path(pair: Pair, predecessors: list[_Path]) -> _Path:
     best = _Path(pair.score, pair, None)
     for path in predecessors:
-        if path.pair.name.center_y < pair.name.center_y - 0.3 * pair.name.font_size:
+        if path.pair.name.center_y < pair.name.center_y - MIN_ROW_DISTANCE * pair.name.font_size:
             total = path.total + pair.score - _compute_transition_cost(path.pair, pair)
             if total > best.total:
                 best = _Path(total, pair, path)
     return best
 
 
-def _find_best_path(candidates_by_price: list[list[Pair]]) -> list[Pair]:
+def _find_best_path(candidates_by_price: list[list[Pair]]) -> tuple[float, list[Pair]]:
     paths_by_price: list[list[_Path]] = []
     best: list[_Path] = []
     for candidates in candidates_by_price:
@@ -130,4 +174,4 @@ def _find_best_path(candidates_by_price: list[list[Pair]]) -> list[Pair]:
     while path:
         pairs.append(path.pair)
         path = path.previous
-    return pairs
+    return (best[0].total if best else 0), pairs

@@ -3,9 +3,13 @@
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field, replace
+from operator import attrgetter
 
 from mingbai.scan.menu.prices import Price
 
+ROW_SEARCH_DISTANCE = 1.5
+# A segment less than this far up or down is beside another, not over or under it.
+MIN_ROW_DISTANCE = 0.4
 MAX_LIST_ROW_DISTANCE = 4.0
 MAX_FONT_SIZE_RATIO = 1.45
 
@@ -59,6 +63,10 @@ def compute_row_offset(first: Segment, second: Segment) -> float:
     return second.center_y - first.center_y - slope * (second.center_x - first.center_x)
 
 
+def is_same_row(first: Segment, second: Segment) -> bool:
+    return abs(compute_row_offset(first, second)) < max(first.font_size, second.font_size) / 2
+
+
 def compute_misalignment(first: Segment, second: Segment) -> float:
     """Return the pixels by which two segments miss a left, centered or right alignment."""
     return min(
@@ -95,28 +103,31 @@ class SegmentIndex:
         return [other for other in self.segments[start:end] if other is not segment]
 
     def find_in_row(self, segment: Segment) -> list[Segment]:
-        return [
-            other
-            for other in self.find_in_band(segment, 1.5, 1.5)
-            if abs(compute_row_offset(segment, other)) < max(segment.font_size, other.font_size) / 2
-        ]
+        others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
+        return [other for other in others if is_same_row(segment, other)]
 
     def find_next_in_row(self, segment: Segment) -> Segment | None:
-        following = [other for other in self.find_in_row(segment) if other.left > segment.center_x]
-        return min(following, key=lambda other: other.left, default=None)
+        others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
+        following = [other for other in others if other.left > segment.center_x]
+        following.sort(key=attrgetter("left"))
+        return next((other for other in following if is_same_row(segment, other)), None)
 
     def find_previous_in_row(self, segment: Segment) -> Segment | None:
-        preceding = [other for other in self.find_in_row(segment) if other.right < segment.center_x]
-        return max(preceding, key=lambda other: other.right, default=None)
+        others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
+        preceding = [other for other in others if other.right < segment.center_x]
+        preceding.sort(key=attrgetter("right"), reverse=True)
+        return next((other for other in preceding if is_same_row(segment, other)), None)
 
     def find_above(self, segment: Segment, max_distance: float) -> Segment | None:
         """Return the nearest segment over `segment` whose x range overlaps it."""
-        others = self.find_in_band(segment, max_distance, -0.4)
+        others = self.find_in_band(segment, max_distance, -MIN_ROW_DISTANCE)
         return _find_overlapping(segment, reversed(others))
 
     def find_below(self, segment: Segment, max_distance: float) -> Segment | None:
         """Return the nearest segment under `segment` whose x range overlaps it."""
-        return _find_overlapping(segment, self.find_in_band(segment, -0.4, max_distance))
+        return _find_overlapping(
+            segment, self.find_in_band(segment, -MIN_ROW_DISTANCE, max_distance)
+        )
 
 
 def _find_overlapping(segment: Segment, others: Iterable[Segment]) -> Segment | None:

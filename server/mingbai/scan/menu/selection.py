@@ -1,4 +1,4 @@
-"""Step 6: decides which texts are dishes."""
+"""Decides which texts are dishes."""
 
 import statistics
 
@@ -48,11 +48,7 @@ def select_dish_names(
 
 
 def _can_be_dish(text: Segment, info: TextInfo) -> bool:
-    return (
-        info.role not in ("fee", "size")
-        and has_han(text.text)
-        and (len(text.text) > 1 or info.is_food)
-    )
+    return info.role != "fee" and has_han(text.text) and (len(text.text) > 1 or info.is_food)
 
 
 def _is_unmistakable(name: Segment, info: TextInfo) -> bool:

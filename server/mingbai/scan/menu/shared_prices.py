@@ -37,6 +37,8 @@ def find_price_headings(
             or (item.name.font_size > min_font_size and _is_per_dish(item.prices[0]))
         )
     ]
+    if len(unpaired) * MIN_SHARING_DISH_COUNT > len(unpriced_sizes):
+        return headings  # So many prices are the dishes' own, which could not be paired.
     set_meals = SegmentIndex(text for text in texts if _SET_MEAL_PATTERN.search(text.text))
     return headings + [
         Item(price, prices=list(price.prices))

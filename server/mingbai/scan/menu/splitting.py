@@ -1,4 +1,4 @@
-"""Step 1: splits each recognized line into text segments and price segments."""
+"""Splits each recognized line into text segments and price segments."""
 
 import re
 import statistics

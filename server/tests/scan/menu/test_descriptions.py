@@ -28,3 +28,21 @@ def test_description_adds_cues_to_its_own_dish():
     dishes = scan_lines(build_cards(["", "配料：生菜、腰果", ""], 600, 100)).dishes
     named_tags = [{cue.tag for cue in dish.cues if cue.likelihood == "named"} for dish in dishes]
     assert ["tree_nut" in tags for tags in named_tags] == [False, True, False]
+
+
+@pytest.mark.parametrize(("english_top", "price_top"), [(138, 138), (138, 100), (72, 72)])
+def test_price_on_the_row_of_a_translation_belongs_to_the_chinese_name(english_top, price_top):
+    lines = build_column(NAMES, 50, row_height=100)
+    lines += build_column(["Greens, fried", "House salad", "Fried rice"], 50, english_top, 100, 20)
+    lines += build_column(["18", "26", "22"], 600, price_top, 100)
+    assert read_prices(lines) == EXPECTED
+
+
+def test_description_between_the_name_and_the_price_is_not_a_dish():
+    lines = build_column(NAMES, 50) + build_column(["当日采摘，清爽可口"] * 3, 250)
+    assert read_prices(lines + build_column(["18", "26", "22"], 700)) == EXPECTED
+
+
+def test_allergen_warning_under_a_name_adds_its_cue():
+    (dish,) = scan_lines(build_column(["清炒时蔬 18元", "注意：含有花生"], 50)).dishes
+    assert "peanut" in {cue.tag for cue in dish.cues}

@@ -48,3 +48,9 @@ def test_piece_count_in_a_name_is_not_its_price():
 def test_sold_out_badge_marks_the_dish_in_its_row():
     lines = build_column(["宫保鸡丁 28", "麻婆豆腐 16"], 50) + build_column(["", "售罄"], 300)
     assert [dish.is_sold_out for dish in scan_lines(lines).dishes] == [False, True]
+
+
+def test_unit_column_gives_the_unit():
+    lines = build_column(["清蒸鲈鱼", "宫保鸡丁"], 50) + build_column(["斤", "份"], 300)
+    dishes = scan_lines(lines + build_column(["68", "28"], 400)).dishes
+    assert [(dish.price_cny, dish.price_unit) for dish in dishes] == [(68, "jin"), (28, "portion")]

@@ -37,3 +37,13 @@ def test_joins_a_size_to_its_price():
 
 def test_joins_a_remark_to_its_name():
     assert set(join_texts(("啤酒", 0, 0), ("(瓶装)", 60, 0))) == {"啤酒(瓶装)"}
+
+
+def test_joins_the_digits_of_a_spaced_price():
+    (segment,) = join_texts(("4", 0, 0), ("8", 40, 0)).values()
+    assert [price.amount for price in segment.prices] == [48]
+
+
+def test_unit_column_is_not_joined_to_the_name():
+    texts = join_texts(("金沙焗玉米虾", 0, 0), ("鲈鱼", 0, 50), ("斤", 110, 50))
+    assert set(texts) == {"金沙焗玉米虾", "鲈鱼", "斤"}

@@ -86,3 +86,17 @@ def test_unread_name_or_price_never_moves_another_price(
         for name, price, amount in zip(names, prices, AMOUNTS, strict=True)
         if name
     ]
+
+
+@pytest.mark.parametrize(("price_x", "price_y"), [(130, 240), (60, -210)])
+def test_cards_with_a_picture_between_the_name_and_the_price(price_x, price_y):
+    assert read_prices(build_grid(price_x, price_y)) == EXPECTED
+
+
+def test_prices_halfway_between_the_rows_are_doubtful():
+    lines = build_column(NAMES, 50) + build_column(PRICES[:7], 600, top=125)
+    assert read_prices(lines) == [(name, None) for name in NAMES]
+
+
+def test_price_under_a_banquet_is_not_the_price_of_its_last_course():
+    assert read_prices(build_column([*NAMES, "888元"], 50)) == [(name, None) for name in NAMES]

@@ -109,6 +109,7 @@ def test_size_that_ends_the_only_name_stays_in_the_name():
         "三鲜水饺",
         "十三香",
         "三元牛奶",
+        "三两",
         "可乐500ml",
         "月售200",
         "好评率98%",
@@ -168,3 +169,13 @@ def test_matches_are_ordered_and_plausible_for_any_text(text):
     boundaries = [boundary for match in matches for boundary in (match.start, match.end)]
     assert boundaries == sorted(boundaries)
     assert all(m.price.amount is None or 0 < m.price.amount <= MAX_AMOUNT for m in matches)
+
+
+@pytest.mark.parametrize("text", ["$8.50", "炒饭rm8.50", "s$8.5", "hk$8.5", "€8,50", "8.5€"])
+def test_other_currency_gives_the_printed_number(text):
+    price = parse_price(text)
+    assert (price.amount, price.size) == (8.5, None)
+
+
+def test_unreadable_unit_has_a_note():
+    assert [note.kind for note in parse_price("128元/厅").notes] == ["other"]

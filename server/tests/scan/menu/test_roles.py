@@ -42,3 +42,9 @@ def test_consecutive_prices_after_names_are_not_item_numbers():
 def test_amount_of_a_notice_is_not_a_price():
     lines = [build_line("宫保鸡丁", 50, 100), build_line("起送¥20", 50, 140)]
     assert read_prices(lines) == [("宫保鸡丁", None)]
+
+
+def test_quantity_column_is_not_the_price():
+    lines = build_column(NAMES[:3], 20) + build_column(["1", "1", "1"], 300)
+    lines += build_column(["28", "16", "32"], 500)
+    assert [price for _, price in read_prices(lines)] == [28, 16, 32]

@@ -23,21 +23,21 @@ def test_heading_inside_a_column_covers_only_that_column():
     assert_sections(lines, ["凉菜"] * 4 + ["热菜"] * 2 + ["主食"] * 2)
 
 
-def test_price_in_a_heading_applies_to_its_dishes():
-    dishes = scan_texts("素菜类 2元/串", "烤韭菜", "烤香菇", "烤茄子 8元", "主食", "蛋炒饭").dishes
-    assert [(dish.zh, dish.price_cny, dish.price_unit) for dish in dishes] == [
-        ("烤韭菜", 2, "piece"),
-        ("烤香菇", 2, "piece"),
-        ("烤茄子", 8, "portion"),
-        ("蛋炒饭", None, "portion"),
+def test_heading_beside_a_block_covers_the_rows_above_it_too():
+    lines = build_column([*ROWS[:4], "", "", *ROWS[4:]], 200)
+    lines += [build_line("凉菜", 50, 175, font_size=40), build_line("热菜", 50, 475, font_size=40)]
+    assert_sections(lines, ["凉菜"] * 4 + ["热菜"] * 4)
+
+
+def test_filling_gets_the_cues_of_its_heading():
+    (dish,) = scan_texts("水饺类", "韭菜鸡蛋 16元").dishes
+    assert "gluten" in {cue.tag for cue in dish.cues}
+
+
+def test_dish_that_is_printed_twice_in_a_section_is_listed_once():
+    dishes = scan_texts("米饭 2元", "啤酒 8元", "米饭 2元", "啤酒 12元").dishes
+    assert [(dish.zh, dish.price_cny) for dish in dishes] == [
+        ("米饭", 2),
+        ("啤酒", 8),
+        ("啤酒", 12),
     ]
-
-
-def test_price_in_brackets_after_a_heading_applies_to_its_dishes():
-    dishes = scan_texts("凉菜(一律8元)", "拍黄瓜", "凉拌木耳").dishes
-    assert [(dish.zh, dish.price_cny) for dish in dishes] == [("拍黄瓜", 8), ("凉拌木耳", 8)]
-
-
-def test_price_of_a_set_meal_does_not_apply_to_its_courses():
-    dishes = scan_texts("四人套餐 198元", *NAMES[:3]).dishes
-    assert [dish.price_cny for dish in dishes] == [198, None, None, None]
