@@ -4,7 +4,9 @@ import { textStyles } from '../theme/textStyles';
 
 /** @param {{variant?: keyof typeof textStyles}} props */
 export function AppText({ variant = 'body', ...props }) {
-  return <Text fontFamily="$body" color="$text" {...textStyles[variant]} {...props} />;
+  return (
+    <Text fontFamily="$body" color="$text" textAlign="left" {...textStyles[variant]} {...props} />
+  );
 }
 
 export function Caption(props) {

@@ -34,7 +34,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
 
 /** A ListRow that is a card of its own. */
 export function RowCard(props) {
-  return <ListRow backgroundColor="$card" borderRadius="$card" minHeight={72} {...props} />;
+  return <ListRow backgroundColor="$card" borderRadius="$panel" minHeight={72} {...props} />;
 }
 
 /** Rows in one card, with a divider between them. */

@@ -1,4 +1,3 @@
-import { createAnimations } from '@tamagui/animations-react-native';
 import { createFont, createTamagui, createTokens } from 'tamagui';
 
 import { MIN_TOUCH_SIZE, radiusScale, spaceScale } from './metrics';
@@ -13,13 +12,10 @@ export const designSystem = createTamagui({
     color: {},
     space: { ...spaceScale, true: spaceScale.md },
     size: { touch: MIN_TOUCH_SIZE, true: MIN_TOUCH_SIZE },
-    radius: { ...radiusScale, true: radiusScale.card },
+    radius: { ...radiusScale, true: radiusScale.panel },
     zIndex: { true: 0 },
   }),
   themes: palettes,
+  settings: { styleCompat: 'react-native' },
   fonts: { body: createFamilyFont(systemFontFamily), chinese: createFamilyFont(chineseFontFamily) },
-  animations: createAnimations({
-    spring: { type: 'spring', damping: 26, stiffness: 280, mass: 0.9 },
-    instant: { type: 'timing', duration: 0 },
-  }),
 });

@@ -56,7 +56,7 @@ export function ScanProgress({ tiles, onCancel }) {
         justifyContent="center"
         onLayout={(event) => setArea(event.nativeEvent.layout)}
       >
-        <View position="absolute" borderRadius="$card" overflow="hidden">
+        <View position="absolute" borderRadius="$panel" overflow="hidden">
           <TileStack tiles={tiles} width={width} />
           <ScanLine travelHeight={computeStackHeight(tiles, width)} />
         </View>

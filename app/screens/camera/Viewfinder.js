@@ -50,7 +50,7 @@ export function Viewfinder({ isActive, hint, onZoomChange, children, ...cameraPr
           position="relative"
           paddingHorizontal="$ms"
           paddingVertical={6}
-          borderRadius="$card"
+          borderRadius="$panel"
           backgroundColor="$nightOverlay"
         >
           <AppText

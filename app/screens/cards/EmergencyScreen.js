@@ -27,7 +27,7 @@ function CallButton({ name, number }) {
       gap={2}
       padding="$sm"
       paddingVertical="$ms"
-      borderRadius="$card"
+      borderRadius="$panel"
       backgroundColor="$danger"
     >
       <Phone size={22} color="$onSolid" />

@@ -21,7 +21,7 @@ export function ScanHero({ onPress }) {
       gap="$ms"
       minHeight={108}
       padding="$md"
-      borderRadius="$card"
+      borderRadius="$panel"
       overflow="hidden"
     >
       <LinearGradient

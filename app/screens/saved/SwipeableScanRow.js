@@ -21,7 +21,7 @@ export function SwipeableScanRow({ scan, onOpen, onDelete }) {
       alignItems="center"
       justifyContent="center"
       gap={2}
-      borderRadius="$card"
+      borderRadius="$panel"
       backgroundColor="$danger"
     >
       <Trash2 size={20} color="$onSolid" />

@@ -57,7 +57,9 @@ function DishContent({ scanId, dish, onOpen }) {
           <Caption>
             <ChineseText size={14}>{dish.zh}</ChineseText> {dish.pinyin}
           </Caption>
-          {dish.ingredients.length > 0 && <Caption>{formatIngredients(dish)}</Caption>}
+          {dish.ingredients.length > 0 && (
+            <Caption numberOfLines={2}>{formatIngredients(dish)}</Caption>
+          )}
         </Touchable>
         {!hasVariants && (
           <YStack alignItems="flex-end" maxWidth={120}>
@@ -82,7 +84,6 @@ function DishContent({ scanId, dish, onOpen }) {
       {dish.isSoldOut && (
         <Badge tone="neutral" icon={Ban} text={t('dish.soldOut')} alignSelf="flex-start" />
       )}
-      <FlagBadges flags={dish.flags} isRecognized={dish.isRecognized} />
     </YStack>
   );
 }
@@ -90,8 +91,8 @@ function DishContent({ scanId, dish, onOpen }) {
 /** One row of buildMenuRows. The rows of a section join into one card. */
 export const DishRow = memo(function DishRow({ scanId, row, isSelected, onOpen }) {
   const { dish, isFirst, isLast, sectionTitle } = row;
-  const topRadius = isFirst ? '$card' : 0;
-  const bottomRadius = isLast ? '$card' : 0;
+  const topRadius = isFirst ? '$panel' : 0;
+  const bottomRadius = isLast ? '$panel' : 0;
   return (
     <YStack paddingHorizontal="$md" paddingBottom={isLast ? '$ms' : 0}>
       {sectionTitle && (
@@ -107,10 +108,13 @@ export const DishRow = memo(function DishRow({ scanId, row, isSelected, onOpen }
         borderBottomLeftRadius={bottomRadius}
         borderBottomRightRadius={bottomRadius}
       >
-        <XStack gap={10} paddingVertical="$ms">
-          <DishNumber dish={dish} />
-          <DishContent scanId={scanId} dish={dish} onOpen={onOpen} />
-        </XStack>
+        <YStack gap="$sm" paddingVertical="$ms">
+          <XStack gap={10}>
+            <DishNumber dish={dish} />
+            <DishContent scanId={scanId} dish={dish} onOpen={onOpen} />
+          </XStack>
+          <FlagBadges flags={dish.flags} isRecognized={dish.isRecognized} />
+        </YStack>
         {!isLast && <View height={1} backgroundColor="$divider" />}
       </YStack>
     </YStack>

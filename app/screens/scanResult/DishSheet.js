@@ -23,19 +23,23 @@ export function CueGroups({ cues, flags }) {
     const tags = cues.filter((cue) => cue.likelihood === likelihood).map((cue) => cue.tag);
     if (tags.length === 0) return null;
     return (
-      <XStack key={likelihood} flexWrap="wrap" alignItems="center" gap={6}>
-        <Caption minWidth={84}>{t(`likelihoods.${likelihood}`)}</Caption>
-        {tags.map((tag) => {
-          const isFlagged = flags.some((flag) => flag.tag === tag && isConflict(flag));
-          return (
-            <Badge
-              key={tag}
-              text={t(`tags.${tag}`)}
-              tone={isFlagged ? 'danger' : 'neutral'}
-              icon={isFlagged ? TriangleAlert : undefined}
-            />
-          );
-        })}
+      <XStack key={likelihood} flexWrap="wrap" gap={6}>
+        <Caption minWidth={84} paddingVertical="$xs">
+          {t(`likelihoods.${likelihood}`)}
+        </Caption>
+        <XStack flexGrow={1} flexBasis={160} flexWrap="wrap" gap={6}>
+          {tags.map((tag) => {
+            const isFlagged = flags.some((flag) => flag.tag === tag && isConflict(flag));
+            return (
+              <Badge
+                key={tag}
+                text={t(`tags.${tag}`)}
+                tone={isFlagged ? 'danger' : 'neutral'}
+                icon={isFlagged ? TriangleAlert : undefined}
+              />
+            );
+          })}
+        </XStack>
       </XStack>
     );
   });

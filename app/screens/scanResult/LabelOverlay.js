@@ -14,8 +14,15 @@ import { systemFontFamily } from '../../theme/textStyles';
 const MIN_BADGE_RADIUS = 4.5;
 const MAX_BADGE_RADIUS = 11;
 
+const SIDE_MARGIN = 2;
+
 function scaleBox({ x, y, w, h }, width, height) {
-  return { x: x * width, y: y * height, width: w * width, height: h * height };
+  return {
+    x: x * width - SIDE_MARGIN,
+    y: y * height,
+    width: w * width + 2 * SIDE_MARGIN,
+    height: h * height,
+  };
 }
 
 /** The numbered boxes. Labels whose number is in the set `flaggedNumbers` are red. */
@@ -28,7 +35,7 @@ export const LabelOverlay = memo(function LabelOverlay({ labels, flaggedNumbers,
         const isFlagged = flaggedNumbers?.has(n);
         const fill = isFlagged ? theme.flaggedLabelFill.val : theme.labelFill.val;
         const lineSize = Math.min(rect.width, rect.height);
-        const radius = Math.min(Math.max(lineSize * 0.55, MIN_BADGE_RADIUS), MAX_BADGE_RADIUS);
+        const radius = Math.min(Math.max(lineSize * 0.46, MIN_BADGE_RADIUS), MAX_BADGE_RADIUS);
         const centerX = Math.max(rect.x - radius, radius);
         const centerY = rect.y + lineSize / 2;
         const fontSize = radius * (n < 100 ? 1.15 : 0.85);

@@ -6,7 +6,7 @@ import { computeStackHeight } from '../../models/labelGeometry';
 import { spaceScale } from '../../theme/metrics';
 
 const MAX_BOX_HEIGHT = 110;
-const PADDING = 10;
+const PADDING = 14;
 
 /** The part of the photo around `box`, so that the user can check the reading against the menu. */
 export function PhotoCrop({ tiles, box }) {

@@ -17,7 +17,7 @@ export function getBubbleStyle(direction) {
     direction === 'toZh'
       ? { alignSelf: 'flex-end', backgroundColor: '$primaryTint', borderBottomRightRadius: 4 }
       : { alignSelf: 'flex-start', backgroundColor: '$card', borderBottomLeftRadius: 4 };
-  return { maxWidth: '90%', borderRadius: '$card', ...side };
+  return { maxWidth: '90%', borderRadius: '$panel', ...side };
 }
 
 export const UtteranceBubble = memo(function UtteranceBubble({ utterance, onCorrect }) {
