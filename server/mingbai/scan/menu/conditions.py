@@ -3,8 +3,8 @@
 import re
 from collections.abc import Iterable
 
-from mingbai.lexicon.numerals import CHINESE_NUMERALS, format_number, parse_chinese_number
-from mingbai.scan.menu.prices import FOREIGN_CURRENCY_REGEX
+from mingbai.lexicon.numerals import format_number, parse_chinese_number
+from mingbai.scan.menu.prices import COUNT_REGEX, FOREIGN_CURRENCY_REGEX
 from mingbai.scan.menu.vocabulary import (
     FEE_TYPES,
     UNIT_REGEX,
@@ -15,11 +15,10 @@ from mingbai.scan.menu.vocabulary import (
 )
 from mingbai.scan.schemas import PriceNote
 
-_NUMBER = rf"\d+(?:\.\d+)?|[{CHINESE_NUMERALS}]+?"
 _DIGIT_VALUES = str.maketrans("一二三四五六七八九", "123456789")
 
 SOLD_OUT_PATTERN = re.compile(rf"\(?{build_alternation(WORDS['sold_out'])}\)?")
-MINIMUM_PATTERN = re.compile(rf"\(?({_NUMBER})({UNIT_REGEX})起[点售烤卖订做]?\)?")
+MINIMUM_PATTERN = re.compile(rf"\(?({COUNT_REGEX})({UNIT_REGEX})起[点售烤卖订做]?\)?")
 DISCOUNT_PATTERN = re.compile(
     r"(?<![\d.])([1-9一二三四五六七八九])[.点]?([1-9一二三四五六七八九])?折(?!耳)"
 )

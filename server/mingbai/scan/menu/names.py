@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from mingbai.chinese import has_han
 from mingbai.scan.menu.conditions import BADGE_PATTERN
 from mingbai.scan.menu.items import Item
 from mingbai.scan.menu.roles import UNIT_LABEL_PATTERN
@@ -34,6 +35,7 @@ def parse_name(item: Item) -> DishName:
     # The unit stays in the name: 鲈鱼(斤) is what staff see on their own menu.
     removed = {i for match in (badge, size_list, remark) if match for i in range(*match.span())}
     kept = "".join(char for index, char in enumerate(segment.printed) if index not in removed)
+    kept = kept if has_han(kept) else segment.printed
     units = [unit, *(UNIT_LABEL_PATTERN.fullmatch(label.text) for label in item.badges)]
     size_texts = [size_list[0]] if size_list else [label.text for label in item.badges]
     return DishName(

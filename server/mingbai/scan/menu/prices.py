@@ -5,7 +5,6 @@ from dataclasses import dataclass, replace
 
 from mingbai.chinese import has_han
 from mingbai.lexicon.numerals import (
-    CHINESE_NUMERALS,
     format_number,
     parse_chinese_amount,
     parse_chinese_number,
@@ -33,8 +32,13 @@ FROM_NOTE = PriceNote(kind="from", text="Starting price: it may be higher")
 
 FOREIGN_CURRENCY_REGEX = r"(?:[$€£฿₩]|(?<![a-z])(?:(?:nt|hk|us|s|a|c)\$|nt|twd|hkd|mop|rm|sgd|usd))"
 
-_NUMERALS = CHINESE_NUMERALS.translate(str.maketrans("", "", "幺万亿"))
-_COUNT = rf"(?:\d{{1,2}}|[{_NUMERALS}]{{1,2}})"
+_DIGIT = "[一二两三四五六七八九壹贰叁肆伍陆柒捌玖]"
+_BELOW_100 = rf"(?:(?:{_DIGIT}?[十拾]|廿){_DIGIT}?|{_DIGIT})"
+_BELOW_1000 = rf"(?:{_DIGIT}[百佰](?:零{_DIGIT}|{_DIGIT}[十拾]{_DIGIT}?|{_DIGIT})?|{_BELOW_100})"
+_NUMERAL = (
+    rf"(?:{_DIGIT}[千仟](?:零{_BELOW_100}|(?={_DIGIT}[百佰]){_BELOW_1000}|{_DIGIT})?|{_BELOW_1000})"
+)
+COUNT_REGEX = rf"(?:\d{{1,2}}|{_BELOW_100})"
 _MARKET = build_alternation(WORDS["market_price"])
 _HAN = r"[\u3400-\u9fff]"
 _PREFIX_REGEX = rf"""
@@ -43,7 +47,7 @@ _PREFIX_REGEX = rf"""
     (?:(?P<tier>{build_alternation(PRICE_TIERS)})[\s:]*)?
     (?:(?P<uniform>{build_alternation(WORDS["uniform_price"])})\s*)?
     (?:(?:每|/)(?P<unit_before>{UNIT_REGEX})[\s:]*  # 每斤68元
-      |(?<![^\s(])(?P<count_before>{_COUNT})  # 3串10元
+      |(?<![^\s(])(?P<count_before>{COUNT_REGEX})  # 3串10元
        (?P<counted_before>{UNIT_REGEX})[\s/]*(?=[\d.]+元))?
 """
 _AMOUNT_REGEX = rf"""
@@ -52,7 +56,7 @@ _AMOUNT_REGEX = rf"""
          |(?<![a-z])[yv](?=\d)|^[羊半芈](?=\d)  # Misreadings of ¥.
        )[\s:.]*)?
     (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}}|,[05]0)?)(?!\d)
-      |(?P<numerals>[{_NUMERALS}]+)(?=[元圆块毛角]))
+      |(?<![十百千万])(?P<numerals>{_NUMERAL})(?=[元圆块毛角]))
     (?:\s*(?P<yuan>[元圆块毛角]|rmb|yuan|[¥€$](?!\s*\d)|\.-(?!\d))
        (?P<fraction>(?<=[元块])[1-9一二三四五六七八九](?:[毛角](?:\w分)?|(?=$|/)))?  # 三块五
        (?:钱|专?区|系列|类)?)?
@@ -60,8 +64,8 @@ _AMOUNT_REGEX = rf"""
 _SUFFIX_REGEX = rf"""
     (?P<from_before>起)?
     (?:\s*[/每]\s*  # /大份, /斤, /3串
-       (?:(?P<size_after>{SIZE_REGEX})|(?P<count>{_COUNT})??\s*(?P<unit>{UNIT_REGEX}))
-      |(?<=[元块])\s*(?P<count_after>{_COUNT})?  # 10元3串, but not the 包 of 8元包子.
+       (?:(?P<size_after>{SIZE_REGEX})|(?P<count>{COUNT_REGEX})??\s*(?P<unit>{UNIT_REGEX}))
+      |(?<=[元块])\s*(?P<count_after>{COUNT_REGEX})?  # 10元3串, but not the 包 of 8元包子.
        (?P<counted_after>{UNIT_REGEX})(?!{_HAN})
       |\s*/\s*(?P<unknown_unit>{_HAN}{{1,2}})$
       |\s*\((?:(?P<size_enclosed>{SIZE_REGEX})|每?(?P<unit_enclosed>{UNIT_REGEX}))\)
@@ -82,7 +86,7 @@ _MEASURE_PATTERN = re.compile(
 )
 _COUNTER_PATTERN = re.compile(rf"(?:{build_alternation(WORDS['counter'])}|[a-z])$")
 _DECIMAL_COMMA_PATTERN = re.compile(r",(?=\d\d$)")
-_NUMERAL_LINE_PATTERN = re.compile(rf"(?=.*[十廿百千拾佰仟])[{_NUMERALS}]{{2,5}}")
+_NUMERAL_LINE_PATTERN = re.compile(rf"(?=.*[十廿百千拾佰仟])(?=..){_NUMERAL}")
 
 
 @dataclass(frozen=True)

@@ -16,6 +16,8 @@ from mingbai.scan.page import TextLine
 BOX_HEIGHT_PER_PITCH = 1.35
 # Characters this many times farther apart than the others of a line belong to different names.
 MIN_NAME_GAP_IN_PITCHES = 1.9
+# In font sizes. Character centers are too coarse for a smaller gap to be real.
+MIN_NAME_GAP = 1.35
 MAX_DIGIT_PITCH = 1.3
 
 _CIRCLED_NUMBER_PATTERN = re.compile("[①-⑳❶-❿]")
@@ -101,7 +103,10 @@ def _find_name_gaps(characters: _Characters, start: int, end: int) -> list[int]:
     steps = [characters.centers[b] - characters.centers[a] for a, b in pairwise(indexes)]
     if not steps:
         return []
-    min_gap = MIN_NAME_GAP_IN_PITCHES * statistics.median_low(steps)
+    min_gap = max(
+        MIN_NAME_GAP_IN_PITCHES * statistics.median_low(steps),
+        MIN_NAME_GAP * characters.line.font_size,
+    )
     words = characters.text[start:end].split()
     is_word_list = all(len(word) >= (2 if len(words) > 2 else 3) or word in SIZES for word in words)
     return [

@@ -110,6 +110,7 @@ def test_size_that_ends_the_only_name_stays_in_the_name():
         "十三香",
         "三元牛奶",
         "三两",
+        "八十零",
         "可乐500ml",
         "月售200",
         "好评率98%",
@@ -163,7 +164,7 @@ def test_list_keeps_every_amount_in_order(amounts, separator):
 
 
 @seeded
-@given(st.text("0123456789.,/-¥元块毛斤份大小时价起每十三两百() 鸡", max_size=20))
+@given(st.text("0123456789.,/-¥元块毛斤份大小时价起每十三两百零廿() 鸡", max_size=20))
 def test_matches_are_ordered_and_plausible_for_any_text(text):
     matches = find_prices(text)
     boundaries = [boundary for match in matches for boundary in (match.start, match.end)]

@@ -47,3 +47,8 @@ def test_keeps_traditional_characters_as_printed():
 def test_segments_follow_the_slope_of_their_line():
     name, price = split_line(TextLine("宫保鸡丁......28元", 0, 0, 400, 30, slope=0.1))
     assert price.center_y - name.center_y == pytest.approx(0.1 * (price.center_x - name.center_x))
+
+
+def test_uneven_character_centers_do_not_split_a_name():
+    line = TextLine("西红柿炒蛋", 0, 0, 140, 40, character_centers=(20, 39, 77, 96, 122))
+    assert [segment.text for segment in split_line(line)] == ["西红柿炒蛋"]
