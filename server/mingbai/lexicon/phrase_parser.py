@@ -40,8 +40,8 @@ TRANSITION_COSTS: dict[tuple[PartOfSpeech, PartOfSpeech], float] = {
     ("verb", "verb"): 0.2,
     ("noun", "noun"): 0.05,
 }
-# An unknown word may be an adverb, so it does not end a negation: 请勿 + 猛力 + 拉门.
-UNCERTAIN_SCOPE_COST = 3.0
+# Higher than the cost of an unknown word: a gloss is better than a lost negation.
+BROKEN_SCOPE_COST = 8.0
 ROMANIZED_CHARACTER_COST = 0.7
 UNKNOWN_WORD_COST = 1.0
 UNKNOWN_CHARACTER_COST = 1.5
@@ -56,6 +56,7 @@ _LITERAL_PATTERNS = (
     re.compile(r"[^\u3400-\u9fff、]+"),
     re.compile(r"[A-Za-z0-9]+(?:[.:,][0-9]+)*|[^\u3400-\u9fff]"),
 )
+_PROHIBITION_PATTERN = re.compile("禁止|严禁|勿|不[得要准许可]|谢绝")
 _VALUE_PATTERNS = {name: re.compile(VALUE_EXPRESSIONS[name]) for name in ("date", "time")}
 
 
@@ -134,9 +135,10 @@ class ClauseParser(Generic[EntryT]):
                     match.start, match.end, cost, rule.english, rule.part_of_speech, rule.entry
                 )
         for place in find_places(self._text):
-            # A term across the end of the name shows that the suffix is part of a common noun.
+            # A word across either end of the suffix shows a common noun, as in 美食街 and 路面.
             name_end = place.start + place.romanized_length
-            if place.romanized_length and any(m.start < name_end < m.end for m in matches):
+            is_in_term = any(match.start < name_end < match.end for match in matches)
+            if place.romanized_length and (is_in_term or place.end in self._split_indexes):
                 continue
             cost = TERM_COST + self._compute_split_cost(place.start, place.end)
             cost += ROMANIZED_CHARACTER_COST * place.romanized_length
@@ -180,10 +182,18 @@ class ClauseParser(Generic[EntryT]):
         if prefix[1]:
             previous = prefix[1][-1]
             cost += TRANSITION_COSTS.get((previous.part_of_speech, node.part_of_speech), 0)
-            if previous.part_of_speech == "statement" and previous.has_unknown_end:
-                cost += UNCERTAIN_SCOPE_COST
+            if previous.part_of_speech == "statement" and self._is_scope_broken(previous, node):
+                cost += BROKEN_SCOPE_COST
         if key not in self._readings or cost < self._readings[key][0] - 1e-6:
             self._readings[key] = (cost, (*prefix[1], node))
+
+    def _is_scope_broken(self, statement: Node[EntryT], node: Node[EntryT]) -> bool:
+        """Return whether `node` may be part of a prohibition that `statement` begins."""
+        if not _PROHIBITION_PATTERN.search(self._text, statement.start, statement.end):
+            return False
+        # An unknown word may be an adverb of what follows it, as in 请勿 + 猛力 + 拉门.
+        is_list_item = node.part_of_speech == "verb" or node.english in (None, ",")
+        return is_list_item or statement.has_unknown_end
 
     def _add_pattern_node(self, start: int, end: int) -> None:
         """Add the cheapest pattern of each part of speech that matches exactly this span."""

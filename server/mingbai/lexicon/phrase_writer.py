@@ -5,9 +5,12 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
+import rjieba
+
 from mingbai.chinese import has_han
 from mingbai.lexicon.phrase_parser import Node
 from mingbai.lexicon.phrase_patterns import PartOfSpeech, fill_slots
+from mingbai.lexicon.places import romanize_name
 from mingbai.translation.schemas import Translation
 
 EntryT = TypeVar("EntryT")
@@ -15,6 +18,9 @@ Translator = Callable[[str], Translation]
 
 # More words than this in sequence, with no pattern to order them, are only a gloss.
 MAX_COMPOUND_WORD_COUNT = 3
+MIN_PROSE_LENGTH = 10
+MIN_PROSE_UNKNOWN_SHARE = 0.25
+PLACE_NAME_TAG = "ns"
 
 _NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
 # A subject slot can absorb the negation of its predicate, as in 电梯未 + 停用.
@@ -47,13 +53,16 @@ class EnglishWriter(Generic[EntryT]):
         self._last_part_of_speech: PartOfSpeech = "statement"
         self.matches: list[PhraseMatch[EntryT]] = []
         self.places: list[str] = []
-        self.unknown_count = 0
+        self.unknown_runs: list[str] = []
         self.is_word_by_word = False
 
     def append_clause(self, english: str, clause: str, nodes: Sequence[Node[EntryT]]) -> str:
         """Return `english`, which ends with its delimiter, followed by the clause."""
         self._clause, self._sentence_start = clause, 0
+        first_run_index = len(self.unknown_runs)
         clause_english = self._render_nodes(nodes)
+        if self._translate_to_english and _is_prose(clause, self.unknown_runs[first_run_index:]):
+            clause_english = _convert_to_fragment(clause, self._translate_to_english(clause).target)
         if nodes[0].part_of_speech == "statement" and english.endswith(", "):
             separator = _get_separator(self._last_part_of_speech, "statement", clause_english)
             english = english.removesuffix(", ") + separator
@@ -71,9 +80,7 @@ class EnglishWriter(Generic[EntryT]):
             separator = _get_separator(previous, node.part_of_speech, node_english)
             if is_slot and "statement" in (previous, node.part_of_speech):
                 separator = " "
-                node_english = re.sub(
-                    r"^[A-Z](?=[a-z]+\b(?! [A-Z0-9]))", _lower_match, node_english
-                )
+                node_english = _lower_first(node_english)
             if not english or node_english == ",":
                 english += node_english
             elif separator == " ":
@@ -90,10 +97,10 @@ class EnglishWriter(Generic[EntryT]):
     def _render_node(self, node: Node[EntryT]) -> str:
         text = self._clause[node.start : node.end]
         if node.english is None:
-            self.unknown_count += len(text)
+            self.unknown_runs.append(text)
             self.is_word_by_word = True
             translate = self._translate_to_english
-            return translate(text).target.rstrip(".") if translate else text
+            return _convert_to_fragment(text, translate(text).target) if translate else text
         if node.is_place:
             self.places.append(node.english)
         if node.entry is None:
@@ -116,8 +123,23 @@ class EnglishWriter(Generic[EntryT]):
         )
 
 
-def _lower_match(match: re.Match[str]) -> str:
-    return match[0].lower()
+def _is_prose(clause: str, unknown_runs: Sequence[str]) -> bool:
+    """Return whether `clause` is so far from the entries that a general gloss reads better."""
+    is_list = "、" in clause
+    is_fragmented = not is_list and len(clause) >= MIN_PROSE_LENGTH and len(unknown_runs) > 1
+    return is_fragmented and sum(map(len, unknown_runs)) / len(clause) > MIN_PROSE_UNKNOWN_SHARE
+
+
+def _convert_to_fragment(text: str, english: str) -> str:
+    """Remove the sentence capital and period from `english`, the translation of `text`."""
+    english = english.rstrip(".")
+    is_name = rjieba.tag(text)[0][1] == PLACE_NAME_TAG or english == romanize_name(text)
+    return english if is_name else _lower_first(english)
+
+
+def _lower_first(english: str) -> str:
+    """Lowercase the first word, unless it is an acronym or begins a name such as Exit B."""
+    return re.sub(r"^[A-Z](?=[a-z]+\b(?! [A-Z0-9]))", lambda match: match[0].lower(), english)
 
 
 def _get_separator(previous: PartOfSpeech, following: PartOfSpeech, following_english: str) -> str:

@@ -164,6 +164,6 @@ def _compose_clauses(
         english=capitalize_first(english) if has_han(clauses[0].text[:1]) else english,
         matches=tuple(writer.matches),
         places=tuple(writer.places),
-        coverage=1 - writer.unknown_count / han_count if han_count else 1.0,
+        coverage=1 - sum(map(len, writer.unknown_runs)) / han_count if han_count else 1.0,
         is_word_by_word=writer.is_word_by_word,
     )

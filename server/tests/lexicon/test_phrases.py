@@ -12,6 +12,7 @@ from tests.scan.sign.builders import gloss_text
 
 TERMS = {
     "(禁止|请勿){verb}": "Do not {verb}.",
+    "禁止鸣笛": "No honking.",
     "请勿{x}": "Do not {x}.",
     "拉门": "Pull the door.",
     "禁止吸烟": "No smoking.",
@@ -65,8 +66,16 @@ def test_composes_covered_text(text, expected):
     assert not composition.is_word_by_word
 
 
-def test_keeps_a_list_inside_its_negation():
-    assert compose_text("禁止吸烟、饮食").english == "Do not smoke, eat"
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("禁止吸烟、饮食", "Do not smoke, eat"),
+        ("禁止吸烟饮食", "Do not smoke, eat"),
+        ("禁止鸣笛、饮食", "Do not <鸣笛>, eat"),
+    ],
+)
+def test_keeps_a_list_inside_its_negation(text, expected):
+    assert compose_text(text).english == expected
 
 
 def test_does_not_end_a_negation_at_an_unknown_word():
@@ -89,6 +98,23 @@ def test_glosses_only_the_uncovered_words():
 
     assert (composition.english, composition.coverage) == ("Do not <唱歌>", 0.5)
     assert composition.is_word_by_word
+
+
+def test_hands_a_mostly_unknown_sentence_over_whole():
+    text = "昨天我们在电梯旁边遇见了朋友"
+
+    assert compose_text(text).english == f"<{text}>"
+
+
+def test_does_not_romanize_a_word_before_a_common_noun():
+    assert compose_text("寒冷路面").places == ()
+
+
+def test_embeds_a_gloss_without_its_sentence_capital():
+    def translate_text(text):
+        return Translation(source=text, target="Sing.", pinyin="", method="gloss")
+
+    assert COMPOSER.compose_english("请勿唱歌", translate_text).english == "Do not sing"
 
 
 def test_prefers_a_model_translation_of_a_partly_covered_line():

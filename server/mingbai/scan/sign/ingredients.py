@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
+from dataclasses import replace
 
 from mingbai.lexicon.dishes import load_dish_lexicon
 from mingbai.scan.menu.summary import EXCLUDED_TAGS_BY_DIET
@@ -10,6 +11,7 @@ from mingbai.scan.sign.advice import Advice
 from mingbai.scan.sign.passages import Passage
 from mingbai.schemas import Cue, Tag
 
+PHARMACIST_CARD_ID = "help-ask-pharmacist"
 CONFIRM_STEP = "Confirm with staff. A photo can miss or misread an ingredient."
 WHOLE_LABEL_STEP = "Scan the rest of the package. Look for 致敏物质 or 过敏原 (allergens)."
 
@@ -25,10 +27,12 @@ _OTHER_FIELD_PATTERN = re.compile(
 
 def find_label_cues(passages: Sequence[Passage]) -> list[Cue] | None:
     """Return the cues of the ingredient list and allergen statements, or None without either."""
+    if not any(_STATEMENT_PATTERN.search(passage.text) for passage in passages):
+        return None
     statement = ""
     is_in_statement = False
     for passage in passages:
-        if _STATEMENT_PATTERN.search(passage.text):
+        if _STATEMENT_PATTERN.search(passage.text) or passage.text.startswith(("含", "内含")):
             # The period ends the scope of any 不含 or 可能含有 in the previous statement.
             statement += f"。{passage.text}"
             is_in_statement = True
@@ -36,27 +40,34 @@ def find_label_cues(passages: Sequence[Passage]) -> list[Cue] | None:
             is_in_statement = False
         elif is_in_statement:
             statement += passage.text
-    return load_dish_lexicon().find_ingredient_cues(statement) if statement else None
+    return load_dish_lexicon().find_ingredient_cues(statement)
 
 
-def build_ingredient_advice(cues: Sequence[Cue], preferences: ScanPreferences) -> Advice:
-    """Return what conflicts with `preferences`. No wording says that the food is safe."""
+def build_ingredient_advice(
+    cues: Sequence[Cue], preferences: ScanPreferences, sign_advice: Advice
+) -> Advice:
+    """Return what conflicts with `preferences`. No wording says that the product is safe."""
     diet_tags = {tag for diet in preferences.diets for tag in EXCLUDED_TAGS_BY_DIET[diet]}
     avoided_tags: set[Tag] = {*preferences.allergens, *diet_tags}
     conflicts = [cue for cue in cues if cue.tag in avoided_tags]
     steps: tuple[str, ...] = (CONFIRM_STEP, WHOLE_LABEL_STEP)
     if conflicts:
-        summary = f"This food {_describe_cues(conflicts)}, which you avoid."
-        steps = (f"Do not eat it without checking. It {_describe_cues(conflicts)}.", *steps)
+        summary = f"This product {_describe_cues(conflicts)}, which you avoid."
+        steps = (f"Avoid it until you have checked. It {_describe_cues(conflicts)}.", *steps)
     elif avoided_tags:
         summary = "Nothing that you avoid was recognized here, but that does not rule it out."
     elif cues:
-        summary = f"This food {_describe_cues(cues)}, and may have other allergens."
+        summary = f"This product {_describe_cues(cues)}, and may have other allergens."
     else:
         summary = "No common allergen was recognized here, but that does not rule one out."
     if "halal" in preferences.diets and any(cue.tag == "meat" for cue in cues):
         steps = (*steps, "Look for a 清真 (halal) mark. The meat may not be halal.")
-    return Advice("Ingredient list", summary, steps)
+    if sign_advice.card_id != PHARMACIST_CARD_ID:
+        return Advice("Ingredient list", summary, steps)
+    # A medicine lists ingredients too, and keeps its referral to a pharmacist.
+    if conflicts:
+        return replace(sign_advice, summary=summary, steps=(steps[0], *sign_advice.steps))
+    return sign_advice
 
 
 def _describe_cues(cues: Sequence[Cue]) -> str:

@@ -37,11 +37,7 @@ def interpret_sign(page: Page, context: ScanContext) -> ScanResponse:
     advice = build_advice(passages, findings)
     cues = find_label_cues(passages)
     if cues is not None:
-        food_advice = build_ingredient_advice(cues, context.preferences)
-        # A medicine lists ingredients too, but its own warning has to come first.
-        is_medicine = advice.card_id == "help-ask-pharmacist"
-        steps = (*advice.steps, food_advice.steps[0])
-        advice = replace(advice, steps=steps) if is_medicine else food_advice
+        advice = build_ingredient_advice(cues, context.preferences, advice)
     return _build_response(page, advice, labels, cues=cues or [])
 
 

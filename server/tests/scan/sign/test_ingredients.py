@@ -12,8 +12,8 @@ def test_names_the_allergens_that_the_traveler_avoids():
         "配料：大米、花生、白砂糖。", "可能含有芝麻", allergens=["peanut", "sesame"]
     )
 
-    assert scan.summary == "This food contains peanut and may contain sesame, which you avoid."
-    assert scan.next_steps[0].startswith("Do not eat it")
+    assert scan.summary == "This product contains peanut and may contain sesame, which you avoid."
+    assert scan.next_steps[0].startswith("Avoid it")
 
 
 def test_checks_diets():
@@ -36,6 +36,19 @@ def test_ignores_the_fields_after_the_list():
     scan = interpret_texts("配料：大米", "生产商：金牛食品厂", "地址：虾子镇")
 
     assert scan.cues == []
+
+
+def test_reads_an_allergen_statement_after_other_fields():
+    scan = interpret_texts("配料：大米", "保质期：6个月", "含有花生")
+
+    assert get_likelihoods(scan) == {"peanut": "named"}
+
+
+def test_warns_of_an_allergen_in_a_medicine():
+    scan = interpret_texts("成分：花生油", "一日2次", allergens=["peanut"])
+
+    assert (scan.title, scan.card_id) == ("Medicine label", "help-ask-pharmacist")
+    assert "contains peanut" in scan.summary
 
 
 @pytest.mark.parametrize("allergens", [[], ["peanut"]])

@@ -434,3 +434,4 @@
     管道: pipeline
     施工: construction work
     人人有责: It is everyone's responsibility.
+    可疑(物品|人员): anything suspicious

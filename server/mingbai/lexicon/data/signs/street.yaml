@@ -210,3 +210,5 @@
     环境: environment
     绿色: green
     车棚: bike shed
+    鸣笛|鸣喇叭: to honk
+    超车: to pass other vehicles

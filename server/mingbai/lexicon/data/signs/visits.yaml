@@ -201,3 +201,6 @@
     处: office
     部: department
     取消(实名|)预约(制|要求|)|免预约: Booking is no longer required.
+    钥匙: key
+    (损坏|遗失|丢失)(照价|)赔偿: You pay for loss or damage.
+    矿泉水: bottled water

@@ -34,7 +34,10 @@
       - Take care here. Keep children close and stay behind any barrier.
   terms:
     (小心|当心|谨防){noun}: Beware of {noun}.
-    (小心|当心){verb}: Be careful not to {verb}.
+    (小心|当心){verb}: "Take care: {verb}."
+    (请|)(小心|谨慎|安全)(驾驶|行驶): Drive carefully.
+    (请|)小心(慢行|行走|通行|通过): Go slowly and carefully.
+    (路面|道路)结冰: Icy road.
     "{noun}危险": "Danger: {noun}."
     危险: Danger.
     小心|当心|警告|警示: Caution.
@@ -365,7 +368,7 @@
     一路平安|(祝您|)旅途愉快|一路顺风: Have a safe trip.
     特此(通知|公告): End of notice.
     (恢复时间|开放时间|)另行(通知|公告): Wait for further notice.
-    后果自负|责任自负: At your own risk.
+    (违者|)(后果|责任)自负: At your own risk.
     违者罚款|违者必(究|罚): Violators will be penalized.
     (违者|)罚款{n}元: "Fine: {n} yuan."
     概不负责: No responsibility accepted.
@@ -593,3 +596,5 @@
     访客|来宾: visitors
     (呼叫|服务|门)铃: call bell
     线(内|外): behind the line
+    不小心: accidentally
+    下周: next week
