@@ -67,17 +67,28 @@ def _describe_section(
     if heading.prices:
         return _Section(f"{format_yuan(heading.prices[0].amount or 0)} Each", [])
     name = get_bare_name(heading.text)
-    english = (
-        lexicon.translate_section(name)
-        or lexicon.translate_section(name.removesuffix("菜"))
-        or lexicon.translate_food(name)
-        or context.translate_to_english(name).target
-    )
+    english = _translate_heading(name, lexicon, context)
     food = CATEGORY_SUFFIX_PATTERN.sub("", name)
     return _Section(
         en=convert_to_title_case(english) if english and not has_han(english) else None,
         cues=lexicon.describe_dish(food).cues if lexicon.is_known_dish(food) else [],
     )
+
+
+def _translate_heading(name: str, lexicon: DishLexicon, context: ScanContext) -> str | None:
+    """Return the English for `name`, or for the known heading that ends it, but never a gloss."""
+    english = (
+        lexicon.translate_section(name)
+        or lexicon.translate_section(name.removesuffix("菜"))
+        or lexicon.translate_food(name)
+    )
+    if english:
+        return english
+    translation = context.translate_to_english(name)
+    if translation.method != "gloss":
+        return translation.target
+    endings = (name[start:] for start in range(1, len(name) - 1))
+    return next(filter(None, map(lexicon.translate_section, endings)), None)
 
 
 def _group_by_section(items: list[Item], sections: dict[Segment | None, _Section]) -> list[Item]:

@@ -41,3 +41,8 @@ def test_dish_that_is_printed_twice_in_a_section_is_listed_once():
         ("啤酒", 8),
         ("啤酒", 12),
     ]
+
+
+def test_unknown_heading_is_named_by_the_known_heading_that_ends_it():
+    lines = [build_line("阿婆家的主食", 50, 40, font_size=45), *build_column(ROWS, 50)]
+    assert_sections(lines, ["主食"] * len(ROWS))
