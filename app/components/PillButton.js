@@ -46,7 +46,11 @@ export function PillButton({
       backgroundColor={background}
       {...props}
     >
-      {isLoading ? <Spinner color={foreground} /> : Icon && <Icon size={20} color={foreground} />}
+      {isLoading ? (
+        <Spinner color={foreground} />
+      ) : (
+        Icon && <Icon size={20} color={foreground} flexShrink={0} />
+      )}
       <AppText variant={textVariant} color={foreground} textAlign="center" flexShrink={1}>
         {title}
       </AppText>

@@ -45,7 +45,7 @@ export function ScanUploadScreen({ navigation, route }) {
       };
     }
     if (status === 'empty') {
-      return mode === 'auto'
+      return mode === 'auto' || mode === 'landmark'
         ? null
         : { title: t('upload.tryAuto'), onPress: () => sendScan('auto') };
     }
@@ -56,6 +56,7 @@ export function ScanUploadScreen({ navigation, route }) {
   }
 
   const mainAction = selectMainAction();
+  const messageKey = status === 'empty' && mode === 'landmark' ? 'noLandmark' : status;
   return (
     <ScreenFrame>
       <ScreenHeader title={t('home.scan')} />
@@ -63,8 +64,8 @@ export function ScanUploadScreen({ navigation, route }) {
         <StateMessage
           isAlert
           {...APPEARANCES[status]}
-          title={t(`upload.${status}.title`)}
-          text={t(`upload.${status}.text`)}
+          title={t(`upload.${messageKey}.title`)}
+          text={t(`upload.${messageKey}.text`)}
         >
           <ScanRow scan={scan} dateText={formatDayAndTime(scan.createdAt, i18n)} />
         </StateMessage>
