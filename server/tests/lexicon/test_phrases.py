@@ -5,8 +5,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 from pydantic import ValidationError
 
-from mingbai.lexicon.phrase_patterns import expand_alternatives
 from mingbai.lexicon.phrases import PhraseComposer, PhraseEntry
+from mingbai.lexicon.phrases.notation import expand_alternatives
 from mingbai.translation.schemas import Translation
 from tests.scan.sign.builders import gloss_text
 

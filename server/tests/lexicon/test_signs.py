@@ -6,7 +6,7 @@ import yaml
 
 from mingbai.chinese import has_han, normalize_chinese
 from mingbai.lexicon.loading import DATA_DIRECTORY
-from mingbai.lexicon.phrase_patterns import expand_alternatives, parse_english
+from mingbai.lexicon.phrases.notation import expand_alternatives, parse_english
 from mingbai.lexicon.signs import load_sign_lexicon
 
 LEXICON = load_sign_lexicon()

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from mingbai.lexicon.phrase_patterns import VALUE_EXPRESSIONS
+from mingbai.lexicon.phrases.notation import VALUE_EXPRESSIONS
 from mingbai.lexicon.places import translate_place
 from mingbai.lexicon.signs import load_sign_lexicon
 from mingbai.scan.page import TextLine

@@ -1,16 +1,4 @@
-"""Composition of English from terms and slot patterns, shared by signs and screenshots.
-
-`zh` lists alternatives with "|" and groups with "(a|b|)". It may hold slots, which `en` repeats:
-
-    {n} {time} {date} {code}   a value; printed digits and letters are kept
-    {place} {name}             a place name or another proper name, romanized if unlisted
-    {x} {y}                    any nested phrase
-    {noun} {verb}              a nested phrase of that part of speech
-
-A second slot of one type takes a digit, as in {n2}. `en` is a verb if it begins with "to ", a
-complete statement if it ends with a period, and otherwise a noun. Neither marker is output.
-Of two entries for the same text and part of speech, the earlier one wins.
-"""
+"""Division of a line into clauses, and their composition as English."""
 
 import re
 from collections import defaultdict
@@ -22,8 +10,7 @@ from pydantic import model_validator
 
 from mingbai.chinese import HAN_PATTERN, has_han, normalize_chinese
 from mingbai.lexicon.loading import LexiconEntry
-from mingbai.lexicon.phrase_parser import ClauseParser, Node, Rule
-from mingbai.lexicon.phrase_patterns import (
+from mingbai.lexicon.phrases.notation import (
     PHRASE_SLOT_TYPES,
     SLOT_PATTERN,
     VALUE_EXPRESSIONS,
@@ -32,17 +19,9 @@ from mingbai.lexicon.phrase_patterns import (
     get_slot_type,
     parse_english,
 )
-from mingbai.lexicon.phrase_writer import EnglishWriter, PhraseMatch, Translator, capitalize_first
+from mingbai.lexicon.phrases.parser import ClauseParser, Node, Rule
+from mingbai.lexicon.phrases.writer import EnglishWriter, PhraseMatch, Translator, capitalize_first
 from mingbai.lexicon.term_index import TermIndex
-
-__all__ = [
-    "Composition",
-    "PhraseComposer",
-    "PhraseEntry",
-    "PhraseMatch",
-    "Translator",
-    "capitalize_first",
-]
 
 _CLAUSE_DELIMITER_PATTERN = re.compile(
     r"((?:[。;!?()|·•]|(?<!\d)[,:]|[,:](?!\d)|(?<=[\u3400-\u9fff])\.)[ ]*)"

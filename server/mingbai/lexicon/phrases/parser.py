@@ -11,7 +11,7 @@ from typing import Generic, TypeVar
 import rjieba
 
 from mingbai.chinese import has_han
-from mingbai.lexicon.phrase_patterns import (
+from mingbai.lexicon.phrases.notation import (
     VALUE_EXPRESSIONS,
     PartOfSpeech,
     format_value,

@@ -8,8 +8,8 @@ from typing import Generic, TypeVar
 import rjieba
 
 from mingbai.chinese import has_han
-from mingbai.lexicon.phrase_parser import Node
-from mingbai.lexicon.phrase_patterns import PartOfSpeech, fill_slots
+from mingbai.lexicon.phrases.notation import PartOfSpeech, fill_slots
+from mingbai.lexicon.phrases.parser import Node
 from mingbai.lexicon.places import romanize_name
 from mingbai.translation.schemas import Translation
 
