@@ -17,6 +17,8 @@ MIN_REGION_SCORE = 0.5
 MIN_CORE_THICKNESS = 2
 # The model marks a shrunken core of each line; this ratio restores the full size.
 EXPANSION_RATIO = 1.6
+# In pixels of the map. The core of a lone digit is much smaller than the digit.
+MIN_MARGIN = 7
 MIN_COLUMN_ASPECT_RATIO = 1.5
 
 ProbabilityMap = NDArray[np.float32]
@@ -75,7 +77,7 @@ def _fit_region(points: NDArray[np.float32], pixel_size: float) -> Region:
     if quarter_turns % 2:
         width, height = height, width
     width, height = width + pixel_size, height + pixel_size
-    margin = EXPANSION_RATIO * width * height / (width + height)
+    margin = max(EXPANSION_RATIO * width * height / (width + height), MIN_MARGIN * pixel_size)
     angle = math.radians(degrees - 90 * quarter_turns)
     width, height = width + margin, height + margin
     is_column = height >= MIN_COLUMN_ASPECT_RATIO * width

@@ -17,8 +17,8 @@ from mingbai.inference.ocr.sessions import (
 
 INPUT_STRIDE = 32
 # Bounds the model's memory, which is about 300 bytes per input pixel.
-MAX_SLICE_PIXEL_COUNT = 1_000_000
-# Rows of context on each side of a slice, whose output is discarded.
+MAX_SLICE_PIXEL_COUNT = 600_000
+# Pixels of context on each side of a slice, whose output is discarded.
 SLICE_OVERLAP = 64
 
 
@@ -40,17 +40,19 @@ class TextDetector:
 
     def _compute_probabilities(self, image: RgbImage) -> ProbabilityMap:
         """Return one map stitched from overlapping slices, so that no boundary cuts a line."""
-        height, width = image.shape[:2]
-        slice_count = math.ceil(height * width / MAX_SLICE_PIXEL_COUNT)
-        slice_height = math.ceil(height / slice_count / INPUT_STRIDE) * INPUT_STRIDE
+        axis = int(np.argmax(image.shape[:2]))
+        length = image.shape[axis]
+        slice_count = math.ceil(image.shape[0] * image.shape[1] / MAX_SLICE_PIXEL_COUNT)
+        slice_length = math.ceil(length / slice_count / INPUT_STRIDE) * INPUT_STRIDE
         maps = []
-        for top in range(0, height, slice_height):
-            start = max(top - SLICE_OVERLAP, 0)
-            tensor = convert_to_tensor(image[start : top + slice_height + SLICE_OVERLAP])
+        for start in range(0, length, slice_length):
+            end = min(start + slice_length, length)
+            context = range(max(start - SLICE_OVERLAP, 0), min(end + SLICE_OVERLAP, length))
+            tensor = convert_to_tensor(image.take(context, axis))
             with self._lock:
                 probabilities = self._session.run(None, {"x": tensor})[0][0, 0]
-            maps.append(probabilities[top - start :][:slice_height])
-        return np.vstack(maps)
+            maps.append(probabilities.take(range(start - context.start, end - context.start), axis))
+        return np.concatenate(maps, axis)
 
 
 def _round_to_stride(length: float) -> int:

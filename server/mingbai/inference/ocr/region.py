@@ -30,6 +30,11 @@ class Region:
     def thickness(self) -> float:
         return self.width if self.is_column else self.height
 
+    @property
+    def cell_count(self) -> float:
+        """The length in squares of the thickness, to which recognition time is proportional."""
+        return max(self.length / self.thickness, 1)
+
     def locate_point(self, offset_x: float, offset_y: float) -> tuple[float, float]:
         """Return the image position at offsets from the center along the region's own axes."""
         cosine, sine = math.cos(self.angle), math.sin(self.angle)
@@ -40,12 +45,9 @@ class Region:
 
 
 def count_regions_within(regions: Sequence[Region], max_cell_count: int) -> int:
-    """Return how many leading `regions` fit in `max_cell_count` squares of their own thickness.
-
-    Recognition time is proportional to that count.
-    """
-    cell_counts = np.cumsum([max(region.length / region.thickness, 1) for region in regions])
-    return int(np.searchsorted(cell_counts, max_cell_count, side="right"))
+    """Return how many leading `regions` have at most `max_cell_count` cells in total."""
+    totals = np.cumsum([region.cell_count for region in regions])
+    return int(np.searchsorted(totals, max_cell_count, side="right"))
 
 
 def crop_region(image: RgbImage, region: Region, scale: float) -> RgbImage:

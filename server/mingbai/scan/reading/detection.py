@@ -23,9 +23,9 @@ MIN_THICKNESS = 14
 TARGET_THICKNESS = 22
 SMALL_TEXT_PERCENTILE = 25
 MIN_REGION_COUNT = 2
-# These bound the recognition time of a very dense image. A square region is 1 cell.
-MAX_REGION_COUNT = 1500
-MAX_CELL_COUNT = 5000
+# These bound the recognition time of a very dense image.
+MAX_REGION_COUNT = 1200
+MAX_CELL_COUNT = 4000
 
 
 def detect_text(detector: TextDetector, image: RgbImage) -> list[Region]:

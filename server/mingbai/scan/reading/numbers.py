@@ -28,7 +28,7 @@ _LONG_NUMBER_PATTERN = re.compile(r"\d{4,}")
 def separate_numbers(reading: Reading) -> Reading:
     """Insert a space at each wide gap inside a long run of digits."""
     characters = list(reading.characters)
-    cell_count = reading.region.length / reading.region.thickness
+    cell_count = reading.region.cell_count
     for match in reversed(list(_LONG_NUMBER_PATTERN.finditer(reading.text))):
         positions = [each.position for each in characters[match.start() : match.end()]]
         steps = np.diff(positions)
@@ -51,7 +51,7 @@ def split_price_rows(
     result = []
     for reading in readings:
         row = frame.project_region(reading.region)
-        centers = sorted(column.center_x for column in columns if _is_over(column, row))
+        centers = _find_column_centers(columns, row)
         if (
             len(centers) > 1
             and not reading.is_vertical
@@ -64,6 +64,15 @@ def split_price_rows(
         else:
             result.append(reading)
     return result
+
+
+def _find_column_centers(columns: Sequence[Bounds], row: Bounds) -> list[float]:
+    """Return the x of each column over `row`, once for columns that are under each other."""
+    centers: list[float] = []
+    for column in sorted(columns, key=lambda each: each.center_x):
+        if _is_over(column, row) and not (centers and centers[-1] > column.left):
+            centers.append(column.center_x)
+    return centers
 
 
 def _is_over(column: Bounds, row: Bounds) -> bool:

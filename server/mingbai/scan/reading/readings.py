@@ -11,6 +11,7 @@ from mingbai.inference.ocr.ctc import Character
 from mingbai.inference.ocr.recognizer import TextRecognizer
 from mingbai.inference.ocr.region import Region, crop_region
 from mingbai.inference.ocr.sessions import RgbImage
+from mingbai.scan.reading.leaders import recognize_around_leaders
 
 FAST_STRIP_HEIGHT = 32
 MIN_LINE_CONFIDENCE = 0.5
@@ -75,7 +76,8 @@ class RegionReader:
         """Return one reading per region, in the order of `regions`."""
 
         def read_region(region: Region) -> Reading:
-            characters = self._recognizer.recognize_strip(crop_strip(image, region, strip_height))
+            strip = crop_strip(image, region, strip_height)
+            characters = recognize_around_leaders(strip, self._recognizer.recognize_strip)
             return Reading(region, tuple(characters))
 
         return list(self._executor.map(read_region, regions))

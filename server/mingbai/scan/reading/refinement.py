@@ -21,7 +21,7 @@ MAX_REREAD_CELL_COUNT = 250
 KNOWN_PAIR_WEIGHT = 1.6
 # Below this, the lexicon would invent a plausible dish from an illegible character.
 MIN_SUBSTITUTE_PROBABILITY = 0.04
-LEADER_CHARACTERS = ".…·"
+LEADER_CHARACTERS = ".·"
 # From the center of the last character to the first dot, in multiples of the line's thickness.
 MAX_LEADER_DISTANCE = 1.0
 # Offsets the bias of a product of probabilities toward the shorter of two readings.
@@ -87,7 +87,7 @@ def _find_lowest_confidence(reading: Reading) -> float:
 
 def _has_gap_before_leader(reading: Reading) -> bool:
     """Return whether a character fits between a name and its dots, where one is often dropped."""
-    cell_count = reading.region.length / reading.region.thickness
+    cell_count = reading.region.cell_count
     return any(
         second.text in LEADER_CHARACTERS
         and has_han(first.text)

@@ -22,8 +22,8 @@ from mingbai.scan.reading.readings import Reading, RegionReader
 WORKING_THICKNESS = 32
 MAX_BLOCK_PIXEL_COUNT = 2_000_000
 # Gaps are in multiples of the height of a character.
-MAX_BLOCK_GAP = 0.8
-MAX_CHARACTER_GAP = 2.0
+MAX_BLOCK_GAP = 1.6
+MAX_CHARACTER_GAP = 2.5
 MAX_NEIGHBOR_GAP = 0.6
 ROW_MARGIN = 0.22
 MAX_SIZE_RATIO = 1.7
@@ -33,6 +33,8 @@ MIN_PAIR_ADVANTAGE = 1.3
 MAX_FRAGMENT_ASPECT_RATIO = 3.0
 MIN_READABLE_CONFIDENCE = 0.8
 MIN_SCORE_GAIN = 0.5
+# Bounds the recognition time of one page.
+MAX_CELL_COUNT = 800
 
 
 @dataclass(frozen=True)
@@ -50,6 +52,7 @@ class Regrouper:
         self._lexicon = lexicon
         self._image = image
         self._frame = frame
+        self._remaining_cell_count: float = MAX_CELL_COUNT
 
     def regroup_readings(self, readings: Sequence[Reading]) -> list[Reading]:
         bounds = {reading: self._frame.project_region(reading.region) for reading in readings}
@@ -91,6 +94,10 @@ class Regrouper:
         neighbors = {reading: box for reading, box in bounds.items() if reading not in block}
         rows = _join_neighbors(self._cut_rows([bounds[reading] for reading in block]), neighbors)
         regions = [self._frame.build_region(row.bounds) for row in rows]
+        cell_count = sum(region.cell_count for region in regions)
+        if cell_count > self._remaining_cell_count:
+            return
+        self._remaining_cell_count -= cell_count
         candidates = self._reader.read_regions(self._image, regions)
         replaced = {*block, *(member for row in rows for member in row.members)}
         gain = sum(map(self._lexicon.score_reading, candidates)) - sum(
