@@ -63,7 +63,7 @@ def convert_to_pinyin(text: str) -> str:
         return ""
     text = normalize_chinese(text)
     pinyin = ""
-    for word in rjieba.cut(text, False):
+    for word in _cut_words(text):
         if has_han(word):
             pinyin += f" {_convert_word(word)}"
         elif re.search(r"\w", word):
@@ -73,6 +73,18 @@ def convert_to_pinyin(text: str) -> str:
     if _COUNTED_ZHI_PATTERN.search(text) and text.count("只") == 1:
         pinyin = pinyin.replace("zhǐ", "zhī")
     return pinyin.strip(" ,;.?!")
+
+
+def _cut_words(text: str) -> list[str]:
+    """Return jieba's words, rejoining a long dictionary word that it splits: 宫保鸡 and 丁."""
+    words: list[str] = []
+    for word in rjieba.cut(text, False):
+        joined = "".join([*words[-1:], word])
+        if len(joined) > MAX_UNSPLIT_WORD_LENGTH and load_dictionary().has_word(joined):
+            words[-1:] = [joined]
+        else:
+            words.append(word)
+    return words
 
 
 def romanize_name(name: str) -> str:
@@ -102,8 +114,7 @@ def _get_part_length(text: str) -> int:
     """Return the length of the first part of the long word `text`."""
     if len(text) <= MAX_UNSPLIT_WORD_LENGTH:
         return len(text)
-    has_word = load_dictionary().has_word
-    return 3 if has_word(text[:3]) and not has_word(text[2:4]) else 2
+    return 3 if len(text) > 4 and load_dictionary().has_word(text[:3]) else 2
 
 
 def _get_syllables(word: str) -> list[str]:

@@ -8,28 +8,11 @@ import cn2an
 
 CHINESE_DIGITS = "零〇一幺二两三四五六七八九壹贰叁肆伍陆柒捌玖"
 CHINESE_NUMERALS = CHINESE_DIGITS + "十廿百千万亿拾佰仟"
-ENGLISH_UNITS = [
-    "zero",
-    "one",
-    "two",
-    "three",
-    "four",
-    "five",
-    "six",
-    "seven",
-    "eight",
-    "nine",
-    "ten",
-    "eleven",
-    "twelve",
-    "thirteen",
-    "fourteen",
-    "fifteen",
-    "sixteen",
-    "seventeen",
-    "eighteen",
-    "nineteen",
-]
+_UNIT_WORDS = (
+    "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen "
+    "fifteen sixteen seventeen eighteen nineteen"
+)
+ENGLISH_UNITS = _UNIT_WORDS.split()
 ENGLISH_TENS = ["twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety"]
 ENGLISH_SCALES = {"hundred": 100, "thousand": 1_000, "million": 1_000_000}
 ENGLISH_VALUES = {word: value for value, word in enumerate(ENGLISH_UNITS)} | {
@@ -61,7 +44,7 @@ def parse_chinese_number(text: str) -> float | None:
         return None if mantissa is None else round(mantissa * 10_000, 4)
     try:
         return float(cn2an.cn2an(text, "smart"))
-    except ValueError:
+    except (ValueError, KeyError):  # cn2an raises KeyError for some malformed sequences.
         return None
 
 

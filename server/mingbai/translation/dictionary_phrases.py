@@ -28,32 +28,10 @@ _CRITICAL_CHARACTER_PATTERN = re.compile("[肉鱼虾蟹贝蛋奶豆麦面酒鸡�
 _NEGATIVE_SENSE_PATTERN = re.compile(r"\b(?:no|not|never|without|cannot|un|in|im|dis)|n't|less\b")
 # With one of these, two words are a grammatical construction and not a dictionary term.
 _FUNCTION_WORDS = frozenset(
-    [
-        "be",
-        "was",
-        "do",
-        "have",
-        "to",
-        "in",
-        "on",
-        "at",
-        "of",
-        "for",
-        "with",
-        "and",
-        "or",
-        "not",
-        "no",
-        "it",
-        "i",
-        "you",
-        "me",
-        "my",
-        "this",
-        "that",
-        "what",
-        "so",
-    ]
+    re.findall(
+        r"\w+",
+        "be was do have to in on at of for with and or not no it i you me my this that what so",
+    )
 )
 
 

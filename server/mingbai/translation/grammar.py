@@ -82,7 +82,7 @@ class Grammar:
         return bool({rule.category for rule in node.rules} - CLAUSE_CATEGORIES - BOUND_CATEGORIES)
 
     def _add_entry(self, group: EntryGroup, entry: str, order_cost: float) -> None:
-        english, separator, chinese = _SEPARATOR_PATTERN.split(entry)
+        english, separator, chinese = split_entry(entry)
         if self.language not in _SOURCE_LANGUAGES[separator]:
             return
         source, target = (english, chinese) if self.language == "en" else (chinese, english)
@@ -118,6 +118,14 @@ class Grammar:
             node = children[key]
         node.rules.append(rule)
         self.symbols.update(symbols)
+
+
+def split_entry(entry: str) -> tuple[str, str, str]:
+    """Return the English side, the separator and the Chinese side of `entry`."""
+    parts = _SEPARATOR_PATTERN.split(entry)
+    if len(parts) != 3:
+        raise ValueError(f"Expected exactly one of =, => and <= in the entry {entry!r}")
+    return parts[0], parts[1], parts[2]
 
 
 def expand_wordings(side: str) -> Iterator[str]:

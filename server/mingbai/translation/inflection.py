@@ -54,7 +54,9 @@ def inflect_word(base: str, form: Form) -> str:
     if re.search("[^aeiou]y$", base) and form != "ing":
         return base[:-1] + ("ies" if suffix == "s" else f"i{suffix}")
     if suffix == "s":
-        return base + ("es" if re.search("(?:[sxz]|[cs]h|^[dg]o)$", base) else "s")
+        return base + (
+            "es" if re.search("(?:[sxz]|[cs]h|^[dg]o|(?:can|her|ech|squit)o)$", base) else "s"
+        )
     return _get_suffix_stem(base, form) + suffix
 
 

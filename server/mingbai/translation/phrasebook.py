@@ -26,19 +26,19 @@ _NEGATIONS = frozenset({"no", "not", "不", "没", "有", "要", "用", "能", "
 _EMBEDDING_WORDS = frozenset({"know", "think", "sure", "understand", "道", "定", "是", "楚", "得"})
 
 
-def match_phrasebook(tokens: Sequence[Token], language: Language, is_question: bool) -> str | None:
-    """Return the translation of the sentence `tokens` from `language`, or None."""
+def match_phrasebook(tokens: Sequence[Token], language: Language, mark: str) -> str | None:
+    """Return the translation from `language` of the sentence `tokens`, which `mark` ends."""
     grammar = load_grammar(language)
     chart = Chart(grammar, tokens, find_exact_leaves(tokens, grammar), is_exact=True)
     target_language = TARGET_LANGUAGES[language]
-    clauses = _find_clauses(chart)
+    clauses = _find_clauses(chart, is_punctuated=bool(mark))
     terms = [p for p in chart.get_phrases(0) if p.category == TERM_CATEGORY and p.end == chart.end]
     if terms and (not clauses or len(clauses) > 1 or terms[0].cost < clauses[0].cost):
         return remove_article(render_phrase(terms[0], target_language))
     if not clauses:
         return None
     texts = [render_with_courtesy(clause, tokens, target_language) for clause in clauses]
-    if is_question and language == "en" and not any(t.endswith(QUESTION_MARKS) for t in texts):
+    if mark == "?" and language == "en" and not any(t.endswith(QUESTION_MARKS) for t in texts):
         texts[-1] += "吗？"
     return join_clauses(texts, target_language)
 
@@ -86,7 +86,7 @@ def _is_name(token: Token, grammar: Grammar) -> bool:
     return has_han(token.text) or (is_unknown_name and token.text.isalpha())
 
 
-def _find_clauses(chart: Chart) -> list[Phrase]:
+def _find_clauses(chart: Chart, *, is_punctuated: bool) -> list[Phrase]:
     """Return the cheapest sequence of clauses that covers the sentence, or an empty list."""
     best: dict[int, tuple[float, list[Phrase]]] = {0: (0, [])}
     for start in range(0, chart.end, POSITIONS_PER_TOKEN):
@@ -96,14 +96,14 @@ def _find_clauses(chart: Chart) -> list[Phrase]:
         for phrase in chart.get_phrases(start):
             if phrase.category not in CLAUSE_CATEGORIES:
                 continue
-            end = _find_next_clause_start(chart, phrase)
+            end = _find_next_clause_start(chart, phrase, is_punctuated)
             total_cost = cost + phrase.cost + CLAUSE_COST
             if end is not None and (end not in best or total_cost < best[end][0]):
                 best[end] = (total_cost, [*clauses, phrase])
     return best[chart.end][1] if chart.end in best else []
 
 
-def _find_next_clause_start(chart: Chart, clause: Phrase) -> int | None:
+def _find_next_clause_start(chart: Chart, clause: Phrase, is_punctuated: bool) -> int | None:
     """Return the position after `clause` and its comma, or None if it cannot end there."""
     start_index, end_index = (p // POSITIONS_PER_TOKEN for p in (clause.start, clause.end))
     if clause.end == chart.end:
@@ -114,8 +114,9 @@ def _find_next_clause_start(chart: Chart, clause: Phrase) -> int | None:
     if following.text == COMMA:
         return clause.end + POSITIONS_PER_TOKEN
     words = [token.text for token in chart.tokens[start_index:end_index]]
-    if words[-1] in _EMBEDDING_WORDS:
+    if is_punctuated or words[-1] in _EMBEDDING_WORDS:
         return None
-    is_fixed_phrase = not clause.children and len(words) > 1 and words[-1] not in _NEGATIONS
+    is_fixed_phrase = not clause.children and clause.category == "statement"
+    is_fixed_phrase &= len(words) > 1 and words[-1] not in _NEGATIONS
     is_opener = following.text in _CLAUSE_OPENERS or following.follows_please
     return clause.end if is_opener or is_fixed_phrase or words[-1] in _CLAUSE_CLOSERS else None

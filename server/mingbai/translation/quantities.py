@@ -27,31 +27,14 @@ MAX_NUMBER_WORDS = 12
 MIN_SPELLED_DIGITS = 3
 
 CODE_PATTERN = re.compile(r"[a-z]+[0-9][a-z0-9]*|[0-9]+[a-z]")
+_ORDINAL_WORDS = (
+    "first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth "
+    "thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth "
+    "thirtieth"
+)
 ENGLISH_ORDINALS = dict(
     zip(
-        [
-            "first",
-            "second",
-            "third",
-            "fourth",
-            "fifth",
-            "sixth",
-            "seventh",
-            "eighth",
-            "ninth",
-            "tenth",
-            "eleventh",
-            "twelfth",
-            "thirteenth",
-            "fourteenth",
-            "fifteenth",
-            "sixteenth",
-            "seventeenth",
-            "eighteenth",
-            "nineteenth",
-            "twentieth",
-            "thirtieth",
-        ],
+        _ORDINAL_WORDS.split(),
         [*range(1, 21), 30],
         strict=True,
     )
@@ -82,7 +65,7 @@ class Quantity:
     end: int
     text: str
     values: tuple[float, ...] = ()
-    """The number as written, then any that a correct translation may have in its place."""
+    """The number, or both bounds of a range. A discount is its negated percentage."""
 
 
 def find_quantities(tokens: Sequence[Token], language: Language) -> list[Quantity]:
@@ -179,7 +162,7 @@ def _find_english_discount(
         tenths = (100 - percent) / 10
         if tenths > 0:
             text = f"{format_number(tenths)}折"
-            yield Quantity("discount", start, end + 2, text, (percent, tenths, 100 - percent))
+            yield Quantity("discount", start, end + 2, text, (-percent,))
 
 
 class _ChineseText:
@@ -201,8 +184,8 @@ class _ChineseText:
 
 def _find_chinese_quantities(tokens: Sequence[Token]) -> Iterator[Quantity]:
     text = _ChineseText(tokens)
-    for match in re.finditer("半斤", text.characters):
-        yield Quantity("weight", *match.span(), "half a jin (250 g)", (0.5, 250, 0.25))
+    for half_jin in re.finditer("半斤", text.characters):
+        yield Quantity("weight", *half_jin.span(), "half a jin (250 g)", (0.5,))
     position = 0
     while match := _RUN_PATTERN.search(text.characters, position):
         start, end = match.start(), _find_number_end(text, *match.span())
@@ -269,7 +252,7 @@ def _read_chinese_measures(
     elif text.characters[end : end + 1] == "折" and value < 100:
         percent = 100 - (value if value > 10 else value * 10)
         english = f"{format_number(percent)}% off"
-        yield Quantity("discount", start, end + 1, english, (percent, 100 - percent))
+        yield Quantity("discount", start, end + 1, english, (-percent,))
 
 
 def _create_weight(text: _ChineseText, start: int, match: re.Match[str], value: float) -> Quantity:
@@ -281,4 +264,4 @@ def _create_weight(text: _ChineseText, start: int, match: re.Match[str], value: 
         unit, grams = "jin", value * GRAMS_PER_JIN
     metric = f"{format_number(grams / 1000)} kg" if grams >= 1000 else f"{format_number(grams)} g"
     english = f"{format_number(value)} {unit} ({metric})"
-    return Quantity("weight", start, match.end(), english, (value, grams, grams / 1000))
+    return Quantity("weight", start, match.end(), english, (value,))

@@ -30,12 +30,13 @@ _PLURAL_SUBJECTS = frozenset(
 )
 _DETERMINERS = "an?|the|no|any|my|your|his|her|our|their|another|which|every"
 _ENGLISH_REWRITES = [
+    (re.compile(r"\b(there is|is there) the (?![A-Z])"), r"\1 a "),
     (re.compile(rf"(\b(?:{_DETERMINERS})|'s)(?: (?:an?|the))+ "), r"\1 "),
     (re.compile(r"\b(?:an?|the|any) (?=(?:my|your|his|her|our|their|this|that|some)\b)"), ""),
     (re.compile(r"\ban? (?=[aeio]|u(?!ni|s)|hour)"), "an "),
     (re.compile(r"\ban (?=[b-df-gj-np-tv-z]|h(?!our))"), "a "),
     (re.compile(r"\b(also|still) (am|is|are|can)\b"), r"\2 \1"),
-    (re.compile(r" (?=[,?%]|'s\b)|(?<=[0-9]) (?=:)|(?<=[0-9]:) |(?<=[0-9] :) "), ""),
+    (re.compile(r" (?=[,?%]|'s\b)|(?<=[0-9]) (?=[:.])|(?<=[0-9] [:.]) "), ""),
 ]
 # "I do not eat pork and beef" could mean only the combination.
 _NEGATED_LIST_PATTERN = re.compile(r"(\b(?:no|not|cannot|without|never)\b.*)~and")
@@ -98,9 +99,11 @@ def _render_english(phrase: Phrase) -> str:
 
 
 def _find_controller_index(phrase: Phrase, parts: list[str], marker_index: int) -> int:
-    """Return the slot that a marker agrees with: the one just before it, or else the next."""
+    """Return the slot that a marker agrees with: the one just before it, or else the next
+    one after the part that it inflects.
+    """
     indexes = [marker_index - 1] if marker_index else []
-    indexes += [*range(marker_index + 1, len(parts)), *range(marker_index)]
+    indexes += [*range(marker_index + 2, len(parts)), *range(marker_index + 2)]
     return next(index for index in indexes if parts[index] in phrase.children)
 
 
@@ -130,7 +133,7 @@ def _pluralize(noun: str) -> str:
 
 
 def _singularize(word: str) -> str:
-    if re.search("(?:ss|us|is|ics|news)$", word):
+    if re.search("(?:ss|us|is|ics|news|does)$", word):
         return word
     bases = [base for base, form in find_base_forms(word) if form == "pl"]
     is_irregular = bool(bases) and inflect_word(bases[0], "s") != word
@@ -140,10 +143,11 @@ def _singularize(word: str) -> str:
 
 
 def _is_plural(noun_phrase: str) -> bool:
+    noun_phrase = noun_phrase.removeprefix("a lot of ").removeprefix("the ")
     head = _NOUN_HEAD_PATTERN.search(noun_phrase)
     if head is None or noun_phrase in _PLURAL_SUBJECTS or re.search(r"[ ~]and ", noun_phrase):
         return head is not None
-    return head[0].islower() and head[0] != "this" and _singularize(head[0]) != head[0]
+    return head[0].islower() and _singularize(head[0]) != head[0]
 
 
 def _conjugate(verb: str, subject: str) -> str:

@@ -97,7 +97,7 @@ class TranslationService:
         """Return the phrasebook's or the model's translation of `text`, which `mark` ends."""
         if not _has_source_text(text, language):
             return _Result(text)
-        if target := match_phrasebook(tokenize_text(text, language), language, mark == "?"):
+        if target := match_phrasebook(tokenize_text(text, language), language, mark):
             return _Result(target)
         if language not in self._models:
             return None

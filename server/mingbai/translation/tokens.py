@@ -97,34 +97,11 @@ _ARTICLES = frozenset({"a", "an", "the", "some", "any"})
 _LABEL_NOUNS = frozenset({"exit", "gate", "seat", "zone", "area", "vitamin", "type", "building"})
 # "A" counts these, so it becomes "one" instead of being dropped.
 _COUNTED_NOUNS = frozenset(
-    [
-        "minute",
-        "hour",
-        "day",
-        "night",
-        "week",
-        "month",
-        "year",
-        "bottle",
-        "cup",
-        "glass",
-        "bowl",
-        "plate",
-        "portion",
-        "serving",
-        "box",
-        "pack",
-        "can",
-        "pot",
-        "kilo",
-        "kilogram",
-        "jin",
-        "piece",
-        "slice",
-        "pair",
-        "hundred",
-        "thousand",
-    ]
+    re.findall(
+        r"\w+",
+        "minute hour day night week month year bottle cup glass bowl plate portion serving box pack "
+        "can pot kilo kilogram jin piece slice pair hundred thousand",
+    )
 )
 _CANONICAL_WORDS = {
     "am": "be",

@@ -18,9 +18,9 @@ LENGTH_ALLOWANCE = 8
 _REPETITION_PATTERN = re.compile(r"([^\W\d].{0,40}?)\1{3,}")
 # Words that are negative in form only, and A-not-A questions.
 _FALSE_NEGATIONS = {
-    "en": re.compile(r"\b(?:not only|or not|no\.? ?[0-9]|number)\b"),
+    "en": re.compile(r"\b(?:not only|not too much|or not|no problem|no\.? ?[0-9]|number)\b"),
     "zh": re.compile(
-        r"(?<![不没])(\w)[不没]\1|对不起|不好意思|不错|不过|不客气|不用谢|不仅|不但|不管|不然|不久"
+        r"(?<![不没])(\w)[不没]\1|对不起|不好意思|不错|不过(?![敏来去])|不小心|没(?:问题|关系|事)|不客气|不用谢|不仅|不但|不管|不然|不久"
         r"|差不多|不少|不得不|不锈钢|了不起|不断|[特分区告性级类识差个]别|别[的人处墅]|没错|无[线论聊锡]"
     ),
 }
@@ -31,11 +31,11 @@ _NEGATION_PATTERNS = {
 # These can translate a negation, but need not be translated by one.
 _IMPLIED_NEGATION_PATTERNS = {
     "en": re.compile(
-        r"\b(?:nor|or|free|non\w*|un(?!der|til|i|cle)\w+|in(?:valid|correct|sufficient|convenient)"
+        r"\b(?:nor|free|non\w*|un(?!der|til|i|cle)\w+|in(?:valid|correct|sufficient|convenient)"
         r"|im(?:possible|polite)|dis(?:like|agree)\w*|\w+less|prohibit\w+|forbid\w*|banned|avoid\w*"
-        r"|fail\w*|out|wrong|bad|poor|hardly|except|missed|gone|skip|hold|off|sick|different)\b"
+        r"|fail\w*|intoleran\w+|leave out|sold out|out of|wrong|bad|poor|hardly|except|missed|gone|skip|hold|sick|different)\b"
     ),
-    "zh": re.compile("[无未非免禁否莫]|拒绝|难以|去掉|除"),
+    "zh": re.compile("[无未禁否莫]|非(?!常)|免(?!费)|没(?:问题|关系|事)|拒绝|难以|去掉|除"),
 }
 _IMPLIED_NUMBERS = {
     "en": [
@@ -98,7 +98,9 @@ class _Text:
         return len(_NEGATION_PATTERNS[self.language].findall(text))
 
     def count_implied_negations(self) -> int:
-        return len(_IMPLIED_NEGATION_PATTERNS[self.language].findall(self.canonical))
+        count = len(_IMPLIED_NEGATION_PATTERNS[self.language].findall(self.canonical))
+        # One "not" covers both sides of an "or", where Chinese repeats 不.
+        return count + (len(re.findall(r"\bor\b", self.canonical)) if self.count_negations() else 0)
 
     def get_codes(self) -> set[str]:
         return {q.text for q in self.quantities if CODE_PATTERN.fullmatch(q.text.lower())}

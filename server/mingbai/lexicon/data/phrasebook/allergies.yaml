@@ -12,7 +12,7 @@
     - not allergic to <allergen> = 对<allergen>不过敏 | <allergen>不过敏 | 不对<allergen>过敏
     - only allergic to <allergen> | allergic only to <allergen> = 只对<allergen>过敏
     - allergic to <allergen>, but not to <allergen2> | allergic to <allergen>, (but/) not <allergen2> => 对<allergen>过敏，但对<allergen2>不过敏
-    - intolerant to <allergen> | <allergen> intolerant | sensitive to <allergen> = 对<allergen>不耐受 | <allergen>不耐受
+    - intolerant to <allergen> | <allergen> intolerant = 对<allergen>不耐受 | <allergen>不耐受
     - lactose intolerant = 乳糖不耐受 | 有乳糖不耐症
 
 - category: predicate
@@ -63,11 +63,9 @@
     - no <foods> in ~def <item> = <item>里不要放<foods> | <item>(里/里面/)(不要/别/不)(放/加)<foods> | <item>不要<foods>
     - <item>, no <foods> => <item>，不要<foods>
     - make it without <foods> | (make/cook/prepare) (it/this/this dish/mine) (without/with no) <foods> => 做的时候请不要放<foods>
+    - less <foods> | (use/add/put) less <foods> | (not too much/go easy on) <foods> = 少放<foods> | 少(放点/加/加点/)<foods> | <foods>少(一点/点/放一点/放点)
     - it is only a little <adjective> = 只有一点点<adjective>
     - this is only a little <adjective> = 这个只有一点点<adjective> | 这个只有一点<adjective>
-    - less <foods> | (use/add/put) it is only a little <adjective> = 只有一点点<adjective>
-    - this is only a little <adjective> = 这个只有一点点<adjective> | 这个只有一点<adjective>
-    - less <foods> | (not too much/go easy on) <foods> = 少放<foods> | 少(放点/加/加点/)<foods> | <foods>少(一点/点/放一点/放点)
     - extra <foods> | add (more/extra) <foods> = 多放<foods> | 多(放点/加/加点)<foods> | <foods>多(一点/点/放一点/放点)
     - put ~def <foods> on the side | <foods> on side = <foods>请单独放 | <foods>(分开放/另外放)
     - <foods> ~s be fine | <foods> is (OK/no problem/all right) = <foods>可以 | <foods>(没问题/可以吃/没关系/没事)
@@ -82,6 +80,13 @@
     - <person> cannot eat <foods> <= <foods><person>不能吃
     - <person> can eat <foods> <= <foods><person>(可以/能)吃
     - we can leave out ~def <foods> = 可以不放<foods> | (我们/)可以不(放/加)<foods>
+    - there is nothing without <foods> = 没有不含<foods>的 | 没有(不带/不放/不加)<foods>的(菜/)
+    - we can leave out ~def <foods> <= <foods>可以不(放/加)
+    - neither <foods> nor <foods2> => 不要<foods>，也不要<foods2>
+    - not even <foods> = 连<foods>也不行 | 连<foods>都不行
+    - I am not sure (if/whether/that/) I can eat <object> => 我不确定能不能吃<object>
+    - we cannot make it mild = 做不了不辣的 | (不能/没法)做不辣的
+    - there is nothing mild left <= 不辣的(没有/没/卖完)了
     - we cannot leave out ~def <foods> = <foods>去不掉 | (不能/没法)不放<foods> | <foods>(不能/没法)去掉
     - we cook with <foods> = 我们用<foods>做菜 | (我们/)(炒菜/做菜/)用的是<foods> | 我们(炒菜/做菜)用<foods>
     - all our dishes contain <foods> = 我们所有的菜都有<foods> | (我们的/所有的/每道/每个)菜(里/)都(有/放/含)<foods>

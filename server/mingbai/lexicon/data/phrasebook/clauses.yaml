@@ -14,6 +14,7 @@
     - not <adjective> at all = 一点也不<adjective> | 一点都不<adjective>
     - not <adjective> enough = 不够<adjective>
     - ~er <adjective> | more <adjective> = 更<adjective>
+    - much ~er <adjective> | (lot/far) ~er <adjective> = <adjective>多了 | <adjective>得多
     - the ~est <adjective> | most <adjective> = 最<adjective>
     - ~er <adjective> than <object> | more <adjective> than <object> = 比<object><adjective> | 比<object>更<adjective>
     - as <adjective> as <object> = 和<object>一样<adjective> | 跟<object>一样<adjective>
@@ -33,6 +34,12 @@
   entries:
     - <verb> <object> = <verb><object>
     - <verb> it => <verb>
+    - <verb> ~def <object> <= 把<object><verb>
+    - <verb> some <food> <= <verb>(点/些/一些)<food>
+    - <verb> something <adjective> = <verb>点<adjective>的东西 | <verb>点<adjective>的
+    - want something <adjective> to <verb> | would like something <adjective> to <verb> => 想<verb>点<adjective>的东西
+    - want something to <verb> => 想<verb>点东西
+    - have enough <noun> = 有足够的<noun>
     - <skill> = <skill>
     - want to <action> = 想<action> | (想要/要)<action>
     - need to <action> = 需要<action> | 得<action>
@@ -82,6 +89,8 @@
     - get off at <place> = 在<place>下车 | (到/在)<place>下(车/)
     - take <vehicle> and get off at <place> <= 坐<vehicle>(到/在)<place>下(车/)
     - go to <place> to board <= 到<place>(检票/登机)
+    - be at <place> by <time> => 在<time>之前到<place>
+    - be <location> => <location>
     - exceed <measure> = 超过<measure>
     - speak to ~obj <person> in <language> = 跟<person>说<language>
     - pay by <method> | pay (with/in/using) <method> = 用<method>支付 | 用<method>(付/付款/付钱/结账) | <method>(支付/付款)
@@ -124,9 +133,22 @@
     - be not <item> = 不是<item>
     - be <nationality> = 是<nationality>
     - be not <nationality> = 不是<nationality>
+    - be <amount> <= <amount>
+    - be refundable = 可以退 | 能退
+    - be not refundable = 不能退 | 不退 | 不可退
     - be <rate> | cost <rate> = 是<rate> | (要/卖/)<rate>
     - be <number> years old = <number>岁 | <number>周岁
     - do not <action> = 不<action>
+    - do not have enough <noun> = 没有足够的<noun>
+    - do not drink => 不喝酒
+    - have never (taken/been on) <vehicle> (before/) = 从来没坐过<vehicle> | (没/没有/从没/从来没有)坐过<vehicle>
+    - have taken <vehicle> before = 坐过<vehicle>
+    - had to <action> = 只好<action> | 不得不<action>
+    - be so <adjective> that <statement> => 太<adjective>了，<statement>
+    - left <item> <location> <= 把<item>(忘/落/留)<location>(了/)
+    - should <action> as soon as possible = 应该尽快<action>
+    - ~ed <verb> <object> <location> => <location><verb>了<object>
+    - be bound for <place> <= 开往<place>
     - do not have <object> | have no <object> = 没有<object> | 没<object>
     - do not have <ailment> | have no <ailment> = 没有<ailment> | 没<ailment>
     - do not want <object> = 不要<object> | 不想要<object>
@@ -207,7 +229,9 @@
     - be still <quality> => 还是<quality>
     - <predicate> <= (都/就)<predicate>
     - <predicate>, but <predicate2> => <predicate>，但是<predicate2>
-    - <predicate> and <predicate2> => <predicate>，也<predicate2>
+    - <predicate> and <predicate2> => <predicate>，<predicate2>
+    - cannot <skill> very well <= 不太会<skill>
+    - be <adjective> and <adjective2> = 又<adjective>又<adjective2>
 
 - category: statement
   entries:
@@ -224,6 +248,7 @@
     - today is <date> = 今天是<date> | 今天<date>
     - tomorrow is <date> = 明天是<date> | 明天<date>
     - there ~s be <item> = 有<item>
+    - none of <item> <predicate> | neither of <item> <predicate> => <item>都不<predicate>
     - it rains <= 下雨
     - there ~s be no <item> | there is not <item> = 没有<item> | 没<item>
     - there ~s be no <item> left | we (are out of/have run out of) <item> | there is no more <item> = <item>没有了 | <item>没了 | (没有/没)<item>了
@@ -256,7 +281,10 @@
     - ~def <role> said <statement> | <role> (said/says/told me) (that/) <statement> = <role>说<statement>
     - <statement>, not <amount> => <statement>，不是<amount>
     - <statement>, not <item> => <statement>，不是<item>
-    - I think <statement> | I think that <statement> = 我觉得<statement> | 我(认为/想)<statement>
+    - it takes <duration> to <action> = <action>要<duration> | <action>(需要/得)<duration>
+    - it takes ~obj <person> <duration> to <action> | it took <person> <duration> to <action> = <person><action>要花<duration>
+    - ~def <item> ~s be not allowed => 不允许带<item>
+    - I think <statement> | I think that <statement> = 我觉得<statement> | 我认为<statement>
     - I do not think <statement> = 我不认为<statement> | 我不觉得<statement>
     - I know <statement> | I know that <statement> = 我知道<statement>
     - I hope <statement> = 我希望<statement> | 希望<statement>
@@ -336,6 +364,13 @@
     - where can <person> <action>? = <person>在哪里可以<action>？ | <person>(可以/能)在(哪里/哪)<action>
     - where can I <action>? | where (do/should) (I/we) <action> = 在哪里可以<action>？ | (我/)(在/去/)(哪里/哪)(可以/能/)<action>
     - where ~s do <subject> <action>? = <subject>在哪里<action>？ | <subject>在哪<action>
+    - where did <person> <verb> <object>? <= <person><object>是在(哪里/哪)<verb>的
+    - how much did <person> pay for <object>? = <object><person>花了多少钱？ | <person>(买/)<object>花了多少钱
+    - how long does it take to <action>? | how long will it take to <action> = <action>要多长时间？ | <action>(要/需要)(多久/多长时间)
+    - what is the best way to <action>? => 怎么<action>最好？
+    - which ~bare <vehicle> goes to <place>? = 哪趟<vehicle>去<place>？ | 哪(~mw/一班/一趟)<vehicle>(去/到/开往)<place>
+    - what time does <vehicle> leave? = <vehicle>几点出发？ | <vehicle>(几点/什么时候)(开/发车/走)
+    - what time does <vehicle> arrive? = <vehicle>几点到？
     - where did <subject> <action>? = <subject>是在哪里<action>的？
     - when ~s do <subject> <action>? | when will <subject> <action> = <subject>什么时候<action>？
     - when can <subject> <action>? = <subject>什么时候可以<action>？ | <subject>什么时候能<action>
@@ -370,4 +405,9 @@
   cost: 1.4
   entries:
     - <question> <when>? => <when><question>
-    - is it true that <statement>? <= <statement>吗
+
+- category: question
+  is_exact: false
+  cost: 2
+  entries:
+    - <statement>? <= <statement>吗

@@ -199,3 +199,23 @@
     - I do not think so = 我不这么认为 | 应该不是 | 我觉得不是
     - I agree = 我同意
     - I do not agree | I disagree = 我不同意
+
+- category: sentence
+  entries:
+    - you have the wrong number = 你打错了 | 打错了
+    - who is calling? | who is this = 请问是哪位？ | 你是哪位
+    - I will call you back = 我一会儿给你回电话
+    - what is going on? = 怎么回事？
+    - I am ready = 我准备好了
+    - are you ready? = 你准备好了吗？ | 准备好了吗
+    - I am coming = 我来了 | 来了
+    - I am on my way = 我在路上
+    - it is your turn = 轮到你了 | 到你了
+    - it is my fault = 是我的错
+    - it is not your fault = 不是你的错
+    - you are right = 你说得对
+    - I made a mistake = 我弄错了 | 我搞错了
+    - I forgot = 我忘了
+    - I changed my mind = 我改变主意了
+    - I do not mind | I do not care = 我不介意 | 无所谓 | 我无所谓
+    - make yourself at home = 请随意 | 别拘束

@@ -114,3 +114,33 @@
     - can I change my order? = 我可以换一道菜吗？
     - cancel that dish = 那道菜不要了
     - help yourself = 请自取 | 自己拿 | 请自便 | 自助
+
+- category: sentence
+  entries:
+    - do you have a children's menu? = 有儿童餐吗？
+    - is there a minimum charge? = 有最低消费吗？
+    - there is a minimum charge of <price> = 最低消费<price> | 最低消费是<price>
+    - is it all you can eat? | is it buffet = 是自助餐吗？
+    - can I have a refill? | are refills free = 可以续杯吗？
+    - does it come with rice? = 配米饭吗？ | (带/含/送)米饭吗
+    - rice is ordered separately = 米饭要另外点 | 米饭(要/)(单点/另点/另算)
+    - does it have bones? = 有骨头吗？
+    - careful, the fish has bones = 小心鱼刺 | (鱼/)有刺
+    - is it served hot or cold? = 是热菜还是凉菜？
+    - this is a cold dish = 这是凉菜 | 这(个/道菜)是凉(的/菜)
+    - which soup base would you like? = 您要什么锅底？ | (要/)什么锅底
+    - half spicy and half plain = 要鸳鸯锅 | 鸳鸯锅
+    - how long should I cook it? | how long do I cook this = 这个要煮多久？
+    - it is ready to eat = 可以吃了 | (熟了，/)(现在/)(可以/能)吃了
+    - add more broth = 请加点汤 | 加汤
+    - turn down the heat = 请把火调小一点 | (把火/火)关小(点/一点)
+    - can we get another set of tableware? = 可以再给我们一套餐具吗？
+    - can you clear the table? = 可以收拾一下桌子吗？
+    - may I take this plate? = 这个盘子可以收走吗？
+    - I have not finished | I am not (finished/done) (yet/) = 我还没吃完
+    - serve the dishes together = 请把菜一起上
+    - your order number is <label> = 您的取餐号是<label> | (取餐号/取餐码)(是/)<label>
+    - we will call your number = 好了会叫号 | (等/听)叫号
+    - your delivery has arrived = 您的外卖到了 | 外卖到了
+    - leave it at the front desk = 请放在前台 | 放(在/)前台
+    - I will come down now | I am coming down = 我马上下来

@@ -84,6 +84,9 @@
     - take <dose> <frequency> = <frequency>，每次<dose> | <frequency>，一次<dose> | (每次/一次)<dose>，<frequency>
     - take <dose> a day = 每天吃<dose> | (一天/每天/每日/一日)<dose>
     - take <dose> every <duration> = 每<duration>吃<dose> | 每(隔/)<duration>(服用/吃/)<dose>
+    - take it <duration> after meals = 饭后<duration>服用 | (饭后/餐后)<duration>(吃/服用)
+    - take it <duration> before meals = 饭前<duration>服用 | (饭前/餐前)<duration>(吃/服用)
+    - do not take it more than <times> a day = 每天不要超过<times> | (一天/每天/每日)(不能超过/不超过/不得超过/不要超过/最多/最多吃)<times>
     - take it <when> = <when>服用 | <when>(吃/服)
     - take it for <duration> = 连续吃<duration> | (连吃/连服/服用/吃)<duration>
     - do not take more than <dose> a day | (no more than/do not exceed/do not take more than) <dose> (per day/one day/in one day/daily) = 每天不要超过<dose> | (一天/每天/每日)(不能超过/不超过/不得超过/不要超过/最多/最多吃)<dose>
@@ -130,7 +133,8 @@
     - I have been robbed | I was robbed = 我被抢了
     - I have been scammed | I was (scammed/cheated) = 我被骗了
     - stop, thief = 抓小偷
-    - <person> ~s be missing | <person> is lost = <person>走失了 | <person>走丢了
+    - I have lost my <kin> | I lost my <kin> => 我<kin>走丢了
+    - <person> ~s be missing = <person>走失了 | <person>走丢了
     - have you seen <object>? = 你看到<object>了吗？ | 你(看见/见过)<object>(了/)吗
     - I want to report a theft | I would like to report (theft/crime) = 我要报案
     - I need a police report = 我需要报案证明

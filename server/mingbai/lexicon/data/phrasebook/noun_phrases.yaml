@@ -55,7 +55,7 @@
     - those = 那些
     - it <= 它
     - something = 东西 | 点东西
-    - this one ~and that one | this (one/) and that (one/) = 这个和那个
+    - this one and that one | this (one/) and that (one/) = 这个和那个
 
 - category: noun
   entries:
@@ -85,9 +85,6 @@
     - more <food> = 更多<food> | 更多的<food>
     - a little <food> | a bit of <food> = 一点<food> | (点/一些/些)<food>
     - a lot of ~pl <noun> | (lots of/many/much) <noun> = 很多<noun> | 许多<noun>
-    - the next ~bare <vehicle> = 下一班<vehicle> | 下(一/)趟<vehicle>
-    - the last ~bare <vehicle> = 最后一班<vehicle> | 末班<vehicle>
-    - the first ~bare <vehicle> = 第一班<vehicle> | (首班/头班)<vehicle>
     - <noun> ~and <item> | <noun> and <item> = <noun>和<item> | <noun>(跟/与/还有)<item>
     - <portion> ~and <item> | <portion>(,/) and <item> | <portion>, <item> = <portion>和<item> | <portion>(，/还有/再加/再来)<item>
     - <portion> ~and <portion2> <= <portion><portion2>
@@ -99,6 +96,7 @@
     - something without <foods> | (anything/something/dishes/dish/food) (without/with no) <foods> = 不含<foods>的菜 | (不含/没有/不带/不放/不加)<foods>的(食物/东西/菜/食品/)
     - <food> without <foods> | <food> with no <foods> = 不加<foods>的<food> | (不含/不放/没有)<foods>的<food>
     - <portion> without <foods> | <portion> with no <foods> => <portion>，不加<foods>
+    - one without <foods> | one with no <foods> => 不加<foods>的
     - <food> with <foods> = 加<foods>的<food>
     - <ingredient>-free (food/dishes/dish/options) => 不含<ingredient>的食物
     - <ingredient>-free <food> => 不含<ingredient>的<food>
@@ -113,6 +111,9 @@
   entries:
     - <number> ~pl <noun> = <number>~mw<noun>
     - <number> ~pl <kin> = <number>个<kin>
+    - <number> ~pl <unit> <noun> => <number><unit><noun>
+    - a dozen <noun> = 一打<noun>
+    - a <adjective> pair of <noun> | pair of <adjective> <noun> => 一双<adjective><noun>
     - <number> ~pl <unit> of ~bare <noun> = <number><unit><noun>
     - <number> ~pl <unit> = <number><unit>
     - <measure> of <food> = <measure><food> | <measure>的<food>
@@ -165,6 +166,7 @@
     - <country> = <country>
     - <city> Station | <city> (railway/train) station = <city>站 | <city>火车站
     - <city> <compass> Station | <city> <compass> (railway/train) station = <city><compass>站
+    - <city> <compass> = <city><compass>
     - <city> Airport = <city>机场
     - the <compass> gate = <compass>门
     - Exit <label> = <label>出口 | <label>(号出口/口/号口) | 出口<label>
@@ -178,6 +180,7 @@
     - Counter <label> = <label>号柜台 | <label>柜台
     - Room <label> | room number <label> = <label>号房间 | <label>(房间/号房/房/室)
     - Car <label> | (carriage/coach) <label> = <label>号车厢 | <label>(车厢/车)
+    - Car <digits>, Seat <label> = <digits>车<label>号座 | <digits>(号/)车(厢/)<label>(号/座/)
     - Seat <label> = <label>号座位 | <label>(座位/号座/座)
     - Table <label> = <label>号桌
     - the <ordinal> floor = <ordinal>楼 | (第/)<ordinal>层
@@ -186,6 +189,12 @@
 
 - category: vehicle
   entries:
+    - the next ~bare <vehicle> = 下一班<vehicle> | 下(一/)趟<vehicle>
+    - the last ~bare <vehicle> = 最后一班<vehicle> | 末班<vehicle>
+    - the first ~bare <vehicle> = 第一班<vehicle> | (首班/头班)<vehicle>
+    - the next departure <= 下(一/)(班/趟)车
+    - the last departure <= 末班车 | 最后一班车
+    - the first departure <= 首班车
     - train <code> | <code> train | train number <code> = <code>次列车 | <code>次(车/火车/高铁/) | <code>(列车/高铁)
     - flight <code> | flight number <code> = <code>航班 | <code>次航班 | 航班<code>
     - Line <digits> | (subway/metro) line <digits> | line number <digits> = <digits>号线 | 地铁<digits>号线 | <digits>号线地铁
@@ -221,8 +230,10 @@
     - nearby | near here | around here = 在附近 | 在这附近
     - across the street | across the road = 在马路对面 | 在对面
     - next door = 在隔壁
-    - at the corner | on the corner | around the corner = 在拐角处
+    - at the corner | on the corner | (just/) around the corner = 在拐角处
     - at home = 在家 | 在家里
+    - in town = 在城里
+    - abroad | overseas = 在国外
     - on the way = 在路上
     - on the <ordinal> floor = 在<ordinal>楼 | 在(第/)<ordinal>层
     - next to <place> | beside <place> = 在<place>旁边 | 在<place>的旁边

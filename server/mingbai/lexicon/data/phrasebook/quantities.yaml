@@ -218,6 +218,8 @@
     - next year = 明年
     - last year = 去年
     - this weekend = 这个周末
+    - next weekend = 下个周末
+    - last weekend = 上个周末
 
 - category: when
   entries:

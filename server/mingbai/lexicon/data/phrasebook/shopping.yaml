@@ -4,6 +4,7 @@
 - category: sentence
   entries:
     - how much is it? | how much (does it cost/is that/do I owe you/) = 多少钱？ | (要/是)多少钱
+    - how much is one ~sg <noun>? = <noun>多少钱一个？ | <noun>多少钱一~mw | 一~mw<noun>多少钱
     - how much ~s be <subject>? | how much do <subject> cost | what is price of <subject> | how much for <subject> = <subject>多少钱？ | <subject>(要/是/卖)多少钱 | <subject>怎么卖
     - how much is it in total? | what is total | how much altogether | how much in total | how much is it altogether = 一共多少钱？ | (总共/一共)(是/要/)多少(钱/)
     - how much is one? | how much (is it/) (each/for one) = 一个多少钱？ | 多少钱一~mw
@@ -35,6 +36,7 @@
     - ~def <item> ~s be <discount> = <item>打<discount> | <item><discount>
     - this is <discount> = 这个打<discount> | 这个<discount>
     - everything is <discount> = 全场<discount> | 全(场/部)打<discount>
+    - the second one is <discount> = 第二件<discount> | 第二(件/杯/份/个)(打/)<discount>
     - the second one is half price = 第二件半价 | 第二(杯/份/个)半价
     - it is half price = 半价 | 打对折
     - can you give me <discount>? | can I (get/have) <discount> = 可以打<discount>吗？ | 能打<discount>吗
@@ -116,7 +118,7 @@
     - I was charged twice | you charged me twice | I paid twice = 我被扣了两次钱
     - I was overcharged | you (overcharged me/charged me too much) = 多收了我的钱
     - I gave you <price> = 我给了你<price>
-    - you are <price> short = 还差<price> | (你/)还(差/少)<price>
+    - you are <price> short = 还差<price> | (你/)(还/)(差/少)<price>
     - here is your change = 这是找您的钱 | 找你(的/)(钱/零钱)
     - your change is <price> | here is <price> change = 找您<price>
     - the change is wrong | you gave me wrong change = 钱找错了
@@ -131,3 +133,24 @@
     - I did not receive the verification code = 我没有收到验证码
     - my phone is out of battery | my (phone/battery/phone battery) (is dead/died) = 我的手机没电了
     - I have no internet | I do not have (internet/data) = 我没有网络 | 我(没网/上不了网)
+
+- category: sentence
+  entries:
+    - what is it made of? = 这是什么材质的？ | (是/)什么(材质/材料/面料)(的/)
+    - where is it made? | where was (this/it) made = 这是哪里产的？ | (是/)哪里(生产/产)的
+    - do you have a new one? = 有新的吗？
+    - it is damaged | this is damaged = 这个有破损
+    - can you weigh it for me? = 可以帮我称一下吗？
+    - weigh it first = 请先称重 | 先(去/)称(重/)
+    - I only want a little = 我只要一点
+    - a little more = 再多一点 | 再(来/加)(一/)点
+    - a little less = 少一点 | 少点
+    - can I buy just one? = 可以只买一个吗？
+    - we do not sell them separately = 不单卖 | 不(能/)(单买/零卖)
+    - I would like a SIM card with data = 我想买一张有流量的电话卡
+    - how much data does it include? = 包含多少流量？ | 有多少流量
+    - you need your passport to register = 需要用护照实名登记 | (要/需要)(护照/)实名(登记/认证)
+    - is tax included? = 含税吗？
+    - can you give me a receipt? | can I (have/get) receipt = 可以给我收据吗？
+    - do you need an invoice? = 需要开发票吗？ | 要(开/)发票吗
+    - this note is fake = 这张钱是假的 | 这是假(钱/币)

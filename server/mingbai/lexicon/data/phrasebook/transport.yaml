@@ -12,6 +12,7 @@
     - board at Gate <label> <= 在<label>(号/)(检票/登机)
     - board at <time> <= <time>(开始/)(检票/登机)
     - be delayed by <duration> | be delayed (for/) <duration> | be <duration> late = 晚点<duration> | (晚点/延误/推迟)(了/)<duration>
+    - have been postponed to <time> = 推迟到<time> | (改到/延迟到/延误到)<time>(了/)
     - be on time = 准点 | 正点 | 准时
     - be not on time = 不准点
     - have already left | have (left/departed) = 已经开走了 | (已经/)(开走/发车/走)了
@@ -47,7 +48,7 @@
     - it takes <duration> | it will take <duration> = 需要<duration> | (要/得)<duration>
     - it takes <duration> to get to <place> = 到<place>要<duration> | (去/到)<place>(需要/得/)<duration>
     - it takes about <duration> <= (大概/大约/差不多)(要/需要)<duration>
-    - it is <duration> on foot = 走路要<duration> | (走路/步行/走过去)(要/大概/)<duration>(就到/)
+    - it is <duration> on foot | it is <duration> walk (from here/away/) = 走路要<duration> | (从这里/)(走路/步行/走过去)(要/大概/)<duration> | (走路/步行/走过去)(要/大概/)<duration>(就到/)
     - it is <duration> by ~bare <vehicle> = 坐<vehicle>要<duration> | 坐<vehicle><duration>
     - we will arrive in <duration> | <duration> to go = 还有<duration>到 | 还(有/要)<duration>(就到/到/)
     - there ~s be <distance> to go = 还有<distance>
@@ -87,6 +88,7 @@
     - what is the license plate number? = 车牌号是多少？
     - are you my driver? = 您是来接我的司机吗？
     - I have arrived at the pickup point = 我到上车点了 | 我已经到上车点了
+    - tell me the way to <place> = 请告诉我去<place>的路
     - this is not the right place | this is wrong place = 不是这个地方
     - I left <item> in the taxi | I (left/forgot) <item> in (taxi/cab/car) = 我把<item>落在出租车上了
     - I left <item> <location> | I forgot <item> <location> => 我把<item>落<location>了
@@ -126,6 +128,9 @@
     - show your passport | your passport | let me see your passport | can I see your passport = 请出示护照 | (出示/看/给我看)(你的/)护照
     - show your ticket = 请出示车票 | 出示你的(车票/票)
     - boarding has started = 开始检票了 | (已经/正在/现在)(开始/)(检票/登机)(了/)
+    - boarding for <vehicle> has not started yet <= <vehicle>还没(有/)(开始/)(检票/登机)
+    - boarding for <vehicle> has started <= <vehicle>(已经/正在/现在/)(开始/)(检票/登机)(了/)
+    - boarding for <vehicle> has closed <= <vehicle>(已经/已/)停止(检票/登机)(了/)
     - boarding has not started yet = 还没开始检票 | 还没(有/)(开始/)(检票/登机)
     - boarding has closed = 已经停止检票了 | 停止(检票/登机)(了/)
     - boarding starts at <time> = <time>开始检票 | <time>(开始登机/登机/检票)
@@ -148,3 +153,37 @@
     - how long will you stay? | how long are you staying = 您要待多久？ | 你(打算/要/会)(在中国/)(待/停留)(多久/多长时间/几天)
     - service has ended for today = 今天的运营已经结束了 | (已经/)(停运/收班)了
     - it comes every <duration> = 每<duration>一班 | <duration>一(班/趟)
+
+- category: sentence
+  entries:
+    - is this the right train? = 是这趟车吗？
+    - which side is the exit on? = 出口在哪一边？
+    - it is on the other side = 在另一边 | 在对面站台
+    - take the train in the opposite direction = 请坐反方向的车 | 坐反方向(的车/)
+    - mind the gap = 请注意站台空隙 | (小心/注意)(站台/)(空隙/间隙/缝隙)
+    - hold the handrail = 请扶好扶手 | (抓好/握好/扶好)扶手
+    - this train terminates here = 本次列车到此终点 | 终点站到了
+    - are you getting off? = 您下车吗？
+    - I am getting off = 我要下车
+    - how much is the fare? = 车费是多少？ | (票价/车费)(是/)多少(钱/)
+    - you need to pay the difference = 您需要补差价 | (你/)(要/需要/得)补(票/差价)
+    - tap your card here = 请在这里刷卡 | 刷这里
+    - the machine only accepts Chinese ID cards = 机器只能刷身份证 | (这个/机器/)只(能刷/认/支持)身份证
+    - the name on the ticket does not match = 票上的名字不一致 | (名字/姓名)(对不上/不一致/不对)
+    - your ticket is for another day = 您的票不是今天的 | (这张/你的/)票不是今天的
+    - can I take the next train? = 我可以坐下一趟车吗？
+    - there is no direct train = 没有直达的车 | 没有直达(车/的/)
+    - the road is closed = 道路封闭了 | (前面/)(封路了/路封了)
+    - which way shall I go? = 走哪条路？
+    - take the fastest route = 请走最快的路
+    - follow the navigation = 请按导航走 | (跟着/按)导航走
+    - can you help me with my luggage? = 可以帮我拿一下行李吗？
+    - I will put it in the trunk = 我帮您放后备箱 | 放后备箱
+    - I cannot find you = 我找不到你 | 我没(看到/看见)你
+    - I am at the entrance = 我在门口
+    - put your fingers on the scanner = 请按指纹 | (按/录)指纹
+    - look at the camera = 请看镜头 | 看(摄像头/这里)
+    - fill in the arrival card = 请填写入境卡 | 填入境卡
+    - I am in transit | I am (just/) transiting = 我是过境的
+    - here is my return ticket = 这是我的返程机票
+    - power banks cannot be checked = 充电宝不能托运

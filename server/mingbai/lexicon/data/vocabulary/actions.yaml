@@ -30,6 +30,9 @@
     - close | shut = 关上 | 关闭 | 关
     - turn on | switch on = 开
     - turn off | switch off = 关掉
+    - turn down = 调小
+    - turn up = 调大
+    - mail | post = 寄
     - check = 检查
     - confirm = 确认
     - clean = 打扫
@@ -148,7 +151,7 @@
     - have breakfast = 吃早饭 | 吃早餐
     - have lunch = 吃午饭
     - have dinner = 吃晚饭
-    - drink alcohol | drink = 喝酒 | 饮酒
+    - drink alcohol = 喝酒 | 饮酒
     - smoke = 抽烟 | 吸烟
     - order | order food = 点菜 | 点餐
     - order delivery | order takeout = 点外卖 | 叫外卖
@@ -240,6 +243,18 @@
     - laugh = 笑
     - get married = 结婚
     - <symptom> = <symptom>
+    - turn ~def <item> on => 打开<item>
+    - turn ~def <item> off => 关掉<item>
+    - visit ~obj <person> = 去看<person> | (看望/拜访)<person>
+    - mail ~def <item> to <place> | (send/ship/post) <item> to <place> = 把<item>寄到<place>
+    - walk to <place> = 走到<place> | (走路/步行)(去/到)<place>
+    - drive to <place> = 开车去<place>
+    - fly to <place> = 飞往<place> | 飞(到/去)<place>
+    - go to work by ~bare <vehicle> = 坐<vehicle>上班 | 坐<vehicle>去上班
+    - get there = 到那里
+    - run out of <item> => 用完<item>
+    - spend <price> = 花<price>
+    - spend <duration> => 花<duration>
     - pick ~obj <person> up = 接<person> | 来接<person>
     - wake ~obj <person> up = 叫醒<person>
     - drop ~obj <person> off <location> | let <person> (off/out) <location> = 让<person><location>下车
@@ -289,6 +304,7 @@
     - cool = 凉快
     - wet = 湿
     - dry = 干燥
+    - tough = 硬
     - clean = 干净
     - dirty = 脏
     - quiet = 安静
@@ -334,7 +350,7 @@
     - tired = 累
     - sleepy = 困
     - busy = 忙
-    - hungry = 饿
+    - hungry = 饿 | 肚子饿
     - thirsty = 渴
     - lucky = 幸运
     - delicious | tasty | yummy = 好吃 | 美味
@@ -385,6 +401,7 @@
     - unconscious = 昏迷了 | 失去意识了
     - swollen = 肿了
     - wrong = 错了
+    - suspended = 停运了 | 停运
     - blocked | clogged = 堵了
     - leaking = 漏水 | 漏水了
     - locked = 锁了 | 锁上了

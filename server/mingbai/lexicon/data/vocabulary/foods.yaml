@@ -115,6 +115,8 @@
     - bone broth = 骨头汤 | 骨汤
     - chicken bouillon | chicken powder | chicken seasoning = 鸡精
     - bones | bone = 骨头
+    - pork bones = 猪骨
+    - seeds | seed = 种子
     - ribs | spare ribs = 排骨
     - honey = 蜂蜜
     - alcohol = 酒 | 酒精
@@ -255,6 +257,9 @@
     - lunch = 午餐 | 午饭 | 中饭
     - dinner | supper = 晚餐 | 晚饭
     - a set meal = 套餐
+    - a large portion = 大份 | 大碗
+    - a medium portion = 中份
+    - a small portion = 小份 | 小碗
     - wheat-based food = 面食
     - rice | steamed rice | white rice = 米饭 | 白米饭 | 白饭
     - fried rice = 炒饭

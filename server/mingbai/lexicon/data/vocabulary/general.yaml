@@ -420,7 +420,12 @@
     - find out = 查明
     - wait for => 等
     - consult <= 咨询
-    - collect <= 收 | 收取
+    - charge <= 收 | 收取
+    - refund <= 退 | 退还
+    - change <= 改 | 更改 | 变更
+    - postpone = 推迟
+    - ensure => 确保
+    - tolerate = 耐受
     - go to <= 去 | 到 | 前往
 
 - category: action
@@ -432,7 +437,14 @@
     - <verb> <name> = <verb><name>
     - <verb> <language> = <verb><language>
     - <verb> <person> <item> => <verb><person><item>
-    - <verb> <object> <= 把<object><verb>
+    - <verb> ~def <object> <= (把/将)<object><verb>(了/好/掉/)
+    - put ~def <object> <location> = 把<object>放<location>
+    - <verb> <object> to <place> = 把<object><verb>到<place>
+    - <action> to <action2> <= <action>(去/来)<action2>
+    - <action> more = 多<action>
+    - <action> less = 少<action>
+    - <action> <location> <= <action><location>
+    - <action> ~er <adjective> than <person> (do/) => <action>比<person><adjective>
     - <verb> <object> <= <verb>(着/到/好/完)<object>
     - <verb> to <action> => <verb><action>
     - <verb> ~obj <person> to <action> = <verb><person><action>
@@ -443,7 +455,7 @@
     - <action> to ~obj <person> = 对<person><action> | 向<person><action>
     - <action> without <object> => <action>，不加<object>
     - <action> without ~ing <action2> => <action>，不<action2>
-    - <action> <quality> => <action>得<quality>
+    - <action> <adjective> => <action>得<adjective>
     - <reporting_verb> that <statement> | <reporting_verb> <statement> = <reporting_verb><statement>
     - <reporting_verb> <clause_question> = <reporting_verb><clause_question>
     - tell ~obj <person> about <object> => 告诉<person><object>的事
@@ -467,6 +479,14 @@
   is_exact: false
   cost: 1.6
   entries:
+    - cannot <verb> it <= <verb>不了 | 不(能/可以)<verb>
+    - cannot <verb> <object> <= <verb>不了<object>
+    - cannot <action> <= <action>不了
+    - cannot manage to <verb> <= <verb>不(到/下/完/开/出来/动)
+    - <predicate> <= 是<predicate>
+    - <predicate> at all => 根本<predicate>
+    - be not ~ing <action> => 不<action>
+    - be not sure (if/whether/that/) <statement> => 不确定是否<statement>
     - be <name> = 是<name>
     - be ~en <verb> = 被<verb>了 | 被<verb>
     - was ~en <verb> => 被<verb>了
@@ -615,6 +635,18 @@
 - category: word
   is_exact: false
   entries:
+    - somebody <= 某人
+    - in town <= 城里
+    - "? <= 吗"
+    - portion <= 份
+    - at all => 根本
+    - not even => 连这个也不
+    - almost all <= 基本 | 基本上
+    - <digits>.<digits2> degrees <= <digits>度<digits2>
+    - just <number> | only <number> => 只要<number>个
+    - not per <item> => 不是每个<item>
+    - charged per <unit> <= 按<unit>(算/收费/卖)(的/)
+    - charged per piece <= 按~mw(算/收费/卖)(的/)
     - altogether = 一共 | 总共
     - non => 非
     - non <foods> => 不含<foods>
@@ -863,7 +895,15 @@
   entries:
     - <name> = <name>
     - <language> = <language>
+    - <price> = <price>
+    - something that is not <adjective> = 不<adjective>的
+    - the <adjective> one = <adjective>的
+    - the same ~bare <noun> as <object> = 和<object>同一个<noun>
+    - anything made with <object> => 用<object>做的东西
+    - our ~bare <noun> <= 我们(家/店)的<noun>
+    - something <person> did not <verb> => <person>没<verb>的东西
     - ~def <noun> of <item> = <item>的<noun>
+    - the ~est <adjective> ~bare <noun> <location> => <location>最<adjective>的<noun>
     - <item>'s <noun> => <item>的<noun>
     - <name>'s ~bare <noun> = <name>的<noun>
     - <day>'s ~bare <noun> = <day>的<noun>

@@ -22,6 +22,11 @@
     - younger sister | little sister = 妹妹
     - grandmother | grandma = 奶奶 | 祖母 | 外婆
     - grandfather | grandpa = 爷爷 | 祖父 | 外公
+    - grandparents = 祖父母
+    - cousin = 表亲
+    - roommate = 室友
+    - teacher = 老师
+    - boss = 老板
     - grandson = 孙子
     - granddaughter = 孙女
     - uncle = 叔叔 | 舅舅

@@ -65,6 +65,8 @@
     - the gas station | petrol station = 加油站
     - this address = 这个地址
     - the city center | downtown | city centre | town center = 市中心
+    - the town = 镇上 | 小镇
+    - the countryside = 乡下 | 农村
     - the old town = 老城区 | 古城
     - the hotel = 酒店 | 宾馆 | 旅馆
     - the hostel | youth hostel = 青年旅舍

@@ -33,6 +33,12 @@
     - a service charge | service fee = 服务费
     - a handling fee = 手续费
     - a tip = 小费
+    - a cover charge = 餐位费 | 茶位费
+    - a tableware fee = 餐具费
+    - a packaging fee = 打包费
+    - a delivery fee = 配送费
+    - a cooking fee = 加工费
+    - a cancellation fee = 退票费
     - money = 钱
     - cash = 现金
     - change | small change = 零钱

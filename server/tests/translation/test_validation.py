@@ -1,0 +1,57 @@
+import pytest
+
+from mingbai.translation.validation import find_translation_fault
+
+
+@pytest.mark.parametrize(
+    ("english", "chinese"),
+    [
+        ("Sorry, I cannot eat peanuts or shrimp.", "对不起，我不能吃花生，也不能吃虾。"),
+        ("Is there sesame in it?", "里面有没有芝麻？"),
+        ("This is sugar-free.", "这个不含糖。"),
+        ("It is 1,500 yuan in total.", "一共一千五百元。"),
+        ("It is 3.5 yuan per jin.", "三块五一斤。"),
+        ("Everything is 20% off.", "全场八折。"),
+        ("Train G1372 leaves at 3:30 pm.", "G1372次列车下午三点半出发。"),
+        ("It closes at 17:00.", "下午五点关门。"),
+        ("We arrive on Wednesday, March 5.", "我们3月5日星期三到。"),
+        ("Take it twice a day.", "每天服用两次。"),
+        ("I had a sandwich in Sichuan.", "我在四川吃了三明治。"),
+        ("The eggplant and the cake were very good.", "茄子和蛋糕十分不错。"),
+    ],
+)
+def test_faithful_translation_is_accepted_in_both_directions(english, chinese):
+    assert find_translation_fault(english, chinese, "en") is None
+    assert find_translation_fault(chinese, english, "zh") is None
+
+
+@pytest.mark.parametrize(
+    ("source", "target", "language", "expected"),
+    [
+        ("I don't eat pork.", "我吃猪肉。", "en", "negation lost"),
+        ("Sorry, I don't eat pork.", "对不起，我吃猪肉。", "en", "negation lost"),
+        ("I don't eat pork and I don't drink.", "我不吃猪肉，我喝酒。", "en", "negation lost"),
+        ("里面有花生。", "There are no peanuts in it.", "zh", "negation invented"),
+        ("没有花生。", "It has peanuts or so.", "zh", "negation lost"),
+        ("一千五。", "1005.", "zh", "number lost"),
+        ("两百五。", "205.", "zh", "number lost"),
+        ("打八折。", "It is 80% off.", "zh", "number lost"),
+        ("I want tickets.", "我要三张票。", "en", "number invented"),
+        ("Take train G1372.", "乘坐G1327次列车。", "en", "code lost"),
+        ("这条鱼三斤。", "This fish is 3 kg.", "zh", "jin lost"),
+        ("一共50元。", "It is $50 in total.", "zh", "yuan lost"),
+        ("I am allergic to cashews.", "我对花生过敏。", "en", "cashew lost"),
+        ("里面有虾。", "It has shrimp and peanuts.", "zh", "peanut invented"),
+        ("Where is it?", "Where is it?", "en", "echo"),
+        ("你好。", "Hello hello hello hello hello hello", "zh", "repetition"),
+        ("你好。", "", "zh", "empty"),
+        (
+            "好。",
+            "This page was last edited by a member of our team on a sunny day.",
+            "zh",
+            "length",
+        ),
+    ],
+)
+def test_unfaithful_translation_is_rejected(source, target, language, expected):
+    assert find_translation_fault(source, target, language) == expected
