@@ -11,7 +11,9 @@ const isBrowser = Platform.OS === 'web';
 
 // The API runs on the machine that served this bundle.
 const host = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
-const apiUrl = `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
+// `?apiPort=` lets one static web export run against any API.
+const queryPort = isBrowser ? new URLSearchParams(window.location.search).get('apiPort') : null;
+const apiUrl = `http://${host}:${queryPort ?? process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 
 const platformServices = { ...createDeviceServices(apiUrl), ...(isBrowser && browserServices) };
 const services = {

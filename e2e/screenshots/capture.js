@@ -1,0 +1,61 @@
+const path = require('node:path');
+
+const { createStubServer } = require('../../dev/stub/server');
+const { runServer, test: baseTest } = require('../support/fixtures');
+const { scaleText } = require('./scaleText');
+const { SCENARIOS } = require('./scenarios');
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+// Reanimated and Tamagui animate in JavaScript, which Playwright cannot fast-forward.
+const ANIMATION_MS = 700;
+// expo-camera mirrors a webcam's preview; a phone's back camera is not mirrored.
+const PHONE_STYLE = 'video { transform: none !important; } * { outline: none !important; }';
+
+const test = baseTest.extend({
+  textScale: [1, { option: true }],
+  colorSchemes: [['light', 'dark'], { option: true }],
+  apiPort: ({}, provide) => runServer(createStubServer(), provide),
+});
+
+/** Runs in the browser. */
+function scrollAllToEnd() {
+  for (const element of document.querySelectorAll('div')) {
+    if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+  }
+}
+
+for (const [name, scenario] of Object.entries(SCENARIOS)) {
+  test(name, async ({ app, page, request, apiPort, textScale, colorSchemes }, { project }) => {
+    async function captureSchemes(fileName) {
+      await page.waitForTimeout(ANIMATION_MS);
+      for (const colorScheme of colorSchemes) {
+        await page.emulateMedia({ colorScheme });
+        await page.locator(`.t_${colorScheme}`).first().waitFor({ state: 'attached' });
+        const outputPath = path.join(
+          OUTPUT_DIRECTORY,
+          `${project.name}-${colorScheme}`,
+          `${fileName}.png`,
+        );
+        await page.screenshot({ path: outputPath, style: PHONE_STYLE });
+      }
+    }
+
+    await request.put(`http://127.0.0.1:${apiPort}/switches`, { data: scenario.switches ?? {} });
+    if (scenario.deniesPermissions) {
+      await page.context().clearPermissions();
+      await page.context().grantPermissions([]);
+    }
+    if (textScale !== 1) await page.addInitScript(scaleText, textScale);
+    if (scenario.initScript) await page.addInitScript(scenario.initScript);
+    await app.openApp(scenario.state);
+    if (scenario.isOffline) await app.setOffline(true);
+    for (const step of scenario.steps ?? []) await step(app);
+    if (scenario.text) await app.expectText(scenario.text);
+
+    await captureSchemes(name);
+    if (scenario.capturesEnd) {
+      await page.evaluate(scrollAllToEnd);
+      await captureSchemes(`${name}-end`);
+    }
+  });
+}
