@@ -6,7 +6,7 @@ import { ALLERGENS, ALLERGY_OWNERS, DIETS } from '../models/preferences';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { Panel } from './Panel';
-import { SegmentedControl } from './SegmentedControl';
+import { SegmentedField } from './SegmentedField';
 import { ToggleRow } from './ToggleRow';
 
 function CheckboxChips({ control, name, values, variant }) {
@@ -34,29 +34,6 @@ function CheckboxChips({ control, name, values, variant }) {
         </XStack>
       )}
     />
-  );
-}
-
-/** A react-hook-form choice among `values`, titled by the locale keys under `titleKey`. */
-export function SegmentedField({ control, name, label, values, titleKey }) {
-  const { t } = useTranslation();
-  const options = values.map((value) => ({ value, title: t(`${titleKey}.${value}`) }));
-  return (
-    <>
-      <AppText variant="label">{label}</AppText>
-      <Controller
-        control={control}
-        name={name}
-        render={({ field }) => (
-          <SegmentedControl
-            label={label}
-            options={options}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-    </>
   );
 }
 

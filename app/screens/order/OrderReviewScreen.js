@@ -5,12 +5,14 @@ import { AppText, Caption, SectionTitle } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { ChineseText } from '../../components/ChineseText';
 import { FlagBadges } from '../../components/FlagBadges';
-import { Pencil, Utensils } from '../../components/icons';
+import { IconButton } from '../../components/IconButton';
+import { Pencil, Trash2, Utensils } from '../../components/icons';
 import { RowGroup } from '../../components/ListRow';
 import { OrderFooter } from '../../components/OrderFooter';
 import { Panel } from '../../components/Panel';
 import { PhraseText } from '../../components/PhraseText';
 import { PillButton } from '../../components/PillButton';
+import { PriceNotes } from '../../components/PriceNotes';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { ScreenBody, ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -25,13 +27,10 @@ import {
   composeOrderLine,
   composePriceRequests,
 } from '../../models/staffNotes';
+import { changeQuantity, clearOrder } from '../../stores/orderStore';
 import { usePreferencesStore } from '../../stores/preferencesStore';
-import {
-  formatItemPrice,
-  formatUnitPrice,
-  getItemName,
-  listPriceNotes,
-} from '../../utils/menuText';
+import { showToast } from '../../stores/toastStore';
+import { formatItemPrice, formatUnitPrice, getItemName } from '../../utils/menuText';
 
 function OrderLine({ scanId, line }) {
   const { t } = useTranslation();
@@ -52,11 +51,7 @@ function OrderLine({ scanId, line }) {
           <QuantityStepper scanId={scanId} item={line} />
         </YStack>
       </XStack>
-      {listPriceNotes(line.dish, t).map((note) => (
-        <Caption key={note} color="$secondary">
-          {note}
-        </Caption>
-      ))}
+      <PriceNotes dish={line.dish} />
       <FlagBadges flags={line.dish.flags} isRecognized={line.dish.isRecognized} />
     </YStack>
   );
@@ -113,6 +108,13 @@ export function OrderReviewScreen({ navigation, route }) {
   const { result } = useScanDetail(scanId);
   const order = useOrder(scanId, result?.dishes);
 
+  function clearWithUndo() {
+    const restoreOrder = () =>
+      order.lines.forEach((line) => changeQuantity(scanId, line.key, line.qty));
+    clearOrder(scanId);
+    showToast(t('order.cleared'), { onUndo: restoreOrder });
+  }
+
   function renderContent() {
     if (result === undefined) return <SkeletonRows />;
     if (order.lines.length === 0) {
@@ -138,7 +140,11 @@ export function OrderReviewScreen({ navigation, route }) {
 
   return (
     <ScreenFrame>
-      <ScreenHeader title={t('order.title')} />
+      <ScreenHeader title={t('order.title')}>
+        {order.lines.length > 0 && (
+          <IconButton icon={Trash2} label={t('order.clear')} onPress={clearWithUndo} />
+        )}
+      </ScreenHeader>
       <ScreenBody>{renderContent()}</ScreenBody>
       <OrderFooter
         order={order}

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { DiscardSheet } from '../../components/ConfirmSheet';
-import { DietFields, SegmentedField } from '../../components/DietFields';
+import { DietFields } from '../../components/DietFields';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { ScreenBody, ScreenFooter, ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SegmentedField } from '../../components/SegmentedField';
 import { TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePreferencesForm } from '../../hooks/usePreferencesForm';

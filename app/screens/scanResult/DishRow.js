@@ -8,11 +8,13 @@ import { ChineseText } from '../../components/ChineseText';
 import { FlagBadges } from '../../components/FlagBadges';
 import { Ban } from '../../components/icons';
 import { NumberBadge } from '../../components/NumberBadge';
+import { PriceNotes } from '../../components/PriceNotes';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Touchable } from '../../components/Touchable';
 import { isConflict } from '../../models/dishFlags';
 import { listOrderItems } from '../../models/order';
-import { formatIngredients, formatItemPrice, listPriceNotes } from '../../utils/menuText';
+import { formatIngredients } from '../../utils/menuText';
+import { ItemPrice, OrderItemRow } from './OrderItemRow';
 
 export function DishNumber({ dish }) {
   const unflaggedVariant = dish.isRecognized ? 'primary' : 'neutral';
@@ -21,21 +23,6 @@ export function DishNumber({ dish }) {
       number={dish.labelNumber}
       variant={dish.flags.some(isConflict) ? 'danger' : unflaggedVariant}
     />
-  );
-}
-
-function ItemPrice({ item }) {
-  const { t } = useTranslation();
-  const isPriced = item.priceCny !== null;
-  return (
-    <AppText
-      variant={isPriced ? 'label' : 'captionStrong'}
-      color={isPriced ? '$text' : '$textSecondary'}
-      textAlign="right"
-      flexShrink={1}
-    >
-      {formatItemPrice(item, t)}
-    </AppText>
   );
 }
 
@@ -69,18 +56,8 @@ function DishContent({ scanId, dish, onOpen }) {
         )}
       </XStack>
       {hasVariants &&
-        items.map((item) => (
-          <XStack key={item.key} flexWrap="wrap" alignItems="center" columnGap="$sm">
-            <Caption flexGrow={1}>{item.variant.en}</Caption>
-            <ItemPrice item={item} />
-            {!dish.isSoldOut && <QuantityStepper scanId={scanId} item={item} />}
-          </XStack>
-        ))}
-      {listPriceNotes(dish, t).map((note) => (
-        <Caption key={note} color="$secondary">
-          {note}
-        </Caption>
-      ))}
+        items.map((item) => <OrderItemRow key={item.key} scanId={scanId} item={item} />)}
+      <PriceNotes dish={dish} />
       {dish.isSoldOut && (
         <Badge tone="neutral" icon={Ban} text={t('dish.soldOut')} alignSelf="flex-start" />
       )}
@@ -95,7 +72,7 @@ export const DishRow = memo(function DishRow({ scanId, row, isSelected, onOpen }
   const bottomRadius = isLast ? '$panel' : 0;
   return (
     <YStack paddingHorizontal="$md" paddingBottom={isLast ? '$ms' : 0}>
-      {sectionTitle && (
+      {Boolean(sectionTitle) && (
         <SectionTitle padding="$xs" paddingBottom="$sm">
           {sectionTitle}
         </SectionTitle>

@@ -2,48 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
 import { AppText, Caption, SectionTitle } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ChineseText } from '../../components/ChineseText';
 import { FlagBadges } from '../../components/FlagBadges';
-import { MessagesSquare, TriangleAlert } from '../../components/icons';
+import { MessagesSquare } from '../../components/icons';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
-import { isConflict, LIKELIHOODS, listTagsToAsk } from '../../models/dishFlags';
+import { PriceNotes } from '../../components/PriceNotes';
+import { listTagsToAsk } from '../../models/dishFlags';
+import { listOrderItems } from '../../models/order';
 import { composeIngredientQuestion, composePriceQuestion } from '../../models/staffNotes';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { formatIngredients } from '../../utils/menuText';
+import { CueGroups } from './CueGroups';
 import { DishNumber } from './DishRow';
+import { OrderItemRow } from './OrderItemRow';
 import { PhotoCrop } from './PhotoCrop';
-
-/** `cues` grouped by likelihood, with those among `flags` marked. */
-export function CueGroups({ cues, flags }) {
-  const { t } = useTranslation();
-  return LIKELIHOODS.map((likelihood) => {
-    const tags = cues.filter((cue) => cue.likelihood === likelihood).map((cue) => cue.tag);
-    if (tags.length === 0) return null;
-    return (
-      <XStack key={likelihood} flexWrap="wrap" gap={6}>
-        <Caption minWidth={84} paddingVertical="$xs">
-          {t(`likelihoods.${likelihood}`)}
-        </Caption>
-        <XStack flexGrow={1} flexBasis={160} flexWrap="wrap" gap={6}>
-          {tags.map((tag) => {
-            const isFlagged = flags.some((flag) => flag.tag === tag && isConflict(flag));
-            return (
-              <Badge
-                key={tag}
-                text={t(`tags.${tag}`)}
-                tone={isFlagged ? 'danger' : 'neutral'}
-                icon={isFlagged ? TriangleAlert : undefined}
-              />
-            );
-          })}
-        </XStack>
-      </XStack>
-    );
-  });
-}
 
 function StaffQuestions({ dish, onAsk }) {
   const { t } = useTranslation();
@@ -77,7 +51,7 @@ function StaffQuestions({ dish, onAsk }) {
   );
 }
 
-export function DishSheet({ dish, label, tiles, onAsk, onClose }) {
+export function DishSheet({ scanId, dish, label, tiles, onAsk, onClose }) {
   const { t } = useTranslation();
   const header = (
     <XStack flex={1} gap="$sm" paddingVertical="$sm">
@@ -103,6 +77,12 @@ export function DishSheet({ dish, label, tiles, onAsk, onClose }) {
       <FlagBadges flags={dish.flags} isRecognized={dish.isRecognized} />
       <CueGroups cues={dish.cues} flags={dish.flags} />
       <StaffQuestions dish={dish} onAsk={onAsk} />
+      <YStack paddingTop="$sm" borderTopWidth={1} borderColor="$divider">
+        {listOrderItems(dish).map((item) => (
+          <OrderItemRow key={item.key} scanId={scanId} item={item} />
+        ))}
+        <PriceNotes dish={dish} />
+      </YStack>
       <Caption>{t('disclaimer.menu')}</Caption>
     </BottomSheet>
   );

@@ -61,7 +61,7 @@ export function LabelSheet({ labels, label, onSelect, onClose }) {
         <PlayButton text={label.original} />
       </XStack>
       {label.explanation !== '' && <AppText color="$textSecondary">{label.explanation}</AppText>}
-      {label.warning && <Banner icon={TriangleAlert} text={label.warning} />}
+      {Boolean(label.warning) && <Banner icon={TriangleAlert} text={label.warning} />}
     </BottomSheet>
   );
 }

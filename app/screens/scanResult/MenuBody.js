@@ -123,6 +123,7 @@ export function MenuBody({ scanId, detail, actions }) {
       <MenuFooter scanId={scanId} dishes={dishes} />
       {selection?.origin === 'row' && (
         <DishSheet
+          scanId={scanId}
           dish={selectedDish}
           label={selectedLabel}
           tiles={detail.tiles}

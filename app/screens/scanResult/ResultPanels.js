@@ -24,7 +24,7 @@ import { deriveFlags } from '../../models/dishFlags';
 import { formatYuan } from '../../models/order';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { splitFirstSentence } from '../../utils/text';
-import { CueGroups } from './DishSheet';
+import { CueGroups } from './CueGroups';
 
 const PAYMENT_BADGES = {
   succeeded: { tone: 'primary', icon: CircleCheck },

@@ -10,6 +10,8 @@ import { Touchable } from '../../components/Touchable';
 import { MAX_TEXT_LENGTH, resolveDirection, reverseDirection } from '../../models/translation';
 
 const COUNTER_THRESHOLD = 400;
+const CHARACTERS_PER_ROW = 22;
+const MAX_ROW_COUNT = 4;
 
 /** `draft` is {text, direction}. Text over the limit is kept and cannot be sent. */
 export function TextComposer({ draft, onChange, onSend, isBusy, ...inputProps }) {
@@ -37,7 +39,7 @@ export function TextComposer({ draft, onChange, onSend, isBusy, ...inputProps })
           onChangeText={(nextText) => onChange({ ...draft, text: nextText })}
           onSubmitEditing={sendDraft}
           multiline
-          rows={1}
+          rows={Math.min(Math.floor(text.length / CHARACTERS_PER_ROW) + 1, MAX_ROW_COUNT)}
           submitBehavior="blurAndSubmit"
           returnKeyType="send"
           style={{ flex: 1, minWidth: 0, maxHeight: 120 }}
