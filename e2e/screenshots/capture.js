@@ -41,16 +41,8 @@ for (const [name, scenario] of Object.entries(SCENARIOS)) {
     }
 
     await request.put(`http://127.0.0.1:${apiPort}/switches`, { data: scenario.switches ?? {} });
-    if (scenario.deniesPermissions) {
-      await page.context().clearPermissions();
-      await page.context().grantPermissions([]);
-    }
     if (textScale !== 1) await page.addInitScript(scaleText, textScale);
-    if (scenario.initScript) await page.addInitScript(scenario.initScript);
-    await app.openApp(scenario.state);
-    if (scenario.isOffline) await app.setOffline(true);
-    for (const step of scenario.steps ?? []) await step(app);
-    if (scenario.text) await app.expectText(scenario.text);
+    await app.runScenario(scenario);
 
     await captureSchemes(name);
     if (scenario.capturesEnd) {

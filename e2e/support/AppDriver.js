@@ -34,6 +34,16 @@ class AppDriver {
     await this.startApp();
   }
 
+  /** Reach the state of a Scenario; see screenshots/scenarios/index.js. */
+  async runScenario({ state, deniesPermissions, initScript, isOffline, steps = [], text }) {
+    if (deniesPermissions) await this.denyPermissions();
+    if (initScript) await this.page.addInitScript(initScript);
+    await this.openApp(state);
+    if (isOffline) await this.setOffline(true);
+    for (const step of steps) await step(this);
+    if (text) await this.expectText(text);
+  }
+
   /** Return the last match, because a sheet follows the screen that it covers. */
   getControl(name, role = 'button') {
     return this.page.getByRole(role, { name, exact: true }).last();
@@ -135,6 +145,11 @@ class AppDriver {
   async enterSignInCode(code) {
     await this.getField('6-digit code').fill(code);
     await this.tapButtons('Sign in');
+  }
+
+  async denyPermissions() {
+    await this.page.context().clearPermissions();
+    await this.page.context().grantPermissions([]);
   }
 
   async setOffline(isOffline) {
