@@ -10,8 +10,33 @@ from mingbai.scan.schemas import Box
 AffineMatrix = tuple[tuple[float, float, float], tuple[float, float, float]]
 
 
+class Rectangle:
+    """The measures of any class with four edges."""
+
+    left: float
+    top: float
+    right: float
+    bottom: float
+
+    @property
+    def width(self) -> float:
+        return self.right - self.left
+
+    @property
+    def height(self) -> float:
+        return self.bottom - self.top
+
+    @property
+    def center_x(self) -> float:
+        return (self.left + self.right) / 2
+
+    @property
+    def center_y(self) -> float:
+        return (self.top + self.bottom) / 2
+
+
 @dataclass(frozen=True)
-class TextLine:
+class TextLine(Rectangle):
     """One run of text, in pixels of the upright and deskewed page."""
 
     text: str
@@ -29,22 +54,6 @@ class TextLine:
     @cached_property
     def normalized_text(self) -> str:
         return normalize_chinese(self.text)
-
-    @property
-    def width(self) -> float:
-        return self.right - self.left
-
-    @property
-    def height(self) -> float:
-        return self.bottom - self.top
-
-    @property
-    def center_x(self) -> float:
-        return (self.left + self.right) / 2
-
-    @property
-    def center_y(self) -> float:
-        return (self.top + self.bottom) / 2
 
     @property
     def font_size(self) -> float:

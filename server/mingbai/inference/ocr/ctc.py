@@ -9,6 +9,7 @@ from numpy.typing import NDArray
 from mingbai.chinese import has_han
 
 BLANK_INDEX = 0
+CURRENCY_SIGNS = ("¥", "￥")
 MIN_ALTERNATIVE_PROBABILITY = 0.01
 # Where Han classes together have this probability, a character may have lost to the blank.
 MIN_HIDDEN_HAN_PROBABILITY = 0.15
@@ -29,7 +30,7 @@ class Character:
 
     @property
     def is_significant(self) -> bool:
-        return self.text.isalnum() or self.text in ("¥", "￥")
+        return self.text.isalnum() or self.text in CURRENCY_SIGNS
 
 
 class CtcDecoder:
@@ -41,38 +42,28 @@ class CtcDecoder:
 
     def decode_steps(self, probabilities: Probabilities, step_fraction: float) -> list[Character]:
         """Decode `probabilities`, whose rows are each `step_fraction` of the strip's width."""
-        han_totals = np.einsum("ij,j->i", probabilities, self._han_weights)
-        classes = self._select_classes(probabilities, han_totals)
+        classes = self._select_classes(probabilities)
         starts = np.flatnonzero(np.diff(classes, prepend=-1)).tolist()
         characters = []
         for start, end in zip(starts, [*starts[1:], len(classes)], strict=True):
-            index = classes[start]
-            if index == BLANK_INDEX:
+            if classes[start] == BLANK_INDEX:
                 continue
-            step = start + probabilities[start:end, index].argmax()
-            confidence = float(probabilities[step, index])
-            alternatives = self._list_alternatives(probabilities[step], index)
-            if self._han_weights[index]:
-                # Repeating the class of the previous step would not be a new character either.
-                previous = classes[start - 1] if start else BLANK_INDEX
-                presence = (
-                    han_totals[step] - probabilities[step, previous] * self._han_weights[previous]
-                )
-                absence = float(confidence * (1 - presence) / presence)
-                alternatives += [("", absence)] if absence >= MIN_ALTERNATIVE_PROBABILITY else []
+            step = start + probabilities[start:end, classes[start]].argmax()
+            previous_index = classes[start - 1] if start else BLANK_INDEX
             position = min((start + end) / 2 * step_fraction, 1.0)
             characters.append(
-                Character(self._alphabet[index], confidence, position, tuple(alternatives))
+                self._build_character(probabilities[step], classes[start], previous_index, position)
             )
         return characters
 
-    def _select_classes(self, probabilities: Probabilities, han_totals: Probabilities) -> list[int]:
+    def _select_classes(self, probabilities: Probabilities) -> list[int]:
         """Return the best class of each step, or the best Han class where one is hidden.
 
         The probability of a hard character is spread over similar classes, so the blank or a
         dot leader wins and the character would be dropped with no sign of doubt.
         """
         classes: list[int] = probabilities.argmax(axis=1).tolist()
+        han_totals = np.einsum("ij,j->i", probabilities, self._han_weights)
         doubtful_steps = np.flatnonzero(han_totals >= MIN_HIDDEN_HAN_PROBABILITY).tolist()
         for step in sorted(doubtful_steps, key=lambda each: -han_totals[each]):
             nearby = classes[max(step - CHARACTER_RADIUS, 0) : step + CHARACTER_RADIUS + 1]
@@ -80,10 +71,22 @@ class CtcDecoder:
                 classes[step] = int((probabilities[step] * self._han_weights).argmax())
         return classes
 
-    def _list_alternatives(self, step: Probabilities, best_index: int) -> list[tuple[str, float]]:
-        indexes = np.flatnonzero(step >= MIN_ALTERNATIVE_PROBABILITY).tolist()
-        return [
-            (self._alphabet[index], float(step[index]))
-            for index in indexes
-            if index not in (best_index, BLANK_INDEX)
+    def _build_character(
+        self, step: Probabilities, index: int, previous_index: int, position: float
+    ) -> Character:
+        text, confidence = self._alphabet[index], float(step[index])
+        alternatives = [
+            (self._alphabet[other], float(step[other]))
+            for other in np.flatnonzero(step >= MIN_ALTERNATIVE_PROBABILITY).tolist()
+            if other not in (index, BLANK_INDEX)
         ]
+        if text in CURRENCY_SIGNS:
+            confidence += sum(value for other, value in alternatives if other in CURRENCY_SIGNS)
+        if self._han_weights[index] and confidence < 1 - MIN_ALTERNATIVE_PROBABILITY:
+            # The class of the previous step would continue its character, not start a new one.
+            repeat = step[previous_index] * self._han_weights[previous_index]
+            presence = float(np.einsum("i,i->", step, self._han_weights) - repeat)
+            alternatives.append(
+                ("", confidence * max(1 - presence, MIN_ALTERNATIVE_PROBABILITY) / presence)
+            )
+        return Character(text, min(confidence, 1.0), position, tuple(alternatives))

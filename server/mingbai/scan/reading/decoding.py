@@ -2,7 +2,6 @@
 
 import io
 import math
-import struct
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 
@@ -42,7 +41,10 @@ def _convert_decoder_errors() -> Iterator[None]:
         raise ApiError(415, "image_unsupported", "image is not JPEG, PNG or WebP.") from error
     except Image.DecompressionBombError as error:
         raise ApiError(413, "image_too_large", "image has too many pixels.") from error
-    except (OSError, SyntaxError, ValueError, EOFError, struct.error) as error:
+    except ApiError:
+        raise
+    except Exception as error:
+        # Damaged data makes Pillow raise many types: OSError, SyntaxError, IndexError and others.
         raise ApiError(422, "image_corrupt", "image is truncated or corrupt.") from error
 
 

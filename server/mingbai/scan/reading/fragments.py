@@ -9,7 +9,7 @@ from collections.abc import Sequence
 from mingbai.chinese import has_han
 from mingbai.inference.ocr.region import count_regions_within
 from mingbai.inference.ocr.sessions import RgbImage
-from mingbai.scan.reading.frame import Bounds, Frame, enclose_bounds
+from mingbai.scan.reading.frame import Bounds, Frame, ReadingIndex, enclose_bounds
 from mingbai.scan.reading.plausibility import PairLexicon, count_han
 from mingbai.scan.reading.readings import Reading, RegionReader
 
@@ -44,9 +44,7 @@ def join_fragments(
     chains = [chain for chain in _find_chains(bounds, frame) if len(chain) > 1]
     regions = [frame.build_region(enclose_bounds(map(bounds.__getitem__, each))) for each in chains]
     regions = regions[: count_regions_within(regions, MAX_CELL_COUNT)]
-    is_vertical_page = _count_han(readings, is_vertical=True) > _count_han(
-        readings, is_vertical=False
-    )
+    is_vertical_page = _is_mostly_vertical(readings)
     result = list(readings)
     for chain, joined in zip(chains, reader.read_regions(image, regions), strict=False):
         gain = lexicon.score_reading(joined) - sum(map(lexicon.score_reading, chain))
@@ -62,8 +60,9 @@ def join_fragments(
     return result
 
 
-def _count_han(readings: Sequence[Reading], is_vertical: bool) -> int:
-    return sum(count_han(each.text) for each in readings if each.is_vertical == is_vertical)
+def _is_mostly_vertical(readings: Sequence[Reading]) -> bool:
+    vertical_count = sum(count_han(each.text) for each in readings if each.is_vertical)
+    return 2 * vertical_count > sum(count_han(each.text) for each in readings)
 
 
 def _keeps_numbers(pieces: Sequence[Reading], joined: Reading) -> bool:
@@ -80,23 +79,21 @@ def _can_join(reading: Reading, frame: Frame) -> bool:
 
 def _find_chains(bounds: dict[Reading, Bounds], frame: Frame) -> list[list[Reading]]:
     """Return the readings as left-to-right chains of pieces, most of them of length 1."""
-    chains: list[list[Reading]] = []
+    index = ReadingIndex(bounds)
+    chains_by_last: dict[Reading, list[Reading]] = {}
     for reading in sorted(bounds, key=lambda each: bounds[each].left):
         box = bounds[reading]
-        chain = next(
-            (each for each in chains if _is_next_piece(bounds[each[-1]], box, frame)), None
-        )
-        if chain:
-            chain.append(reading)
-        else:
-            chains.append([reading])
-    return chains
+        chain = []
+        for other in index.find_overlapping(box.expand(box.height, 0)):
+            if other in chains_by_last and _is_next_piece(bounds[other], box, frame):
+                chain = chains_by_last.pop(other)
+                break
+        chains_by_last[reading] = [*chain, reading]
+    return list(chains_by_last.values())
 
 
 def _is_next_piece(first: Bounds, second: Bounds, frame: Frame) -> bool:
     """Return whether the boxes are on one row, and overlap or are a lone character's gap apart."""
-    if first.top > second.bottom or second.top > first.bottom:
-        return False
     low, high = sorted((first.height, second.height))
     is_fragment = min(first.width, second.width) < MAX_FRAGMENT_WIDTH * high
     max_line_gap = MAX_COLUMN_GAP if frame.is_transposed else -MIN_OVERLAP

@@ -1,37 +1,23 @@
 """Axes that follow the text, in which a region is a plain rectangle."""
 
 import math
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 
 import numpy as np
 
 from mingbai.inference.ocr.region import Region, crop_region
 from mingbai.inference.ocr.sessions import RgbImage
+from mingbai.scan.page import Rectangle
+from mingbai.scan.reading.readings import Reading
 
 
 @dataclass(frozen=True)
-class Bounds:
+class Bounds(Rectangle):
     left: float
     top: float
     right: float
     bottom: float
-
-    @property
-    def width(self) -> float:
-        return self.right - self.left
-
-    @property
-    def height(self) -> float:
-        return self.bottom - self.top
-
-    @property
-    def center_x(self) -> float:
-        return (self.left + self.right) / 2
-
-    @property
-    def center_y(self) -> float:
-        return (self.top + self.bottom) / 2
 
     def expand(self, x_margin: float, y_margin: float) -> "Bounds":
         return Bounds(
@@ -52,6 +38,20 @@ def enclose_bounds(items: Iterable[Bounds]) -> Bounds:
         *((each.left, each.top, each.right, each.bottom) for each in items), strict=True
     )
     return Bounds(min(lefts), min(tops), max(rights), max(bottoms))
+
+
+class ReadingIndex:
+    """Finds the readings near a rectangle without a Python loop over the whole page."""
+
+    def __init__(self, bounds: Mapping[Reading, Bounds]) -> None:
+        self._readings = list(bounds)
+        edges = [(box.left, box.top, box.right, box.bottom) for box in bounds.values()]
+        self._edges = np.array(edges).reshape(-1, 4).T
+
+    def find_overlapping(self, box: Bounds) -> list[Reading]:
+        left, top, right, bottom = self._edges
+        overlaps = (left < box.right) & (right > box.left) & (top < box.bottom) & (bottom > box.top)
+        return [self._readings[index] for index in np.flatnonzero(overlaps).tolist()]
 
 
 @dataclass(frozen=True)

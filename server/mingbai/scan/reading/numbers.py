@@ -1,4 +1,4 @@
-"""Separates numbers that were detected as one line and read without spaces, as in 303080."""
+"""Repairs prices: numbers read without their spaces, as in 303080, and a small ¥ read as 1."""
 
 import re
 from collections.abc import Sequence
@@ -7,7 +7,7 @@ from itertools import pairwise
 
 import numpy as np
 
-from mingbai.inference.ocr.ctc import Character
+from mingbai.inference.ocr.ctc import CURRENCY_SIGNS, Character
 from mingbai.inference.ocr.sessions import RgbImage
 from mingbai.scan.reading.frame import Bounds, Frame
 from mingbai.scan.reading.ink import find_ink, find_spans
@@ -21,8 +21,27 @@ WORKING_HEIGHT = 48
 # The distance between the centers of two digits that belong to different numbers.
 MIN_GAP_IN_DIGITS = 1.9
 MIN_GAP_IN_CELLS = 0.8
+MIN_CURRENCY_SIGN_COUNT = 3
 
+_UNSIGNED_PRICE_PATTERN = re.compile(r"[^¥￥\u3400-\u9fff][1-9]")
 _LONG_NUMBER_PATTERN = re.compile(r"\d{4,}")
+
+
+def restore_currency_signs(readings: Sequence[Reading]) -> list[Reading]:
+    """On a page whose prices have a ¥, prefer a runner-up ¥ as the first character of a price."""
+    sign_count = sum(reading.text.lstrip().startswith(CURRENCY_SIGNS) for reading in readings)
+    if sign_count < MIN_CURRENCY_SIGN_COUNT:
+        return list(readings)
+    return [_restore_currency_sign(reading) for reading in readings]
+
+
+def _restore_currency_sign(reading: Reading) -> Reading:
+    if not _UNSIGNED_PRICE_PATTERN.match(reading.text):
+        return reading
+    first, *rest = reading.characters
+    if not any(text in CURRENCY_SIGNS for text, _ in first.alternatives):
+        return reading
+    return Reading(reading.region, (replace(first, text="¥"), *rest))
 
 
 def separate_numbers(reading: Reading) -> Reading:

@@ -12,7 +12,7 @@ from mingbai.scan.reading.detection import detect_text
 from mingbai.scan.reading.fragments import join_fragments
 from mingbai.scan.reading.frame import Frame
 from mingbai.scan.reading.legibility import estimate_legible_share, remove_noise
-from mingbai.scan.reading.numbers import separate_numbers, split_price_rows
+from mingbai.scan.reading.numbers import restore_currency_signs, separate_numbers, split_price_rows
 from mingbai.scan.reading.orientation import find_quarter_turns
 from mingbai.scan.reading.plausibility import load_pair_lexicon
 from mingbai.scan.reading.readings import Reading, RegionReader
@@ -57,5 +57,5 @@ class PageReader:
         for frame in (rows, columns):
             readings = join_fragments(reader, lexicon, image, readings, frame)
         readings = split_price_rows(reader, image, readings, rows)
-        readings = refine_readings(reader, lexicon, image, readings)
+        readings = restore_currency_signs(refine_readings(reader, lexicon, image, readings))
         return unify_script([separate_numbers(reading) for reading in readings])

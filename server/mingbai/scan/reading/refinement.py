@@ -35,23 +35,15 @@ def refine_readings(
     uncertain = sorted(filter(_is_worth_rereading, readings), key=_find_lowest_confidence)
     regions = [reading.region for reading in uncertain]
     regions = regions[: count_regions_within(regions, MAX_REREAD_CELL_COUNT)]
-    second_readings = dict(
-        zip(uncertain, reader.read_regions(image, regions, CAREFUL_STRIP_HEIGHT), strict=False)
-    )
-    refined = []
-    for reading in readings:
-        versions = [second_readings[reading], reading] if reading in second_readings else [reading]
-        versions = [apply_alternatives(version, lexicon) for version in versions]
-        refined.append(
-            max(
-                versions,
-                key=lambda each: (
-                    bool(each.confidence),
-                    _score_characters(each.characters, lexicon),
-                ),
+    second_readings = reader.read_regions(image, regions, CAREFUL_STRIP_HEIGHT)
+    refined = {reading: apply_alternatives(reading, lexicon) for reading in readings}
+    for reading, second in zip(uncertain, second_readings, strict=False):
+        if second.confidence >= MIN_RECOVERABLE_CONFIDENCE:
+            versions = apply_alternatives(second, lexicon), refined[reading]
+            refined[reading] = max(
+                versions, key=lambda each: _score_characters(each.characters, lexicon)
             )
-        )
-    return refined
+    return list(refined.values())
 
 
 def apply_alternatives(reading: Reading, lexicon: PairLexicon) -> Reading:

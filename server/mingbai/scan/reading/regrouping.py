@@ -13,7 +13,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from mingbai.inference.ocr.sessions import RgbImage
-from mingbai.scan.reading.frame import Bounds, Frame, enclose_bounds
+from mingbai.scan.reading.frame import Bounds, Frame, ReadingIndex, enclose_bounds
 from mingbai.scan.reading.ink import find_bands, find_ink, find_spans
 from mingbai.scan.reading.plausibility import PairLexicon, count_han
 from mingbai.scan.reading.readings import Reading, RegionReader
@@ -25,7 +25,9 @@ MAX_BLOCK_PIXEL_COUNT = 2_000_000
 MAX_BLOCK_GAP = 1.6
 MAX_CHARACTER_GAP = 2.5
 MAX_NEIGHBOR_GAP = 0.6
+MAX_STACK_OFFSET = 0.35
 ROW_MARGIN = 0.22
+MIN_HAN_SHARE = 0.8
 MAX_SIZE_RATIO = 1.7
 # Rows with more known pairs per character than this are not tried as columns.
 MAX_DOUBTFUL_PAIR_SHARE = 0.4
@@ -56,27 +58,26 @@ class Regrouper:
 
     def regroup_readings(self, readings: Sequence[Reading]) -> list[Reading]:
         bounds = {reading: self._frame.project_region(reading.region) for reading in readings}
-        max_row_height = MAX_SIZE_RATIO * statistics.median(
-            [r.region.thickness for r in readings] or [0]
-        )
-        for block in _find_blocks(
-            {key: box for key, box in bounds.items() if self._is_across(key, max_row_height)}
-        ):
+        typical_thickness = statistics.median([each.region.thickness for each in readings] or [0])
+        crossing = {
+            reading: box
+            for reading, box in bounds.items()
+            if self._may_cross_rows(reading, typical_thickness)
+        }
+        for block in _find_blocks(crossing):
             if self._is_doubtful(block) and all(reading in bounds for reading in block):
                 self._regroup_block(block, bounds)
         return list(bounds)
 
-    def _is_across(self, reading: Reading, max_row_height: float) -> bool:
-        """Return whether `reading` may run across the rows of the frame."""
-        if not self._frame.is_transposed:
-            is_unreadable = reading.confidence < MIN_READABLE_CONFIDENCE
-            return reading.region.is_column or (
-                is_unreadable and reading.region.height > max_row_height
-            )
-        han_count = count_han(reading.text)
-        return not reading.region.is_column and han_count >= 0.8 * len(
-            reading.text.replace(" ", "")
-        )
+    def _may_cross_rows(self, reading: Reading, typical_thickness: float) -> bool:
+        region = reading.region
+        if self._frame.is_transposed:
+            character_count = len(reading.text.replace(" ", ""))
+            is_han = count_han(reading.text) >= MIN_HAN_SHARE * character_count
+            return is_han and not region.is_column
+        # A thick, unreadable region is usually several rows that were detected as one.
+        is_thick = region.height > MAX_SIZE_RATIO * typical_thickness
+        return region.is_column or (is_thick and reading.confidence < MIN_READABLE_CONFIDENCE)
 
     def _is_doubtful(self, block: Sequence[Reading]) -> bool:
         """Return whether to try `block` as rows. Columns are rare, so they need evidence first."""
@@ -100,10 +101,8 @@ class Regrouper:
         self._remaining_cell_count -= cell_count
         candidates = self._reader.read_regions(self._image, regions)
         replaced = {*block, *(member for row in rows for member in row.members)}
-        gain = sum(map(self._lexicon.score_reading, candidates)) - sum(
-            map(self._lexicon.score_reading, replaced)
-        )
-        if gain > MIN_SCORE_GAIN:
+        score_reading = self._lexicon.score_reading
+        if sum(map(score_reading, candidates)) > sum(map(score_reading, replaced)) + MIN_SCORE_GAIN:
             for reading in replaced:
                 del bounds[reading]
             bounds.update(zip(candidates, (row.bounds for row in rows), strict=True))
@@ -144,7 +143,9 @@ def _find_stacked_pairs(rows: Sequence[Reading]) -> list[str]:
     pairs = []
     for text, point in zip(texts, points, strict=True):
         dx, dy = (points - point).T / size
-        below = np.flatnonzero((abs(dx) < 0.35) & (dy > 0.5) & (dy < 1 + MAX_CHARACTER_GAP))
+        below = np.flatnonzero(
+            (abs(dx) < MAX_STACK_OFFSET) & (dy > MAX_STACK_OFFSET) & (dy < 1 + MAX_CHARACTER_GAP)
+        )
         if len(below):
             pairs.append(text + texts[below[dy[below].argmin()]])
     return pairs
@@ -153,12 +154,17 @@ def _find_stacked_pairs(rows: Sequence[Reading]) -> list[str]:
 def _find_blocks(bounds: dict[Reading, Bounds]) -> list[list[Reading]]:
     """Return the groups of readings that are connected side by side."""
     blocks = []
+    index = ReadingIndex(bounds)
     remaining = dict(bounds)
     while remaining:
         block = [next(iter(remaining))]
         del remaining[block[0]]
         for member in block:
-            neighbors = [key for key, box in remaining.items() if _is_beside(bounds[member], box)]
+            box = bounds[member]
+            nearby = index.find_overlapping(box.expand(MAX_BLOCK_GAP * box.width, 0))
+            neighbors = [
+                each for each in nearby if each in remaining and _is_beside(box, bounds[each])
+            ]
             block += neighbors
             for neighbor in neighbors:
                 del remaining[neighbor]
@@ -175,9 +181,11 @@ def _is_beside(first: Bounds, second: Bounds) -> bool:
 
 def _join_neighbors(cuts: Sequence[Bounds], neighbors: dict[Reading, Bounds]) -> list[_Row]:
     """Extend each of `cuts` over the `neighbors` that continue it, and merge those that meet."""
+    index = ReadingIndex(neighbors)
     rows: list[_Row] = []
     for cut in cuts:
-        members = [reading for reading, box in neighbors.items() if _is_continuation(cut, box)]
+        nearby = index.find_overlapping(cut.expand(cut.height, 0))
+        members = [reading for reading in nearby if _is_continuation(cut, neighbors[reading])]
         extent = enclose_bounds([cut, *(neighbors[member] for member in members)])
         row = _Row(Bounds(extent.left, cut.top, extent.right, cut.bottom), tuple(members))
         if rows and set(rows[-1].members) & set(members):
