@@ -36,8 +36,6 @@ class PaymentMessage(LexiconEntry):
     is_hint: bool = False
     # Counts only as the title of the screen; elsewhere the same words are a link.
     is_title: bool = False
-    # Checkouts print the same words under a payment method that cannot be selected.
-    can_describe_option: bool = False
 
     @property
     def is_completion(self) -> bool:

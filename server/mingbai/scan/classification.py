@@ -42,9 +42,12 @@ _FOOD_LABEL_PATTERN = re.compile(r"配料表|营养成分|致敏(?:物质|原)|�
 # Ingredient lists and prohibitions name foods too.
 _FOOD_NOTICE_PATTERN = re.compile(r"^\W*(?:配料|原料|成分)\s*[:】\]]|禁止|严禁|请勿|不得")
 _PAYMENT_TOPIC_PATTERN = re.compile(
-    r"支付(?!宝)|付[款钱]|交易|收[款钱银]|退款|转账|扣[款费]|余额|零钱|银行|[外发绑用]卡|二维码已|"
-    r"商[家户](?:参数|号)|订单已|充值|缴费|指纹|押金已|[Pp]ayment"
+    r"支付(?!宝)|付[款钱]|交易|收[款钱银]|退款|转账|扣[款费]|余额|零钱|银[行联]|[外发绑用]卡|二维码已|"
+    r"商[家户].{0,6}参数|商户号|订单(?:已|处理|号重复|信息有)|验签|充值|缴费|指纹|押金已|承兑|"
+    r"安全验证,|url未注册|mch_?id|\(ali|pay|transaction|refund|balance",
+    re.IGNORECASE,
 )
+_PAID_TAGS = ("已支付", "已付款")
 # A notice of what a counter accepts uses the words of a payment error.
 _PREMISES_PATTERN = re.compile("本(?:店|站|机|馆|窗口|餐厅|酒店|景区|停车场)")
 
@@ -61,9 +64,9 @@ def classify_kind(page: Page) -> ScanKind:
     if not is_ordering_screen and _is_menu(texts):
         is_receipt = any(item.message.is_completion for item in evidence)
         return "payment" if is_receipt else "menu"
-    if _is_payment_result(evidence, texts, is_app) or (
-        (is_app or control_count > 0) and _is_payment_step(page, evidence, texts)
-    ):
+    if _is_payment_result(evidence, texts, is_app):
+        return "payment"
+    if (is_app or control_count > 0) and _is_payment_step(page, evidence, texts):
         return "payment"
     if is_app:
         return "app"
@@ -109,8 +112,11 @@ def _is_payment_result(evidence: list[Evidence], texts: list[str], is_app: bool)
         if item.message.outcome != "awaiting"
         and not (item.message.is_hint or item.message.is_title)
     ]
-    if any(item.message.is_completion for item in results):
-        return not any(item.message.is_title for item in evidence)
+    if completions := [item for item in results if item.message.is_completion]:
+        # A ticket or a booking has a "paid" tag, but is about something else.
+        is_tag = all(item.paragraph.normalized_text in _PAID_TAGS for item in completions)
+        is_list = any(item.message.is_title for item in evidence)
+        return not (is_list or (is_tag and _is_other_screen(texts)))
     if not is_app and any(map(_PREMISES_PATTERN.search, texts)):
         return False
     if len(texts) <= MAX_MESSAGE_SCREEN_LINE_COUNT:
@@ -125,9 +131,14 @@ def _is_payment_step(page: Page, evidence: list[Evidence], texts: list[str]) -> 
     messages = [item.message for item in evidence]
     if any(message.id == "password_prompt" for message in messages):
         return True
-    screen = find_screen(texts)
-    if (screen and not screen.can_be_payment) or any(message.is_title for message in messages):
+    if _is_other_screen(texts) or any(message.is_title for message in messages):
         return False
     if len(texts) <= MAX_MESSAGE_SCREEN_LINE_COUNT:
         return bool(messages) or shows_own_payment_code(page)
     return any(message.outcome == "awaiting" and not message.is_hint for message in messages)
+
+
+def _is_other_screen(texts: list[str]) -> bool:
+    """Return whether `texts` fit a kind of screen that is not about paying."""
+    screen = find_screen(texts)
+    return screen is not None and not screen.can_be_payment

@@ -75,8 +75,9 @@ def test_page_without_text_is_a_sign():
         ["确认订单", "堂食|打包", "回锅肉|¥38", "备注", "合计 ¥38|去支付"],
         ["我的", "待付款|待发货|待收货", "我的钱包", "设置"],
         ["支付宝登录", "密码错误", "忘记密码"],
+        ["检票口 12A", "二等座|已支付", "变更到站|改签|退票"],
     ],
-    ids=["train search", "order form", "account page", "sign-in error"],
+    ids=["train search", "order form", "account page", "sign-in error", "paid ticket"],
 )
 def test_screen_with_controls_is_an_app(rows):
     assert classify_kind(build_screen(*rows)) == "app"

@@ -33,7 +33,8 @@ def build_rows(rows):
         height = HEADLINE_HEIGHT if row.startswith("#") else LINE_HEIGHT
         cells = row.removeprefix("#").split("|")
         for index, cell in enumerate(cells):
-            lines.append(build_line(cell, SCREEN_WIDTH * (index + 0.5) / len(cells), top, height))
+            center_x = SCREEN_WIDTH * (index + 0.5) / len(cells)
+            lines += [build_line(cell, center_x, top, height)] if cell else []
         top += height + ROW_GAP
     return lines
 

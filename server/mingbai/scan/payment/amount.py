@@ -6,8 +6,8 @@ from statistics import median
 
 from mingbai.scan.page import TextLine
 from mingbai.scan.payment.fields import join_row
+from mingbai.scan.screenshot.layout import MIN_HEADING_SIZE_RATIO
 
-MIN_HEADLINE_SIZE_RATIO = 1.3
 MIN_AMOUNT_CONFIDENCE = 0.8
 
 _NUMBER = r"(?<![\d.,])((?:[1-9]\d{0,2}(?:,\d{3})+|0|[1-9]\d{0,6})(?:\.\d{1,2})?)(?![\d:]|[.,]\d)"
@@ -15,8 +15,9 @@ _VALUE = (
     rf"(?:\(元\))?[:\s]*-?\s*(?:¥|RMB|CNY|人民币)?\s*{_NUMBER}(?!\s*[件份张人个笔次折分天年月-])"
 )
 _PAID_PATTERN = re.compile(
-    r"(?:实付款?|实际(?:支付|付款)|实收|应付款?|需(?:支付|付款?)|(?:支付|付款|交易|转账|退款|收款)(?=金额)"
-    rf"|(?:支付|付款)(?=\s*¥)|(?:支付|付款)成功)(?:金额|总额)?{_VALUE}"
+    r"(?:实付款?|实际(?:支付|付款)|实收|应[付缴]款?|需(?:支付|付款?)|(?:支付|付款)成功|成功(?:支付|付款)|"
+    r"(?:支付|付款|交易|转账|退款|收款|扣[款费]|充值|缴费)(?=金额|\s*¥))"
+    rf"(?:金额|总额)?{_VALUE}"
 )
 _TOTAL_PATTERN = re.compile(rf"(?:合计|总计|总价|总额|总金额|订单金额|消费金额|^金额){_VALUE}")
 _STANDALONE_PATTERN = re.compile(rf"[-+−]?\s*(?:¥|RMB|CNY)?\s*{_NUMBER}\s*元?")
@@ -41,7 +42,7 @@ def find_amount(rows: Sequence[Sequence[TextLine]]) -> float | None:
     headlines = [
         text
         for row, text in zip(rows, texts, strict=True)
-        if max(line.height for line in row) > MIN_HEADLINE_SIZE_RATIO * body_height
+        if max(line.height for line in row) > MIN_HEADING_SIZE_RATIO * body_height
         and _is_standalone_amount(text)
     ]
     candidates_by_priority = (

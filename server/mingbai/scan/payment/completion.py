@@ -10,22 +10,26 @@ from mingbai.lexicon.payment_messages import PaymentMessage
 from mingbai.scan.page import Page, TextLine
 from mingbai.scan.paragraphs import Paragraph
 from mingbai.scan.payment.clauses import compact_text
+from mingbai.scan.payment.roles import find_row_texts
 from mingbai.scan.screenshot.layout import is_same_row
 
 MIN_CONFIDENCE = 0.8
 # In line heights: lines this close may be one sentence, however short they are.
 MAX_CONTINUATION_GAP = 1.0
 
-# A field name, a greeting, a subject and a method may precede the words, and an amount may follow.
+# An icon that was read as a letter, a field name, a greeting, a subject and a method may precede
+# the words. An amount or thanks may follow.
 _PREFIX_PATTERN = re.compile(
-    r"\W*(?:(?:当前|订单|交易|支付|退款)?(?:状态|结果))?(?:恭喜[你您]?)?(?:[你您]的?)?(?:本次|该笔)?"
-    r"(?:订单|买家)?(?:微信|支付宝|余额|在线|扫码)?(?:已经?)?"
+    r"\W*[vo]?(?:(?:当前|订单|交易|支付|退款)?(?:状态|结果)|status)?(?:恭喜[你您]?)?(?:[你您]的?|your)?"
+    r"(?:本次|该笔)?(?:订单|买家|下单并)?(?:微信|支付宝|银联|余额|在线|扫码|模拟)?(?:已经?)?"
 )
-_SUFFIX_PATTERN = re.compile(r"(?:通知)?(?:[-+]?¥?[\d.]+元?)?\W*")
+_SUFFIX_PATTERN = re.compile(r"(?:通知|[啦了])?(?:[-+]?¥?[\d.]+元?)?(?:[感谢]谢.{2,6})?\W*")
 _QUALIFIER_PATTERN = re.compile(
     r"[?“”\"「吗]|是否|即可|即[享送返得]|方可|才[能可会]|可[获享领得]|立[减返]|抽|有机会|"
     r"[送返赠得].{0,6}(?:红包|券|积分)|并[非不未]|不是|不代表|显示|截图|示例|[但却]"
 )
+_MONEY_PATTERN = re.compile(r"¥\s*\d|\d\s*元")
+_EMPTY_VALUE_PATTERN = re.compile(r"(?:已(?:支付|付款|退款))?(?:¥?0(?:\.0+)?元?|否)")
 _LEADING_PATTERN = re.compile(r"(?:如果?|若|是否已?|未能?|没有?|等?待|当|确认|直到|显示)$")
 _TRAILING_PATTERN = re.compile(
     r"[之以]?后(?!台)|了?[吗?]|[的前才]|时(?!间)|即[可享送返得]|方可|立[减返]|可[获享领得]"
@@ -40,6 +44,7 @@ def is_completion_asserted(
         _is_whole_clause(clause, message)
         and min(line.confidence for line in paragraph.lines) >= MIN_CONFIDENCE
         and not _QUALIFIER_PATTERN.search(paragraph.normalized_text)
+        and not _is_field_name(page, paragraph)
         and not any(_is_continuation(line, paragraph) for line in other_lines)
     )
 
@@ -49,6 +54,14 @@ def _is_whole_clause(clause: str, message: PaymentMessage) -> bool:
     starts = [index for index in indexes if _PREFIX_PATTERN.fullmatch(clause, 0, index)]
     ends = [index for index in indexes if _SUFFIX_PATTERN.fullmatch(clause, index)]
     return any(message.pattern.fullmatch(clause[start:end]) for start in starts for end in ends)
+
+
+def _is_field_name(page: Page, paragraph: Paragraph) -> bool:
+    """Return whether `paragraph` names a notification setting, or a field such as 已支付 ¥0.00."""
+    if paragraph.normalized_text.endswith("通知"):
+        return not any(_MONEY_PATTERN.search(line.normalized_text) for line in page.lines)
+    texts = [paragraph.normalized_text, *find_row_texts(page, paragraph)]
+    return any(map(_EMPTY_VALUE_PATTERN.fullmatch, map(compact_text, texts)))
 
 
 def _is_continuation(line: TextLine, paragraph: Paragraph) -> bool:

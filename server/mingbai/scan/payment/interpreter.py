@@ -24,6 +24,7 @@ def interpret_payment(page: Page, context: ScanContext) -> ScanResponse:
     next_steps = [load_payment_options()[option] for option in message.options]
     if shows_own_payment_code(page):
         next_steps.insert(1, OWN_CODE_WARNING)
+    amount_cny = None if message.is_title else find_amount(rows)
     return ScanResponse(
         kind="payment",
         title=message.title,
@@ -31,7 +32,7 @@ def interpret_payment(page: Page, context: ScanContext) -> ScanResponse:
         next_steps=next_steps,
         labels=labels,
         confidence=page.confidence if labels or evidence else 0,
-        payment=Payment(status=STATUS_BY_OUTCOME[message.outcome], amount_cny=find_amount(rows)),
+        payment=Payment(status=STATUS_BY_OUTCOME[message.outcome], amount_cny=amount_cny),
         facts=list(find_facts(rows)),
         card_id=message.card_id,
     )

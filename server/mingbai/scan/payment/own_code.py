@@ -10,7 +10,8 @@ OWN_CODE_WARNING = (
 )
 
 _CAPTION_PATTERN = re.compile(
-    r"付款码数字|查看数字|^向商[家户]付[款钱]$|^(?:我的)?付[款钱]码$|出示(?:此|该|本)?付款码"
+    r"付款码数字|查看数字|^向商[家户]付[款钱]$|^(?:我的)?付[款钱]码$|出示(?:此|该|本)?付款码|"
+    r"^Pay Merchant$|payment code number"
 )
 # WeChat codes have 18 digits from 10 to 15, and Alipay codes 16 to 24 from 25 to 30. Both are
 # printed in groups, unlike order numbers, and partly masked until they are tapped.

@@ -15,20 +15,19 @@ STATUS_BY_OUTCOME: dict[Outcome, PaymentStatus] = {
     "awaiting": "pending",
     "unknown": "unknown",
 }
-# A later stage of a payment replaces an earlier one: a refund follows a success, and an error
-# dialog covers the checkout.
+# An open outcome comes first. Then a later stage replaces an earlier one: a refund follows a
+# success, and an error dialog covers the checkout.
 OUTCOME_PRECEDENCE: tuple[Outcome, ...] = (
     "unknown",
     "refunding",
+    "processing",
     "refunded",
     "failed",
-    "processing",
     "awaiting",
     "succeeded",
 )
 CONFLICTING_OUTCOMES: tuple[set[Outcome], ...] = (
     {"succeeded", "failed"},
-    {"succeeded", "processing"},
     {"succeeded", "awaiting"},
     {"failed", "processing"},
     {"refunded", "awaiting"},

@@ -9,6 +9,9 @@ from mingbai.scan.page import Page, TextLine
 STATUS_BAR_HEIGHT = 0.14
 # An icon beside the clock is often read as a character.
 MAX_STRAY_CHARACTER_COUNT = 1
+# A fraction of the page width.
+MAX_CENTER_OFFSET = 0.08
+MIN_HEADING_SIZE_RATIO = 1.25
 
 _STATUS_ITEM_PATTERN = re.compile(
     r"^\W*(?:[上下中]午|晚上|凌晨|傍晚|早上)?\s?\d{1,2}:\d{2}(?!\s?[-~:\d])"
@@ -33,6 +36,10 @@ def find_content_lines(page: Page) -> list[TextLine]:
 
 def is_same_row(first: TextLine, second: TextLine) -> bool:
     return abs(first.center_y - second.center_y) < max(first.height, second.height) / 2
+
+
+def is_centered(page: Page, line: TextLine) -> bool:
+    return abs(line.center_x / page.width - 0.5) < MAX_CENTER_OFFSET
 
 
 def _is_status_item(text: str) -> bool:

@@ -7,7 +7,7 @@ from statistics import median
 from mingbai.lexicon.places import translate_place
 from mingbai.scan.page import Page
 from mingbai.scan.screenshot.controls import Control
-from mingbai.scan.screenshot.layout import is_same_row
+from mingbai.scan.screenshot.layout import MIN_HEADING_SIZE_RATIO, is_same_row
 
 MAX_LABEL_COUNT = 20
 # Text with no sign of being a control, such as a name on a map, only fills a sparse screen.
@@ -25,7 +25,6 @@ BAR_SCORE = 1.5
 SHORT_TEXT_SCORE = 1.0
 PLACE_SCORE = 3.0
 
-MIN_HEADING_SIZE_RATIO = 1.25
 MAX_SIBLING_SIZE_DIFFERENCE = 0.2
 # The height of the title bar and of the bottom bar, as a fraction of the page width.
 BAR_HEIGHT = 0.25

@@ -63,6 +63,10 @@ def test_own_payment_code_is_warned_about(rows):
     assert OWN_CODE_WARNING in scan_rows(*rows).next_steps
 
 
+def test_list_of_payments_has_no_amount():
+    assert scan_rows("账单", "支出¥356.00").payment.amount_cny is None
+
+
 def test_order_number_is_not_a_payment_code():
     assert OWN_CODE_WARNING not in scan_rows("支付成功", "134567890123456789").next_steps
 

@@ -53,6 +53,8 @@ EXAMPLES_BY_MESSAGE_ID = {
     "method_unsupported": "请更换付款方式",
     "too_many_attempts": "操作过于频繁",
     "merchant_setup": "商家参数格式有误",
+    "account_mismatch": "下单账号与支付账号不一致",
+    "wrong_app": "请在微信外打开订单",
     "invalid_amount": "金额不正确",
     "app_outdated": "微信版本过低",
     "maintenance": "银行维护中",
@@ -88,6 +90,7 @@ EXAMPLES_BY_MESSAGE_ID = {
     "network_error": "网络不给力",
     "system_busy": "系统繁忙",
     "order_placed": "下单成功",
+    "card_slip": "银联POS签购单",
     "bill_list": "交易记录",
 }
 
@@ -116,6 +119,13 @@ def test_each_message_is_reported_for_its_example(message):
         ["支付成功", "如支付失败，请联系客服"],
         ["支付成功", "支付失败？点此反馈"],
         ["账单|账单详情", "交易成功"],
+        ["×|全部账单", "#-19.90", "当前状态|支付成功"],
+        ["交易状态|成功"],
+        ["V 支付成功"],
+        ["Status|Transaction successful"],
+        ["支付成功", "本平台不会以交易失败为由联系您"],
+        ["支付成功", "指纹支付"],
+        ["提交订单|付款成功|等待收货", "03-02 10:11|03-02 10:12|"],
         ["买家已付款", "等待付款|2026-03-02 10:11"],
     ],
 )
@@ -140,6 +150,12 @@ def test_stated_success_is_succeeded(rows):
         ["已支付|关闭"],
         ["全部|待支付|已支付|已退款"],
         ["操作成功"],
+        ["提交结果|成功"],
+        ["已支付|¥0.00"],
+        ["已退款：0元"],
+        ["消息设置", "支付成功通知"],
+        ["购物车|确认订单|支付成功"],
+        ["If payment successful, return here"],
     ],
 )
 def test_mentioned_completion_is_unknown(rows):
@@ -195,8 +211,45 @@ def test_error_over_a_checkout_is_failed():
     assert get_status(build_screen("余额不足", "确认付款")) == "failed"
 
 
-def test_unavailable_method_in_a_checkout_is_pending():
-    assert get_status(build_screen("选择支付方式", "零钱|余额不足", "确认支付")) == "pending"
+@pytest.mark.parametrize(
+    "row",
+    ["零钱|余额不足", "账户余额(余额不足)", "信用卡|该商户不支持信用卡", "花呗|当前交易不支持"],
+)
+def test_unavailable_method_in_a_checkout_is_pending(row):
+    assert get_status(build_screen("选择支付方式", row, "确认支付")) == "pending"
+
+
+def test_note_under_a_method_in_a_checkout_is_pending():
+    method = build_line("余额支付", center_x=200, top=600)
+    note = build_line("余额不足，请充值", center_x=200, top=650, height=30)
+    assert get_status(build_page(method, note, build_line("确认支付", top=900))) == "pending"
+
+
+def test_toast_over_a_method_in_a_checkout_is_failed():
+    assert get_status(build_screen("微信支付|支付失败|", "确认支付")) == "failed"
+
+
+@pytest.mark.parametrize(
+    ("rows", "expected"),
+    [
+        (["#退款成功", "退款处理中"], "refunded"),
+        (["退款成功|03-05 10:00", "退款处理中|03-04 09:00"], "refunded"),
+        (["退款处理中|退款成功", "03-04 09:00|03-05 10:00"], "refunded"),
+        (["退款处理中|退款成功", "03-04 09:00|"], "pending"),
+        (["银行处理中|03-04 09:00", "退款成功|预计03-07 10:00"], "pending"),
+        (["#退款处理中", "退款成功|03-01 10:00"], "pending"),
+    ],
+)
+def test_refund_timeline_reports_its_last_reached_stage(rows, expected):
+    assert get_status(build_screen(*rows)) == expected
+
+
+def test_paid_transfer_that_is_not_accepted_is_pending():
+    assert get_status(build_screen("支付成功", "待小李确认收款")) == "pending"
+
+
+def test_countdown_to_expiration_is_not_a_failure():
+    assert get_status(build_screen("距离二维码过期还剩45秒", "请使用微信扫一扫")) == "pending"
 
 
 def test_explicit_failure_outweighs_a_hint():

@@ -165,8 +165,8 @@
 - title: Payment screen
   summary: This screen is part of a payment.
   can_be_payment: true
-  key_cues: 收银台 确认支付 确认付款 立即支付 支付密码 支付成功 支付失败 交易单号
-  cues: 支付方式 付款方式 微信支付 支付宝 金额 收款方
+  key_cues: 收银台 确认支付 确认付款 立即支付 支付密码 支付成功 支付失败 交易单号 选择付款方式 转账金额 转账说明 付款给 付款码数字 向商家付 扫一扫付款 扫码支付 请输入金额
+  cues: 支付方式 付款方式 微信支付 支付宝 金额 收款方 银行卡 零钱 支付剩余时间
   steps:
     - Check the amount and the payee. If the outcome is unclear, check your bill list before paying again.
 - title: Shopping cart

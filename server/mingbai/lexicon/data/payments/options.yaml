@@ -1,14 +1,14 @@
 # What a traveler can do about a payment. Messages refer to these by `id`. Model-written.
 # `text` is a short imperative sentence, then optional detail. It never states a limit or a fee.
-- {id: check_bills, text: "Check your wallet's bill list before paying again. In WeChat it is under Me, Services, Wallet; in Alipay under Me. Look for 账单."}
-- {id: check_bills_after_failure, text: "Check your bill list (账单) before paying again. It shows whether anything was charged."}
+- {id: check_bills, text: "Check your bill list before paying again. Look for 账单: in WeChat under Me, Services, Wallet, and in Alipay under Me."}
+- {id: check_bills_after_failure, text: "Check your bill list before paying again. Look for 账单, which shows whether anything was charged."}
 - {id: ask_received, text: "Ask staff whether it arrived. Their device shows each payment that they receive."}
 - {id: be_scanned, text: "Let them scan your code. Open Pay in your wallet app and show it."}
 - {id: merchant_code, text: "Ask for a merchant QR code. Foreign cards usually fail on a personal one."}
 - {id: cash, text: "Offer cash. Staffed shops are required to take yuan notes."}
 - {id: other_card, text: "Try another card. Tap the payment method (付款方式) to switch."}
 - {id: other_wallet, text: "Try your other wallet. Alipay may work where WeChat Pay does not, and the reverse."}
-- {id: select_card, text: "Choose your card instead of the balance. Tap the payment method (付款方式) to switch."}
+- {id: select_card, text: "Choose your card. Tap the payment method (付款方式) to switch from the balance."}
 - {id: add_card, text: "Add a card in your wallet. Look for Bank Cards (银行卡)."}
 - {id: check_card_details, text: "Check the card details. The number, expiration date and name must match the card."}
 - {id: bank_app, text: "Open your bank's app. It may be waiting for you to approve the payment."}
@@ -23,15 +23,15 @@
 - {id: new_code, text: "Ask staff for a new QR code. Then scan it again."}
 - {id: new_order, text: "Start a new order. This one can no longer be paid."}
 - {id: matching_app, text: "Scan with the matching app. Green codes are usually WeChat, and blue ones Alipay."}
-- {id: retype_password, text: "Enter your six-digit payment password again. It is the one set in the wallet, not your card's PIN."}
-- {id: reset_password, text: "Reset the payment password in your wallet. Look for 忘记密码."}
+- {id: retype_password, text: "Enter your payment password again. It is the six digits set in the wallet, not your card's PIN."}
+- {id: reset_password, text: "Reset the payment password. Look for 忘记密码 in your wallet."}
 - {id: resend_code, text: "Ask for a new verification code. Never read it out to anyone."}
 - {id: check_amount, text: "Check the amount and the payee. Ask staff if either looks wrong."}
-- {id: finish_in_wallet, text: "Finish in your wallet if you want to pay. Then wait for the result screen."}
+- {id: finish_in_wallet, text: "Finish in your wallet. If you decide to pay, wait for the result screen."}
 - {id: hide_password, text: "Enter your payment password yourself. Staff never need to know it."}
 - {id: wait, text: "Wait a minute, then look again. Do not pay a second time meanwhile."}
 - {id: check_connection, text: "Check your connection. Switch between Wi-Fi and mobile data."}
-- {id: show_staff, text: "Show the screen in your wallet to staff. Let them confirm that it arrived."}
+- {id: show_staff, text: "Show this screen to staff. Let them confirm that it arrived."}
 - {id: do_not_repeat, text: "Do not pay again. If asked to, check your bill list (账单) with staff first."}
 - {id: keep_record, text: "Keep a screenshot. The transaction number helps with any dispute."}
 - {id: ask_receipt, text: "Ask for a receipt if you need one. An official one is called a fapiao (发票)."}
@@ -40,7 +40,7 @@
 - {id: check_details, text: "Open the payment itself. Its details page shows the status of that one payment."}
 - {id: read_terms, text: "Read what you are agreeing to. It may charge you again without asking."}
 - {id: cancel_auto_debit, text: "Turn it off when you are done. Look under Payment Settings (支付设置) in your wallet."}
-- {id: beware_fraud, text: "Stop if someone is pressuring you to pay. Police and wallet staff never ask for transfers."}
+- {id: beware_fraud, text: "Don't pay under pressure. Police and wallet staff never ask for transfers."}
 - {id: update_app, text: "Update the wallet app. Then try again."}
 - {id: tell_staff, text: "Show this message to staff. Only the merchant can fix it."}
 - {id: return_rental, text: "Claim the deposit back afterward. Look for 退押金 in the same service."}

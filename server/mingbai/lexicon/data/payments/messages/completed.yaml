@@ -16,7 +16,7 @@
   card_id: payment-refund
 - id: refunded
   outcome: refunded
-  pattern: (款项|资金|对方|商家)?已(全额|原路)?(退款|退还|退回)([至到].{2,12})?|(全额)?退款(成功|已?完成|已?到账(通知)?)
+  pattern: (款项|资金|退款|对方|商家)?已(全额|原路)?(退款|退还|退回)([至到].{2,12})?|(全额)?退款(成功|已?完成|已?到账(通知)?)|(fully)?refunded|refund(successful|completed?)
   title: The screen says it was refunded
   explanation: The money goes back the way you paid, which can take a while on a foreign card.
   options: [wait_refund, keep_record, ask_refund]
@@ -30,13 +30,13 @@
   card_id: payment-check-received
 - id: automatic_charge
   outcome: succeeded
-  pattern: (自动|免密)(扣款|扣费|续费|支付)成功|(扣款|扣费)成功
+  pattern: (自动|免密)(扣款|扣费|续费|支付)成功|(扣款|扣费)成功|已(自动)?扣费
   title: The screen says you were charged
   explanation: This looks like a charge made without a password prompt.
   options: [check_amount, cancel_auto_debit, keep_record]
 - id: transfer_completed
   outcome: succeeded
-  pattern: 转账成功|(对方|朋友)已收[款钱]
+  pattern: 转账已?(成功|完成)|(对方|朋友)已收[款钱]|[^未待不没如若否认你您]{2,4}已收款|transfersuccessful
   title: The screen says the transfer went through
   explanation: It shows the transfer as completed. Confirm with the other person.
   options: [show_staff, do_not_repeat, keep_record]
@@ -56,7 +56,7 @@
   options: [do_not_repeat, keep_record]
 - id: payment_completed
   outcome: succeeded
-  pattern: (支付|付款|交易|买单)已?成功啦?|成功(支付|付款)|(支付|付款)已?完成|已(支付|付款)(成功)?|payments?(successful|succeeded)
+  pattern: (支付|付款|交易|买单|消费|结账)已?成功|成功(支付|付款)|(支付|付款)已?完成|已(支付|付款)(成功)?|(payment|transaction)(was|is)?(success(ful)?|succeeded|completed?)|paidsuccessfully
   title: The screen says the payment succeeded
   explanation: It shows this payment as completed. Staff can confirm that it arrived.
   options: [show_staff, do_not_repeat, ask_receipt]

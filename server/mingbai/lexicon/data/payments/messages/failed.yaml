@@ -9,7 +9,7 @@
   card_id: payment-merchant-code
 - id: foreign_card_unsupported
   outcome: failed
-  pattern: (不支持|无法使用|不能使用|不可使用|不接受|不受理|未开通).{0,8}(境外|国际|海外|外币|国外|外国|外卡|非大陆|visa|mastercard)|(境外|国际|海外|外币|国外|外卡).{0,8}(不支持|不可用|无法|不能)|(仅|只)(支持|限|能使用).{0,4}(境内|大陆|内地|国内).{0,5}卡
+  pattern: (不支持|无法使用|不能使用|不可使用|不接受|不受理|未开通).{0,8}(境外|国际|海外|外币|国外|外国|外卡|非大陆|visa|mastercard)|(境外|国际|海外|外币|国外|外卡).{0,8}(不支持|不可用|无法|不能)|(仅|只)(支持|限|能使用).{0,4}(境内|大陆|内地|国内).{0,5}卡|(not|n.t)(support|accept).{0,12}(international|foreign|overseas)|(international|foreign|overseas).{0,16}not(supported|accepted)
   title: Foreign cards aren't accepted here
   explanation: This payee does not take international cards. The QR code may belong to a person, not a registered shop.
   options: [be_scanned, merchant_code, cash, other_wallet]
@@ -51,7 +51,7 @@
   card_id: payment-cash
 - id: payer_limit
   outcome: failed
-  pattern: (金额|额度|限额|次数)已?(超限|用完|达上限)|(超[出过]|已达到?).{0,8}(限额|额度|上限)
+  pattern: (金额|额度|限额|次数)已?(超限|用完|达上限)|(超[出过]|已达到?).{0,8}(限额|额度|上限)|exceed.{0,24}limit|limit(exceeded|reached)
   title: You have reached a payment limit
   explanation: A limit on your card or wallet stopped this payment.
   options: [check_limits, other_card, verify_identity, cash]
@@ -65,8 +65,7 @@
   card_id: payment-cash
 - id: insufficient_balance
   outcome: failed
-  can_describe_option: true
-  pattern: (余额|零钱|资金|额度)不足
+  pattern: (余额|零钱|资金|额度)不足|insufficient(balance|funds)
   title: Insufficient balance
   explanation: There is not enough money in the selected method, which is often the wallet's empty balance.
   options: [select_card, check_funds, cash]
@@ -80,7 +79,7 @@
   card_id: payment-cash
 - id: card_blocked
   outcome: failed
-  pattern: 卡片?(已被?|被)?(冻结|挂失|锁定|注销|停用)|卡片?状态(异常|不正常)
+  pattern: 卡片?(已被?|被)?(冻结|挂失|锁定|注销|停用)|卡片?(状态|存在)(异常|不正常)
   title: The card is blocked
   explanation: Your bank reports that this card cannot be used.
   options: [call_bank, other_card, cash]
@@ -107,7 +106,7 @@
   card_id: payment-foreign-card-failed
 - id: issuer_declined
   outcome: failed
-  pattern: (发卡行|发卡银行|发卡机构|发卡方|银行).{0,3}(拒绝|不予|未授权|拒付)|请(联系|咨询|致电).{0,3}发卡
+  pattern: (发卡行|发卡银行|发卡机构|发卡方|银行).{0,3}(拒绝|不予|未授权|拒付)|请(联系|咨询|致电).{0,3}发卡|不予承兑|card(was|hasbeen)?declined|declinedby
   title: Your bank declined the payment
   explanation: The bank that issued your card refused it, often as a fraud precaution.
   options: [bank_app, other_card, call_bank, cash]
@@ -128,7 +127,7 @@
   card_id: payment-cash
 - id: payee_restricted
   outcome: failed
-  pattern: (商户|商家|对方|收款方|卖家).{0,8}(异常|被?限制|受限|冻结|违规|无法收款|不能收款|暂停收款)|收款功能.{0,4}(限制|关闭|暂停)
+  pattern: (商户|商家|对方|收款方|卖家).{0,8}(异常|被?限制|受限|冻结|违规|无法收款|不能收款|暂停收款)|收款功能.{0,4}(限制|关闭|暂停)|小程序.{0,6}违规
   title: The payee can't receive money
   explanation: The problem is with their account, not with yours.
   options: [merchant_code, other_wallet, cash]
@@ -148,7 +147,7 @@
   card_id: payment-cash
 - id: risk_control
   outcome: failed
-  pattern: (存在|有)(安全|交易)?风险|风控|(交易|支付|付款)已?被?(中止|终止|拦截)|(风险|环境)(交易|拦截|异常)|安全.{0,12}(中止|终止|拦截|无法|不能|暂停|限制)
+  pattern: (存在|有)(安全|交易|资金|钓鱼)?风险|风控|(交易|支付|付款)已?被?(中止|终止|拦截)|(风险|环境)(交易|拦截|异常)|安全.{0,12}(中止|终止|拦截|无法|不能|暂停|限制)|未能?通过安全(验证|校验)
   title: A security check stopped the payment
   explanation: The wallet found the payment unusual. This is common with a new account or a foreign card.
   options: [stop_retrying, turn_off_vpn, verify_identity, cash]
@@ -183,7 +182,7 @@
   card_id: payment-cash
 - id: wrong_password
   outcome: failed
-  pattern: 密码(输入)?(错误|不正确|有误)
+  pattern: 密码(输入)?(错误|不正确|有误)|(incorrect|wrong)(payment)?password
   title: Wrong payment password
   explanation: The wallet did not accept the password.
   options: [retype_password, reset_password, cash]
@@ -202,7 +201,7 @@
   card_id: payment-scan-my-code
 - id: qr_code_expired
   outcome: failed
-  pattern: (二维码|收款码|链接).{0,3}(过期|失效|停用)
+  pattern: (二维码|收款码|链接).{0,3}(过期|过有效期|失效|停用)
   title: The QR code has expired
   explanation: This code can no longer be used.
   options: [new_code, refresh_code, cash]
@@ -230,7 +229,6 @@
   card_id: payment-cash
 - id: method_unsupported
   outcome: failed
-  can_describe_option: true
   pattern: 不支持.{0,4}(支付|付款|交易)|(支付|付款)方式.{0,2}(不可用|不支持)|请(更换|换用|使用其[他它]|选择其[他它]).{0,3}(支付方式|付款方式|银行卡)
   title: This payment method can't be used
   explanation: The selected card or balance does not work for this payment.
@@ -245,11 +243,25 @@
   card_id: payment-cash
 - id: merchant_setup
   outcome: failed
-  pattern: (参数|签名|配置)(格式)?(错误|有误|失败|异常)|验证签名失败|商[户家].{0,6}(未开通|无权限|没有权限|未配置|不存在)|(url|域名)未注册|缺少参数|权限未开通
+  pattern: (参数|签名|配置)(格式)?(错误|有误|失败|异常)|验证签名失败|商[户家].{0,6}(未开通|无权限|没有权限|未配置|不存在)|(url|域名)未注册|缺少参数|权限未开通|不匹配.{0,4}(appid|mch)|(appid|mch_?id).{0,10}(不匹配|错误|无效|不存在)|没有.{0,6}(支付|接口)权限|订单参数|(验签|签名验证)(出错|失败)|订单信息(有错?误|错误|无法识别)|调试错误
   title: The shop's payment setup has an error
   explanation: The fault is in the merchant's system, not in your card.
   options: [tell_staff, other_wallet, cash]
   card_id: payment-cash
+- id: account_mismatch
+  outcome: failed
+  pattern: (下单|登录)账[号户].{0,8}不一致|买家.{0,4}(不匹配|不一致)|买卖家.{0,4}相同
+  title: The order belongs to another account
+  explanation: It has to be paid from the account that placed it.
+  options: [check_bills_after_failure, tell_staff, be_scanned]
+  card_id: payment-scan-my-code
+- id: wrong_app
+  outcome: failed
+  pattern: 请在(微信外|浏览器中?|(微信|支付宝)(客户端|app)?[内中]?)打开
+  title: This page can't take payment here
+  explanation: It has to be opened in the app or the browser that it names.
+  options: [matching_app, be_scanned, cash]
+  card_id: payment-scan-my-code
 - id: invalid_amount
   outcome: failed
   pattern: 金额(异常|错误|有误|不正确|无效|不一致|不符)
@@ -279,9 +291,9 @@
   card_id: payment-new-code
 - id: order_missing
   outcome: failed
-  pattern: (订单|交易)号?(不存在|无效)
-  title: The order wasn't found
-  explanation: The merchant's system does not know this order.
+  pattern: (订单|交易)号?(不存在|无效)|商户订单号重复
+  title: The order number wasn't accepted
+  explanation: The order is unknown to the wallet, or its number was used before.
   options: [check_bills_after_failure, tell_staff, new_order]
   card_id: payment-new-code
 - id: order_closed
@@ -293,13 +305,13 @@
   card_id: payment-new-code
 - id: payment_canceled
   outcome: failed
-  pattern: (支付|付款)已?被?取消|(已|用户|您|你)(中途)?取消了?(本次)?(支付|付款)
+  pattern: (支付|付款)已?被?取消|(已|用户|您|你)(中途)?取消了?(本次)?(支付|付款)|paymentcancell?ed|^用户取消$|failcancel
   title: The payment was canceled
   explanation: The payment was stopped before it finished.
   options: [check_bills_after_failure, be_scanned, cash]
 - id: payment_failed
   outcome: failed
-  pattern: (支付|付款|交易|转账|扣款|扣费|充值)(失败|未成功|不成功|没有?成功|未能成功|被拒)|未能?(支付|付款|扣款)成功|(无法|未能)(完成|继续)(本次|该笔|此次)?(支付|付款|交易)|^payment(failed|declined)
+  pattern: (支付|付款|交易|转账|扣款|扣费|充值)(失败|未成功|不成功|没有?成功|未能成功|被拒)|未能?(支付|付款|扣款)成功|(无法|未能)(完成|继续)(本次|该笔|此次)?(支付|付款|交易)|^(payment|transaction)(failed|declined|unsuccessful)|(订单|交易)(处理|创建)失败|^unabletopay
   title: The payment failed
   explanation: The screen says that this payment did not go through.
   options: [check_bills_after_failure, other_card, be_scanned, cash]
@@ -315,7 +327,7 @@
 - id: payment_refused
   outcome: failed
   is_hint: true
-  pattern: (支付|付款|交易).{0,8}(失败|出错|无法|不能|受限)|(无法|不能|不允许|不支持|禁止).{0,14}(支付|付款|交易)
+  pattern: (支付|付款|交易).{0,8}(失败|出错|无法|不能|受限)|(无法|不能|不允许|不支持|禁止).{0,14}(支付|付款|交易)|^取消(支付|付款)$|requestpaymentfail
   title: The payment was refused
   explanation: The screen says that this payment cannot be made.
   options: [check_bills_after_failure, other_card, be_scanned, cash]

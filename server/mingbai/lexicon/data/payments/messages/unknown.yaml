@@ -2,7 +2,7 @@
 # The format is described in lexicon/payment_messages.py. Specific messages come first.
 - id: result_question
   outcome: unknown
-  pattern: 是否(已经?)?(完成|成功)?(支付|付款)(成功|完成|$)|(支付|付款)是否(已经?)?(完成|成功)|(支付|付款)遇到问题|(支付|付款)(成功|完成)了?吗|请确认(支付|付款)(结果|状态)
+  pattern: 是否(已经?)?(完成|成功)?(支付|付款)(成功|完成|$)|(支付|付款)是否(已经?)?(完成|成功)|(支付|付款)遇到问题|(支付|付款)(成功|完成)了?吗|请确认(支付|付款)(结果|状态)|在新(打开|开)的?(页面|窗口).{0,3}完成(支付|付款)
   title: The app is asking whether you paid
   explanation: The shop's page does not know the result. Its buttons do not prove a payment.
   options: [check_bills, ask_received]
@@ -44,7 +44,7 @@
   card_id: payment-refund
 - id: possible_duplicate
   outcome: unknown
-  pattern: (相同|同样)金额|(疑似|可能|存在)重复(支付|付款)|订单号重复
+  pattern: (相同|同样)金额|(疑似|可能|存在)重复(支付|付款)
   title: This may be a repeat payment
   explanation: The app found a similar recent payment or order.
   options: [check_bills, ask_received]
@@ -52,7 +52,7 @@
 - id: own_payment_code
   outcome: unknown
   is_hint: true
-  pattern: ^向商[家户]付[款钱]$|付款码数字|^(我的)?付[款钱]码$|^请?(向(商家|收银员))?出示(此|该|本)?付款码
+  pattern: ^向商[家户]付[款钱]$|付款码数字|^(我的)?付[款钱]码$|^请?(向(商家|收银员))?出示(此|该|本)?付款码|^paymerchant$|paymentcode
   title: This looks like your own payment code
   explanation: It is for a cashier to scan, and it does not show that a payment was made.
   options: [check_bills, be_scanned]
@@ -68,7 +68,7 @@
 - id: network_error
   outcome: unknown
   is_hint: true
-  pattern: 网络(异常|错误|不给力|不可用|繁忙|中断|不稳定|连接(失败|异常)|开小差)|无法连接
+  pattern: 网络(异常|错误|不给力|不可用|繁忙|中断|不稳定|连接(失败|异常)|开小差)|无法连接|network(error|unavailable)
   title: The connection failed
   explanation: The app lost its connection, so it cannot show whether you were charged.
   options: [check_bills, check_connection, turn_off_vpn, cash]
@@ -76,7 +76,7 @@
 - id: system_busy
   outcome: unknown
   is_hint: true
-  pattern: (系统|服务器?)(繁忙|异常|错误|开小差)|(支付|交易)异常|未知错误
+  pattern: (系统|服务器?)(繁忙|异常|错误|开小差)|(支付|交易)异常|未知错误|system(is)?(busy|error)
   title: The system had an error
   explanation: The message does not say whether you were charged.
   options: [check_bills, ask_received, cash]
@@ -84,15 +84,23 @@
 - id: order_placed
   outcome: unknown
   is_hint: true
-  pattern: ^(订单)?(下单|提交|预订|预约)成功|^订单已提交
+  pattern: ^(订单)?(下单|提交|预订|预约|购买|购票)成功|^订单(已提交|处理中)
   title: The order was placed
   explanation: The screen confirms an order, but does not say that it was paid.
   options: [check_bills, ask_received]
   card_id: payment-check-received
+- id: card_slip
+  outcome: unknown
+  is_hint: true
+  pattern: 签购单|^持卡人(存根|签名)
+  title: This is a card terminal slip
+  explanation: It lists a card transaction, but has no line that states the result.
+  options: [check_bills, bank_app, keep_record]
+  card_id: payment-check-received
 - id: bill_list
   outcome: unknown
   is_title: true
-  pattern: ^\W?((全部|我的)?(账单|订单)(列表|中心)?|(交易|支付|消费|充值)记录|(零钱|余额)明细)$
+  pattern: ^\W?((全部|我的)?(账单|订单)(列表|中心)?|(交易|支付|消费|充值)记录|(零钱|余额|账单|交易)明细|transactions|bills)$
   title: This is a list of payments or orders
   explanation: Each row has its own status, so the list does not show the result of one payment.
   options: [check_bills, check_details]
