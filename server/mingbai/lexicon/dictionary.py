@@ -19,7 +19,7 @@ MINOR_SENSE_WEIGHT = 0.4
 
 _NON_SENSE_PATTERN = re.compile(
     r"CL:|variant of|^see |^surname |^used in|^abbr\. (?:for|of|to) [^a-z]|^also (?:pr|written)"
-    r"|pr\. |^classifier|^erhua|^same as|radical|particle|^\(onom"
+    r"|pr\. |^classifier|^erhua|^interjection|^(?:pre|suf)fix|^same as|radical|particle|^\(onom"
 )
 _MARKED_SENSE_PATTERN = re.compile(
     r"\((?:old|archaic|literary|classical|dialect|slang|Tw|Cantonese|vulgar|derog\.|loanword from)"
@@ -29,6 +29,7 @@ _ANNOTATION_PATTERN = re.compile(
     r"\([^)]*\)?|\[[^\]]*\]|[\u3400-\u9fff|]+|^\s*(?:fig|lit)\. "
     r"|\b(?:sb|sth)(?:'s)?\b|\betc\b|\.\.\."
 )
+_LOCATION_NOTE_PATTERN = re.compile(r"^([A-Z].*?) (?:\w+-level |in (?:[a-z]+ )?[A-Z]).*")
 _CLASSIFIER_PATTERN = re.compile(r"CL:(?:\w\|)?(\w)")
 _VARIANT_PATTERN = re.compile(r"(?:variant of|^see|^abbr\. for) (?:\w+\|)?(\w+)\[")
 
@@ -101,6 +102,8 @@ class Dictionary:
 
     def _score_word(self, word: str, english: str) -> float:
         """Return the corpus frequency of `word`, discounted if `english` is a minor sense."""
+        if len(word) == 1 and not _is_common_character(word):
+            return 0
         senses = self.get_senses(word)
         rank = senses.index(english) if english in senses else REVERSE_SENSE_COUNT
         # A single character is frequent mostly as a part of other words.
@@ -113,9 +116,15 @@ class Dictionary:
         return sorted(readings, key=lambda reading: (reading[0][0].isupper(), -len(reading)))
 
 
+def _is_common_character(character: str) -> bool:
+    """Return whether `character` is one of the 3,755 in the first level of GB 2312."""
+    return b"" < character.encode("gb2312", "ignore") < b"\xd8"
+
+
 def _shorten_sense(sense: str) -> str:
     """Return `sense` without its notes, cross-references and anything after a comma."""
-    return " ".join(_ANNOTATION_PATTERN.sub("", sense).partition(",")[0].split()).rstrip("?!")
+    short_sense = " ".join(_ANNOTATION_PATTERN.sub("", sense).partition(",")[0].split())
+    return _LOCATION_NOTE_PATTERN.sub(r"\1", short_sense).rstrip("?!")
 
 
 @cache

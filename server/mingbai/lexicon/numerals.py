@@ -6,6 +6,8 @@ from collections.abc import Sequence
 
 import cn2an
 
+MAX_NUMBER_LENGTH = 24
+
 CHINESE_DIGITS = "零〇一幺二两三四五六七八九壹贰叁肆伍陆柒捌玖"
 CHINESE_NUMERALS = CHINESE_DIGITS + "十廿百千万亿拾佰仟"
 _UNIT_WORDS = (
@@ -35,6 +37,8 @@ def parse_chinese_number(text: str) -> float | None:
     `text` is simplified Chinese, digits or a mix: 一千五, 两百五, 廿八, 叁拾捌, 3.5万, 1,500.
     """
     text = unicodedata.normalize("NFKC", text).strip()
+    if len(text) > MAX_NUMBER_LENGTH:
+        return None
     if DECIMAL_PATTERN.fullmatch(text):
         return float(text.replace(",", ""))
     if not _CHINESE_NUMBER_PATTERN.fullmatch(text):

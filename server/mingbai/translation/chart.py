@@ -15,8 +15,11 @@ from mingbai.translation.inflection import find_base_forms
 from mingbai.translation.tokens import Token
 
 POSITIONS_PER_TOKEN = 2
-# Bounds the work on a long text with no sentence punctuation.
-MAX_PHRASE_TOKENS = 40
+# Parsing takes time in the square of the phrase length, so a longer sentence gets shorter phrases:
+# the limit is PHRASE_TOKEN_BUDGET divided by its token count, within these bounds.
+PHRASE_TOKEN_BUDGET = 1600
+MIN_PHRASE_TOKEN_LIMIT = 8
+MAX_PHRASE_TOKEN_LIMIT = 36
 BASE_FORM_COST = 0.05
 MEASURE_WORD_MARKER = "~mw"
 MEASURE_WORDS = frozenset("个张只件条本位间辆把台部家支根颗座趟道块头首封棵场名幅顶副枚班节")
@@ -66,6 +69,8 @@ class Chart:
     ) -> None:
         self.tokens = tokens
         self.end = len(tokens) * POSITIONS_PER_TOKEN
+        token_limit = min(PHRASE_TOKEN_BUDGET // max(len(tokens), 1), MAX_PHRASE_TOKEN_LIMIT)
+        self._max_span = max(token_limit, MIN_PHRASE_TOKEN_LIMIT) * POSITIONS_PER_TOKEN
         self._root = grammar.root
         self._is_exact = is_exact
         self._boundary_costs = boundary_costs or {}
@@ -102,7 +107,7 @@ class Chart:
         self, node: TrieNode, start: int, position: int, children: tuple[Phrase, ...], cost: float
     ) -> Iterator[Phrase]:
         """Yield a phrase for each rule at or below `node` that matches from `position` on."""
-        if position - start > MAX_PHRASE_TOKENS * POSITIONS_PER_TOKEN:
+        if position - start > self._max_span:
             return
         for rule in node.rules:
             if rule.is_exact or not self._is_exact:

@@ -21,8 +21,8 @@ COMPOSED_DISH_COST = 3.5
 ROMANIZED_NAME_COST = 5
 UNKNOWN_NOUN_COST = 8
 
-# Keyed by the first letter or two of jieba's part-of-speech tag.
-_CATEGORIES_BY_TAG = {"ns": "place", "nr": "name", "n": "thing", "v": "thing", "a": "adjective"}
+# Keyed by the first letter of jieba's part-of-speech tag.
+_CATEGORIES_BY_TAG = {"n": "thing", "v": "thing", "a": "adjective"}
 _NAME_TAGS = frozenset({"nr", "nrt", "ns"})
 _CRITICAL_CHARACTER_PATTERN = re.compile("[肉鱼虾蟹贝蛋奶豆麦面酒鸡鸭牛羊猪不没无]")
 _NEGATIVE_SENSE_PATTERN = re.compile(r"\b(?:no|not|never|without|cannot|un|in|im|dis)|n't|less\b")
@@ -41,7 +41,7 @@ def find_chinese_phrases(tokens: Sequence[Token], words: Sequence[Word]) -> Iter
         for end in range(start + 1, min(len(texts), start + MAX_WORD_LENGTH) + 1):
             word = "".join(texts[start:end])
             if sense := _look_up_chinese(word):
-                category = "verb" if sense.startswith("to ") else _get_category(word)
+                category = "verb" if sense.startswith("to ") else _get_category(word, sense)
                 english = sense.removeprefix("to ")
                 yield create_leaf(category, start, end, english, DICTIONARY_WORD_COST)
     for dish, english in find_dishes(words, is_exact=False):
@@ -75,12 +75,15 @@ def _is_unlisted_name(word: Word) -> bool:
     )
 
 
-def _get_category(chinese: str) -> str:
+def _get_category(chinese: str, english: str) -> str:
     tag = rjieba.tag(chinese, False)[-1][1]
-    return _CATEGORIES_BY_TAG.get(tag[:2]) or _CATEGORIES_BY_TAG.get(tag[:1], "word")
+    if tag in _NAME_TAGS and not english.islower():
+        return "place" if tag == "ns" else "name"
+    return _CATEGORIES_BY_TAG.get(tag[:1], "word")
 
 
 def find_english_phrases(tokens: Sequence[Token]) -> Iterator[Phrase]:
+    is_shouted = " ".join(token.surface for token in tokens).isupper()
     known_words = load_grammar("en").symbols
     for index, token in enumerate(tokens):
         if not token.text.isalpha() or not token.text.isascii():
@@ -90,7 +93,7 @@ def find_english_phrases(tokens: Sequence[Token]) -> Iterator[Phrase]:
             yield create_leaf("thing", index, index + 1, token.surface, UNKNOWN_NOUN_COST)
             if name := load_dictionary().get_chinese(token.text.title()):
                 yield create_leaf("thing", index, index + 1, name, PROPER_NOUN_COST)
-        if is_unknown and index and token.surface.istitle():
+        if is_unknown and index and token.surface[0].isupper() and not is_shouted:
             continue
         yield from _look_up_english([token.text], index)
         pair = [token.text for token in tokens[index : index + 2]]
@@ -109,7 +112,7 @@ def _look_up_english(words: list[str], start: int) -> Iterator[Phrase]:
         cost = DICTIONARY_WORD_COST if base_words == words else BASE_FORM_WORD_COST
         for sense in (term, f"to {term}"):
             if chinese := dictionary.get_chinese(sense):
-                category = _get_category(chinese) if sense == term else "verb"
+                category = _get_category(chinese, term) if sense == term else "verb"
                 leaf = create_leaf(category, start, start + len(words), chinese, cost)
                 yield replace(leaf, start=leaf.start + follows_marker)
 

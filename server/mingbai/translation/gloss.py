@@ -102,7 +102,9 @@ def _get_fragments(chart: Chart, start: int) -> list[tuple[float, Phrase]]:
 
 def _can_stand_alone(phrase: Phrase, chart: Chart) -> bool:
     if phrase.category not in CLAUSE_CATEGORIES:
-        return phrase.category not in BOUND_CATEGORIES and phrase.category != TERM_CATEGORY
+        # A phrase that only wraps a bound one is bound too: "twelve fifty" as a time.
+        category = phrase.children.get(phrase.template, phrase).category
+        return category not in BOUND_CATEGORIES and phrase.category != TERM_CATEGORY
     # Inside a longer clause, a short sentence means something else: 不辣的 in 做不了不辣的 (we
     # cannot make it mild) is not "it is not spicy".
     start, end = phrase.start // POSITIONS_PER_TOKEN, phrase.end // POSITIONS_PER_TOKEN

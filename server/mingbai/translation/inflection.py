@@ -22,7 +22,7 @@ _SUFFIXES: dict[Form, str] = {
     "est": "est",
 }
 _DOUBLING_PATTERN = re.compile(
-    r"(?:[^aeiou]*|be|for|pre|trans|per|sub|ad|com|re(?=gr))[aeiou][bdgmnprt]"
+    r"(?:be|for|pre|trans|per|sub|ad|com|re(?=gr))?[^aeiou]*[aeiou][bdgmnprt]"
 )
 
 

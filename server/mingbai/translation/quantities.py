@@ -39,7 +39,10 @@ ENGLISH_ORDINALS = dict(
         strict=True,
     )
 )
-_TRAIN_LETTERS = frozenset("gdckzt")
+# A train class or an airline.
+_CODE_PREFIX_PATTERN = re.compile(
+    "[GDCKZTgdckzt]|CA|CZ|MU|HU|FM|ZH|MF|SC|HO|CX|UA|AA|DL|BA|LH|AF|QF"
+)
 _COUNTERS = "".join(sorted(MEASURE_WORDS)) + "斤份碗杯瓶盒包串盘晚天次人小分公双袋片粒周年"
 # Each digit token is one "#" in the text that these patterns search.
 _NUMBER = rf"(?:[{CHINESE_NUMERALS}]|#(?!#))*#?(?<=[#{CHINESE_NUMERALS}])"
@@ -82,8 +85,8 @@ def _find_codes(tokens: Sequence[Token], quantities: list[Quantity]) -> Iterator
         if CODE_PATTERN.fullmatch(token.text) or (is_letter and token.text != "i"):
             yield Quantity("code", index, index + 1, token.surface.upper())
     for quantity in quantities:
-        letter = tokens[quantity.start - 1].text if quantity.start else ""
-        if quantity.category == "digits" and letter in _TRAIN_LETTERS:
+        letter = tokens[quantity.start - 1].surface if quantity.start else ""
+        if quantity.category == "digits" and _CODE_PREFIX_PATTERN.fullmatch(letter):
             yield Quantity("code", quantity.start - 1, quantity.end, letter.upper() + quantity.text)
 
 

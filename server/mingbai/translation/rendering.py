@@ -22,6 +22,8 @@ _MEASURE_WORD_OVERRIDES = {
 _PART_PATTERN = re.compile(r"<[a-z_]+[0-9]?>|~[a-z]+|[^<~\s]+")
 _ARTICLE_PATTERN = re.compile(r"^(?:an?|the) ")
 _NOUN_HEAD_PATTERN = re.compile(r"[\w'-]+(?= (?:of|to|for|with|without|in|at|from) |$)")
+_SINGULAR_ENDING_PATTERN = re.compile("(?:ss|us|is|ics|news)$")
+_ES_PLURAL_PATTERN = re.compile("(?:[^kv]i|[cs]h|x|ss)es$")
 _VERB_PATTERN = re.compile(r"^((?:(?:also|only|still|just|often|always|really|never) )*)(\S+)")
 _MODALS = frozenset({"can", "cannot", "could", "will", "would", "should", "must", "may", "might"})
 _OBJECT_PRONOUNS = {"I": "me", "he": "him", "she": "her", "we": "us", "they": "them"}
@@ -133,13 +135,13 @@ def _pluralize(noun: str) -> str:
 
 
 def _singularize(word: str) -> str:
-    if re.search("(?:ss|us|is|ics|news|does)$", word):
+    if _SINGULAR_ENDING_PATTERN.search(word):
         return word
     bases = [base for base, form in find_base_forms(word) if form == "pl"]
-    is_irregular = bool(bases) and inflect_word(bases[0], "s") != word
-    if is_irregular or not re.search("(?:ies|[cs]hes|xes|sses)$", word) or word.endswith("okies"):
-        return bases[0] if bases else word
-    return bases[-1] if not word.endswith("ies") else word[:-3] + "y"
+    # "dishes" could be the plural of "dish" or "dishe", and "cherries" of "cherry" or "cherrie".
+    if _ES_PLURAL_PATTERN.search(word):
+        return min(bases, key=len, default=word)
+    return bases[0] if bases else word
 
 
 def _is_plural(noun_phrase: str) -> bool:

@@ -103,8 +103,9 @@ class TranslationService:
             return None
         source = (normalize_chinese(text) if language == "zh" else text) + mark
         target = self._models[language].translate_sentence(source) or ""
-        if fault := find_translation_fault(source, target, language):
-            logger.info("Rejected a model translation from %s: %s", language, fault.split()[-1])
+        if find_translation_fault(source, target, language):
+            # The fault is not logged, because it can name the user's allergen.
+            logger.info("Rejected a model translation from %s", language)
             return None
         return _Result(target.strip().rstrip(".。"), "model")
 

@@ -45,8 +45,10 @@ _PUNCTUATION_REWRITES = [
 _ENGLISH_REWRITES = [
     (r"(?<=[a-z>])-(?=[a-z])|(?<=[0-9])-(?=[a-z]{2})", " "),
     (r"\b(?:can'?t|cannot)\b", "can not"),
-    (r"\bwon'?t\b", "will not"),
-    (r"\b(do|does|did|is|are|was|were|has|have|had|could|would|should|must|need)n'?t\b", r"\1 not"),
+    (r"\b(?:won|shan)'?t\b", "will not"),
+    (r"\bain'?t\b", "am not"),
+    (r"\b(do|does|did|is|are|was|were|has|have|had|could|would|should|must)nt\b", r"\1 not"),
+    (r"n't\b", " not"),
     (r"\blet'?s\b", "let us"),
     (r"\b(it|that|there|here|what|where|when|who|how|he|she)'s\b", r"\1 is"),
     (r"\b(that|there|what|where)s\b", r"\1 is"),
@@ -99,8 +101,8 @@ _LABEL_NOUNS = frozenset({"exit", "gate", "seat", "zone", "area", "vitamin", "ty
 _COUNTED_NOUNS = frozenset(
     re.findall(
         r"\w+",
-        "minute hour day night week month year bottle cup glass bowl plate portion serving box pack "
-        "can pot kilo kilogram jin piece slice pair hundred thousand",
+        "minute hour day night week month year bottle cup glass bowl plate portion serving "
+        "box pack can pot kilo kilogram jin piece slice pair hundred thousand",
     )
 )
 _CANONICAL_WORDS = {

@@ -20,7 +20,7 @@ _REPETITION_PATTERN = re.compile(r"([^\W\d].{0,40}?)\1{3,}")
 _FALSE_NEGATIONS = {
     "en": re.compile(r"\b(?:not only|not too much|or not|no problem|no\.? ?[0-9]|number)\b"),
     "zh": re.compile(
-        r"(?<![不没])(\w)[不没]\1|对不起|不好意思|不错|不过(?![敏来去])|不小心|没(?:问题|关系|事)|不客气|不用谢|不仅|不但|不管|不然|不久"
+        r"(?<![不没])(\w)[不没]\1|对不起|不好意思|不错|(?<![^,])不过(?!敏)|不小心|没(?:问题|关系|事)|不客气|不用谢|不仅|不但|不管|不然|不久"
         r"|差不多|不少|不得不|不锈钢|了不起|不断|[特分区告性级类识差个]别|别[的人处墅]|没错|无[线论聊锡]"
     ),
 }
@@ -31,11 +31,12 @@ _NEGATION_PATTERNS = {
 # These can translate a negation, but need not be translated by one.
 _IMPLIED_NEGATION_PATTERNS = {
     "en": re.compile(
-        r"\b(?:nor|free|non\w*|un(?!der|til|i|cle)\w+|in(?:valid|correct|sufficient|convenient)"
+        r"\b(?:nor|free|non\w*|un(?!der|til|i|cle)\w+|in(?:valid|correct|sufficient|conven\w+)"
         r"|im(?:possible|polite)|dis(?:like|agree)\w*|\w+less|prohibit\w+|forbid\w*|banned|avoid\w*"
-        r"|fail\w*|intoleran\w+|leave out|sold out|out of|wrong|bad|poor|hardly|except|missed|gone|skip|hold|sick|different)\b"
+        r"|fail\w*|intoleran\w+|leave out|sold out|out of"
+        r"|wrong|bad|poor|hardly|except|missed|gone|skip|hold|sick|different)\b"
     ),
-    "zh": re.compile("[无未禁否莫]|非(?!常)|免(?!费)|没(?:问题|关系|事)|拒绝|难以|去掉|除"),
+    "zh": re.compile("[无未禁否莫]|非(?!常)|免(?!费)|没(?:问题|关系|事)|止步|拒绝|难以|去掉|除"),
 }
 _IMPLIED_NUMBERS = {
     "en": [

@@ -94,6 +94,8 @@ def test_chinese_quantities_keep_their_value(text, expected):
     ("text", "clean_text", "direction"),
     [
         ("I DON’T EAT PORK", "I do not eat pork", "toZh"),
+        ("I ain't allergic to soy", "I am not allergic to soy", "toZh"),
+        ("where is flight MU 5101", "Where is flight MU5101?", "toZh"),
         ("um, i dont eat pork please", "I do not eat pork", "toZh"),
         ("no peanuts sesame or shrimp", "No peanuts, sesame or shrimp", "toZh"),
         (
@@ -125,6 +127,11 @@ def test_question_stays_a_question(text):
     assert SERVICE.translate_text(text, "toUser").target.endswith("?")
 
 
+@pytest.mark.parametrize("text", ["Twelve fifty.", "It is fifteen."])
+def test_bare_number_is_not_read_as_a_time(text):
+    assert "点" not in SERVICE.translate_text(text, "toZh").target
+
+
 def test_repeated_denial_is_not_a_question():
     assert "?" not in SERVICE.translate_text("没有没有", "toUser").target
 
@@ -135,7 +142,7 @@ def test_repeated_denial_is_not_a_question():
         ("I'm allergic to quinoa.", "toZh", ["对藜麦过敏"]),
         ("No zorblax in my soup!", "toZh", ["不要放zorblax"]),
         ("The volcanoes erupted.", "toZh", ["火山"]),
-        ("做不了不辣的。", "toUser", ["cannot do something that is not spicy"]),
+        ("我买不到不辣的。", "toUser", ["cannot", "something that is not spicy"]),
         ("我不是不想帮你。", "toUser", ["am not", "not want to"]),
         (
             "蒜蓉西兰花没有肉，但是放了蚝油。",
@@ -166,6 +173,16 @@ def test_gloss_keeps_negation_numbers_and_unknown_words(text, direction, expecte
 )
 def test_text_with_nothing_to_translate_is_unchanged(text, direction):
     assert SERVICE.translate_text(text, direction).target == text
+
+
+@pytest.mark.parametrize("digits", ["6222020200112233445", "9" * 400])
+@pytest.mark.parametrize(("template", "direction"), [("Card {}", "toZh"), ("卡号{}", "toUser")])
+def test_long_digit_sequence_is_unchanged(template, direction, digits):
+    assert digits in SERVICE.translate_text(template.format(digits), direction).target
+
+
+def test_long_unpunctuated_text_loses_nothing():
+    assert SERVICE.translate_text("不要花生" * 100, "toUser").target.count("peanut") == 100
 
 
 def test_line_breaks_and_emoji_are_kept():

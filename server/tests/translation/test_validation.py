@@ -31,6 +31,7 @@ def test_faithful_translation_is_accepted_in_both_directions(english, chinese):
         ("I don't eat pork.", "我吃猪肉。", "en", "negation lost"),
         ("Sorry, I don't eat pork.", "对不起，我吃猪肉。", "en", "negation lost"),
         ("I don't eat pork and I don't drink.", "我不吃猪肉，我喝酒。", "en", "negation lost"),
+        ("我对花生不过敏。", "I am allergic to peanuts.", "zh", "negation lost"),
         ("里面有花生。", "There are no peanuts in it.", "zh", "negation invented"),
         ("没有花生。", "It has peanuts or so.", "zh", "negation lost"),
         ("一千五。", "1005.", "zh", "number lost"),

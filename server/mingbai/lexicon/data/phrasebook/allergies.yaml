@@ -4,6 +4,7 @@
 - category: state
   entries:
     - allergic to <allergen> = 对<allergen>过敏 | <allergen>过敏 | (吃/喝)<allergen>(会/)过敏
+    - allergic = 过敏
 
 - category: quality
   entries:
@@ -49,11 +50,19 @@
     - be made with <foods> | be (made of/made from/cooked with/cooked in) <foods> = 是用<foods>做的 | 用的是<foods> | 是<foods>做的 | 用<foods>做的 | 是用<foods>炒的
     - be not made with <foods> | be not (made of/made from/cooked with/cooked in) <foods> = 不是用<foods>做的 | 不是<foods>做的
     - be fried in <foods> = 是用<foods>炸的 | 用<foods>炸的
+    - <verb> <food> without <foods> <= <verb><food>不(加/放/要)<foods>
+    - do not have <object> <location> => <location>没有<object>
     - can be made without <foods> = 可以不放<foods> | 可以不加<foods>
 
 - category: sentence
   entries:
     - no <foods> | (without/hold/leave out/skip) <foods> | no <foods> (for me/in it/in my food/in this/in the dish) = 不要<foods>
+    - no <foods> <= 免<foods>
+    - only a little <foods> | just little <foods> = 只放一点<foods>
+    - it is not that there ~s be no <foods> <= 不是没有<foods>
+    - no <foods> added <= (未/不/无)添加<foods>
+    - it is not good without <foods> <= (里面/)不(放/加)<foods>(就/)不好吃
+    - not for me => 我不要
     - do not add <foods> | do not put <foods> = 请不要放<foods> | (不/别/不要)(放/加)<foods>
     - <foods> ~s be not in it | no <foods> is in (it/this) => 里面没有<foods>
     - no <foods> at all | absolutely no <foods> | not even (little/bit of/trace of) <foods> = 一点<foods>都不要放 | 一点<foods>(都/也)(不要/不能有/不能放/别放)

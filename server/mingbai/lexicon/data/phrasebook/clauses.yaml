@@ -83,6 +83,8 @@
     - pay <price> = 付<price> | (支付/交)<price>
     - pay <price> for <object> => 为<object>付<price>
     - pay for <object> => 付<object>的钱
+    - give ~obj <person> <object> back | give <person> back <object> = 把<object>还给<person>
+    - ask for <object> => 要<object>
     - give ~obj <person> <price> = 给<person><price>
     - go straight for <distance> | (go/walk) straight (ahead/) <distance> = 直走<distance> | (往前走/一直走/直行/向前走/一直往前走)<distance>
     - ride for <distance> <= 坐<distance>
@@ -90,7 +92,6 @@
     - take <vehicle> and get off at <place> <= 坐<vehicle>(到/在)<place>下(车/)
     - go to <place> to board <= 到<place>(检票/登机)
     - be at <place> by <time> => 在<time>之前到<place>
-    - be <location> => <location>
     - exceed <measure> = 超过<measure>
     - speak to ~obj <person> in <language> = 跟<person>说<language>
     - pay by <method> | pay (with/in/using) <method> = 用<method>支付 | 用<method>(付/付款/付钱/结账) | <method>(支付/付款)
@@ -151,7 +152,7 @@
     - be bound for <place> <= 开往<place>
     - do not have <object> | have no <object> = 没有<object> | 没<object>
     - do not have <ailment> | have no <ailment> = 没有<ailment> | 没<ailment>
-    - do not want <object> = 不要<object> | 不想要<object>
+    - do not want <object> | would not like <object> = 不要<object> | 不想要<object>
     - do not want to <action> | would not like to <action> = 不想<action> | 不想要<action>
     - do not need to <action> | (do not have to/need not) <action> = 不用<action> | (不需要/不必/无需/无须)<action>
     - do not <verb> <object> either = 也不<verb><object>
@@ -160,6 +161,11 @@
     - can <action> | be able to <action> = 可以<action> | (能/能够/可)<action>
     - cannot <action> | (be not able to/be unable to/could not) <action> = 不能<action> | (不可以/没法/无法/没办法/不可)<action>
     - cannot <action> either = 也不能<action>
+    - cannot have (anything/food/dishes) (with/containing/that contains/made with) <foods> => 不能吃含<foods>的食物
+    - can (eat/have) neither <foods> nor <foods2> => 不能吃<foods>，也不能吃<foods2>
+    - do <verb> <object> => <verb><object>
+    - paid <price> too much = 多付了<price> | 多给了<price>
+    - asked for no <foods> => 说了不要<foods>
     - cannot have milk => 不能喝牛奶
     - eat <foods>, but not <foods2> => 吃<foods>，但是不吃<foods2>
     - can (eat/have) <foods>, but not <foods2> => 可以吃<foods>，但是不能吃<foods2>
@@ -192,6 +198,8 @@
     - ~ed <verb> <object> = <verb>了<object>
     - ~ed take <medicine> = 吃了<medicine>
     - just ~ed <action> | have just ~en <action> = 刚<action> | (刚刚/刚)<action>(了/)
+    - have been waiting (for/) <duration> | (have waited/waited) (for/) <duration> = 等了<duration> | 已经等了<duration>(了/)
+    - have been ~ing <action> for <duration> => <action><duration>了
     - ~ed pay <price> = 付了<price>
     - ~ed order <object> = 点了<object>
     - ~ed give ~obj <person> <object> = 给了<person><object>
@@ -243,7 +251,8 @@
     - this is not <item> = 这不是<item>
     - it is not <item> | not <item> = 不是<item>
     - it is <rate> | (that is/that will be/it costs) <rate> = 是<rate> | (要/)<rate>
-    - it is <time> | it is <time> now = 现在是<time> | 现在<time>
+    - it is <time> now <= 现在(是/)<time>
+    - it is <stated_time> (now/) => 现在是<stated_time>
     - it is <distance> (away/) = 有<distance>
     - today is <date> = 今天是<date> | 今天<date>
     - tomorrow is <date> = 明天是<date> | 明天<date>
@@ -269,6 +278,8 @@
     - you can <action> <= (可以/能)<action>
     - you must <action> <= (必须/一定要)<action>
     - there is no need to <action> | no need to <action> = 不用<action> | (不需要/不必/无需)<action>
+    - you cannot <action> without <item> <= (没有/没带/没)<item>(不能/不可以)<action>
+    - <subject> must not <action> <= <subject>(不要/别)<action>
     - you cannot <action> here <= 这里(不能/不可以/不许/不准/禁止)<action>
     - you can <action> here <= 这里(可以/能)<action>
     - we do not <action> here <= (我们/)这里不<action>
@@ -398,7 +409,7 @@
     - how ~s be <subject>? = <subject>怎么样？
     - how about <object>? | what about <object> = <object>呢？
     - how many ~pl <noun> ~s do <person> <verb>? = <person><verb>几~mw<noun>？ | <person><verb>多少(~mw/)<noun>
-    - <statement>, right? | <statement>, (is that right/correct/is not it/is it/do you/do not you/are not you) = <statement>，对吗？ | <statement>，(是吗/对吧)
+    - <statement>, right? | <statement>, (is that right/correct/is not it/is it/are there/is there/does it/do you/do not you/are not you) = <statement>，对吗？ | <statement>，(是吗/对吧)
     - excuse me, <question> = 请问，<question> | (不好意思/打扰/劳驾)，<question>
 
 - category: question

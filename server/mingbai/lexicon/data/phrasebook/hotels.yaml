@@ -43,7 +43,7 @@
     - can I see the room first? = 可以先看看房间吗？
     - what is the Wi-Fi password? = Wi-Fi密码是多少？ | (wifi/无线/无线网)密码是(多少/什么)
     - I cannot connect to the Wi-Fi | wifi (does not work/is not working) = 我连不上Wi-Fi | (wifi/网)连不上
-    - ~def <item> ~s do not work | <item> is not working = <item>用不了 | <item>(不能用/不好使/不工作)
+    - ~def <item> ~s do not work | <item> is not working = <item>用不了 | <item>(不好使/不工作)
     - I cannot open the door | door (will not/does not) open = 门打不开
     - I locked myself out | I left my key in room = 我把房卡锁在房间里了
     - the room smells of smoke | room smells (like/of) (smoke/cigarettes) = 房间里有烟味

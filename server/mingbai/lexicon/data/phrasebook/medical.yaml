@@ -5,7 +5,7 @@
   entries:
     - do not have a fever | have no fever = 没有发烧 | (不/没)发烧
     - do not feel well | feel unwell | be not feeling well | be unwell | feel ill = 不舒服 | (感觉/觉得/身体)不舒服
-    - feel better | be feeling better = 好多了 | (感觉/)好(一点/些/点)了
+    - feel better | (be feeling/feel) (much/lot/) better = 好多了 | (感觉/)好(一点/些/点)了
     - cannot breathe = 无法呼吸 | (喘不过气/喘不上气/不能呼吸/呼吸不了)(来/)
     - be not breathing | (have stopped/stopped) breathing = 没有呼吸了 | 没(有/)呼吸
     - be choking = 噎住了
@@ -102,6 +102,7 @@
     - get plenty of rest = 多休息 | (好好/注意)休息
     - it is not serious = 不严重 | 没什么大问题 | 问题不大
     - see a doctor if it does not get better = 如果没有好转，请去看医生
+    - <owner> temperature is <measure> = <owner>体温是<measure>
     - I will take your temperature = 我给您量一下体温 | 量(个/)体温
     - I will take your blood pressure = 我给您量一下血压 | 量(个/)血压
     - take a deep breath = 请深呼吸

@@ -19,6 +19,8 @@
     - <person> ~and <person2> | <person> and <person2> = <person>和<person2> | <person>跟<person2>
     - both of us = 我们两个 | 我们俩
     - all of us = 我们所有人
+    - Mr. <name> | Mr <name> = <name>先生
+    - Ms. <name> | (Ms/Mrs/Miss) <name> = <name>女士
     - one of us = 我们中有一个人 | 我们有一个人
     - the <kin> = <kin>
 
@@ -73,6 +75,7 @@
     - <noun> = <noun>
     - <foods> = <foods>
     - <portion> = <portion>
+    - <dose> => <dose>
     - <owner> ~bare <noun> = <owner><noun>
     - my ~bare <thing> <= 我<thing>
     - <owner> <body> = <owner><body>
@@ -211,6 +214,7 @@
 
 - category: role
   entries:
+    - anyone allergic to <allergen> <= (对/)<allergen>过敏(的/的人/者)
     - children under <digits> = <digits>岁以下的儿童 | <digits>岁以下(的/)(儿童/孩子/小孩)
     - pregnant women | pregnant woman = 孕妇
 

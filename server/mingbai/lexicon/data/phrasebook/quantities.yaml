@@ -67,6 +67,7 @@
     - <number> liang => <number>两
     - half a jin => 半斤
     - half a (kilo/kilogram) = 半公斤
+    - <digits> degrees | <digits> degrees (Celsius/C) = <digits>度 | <digits>摄氏度
     - <digits> pound => <digits>磅
     - <weight> <= <weight>
 
@@ -101,7 +102,7 @@
     - half a day = 半天
     - half a month = 半个月
     - half a year = 半年
-    - an hour and a half | one and a half hours = 一个半小时
+    - 1.5 hours | one hour and a half | one and a half hours = 一个半小时
     - <number> and a half hours = <number>个半小时
     - a few minutes = 几分钟
     - a few hours = 几个小时
@@ -120,6 +121,7 @@
     - <hour>:30 | half past <hour> | <hour> thirty = <hour>点半
     - <hour>:15 | quarter past <hour> = <hour>点15分 | <hour>点一刻
     - <hour>:45 = <hour>点45分 | <hour>点三刻
+    - <number> minutes to <hour>:00 <= 差<number>分<hour>点 | <hour>点差<number>分
     - quarter to <hour> = <hour>点差一刻 | 差一刻<hour>点
     - <hour>:<minute> = <hour>点<minute>分 | <hour>点<minute> | <hour>:<minute> | <hour>时<minute>分
 
@@ -141,12 +143,18 @@
     - 12:00 noon | noon | midday | 12 (noon/p.m) | twelve (noon/p.m) = 中午12点 | 中午十二点(钟/)
     - midnight | 12 (midnight/a.m) | twelve a.m = 半夜12点 | (半夜/晚上/夜里)(十二/12)点
     - <clock> (midday) <= 中午<clock>
-    - <spoken_clock> (a.m/in the morning) => 上午<spoken_clock>
-    - <spoken_clock> (p.m/in the afternoon) => 下午<spoken_clock>
-    - <spoken_clock> (in the evening/at night) => 晚上<spoken_clock>
+    - <stated_time> => <stated_time>
     - <time> <day> | <day> at <time> = <day><time>
     - <clock> <day> <= <day><clock>
     - <spoken_clock> <day> | <day> at <spoken_clock> => <day><spoken_clock>
+
+- category: stated_time
+  entries:
+    # A time wherever it occurs, unlike "twelve fifty", which may be a price.
+    - <clock> => <clock>
+    - <spoken_clock> (a.m/in the morning) => 上午<spoken_clock>
+    - <spoken_clock> (p.m/in the afternoon) => 下午<spoken_clock>
+    - <spoken_clock> (in the evening/at night) => 晚上<spoken_clock>
 
 - category: time
   cost: 1.5
@@ -228,6 +236,8 @@
     - (before/by) <time> = <time>之前 | (在/)<time>(前/以前/之前)
     - after <time> = <time>以后 | (在/)<time>(后/之后/以后)
     - (around/at about/at around) <time> = <time>左右 | (大约/大概)<time>
+    - from <date> to <date2> = 从<date>到<date2>
+    - from <ordinal> to <ordinal2> => 从<ordinal>号到<ordinal2>号
     - from <time> to <time2> = 从<time>到<time2> | <time>(到/至/-)<time2>
     - in <duration> = <duration>后 | <duration>(以后/之后) | 过<duration>
     - within <duration> = <duration>内 | (在/)<duration>(内/以内/之内)
@@ -288,6 +298,7 @@
   entries:
     - <number> ~pl <pill> = <number><pill>
     - half a (tablet/pill) = 半片
+    - one and a half tablets = 一片半
     - <measure> = <measure>
 
 - category: label
@@ -330,8 +341,4 @@
     - <digits> = <digits>
     - <date> = <date>
     - <time> <= <time>
-
-- category: term
-  cost: 0.5
-  entries:
-    - <time> => <time>
+    - <stated_time> => <stated_time>

@@ -3,6 +3,8 @@
 
 - category: sentence
   entries:
+    - <measure> is <price> = <measure><price> | <measure>(是/要/一共/卖)<price>
+    - there is a charge of <amount> per person for <item> <= (每位/每人)(收/收取)<amount><item>
     - how much is it? | how much (does it cost/is that/do I owe you/) = 多少钱？ | (要/是)多少钱
     - how much is one ~sg <noun>? = <noun>多少钱一个？ | <noun>多少钱一~mw | 一~mw<noun>多少钱
     - how much ~s be <subject>? | how much do <subject> cost | what is price of <subject> | how much for <subject> = <subject>多少钱？ | <subject>(要/是/卖)多少钱 | <subject>怎么卖
@@ -44,6 +46,7 @@
     - the original price is <price> = 原价<price> | 原价是<price>
     - spend <digits> and get <digits2> off = 满<digits>减<digits2>
     - buy one, get one free = 买一送一
+    - members get <discount> = 会员打<discount> | 会员<discount>
     - is it on sale? | is there discount = 打折吗？ | 有(折扣/优惠/活动)吗
     - there is no discount = 不打折 | 没有(折扣/优惠)
     - I am just looking | just looking | I am just browsing = 我只是看看 | 我(就/先/)随便看看

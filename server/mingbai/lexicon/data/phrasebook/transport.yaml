@@ -13,6 +13,7 @@
     - board at <time> <= <time>(开始/)(检票/登机)
     - be delayed by <duration> | be delayed (for/) <duration> | be <duration> late = 晚点<duration> | (晚点/延误/推迟)(了/)<duration>
     - have been postponed to <time> = 推迟到<time> | (改到/延迟到/延误到)<time>(了/)
+    - be not (canceled/cancelled) = 没有取消 | 没取消
     - be on time = 准点 | 正点 | 准时
     - be not on time = 不准点
     - have already left | have (left/departed) = 已经开走了 | (已经/)(开走/发车/走)了
@@ -29,6 +30,7 @@
     - be open until <time> = 营业到<time> | 开到<time>
     - be closed <day> = <day>不开门 | <day>(闭馆/休息/不营业/不开放/关门)
     - be at <time> = 是<time> | (在/是)<time>(的/)
+    - be served <when> = <when>供应
     - be from <time> to <time2> = 是从<time>到<time2> | (是/)(从/)<time>到<time2>
     - be <day> = 是<day>的 | 是<day>
     - be <label> = 是<label>
@@ -64,7 +66,8 @@
     - follow me | come with me = 请跟我来 | 跟我走
     - I will take you there = 我带你去 | 我带你过去
     - you are going the wrong way = 你走错方向了 | (你/)走(错/反)了
-    - go straight for <distance> | (go/walk) straight (ahead/) <distance> = 直走<distance> | (往前走/一直走/直行/向前走/一直往前走)<distance>
+    - <action> and you are there <= <action>就到(了/)
+    - is this <amount> or <amount2>? => 这个是<amount>还是<amount2>？
     - use the meter = 请打表
     - the meter is not on = 计价器没有开
     - I am in a hurry = 我赶时间 | 我(很/)着急

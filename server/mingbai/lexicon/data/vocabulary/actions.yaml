@@ -153,7 +153,7 @@
     - have dinner = 吃晚饭
     - drink alcohol = 喝酒 | 饮酒
     - smoke = 抽烟 | 吸烟
-    - order | order food = 点菜 | 点餐
+    - order | order food = 点菜 | 点餐 | 点单
     - order delivery | order takeout = 点外卖 | 叫外卖
     - pack it to go | take (it/this) (away/to go) = 打包 | 带走
     - pay = 付款 | 付钱 | 支付 | 付

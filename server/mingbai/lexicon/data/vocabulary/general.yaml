@@ -441,6 +441,8 @@
     - put ~def <object> <location> = 把<object>放<location>
     - <verb> <object> to <place> = 把<object><verb>到<place>
     - <action> to <action2> <= <action>(去/来)<action2>
+    - <action> earlier => 早点<action>
+    - get to work => 去上班
     - <action> more = 多<action>
     - <action> less = 少<action>
     - <action> <location> <= <action><location>
@@ -474,6 +476,7 @@
     - <action> <quality> <= <action>得<quality>
     - (feel/look/seem/get/become) <quality> => <quality>
     - be <adjective> => <adjective>
+    - be <location> => <location>
 
 - category: predicate
   is_exact: false
@@ -482,6 +485,7 @@
     - cannot <verb> it <= <verb>不了 | 不(能/可以)<verb>
     - cannot <verb> <object> <= <verb>不了<object>
     - cannot <action> <= <action>不了
+    - cannot <verb> <object> <= <verb>不(到/下/完/开)<object>
     - cannot manage to <verb> <= <verb>不(到/下/完/开/出来/动)
     - <predicate> <= 是<predicate>
     - <predicate> at all => 根本<predicate>
@@ -569,6 +573,7 @@
     - did you <verb> <item>? <= <item>(你/)<verb>了吗
     - is it <adjective> to <action>? => <action><adjective>吗？
     - why did <subject> not <action>? | why did not <subject> <action> = <subject>为什么没<action>？
+    - do not <subject> have <object>? => <subject>没有<object>吗？
     - do not <subject> <action>? | do <subject> not <action> => <subject>不<action>吗？
     - did not <subject> <action>? => <subject>没有<action>吗？
     - cannot <subject> <action>? => <subject>不能<action>吗？
@@ -647,11 +652,12 @@
     - not per <item> => 不是每个<item>
     - charged per <unit> <= 按<unit>(算/收费/卖)(的/)
     - charged per piece <= 按~mw(算/收费/卖)(的/)
+    - very little <= 很少
     - altogether = 一共 | 总共
     - non => 非
     - non <foods> => 不含<foods>
     - unsweetened => 不加糖
-    - non- <= 非
+    - not <= 非
     - not bad <= 不错
     - soon <= 不久
     - not only = 不仅 | 不但
@@ -680,6 +686,7 @@
 - category: thing
   is_exact: false
   entries:
+    - this product <= 本品 | 本产品
     - a thing = 东西 | 事情 | 事
     - a way | method = 方法 | 办法 | 方式
     - a reason = 原因 | 理由
@@ -903,7 +910,9 @@
     - our ~bare <noun> <= 我们(家/店)的<noun>
     - something <person> did not <verb> => <person>没<verb>的东西
     - ~def <noun> of <item> = <item>的<noun>
-    - the ~est <adjective> ~bare <noun> <location> => <location>最<adjective>的<noun>
+    - the ~est <adjective> ~bare <noun> <location> = <location>最<adjective>的<noun>
+    - the ~est <adjective> ~bare <noun> in <place> <= <place>(里/)最<adjective>的<noun>
+    - anyone who ~s <predicate> <= <predicate>的人
     - <item>'s <noun> => <item>的<noun>
     - <name>'s ~bare <noun> = <name>的<noun>
     - <day>'s ~bare <noun> = <day>的<noun>

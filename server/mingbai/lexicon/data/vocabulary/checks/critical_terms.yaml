@@ -34,7 +34,7 @@
 - {name: halal, en: halal, zh: '清真(?!寺)', en_loose: muslim|islamic}
 
 # Units, after a number
-- {name: yuan, en: yuan|rmb|kuai, zh: '[0-9一二两三四五六七八九十百千万] ?(元|块钱)', zh_loose: '(?<![美欧日港])元|块|人民币|¥', en_loose: renminbi|cny|¥}
+- {name: yuan, en: yuan|rmb|kuai, zh: '[0-9一二两三四五六七八九十百千万] ?(元|块钱)', zh_loose: '(?<![美欧日港])元|[块毛角]|人民币|¥', en_loose: renminbi|cny|¥}
 - {name: dollar, en: 'dollar|usd|\$', zh: '美[元金]', zh_loose: '[港澳加新][元币]|\$'}
 - {name: euro, en: euro|€, zh: 欧元, zh_loose: €}
 - {name: pound, en: pound|lb|£, zh: '[镑磅]', zh_loose: £}
