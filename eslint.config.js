@@ -31,4 +31,9 @@ module.exports = defineConfig([
     files: ['*.config.js', 'dev/**', 'e2e/**', 'plugins/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
+  {
+    // A Playwright fixture must destructure its first parameter, even if it uses nothing from it.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -8,11 +8,11 @@ const { AppDriver } = require('./AppDriver');
 
 const WEB_EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 
-/** Run `server` on a free loopback port for the duration of `usePort`. */
-async function runServer(server, usePort) {
+/** Run `server` on a free loopback port for the duration of `providePort`. */
+async function runServer(server, providePort) {
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  await usePort(listener.address().port);
+  await providePort(listener.address().port);
   listener.closeAllConnections();
   listener.close();
 }
