@@ -141,6 +141,44 @@
 - {zh: "{noun}优先", en: "{noun} first"}
 - {zh: "{noun}选择", en: "choose {noun}"}
 - {zh: 即将到达, en: arriving soon}
+- {zh: (未|没有)(能|)(支付|付款)成功|(支付|付款)没有成功, en: the payment did not go through.}
+- {zh: 很遗憾|抱歉|对不起, en: sorry.}
+- {zh: "{name}已收款", en: "{name} has received the payment."}
+- {zh: "{x}不(一致|匹配)", en: "{x} does not match."}
+- {zh: "{x}与{y}不(一致|匹配)", en: "{x} does not match {y}."}
+- {zh: "{x}存在异常", en: "there is a problem with {x}."}
+- {zh: "缺少{x}", en: "missing {x}"}
+- {zh: "{x}(暂时|暂|)(无法使用|不可用)", en: "{x} is not available."}
+- {zh: "{x}(已|)(被|)限制", en: "{x} is restricted."}
+- {zh: 请核实后(再试|再支付|重试), en: please check and try again.}
+- {zh: 请(尽快|及时)(完成|)(支付|付款), en: please pay promptly.}
+- {zh: 订单(将|会|)(被|自动)(取消|关闭), en: the order will be canceled.}
+- {zh: 订单已自动(取消|关闭), en: the order was canceled automatically.}
+- {zh: "{n}秒后(自动|)(跳转|返回)", en: "returns automatically in {n} s"}
+- {zh: "预计{x}(内|前)到账", en: "expected to arrive within {x}"}
+- {zh: "{n}个工作日(内|)", en: "{n} working days"}
+- {zh: "{n}条(点评|评价|评论)", en: "{n} reviews"}
+- {zh: "{n}桌", en: "{n} tables"}
+- {zh: "{code}桌", en: "table {code}"}
+- {zh: "前方(还有|等待){n}桌", en: "{n} tables ahead of you"}
+- {zh: "{n}/人|{n}元/人", en: "{n} per person"}
+- {zh: "{n}/份|{n}元/份", en: "{n} per portion"}
+- {zh: "{n}/晚|{n}元/晚", en: "{n} per night"}
+- {zh: "{n}位", en: "{n} people"}
+- {zh: "{n}次", en: "{n} times"}
+- {zh: "{n}年{n2}月", en: "month {n2} of {n}"}
+- {zh: "(仅剩|只剩|还剩){x}", en: "only {x} left"}
+- {zh: "已售{n}万", en: "{n} x 10,000 sold"}
+- {zh: "前{n}分钟免费", en: "first {n} minutes free"}
+- {zh: "未满{n}周岁", en: "under age {n}"}
+- {zh: "(将|会|)收取{x}", en: "{x} will be charged."}
+- {zh: "{x}:有", en: "{x}: available"}
+- {zh: "{x}:无", en: "{x}: sold out"}
+- {zh: "{name}师傅", en: "driver {name}"}
+- {zh: 放票, en: tickets are released.}
+- {zh: 想给(你|您)发送通知, en: wants to send you notifications.}
+- {zh: "对准{x}", en: "to aim at {x}"}
+- {zh: "末{n}位|后{n}位", en: "last {n} digits"}
 
 # Verbs
 - {zh: 支付|付款, en: to pay}
@@ -319,3 +357,137 @@
 - {zh: 用于, en: used for}
 - {zh: 本页|本页面, en: this page}
 - {zh: 短信, en: SMS}
+- {zh: (您的|你的|)(订单|)(已|)(支付|付款)(已|)成功(啦|了)|(您的|你的)订单已(支付|付款)成功|(支付|付款)已成功|(您|你)已成功(支付|付款), en: payment successful}
+- {zh: 超时未(支付|付款), en: not paid in time}
+- {zh: 涉嫌违规|违规, en: suspected rule violation}
+- {zh: 未配置, en: not configured}
+- {zh: 未注册, en: not registered}
+- {zh: 支付功能, en: payment function}
+- {zh: 签名, en: signature}
+- {zh: 额度, en: limit}
+- {zh: 时长, en: duration}
+- {zh: 进度, en: progress}
+- {zh: 凭证, en: receipt}
+- {zh: 渠道, en: channel}
+- {zh: 消费, en: purchase}
+- {zh: 收款, en: payment collection}
+- {zh: 到账, en: to arrive in the account}
+- {zh: 跳转, en: to redirect}
+- {zh: 调用, en: to call}
+- {zh: 核实, en: to check}
+- {zh: 发起, en: to start}
+- {zh: 清除|清空, en: to clear}
+- {zh: 切换, en: to switch}
+- {zh: 连接, en: to connect}
+- {zh: 显示, en: to show}
+- {zh: 隐藏, en: to hide}
+- {zh: 启用, en: to turn on}
+- {zh: 停用, en: to turn off}
+- {zh: 解绑, en: to unlink}
+- {zh: 领|领用, en: to claim}
+- {zh: 退订, en: to cancel}
+- {zh: 续费|续租, en: to renew}
+- {zh: 评价, en: review}
+- {zh: 编辑, en: to edit}
+- {zh: 复制, en: to copy}
+- {zh: 下载, en: to download}
+- {zh: 导入, en: to import}
+- {zh: 导出, en: to export}
+- {zh: 生成, en: to generate}
+- {zh: 同步, en: to sync}
+- {zh: 识别, en: to recognize}
+- {zh: 排序, en: sorting}
+- {zh: 提醒, en: reminder}
+- {zh: 说明, en: instructions}
+- {zh: 指南, en: guide}
+- {zh: 介绍, en: introduction}
+- {zh: 统计, en: statistics}
+- {zh: 专区, en: section}
+- {zh: 频道, en: channel}
+- {zh: 平台, en: platform}
+- {zh: 小程序, en: mini program}
+- {zh: 应用, en: app}
+- {zh: 客户端, en: app}
+- {zh: 浏览器, en: browser}
+- {zh: 链接, en: link}
+- {zh: 详细, en: detailed}
+- {zh: 基本, en: basic}
+- {zh: 常用, en: frequently used}
+- {zh: 最近, en: recent}
+- {zh: 历史, en: history}
+- {zh: 全部|所有, en: all}
+- {zh: 更多, en: more}
+- {zh: 其他|其它, en: other}
+- {zh: 自定义, en: custom}
+- {zh: 智能, en: smart}
+- {zh: 官方, en: official}
+- {zh: 在线, en: online}
+- {zh: 线下, en: in person}
+- {zh: 实时, en: live}
+- {zh: 附近, en: nearby}
+- {zh: 热门, en: popular}
+- {zh: 精选, en: featured}
+- {zh: 优选, en: selected}
+- {zh: 专属|专享, en: exclusive}
+- {zh: 限时, en: limited-time}
+- {zh: 爆款, en: best sellers}
+- {zh: 榜|口碑榜, en: top list}
+- {zh: 优惠, en: discount}
+- {zh: 促销, en: promotion}
+- {zh: 立减, en: instant discount}
+- {zh: 已抵|抵扣, en: deducted}
+- {zh: 本单, en: this order}
+- {zh: 本店|该店, en: this shop}
+- {zh: 送达, en: to be delivered}
+- {zh: 开票, en: invoicing}
+- {zh: 线上, en: online}
+- {zh: 退改, en: change or refund fee}
+- {zh: 东航, en: China Eastern}
+- {zh: 南航, en: China Southern}
+- {zh: 国航, en: Air China}
+- {zh: 海航, en: Hainan Airlines}
+- {zh: 厦航, en: Xiamen Air}
+- {zh: 川航, en: Sichuan Airlines}
+- {zh: 深航, en: Shenzhen Airlines}
+- {zh: 春秋航空, en: Spring Airlines}
+- {zh: 吉祥航空, en: Juneyao Air}
+- {zh: 飞机, en: flights}
+- {zh: 江景, en: river view}
+- {zh: 海景, en: sea view}
+- {zh: 豪华, en: deluxe}
+- {zh: 标准, en: standard}
+- {zh: 高级, en: superior}
+- {zh: 超棒|很棒, en: excellent}
+- {zh: 很好, en: very good}
+- {zh: 不限次, en: unlimited rides}
+- {zh: 免押, en: no deposit}
+- {zh: 微信支付分, en: WeChat Pay score}
+- {zh: P点, en: parking spot}
+- {zh: 全程, en: whole trip}
+- {zh: 下一班, en: next departure}
+- {zh: 开放中, en: open now}
+- {zh: 全天开放, en: open all day}
+- {zh: 风景名胜, en: scenic spot}
+- {zh: 证件原件, en: original ID document}
+- {zh: 讲解, en: guided tour}
+- {zh: 展览, en: exhibition}
+- {zh: 影院, en: movie theater}
+- {zh: 座位, en: seat}
+- {zh: 席位, en: seat}
+- {zh: 身份核验, en: identity verification}
+- {zh: 上网, en: internet access}
+- {zh: 流量, en: mobile data}
+- {zh: 蓝牙, en: Bluetooth}
+- {zh: 闸机, en: ticket gate}
+- {zh: 刷码, en: to scan your code}
+- {zh: 卡片, en: card}
+- {zh: 卡背面, en: back of the card}
+- {zh: 月/年, en: month/year}
+- {zh: 门店, en: store}
+- {zh: 商品, en: item}
+- {zh: 服务, en: service}
+- {zh: 会员, en: member}
+- {zh: 生活服务, en: daily services}
+- {zh: 金融理财, en: finance}
+- {zh: 交通出行, en: transport}
+- {zh: 购物消费, en: shopping}

@@ -17,6 +17,11 @@
     - {zh: 更换支付方式|更换付款方式|其他支付方式|其他付款方式|选择其他支付方式|换卡支付, en: change payment method, explanation: Lets you choose another card or wallet.}
     - {zh: 同意协议并支付|同意协议并付款, en: agree to the terms and pay, explanation: Accepts the terms and pays. Check for a subscription., warning: pays}
     - {zh: 开通并支付|同意协议并开通|立即开通|确认开通|去开通|确认协议并开通|开通, en: activate now, explanation: Signs you up for the service described., warning: subscribes}
+    - {zh: 确认买单|立即买单|优惠买单, en: pay the bill, explanation: Pays the amount that you entered., warning: pays}
+    - {zh: 立即缴费|确认缴费|去缴费|缴费, en: pay the fee, explanation: Pays the amount shown., warning: pays}
+    - {zh: 确认转账|立即转账, en: confirm transfer, explanation: Sends the money., warning: pays}
+    - {zh: 确认充值, en: confirm top-up, explanation: Adds this amount to the account., warning: pays}
+    - {zh: 确认购买|确定购买, en: confirm purchase, explanation: Places the order., warning: orders}
 
 - role: button
   importance: 2
@@ -41,6 +46,13 @@
     - {zh: 继续购物|继续逛逛|去逛逛, en: continue shopping, explanation: Goes back to the shop.}
     - {zh: 撤销申请|撤销退款|取消退款, en: withdraw the refund request, explanation: Stops the refund and keeps the order.}
     - {zh: 查询支付结果|刷新支付状态|查询支付状态, en: check the payment result, explanation: Asks again whether the payment went through. It does not pay.}
+    - {zh: 凑单|去凑单, en: add more to reach the discount, explanation: Suggests extra items.}
+    - {zh: 修改地址, en: change address, explanation: Changes where the order goes.}
+    - {zh: 修改申请, en: edit the request, explanation: Changes your refund request.}
+    - {zh: 电子发票, en: e-invoice (fapiao), explanation: Requests an official receipt.}
+    - {zh: 退换货|退款/退货|退货/售后, en: returns and exchanges, explanation: Starts a return or a refund.}
+    - {zh: 打赏骑手|打赏, en: tip, explanation: Sends an optional tip., warning: pays}
+    - {zh: 使用优惠券|选择优惠券, en: choose a coupon, explanation: Applies a discount to this order.}
 
 - role: button
   importance: 1
@@ -58,6 +70,14 @@
     - {zh: 礼品卡, en: gift card, explanation: Buys or uses prepaid credit.}
     - {zh: 签到|每日签到, en: daily check-in, explanation: Collects loyalty points.}
     - {zh: 明细|费用明细|价格明细, en: price breakdown, explanation: Shows what makes up the total.}
+    - {zh: 移入收藏|移入收藏夹, en: move to favorites, explanation: Takes the item out of the cart and saves it.}
+    - {zh: 看相似|找相似, en: see similar items, explanation: Lists items like this one.}
+    - {zh: 邀请好友|邀请有礼, en: invite friends, explanation: A referral promotion.}
+    - {zh: 我的评价, en: my reviews, explanation: Lists the reviews that you wrote.}
+    - {zh: 我的足迹, en: browsing history, explanation: Lists what you looked at.}
+    - {zh: 分销中心|我的推广|推广中心, en: referral center, explanation: For people who resell this shop's goods.}
+    - {zh: 商家入驻|商务合作|加盟合作|我要合作, en: become a partner, explanation: "For businesses, not for customers."}
+    - {zh: 问大家, en: buyers' questions, explanation: Questions that earlier buyers answered.}
 
 - role: field
   importance: 3

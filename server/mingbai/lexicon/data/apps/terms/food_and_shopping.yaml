@@ -45,6 +45,15 @@
     - {zh: 附近美食, en: food nearby, explanation: Finds restaurants around you.}
     - {zh: 到店, en: in store, explanation: Deals and orders for when you go there yourself.}
     - {zh: 查看菜单, en: view menu, explanation: Opens the list of dishes.}
+    - {zh: 堂食点单, en: order to dine in, explanation: Opens the menu for eating here.}
+    - {zh: 取消排队|取消取号, en: leave the queue, explanation: Gives up your number.}
+    - {zh: 提前点菜|提前点餐, en: order ahead, explanation: Lets you choose dishes while you wait.}
+    - {zh: 再来一份, en: one more, explanation: Adds another portion.}
+    - {zh: 预约订座, en: reserve a table, explanation: Books a table for later.}
+    - {zh: 门店信息|门店详情, en: store information, explanation: Shows the address and hours.}
+    - {zh: 连接WIFI|WIFI连接|一键连WiFi, en: connect to Wi-Fi, explanation: Joins the shop's network.}
+    - {zh: 美食团购, en: restaurant deals, explanation: Lists prepaid meal deals.}
+    - {zh: 搜索菜品|搜索商品|搜索商家|搜索商家或商品, en: search items or shops, explanation: Type or paste a Chinese name.}
 
 - role: button
   importance: 1
@@ -75,6 +84,9 @@
     - {zh: 京东, en: JD.com, explanation: A shopping app.}
     - {zh: 榜单|排行榜, en: rankings, explanation: The top-rated places.}
     - {zh: 储值|会员储值|会员充值, en: prepay a balance, explanation: Stores money with this shop. It can be hard to get back., warning: pays}
+    - {zh: 猫眼电影, en: movie tickets, explanation: Opens movie booking.}
+    - {zh: 网友推荐菜, en: dishes recommended by diners, explanation: What other customers liked.}
+    - {zh: 美团优选, en: Meituan groceries, explanation: Next-day grocery pickup.}
 
 - role: field
   importance: 3
@@ -136,6 +148,12 @@
     - {zh: 美团专送|美团快送|蜂鸟专送, en: delivered by the platform's courier, explanation: You can follow the rider on a map.}
     - {zh: 前方等待|前面还有, en: ahead of you in the queue, explanation: How many tables or orders come first.}
     - {zh: 已过号|过号, en: number missed, explanation: "Ask staff, or take a new number."}
+    - {zh: 骑手正在赶往商家|骑手已接单|骑手已到店, en: the courier is collecting your order, explanation: It has not left the shop yet.}
+    - {zh: 另需配送费, en: plus delivery fee, explanation: Added to the total at checkout.}
+    - {zh: 过号作废|过号不补, en: a missed number is void, explanation: Be there when your number is called.}
+    - {zh: 已下单菜品|已点菜单, en: dishes already ordered, explanation: What your table has ordered so far.}
+    - {zh: 期望时间|期望送达时间, en: requested delivery time, explanation: When you asked for it to arrive.}
+    - {zh: 免预约|无需预约, en: no reservation needed, explanation: You can just go.}
 
 - role: message
   importance: 1
@@ -155,6 +173,10 @@
     - {zh: 七天无理由退货|7天无理由退货, en: seven-day returns, explanation: You can return it unused within a week.}
     - {zh: 旗舰店|官方旗舰店, en: official brand store, explanation: Run by the brand.}
     - {zh: 自营, en: sold by the platform, explanation: Not a third-party seller.}
+    - {zh: 好评率, en: positive reviews, explanation: The share of buyers who were satisfied.}
+    - {zh: 7天无理由退换|七天无理由退换|7天无理由, en: 7-day free returns, explanation: You can send it back without a reason.}
+    - {zh: 假一赔四|假一赔十|正品保证|正品保障, en: authenticity guarantee, explanation: The seller promises compensation for fakes.}
+    - {zh: 退货宝|运费险, en: return shipping insurance, explanation: Covers the postage of a return.}
 
 - role: option
   importance: 3
@@ -195,6 +217,14 @@
     - {zh: 号码保护, en: hide my number, explanation: The courier sees a temporary number.}
     - {zh: 神券|津贴, en: voucher, explanation: A discount that applies at checkout.}
     - {zh: 准时宝|准时保, en: on-time guarantee, explanation: Pays a little back if the order is late., warning: adds_cost}
+    - {zh: 小桌, en: small table, explanation: For the smallest groups. Check the number of people.}
+    - {zh: 中桌, en: medium table, explanation: For mid-size groups. Check the number of people.}
+    - {zh: 大桌, en: large table, explanation: For large groups. Check the number of people.}
+    - {zh: 微甜|少少甜, en: slightly sweet, explanation: Very little sugar.}
+    - {zh: 多冰, en: extra ice, explanation: More ice than usual.}
+    - {zh: 温, en: warm, explanation: Served warm.}
+    - {zh: 单人餐|单人套餐, en: set meal for one, explanation: A fixed meal for one person.}
+    - {zh: 双人餐|双人套餐, en: set meal for two, explanation: A fixed meal for two people.}
 
 - role: tab
   importance: 2
@@ -203,6 +233,7 @@
     - {zh: 待收货, en: awaiting delivery, explanation: Orders that are on the way.}
     - {zh: 热菜, en: hot dishes, explanation: Cooked dishes to share., is_also_printed: true}
     - {zh: 凉菜, en: cold dishes, explanation: Starters served cold., is_also_printed: true}
+    - {zh: 取餐, en: pickup, explanation: Shows your order number.}
 
 - role: tab
   importance: 1
@@ -216,3 +247,9 @@
     - {zh: 饮品|饮料|酒水, en: drinks, explanation: The drinks list., is_also_printed: true}
     - {zh: 甜品, en: desserts, explanation: Sweet dishes., is_also_printed: true}
     - {zh: 必选品|必点, en: required or must-try items, explanation: You may need to add one before you can order., is_also_printed: true}
+    - {zh: 必选汤底|必选锅底, en: soup base (required), explanation: You must choose one.}
+    - {zh: 汤类|汤品|汤羹, en: soups, explanation: Lists the soups.}
+    - {zh: 荤菜|肉类, en: meat dishes, explanation: Lists dishes with meat.}
+    - {zh: 素菜|时蔬, en: vegetable dishes, explanation: They can still contain meat or lard.}
+    - {zh: 特色小炒|小炒, en: stir-fries, explanation: Lists the stir-fried dishes.}
+    - {zh: 酒水饮料, en: drinks, explanation: "Lists drinks, including alcohol."}

@@ -12,6 +12,13 @@
     - {zh: 实名认证|去认证|立即认证|身份认证|身份验证|去实名, en: verify your identity (real name), explanation: Asks for your passport details and often a photo., warning: shares_identity}
     - {zh: 人脸识别|刷脸验证|开始人脸识别|人脸认证, en: face verification, explanation: Scans your face with the front camera., warning: shares_identity}
     - {zh: 上传证件|上传护照|上传证件照片, en: upload your ID document, explanation: Sends a photo of your passport's photo page., warning: shares_identity}
+    - {zh: 确认挂号|立即挂号, en: confirm the appointment, explanation: "Books the doctor, usually for a fee.", warning: orders}
+    - {zh: 确认选座, en: confirm seats, explanation: Holds these seats for payment., warning: orders}
+    - {zh: 一键上网|立即上网|连接网络, en: connect to the internet, explanation: Signs you in to the Wi-Fi.}
+    - {zh: 存包|存件|我要寄存|立即寄存, en: store a bag, explanation: Opens a locker for a fee., warning: starts_rental}
+    - {zh: 取包|取件|我要取件, en: collect, explanation: Opens your locker.}
+    - {zh: 开柜|打开柜门, en: open the locker, explanation: Unlocks the door.}
+    - {zh: 结束寄存, en: end the rental, explanation: Opens the locker and stops the charges.}
 
 - role: button
   importance: 2
@@ -24,6 +31,23 @@
     - {zh: 入园码|入馆码|核销码|预约码, en: entry code, explanation: Show this at the gate with your passport.}
     - {zh: 挂号|预约挂号, en: book a doctor's appointment, explanation: Registers you with a hospital department., warning: shares_identity, is_also_printed: true}
     - {zh: 报名|立即报名, en: sign up, explanation: Registers you for this event., warning: shares}
+    - {zh: 中途开门|临时开柜, en: open without ending, explanation: Opens the locker and keeps it yours.}
+    - {zh: 亲子预约, en: family reservation, explanation: Books adults with children.}
+    - {zh: 展览预约|特展预约, en: exhibition reservation, explanation: Books a special exhibition. You also need entry.}
+    - {zh: 讲解预约, en: guided tour reservation, explanation: Books a guide.}
+    - {zh: 活动预约, en: event reservation, explanation: Books a talk or a workshop.}
+    - {zh: 参观指南|游览指南|游玩攻略, en: visitor guide, explanation: "Shows hours, rules and directions."}
+    - {zh: 地图导览|导览|景区导览|导览图, en: guide map, explanation: Opens a map of the site.}
+    - {zh: 交通路线|交通指南, en: how to get there, explanation: Shows directions to the site.}
+    - {zh: 门诊缴费, en: pay outpatient fees, explanation: Pays for tests or medicine.}
+    - {zh: 报告查询|检查报告, en: test results, explanation: Shows your medical reports.}
+    - {zh: 当日挂号, en: same-day appointment, explanation: Books a doctor for today.}
+    - {zh: 在线问诊, en: online consultation, explanation: Chats with a doctor.}
+    - {zh: 添加就诊人, en: add a patient, explanation: Enter the patient's passport details., warning: shares_identity}
+    - {zh: 选择影院, en: choose a movie theater, explanation: Lists theaters near you.}
+    - {zh: 护照取号上网, en: get online with a passport, explanation: Get a code from a kiosk or the desk.}
+    - {zh: 填写说明, en: how to fill this in, explanation: Explains the form's rules.}
+    - {zh: 修改预约|预约改期|改期, en: change the reservation, explanation: Moves it to another time.}
 
 - role: field
   importance: 3
@@ -73,6 +97,17 @@
     - {zh: 使用人|取票人, en: ticket holder, explanation: Who will use the booking.}
     - {zh: 发票抬头, en: invoice name, explanation: Choose 个人 (individual) unless it is for a Chinese company.}
     - {zh: 职业, en: occupation, explanation: Your job.}
+    - {zh: 入境口岸, en: port of entry, explanation: The airport or border where you arrive.}
+    - {zh: 入境事由|来华事由, en: purpose of visit, explanation: Choose 旅游 for tourism.}
+    - {zh: 签证号码|签证号, en: visa number, explanation: As printed on your visa.}
+    - {zh: 抵达航班|入境航班, en: arrival flight, explanation: Your flight number.}
+    - {zh: 在华住址|在华地址, en: address in China, explanation: Your hotel's address.}
+    - {zh: 离境日期, en: departure date, explanation: When you leave China.}
+    - {zh: 邀请单位, en: inviting organization, explanation: "Who invited you, if anyone."}
+    - {zh: 签名, en: signature, explanation: Sign with your finger.}
+    - {zh: 取件密码|设置取件密码, en: locker password, explanation: You need it to get your bag back.}
+    - {zh: 开始时间|开始日期, en: start time or date, explanation: When it begins.}
+    - {zh: 结束时间|结束日期, en: end time or date, explanation: When it ends.}
 
 - role: message
   importance: 3
@@ -105,6 +140,10 @@
     - {zh: 余票紧张|紧张|少量, en: few left, explanation: Book soon.}
     - {zh: 无需取票|无需换票, en: no ticket pickup needed, explanation: Go straight to the gate with your passport.}
     - {zh: 需取票|需换票, en: collect a paper ticket, explanation: Take your passport to the ticket office first.}
+    - {zh: 基本信息, en: basic information, explanation: The main details of this form.}
+    - {zh: 有号, en: appointments available, explanation: This doctor can be booked.}
+    - {zh: 无号, en: no appointments left, explanation: Try another doctor or day.}
+    - {zh: 挂号费, en: appointment fee, explanation: Paid before you see the doctor.}
 
 - role: option
   importance: 3
@@ -121,6 +160,14 @@
     - {zh: 上午|上午场, en: morning, explanation: A time before noon.}
     - {zh: 下午|下午场, en: afternoon, explanation: A time after noon.}
     - {zh: 可预约|可订|有余票, en: available, explanation: There are still places.}
+    - {zh: 标准票|全价票|全票, en: standard ticket, explanation: The full adult price.}
+    - {zh: 老年人票, en: senior ticket, explanation: Check the age rule. Bring your passport.}
+    - {zh: 免费票|未成年人免费票, en: free ticket, explanation: It still has to be reserved.}
+    - {zh: 小柜, en: small locker, explanation: For a backpack.}
+    - {zh: 中柜, en: medium locker, explanation: For a cabin bag.}
+    - {zh: 大柜, en: large locker, explanation: For a large suitcase.}
+    - {zh: 国语, en: in Mandarin, explanation: Dubbed or made in Chinese.}
+    - {zh: 原版|英语原版, en: original language, explanation: Not dubbed.}
 
 - role: option
   importance: 1
@@ -135,3 +182,10 @@
     - {zh: 老人票|老年票, en: senior ticket, explanation: Bring your passport as proof of age.}
     - {zh: 优惠票|半价票, en: discounted ticket, explanation: Check that foreign visitors qualify.}
     - {zh: 设为默认|设为默认地址, en: set as default, explanation: Uses this for future orders.}
+
+- role: tab
+  importance: 1
+  terms:
+    - {zh: 正在热映|热映, en: now showing, explanation: Lists current movies.}
+    - {zh: 即将上映|待映, en: coming soon, explanation: Lists future movies.}
+    - {zh: 文创|文创商店, en: gift shop, explanation: Sells souvenirs.}

@@ -117,6 +117,14 @@
     - {zh: 忽略, en: ignore, explanation: Closes this and changes nothing.}
     - {zh: 不感兴趣, en: not interested, explanation: Hides this suggestion.}
     - {zh: 语音搜索, en: voice search, explanation: "Searches for what you say, usually in Chinese only."}
+    - {zh: 清除历史|清空历史|清除历史记录|清空历史记录, en: clear history, explanation: Removes your past searches., warning: deletes}
+    - {zh: 概览|概况, en: overview, explanation: Shows the main facts.}
+    - {zh: 资讯|热门资讯|新闻, en: news, explanation: Shows articles.}
+    - {zh: 常用功能|更多工具, en: more tools, explanation: Shortcuts to other features.}
+    - {zh: 收藏夹管理|取消收藏, en: remove from favorites, explanation: Takes it off your saved list.}
+    - {zh: 取消关注|不再关注, en: unfollow, explanation: Stops messages from this account.}
+    - {zh: 放弃修改|不保存, en: discard changes, explanation: Leaves without saving.}
+    - {zh: 返回上一页|返回上页, en: go back, explanation: Returns to the last screen.}
 
 - role: message
   importance: 2

@@ -28,6 +28,10 @@
     - {zh: 常用联系人|常用旅客|常用信息, en: saved travelers, explanation: People whose details you entered before.}
     - {zh: 订返程|预订返程|购买返程, en: book the return trip, explanation: Searches for tickets back.}
     - {zh: 历史行程|历史订单, en: past trips and orders, explanation: What you booked before.}
+    - {zh: 二维码检票|扫码检票, en: QR code for the gate, explanation: "With a passport, use the staffed gate."}
+    - {zh: 行程信息提示, en: trip information sheet, explanation: A reminder of your trip. It is not a ticket.}
+    - {zh: 购乘意险|乘意险, en: buy accident insurance, explanation: Optional insurance for the trip., warning: adds_cost}
+    - {zh: 显示票价|显示余票, en: show fares or seats left, explanation: Switches what the list shows.}
 
 - role: button
   importance: 1
@@ -46,6 +50,9 @@
     - {zh: 出行服务, en: travel services, explanation: Station and onboard services.}
     - {zh: 铁路会员, en: railway membership, explanation: The rail loyalty program.}
     - {zh: 温馨服务, en: passenger help, explanation: Assistance and lost property.}
+    - {zh: 空铁联运|空铁联程, en: air and rail tickets, explanation: Books a flight and a train together.}
+    - {zh: 铁路商城, en: railway shop, explanation: Sells souvenirs and food.}
+    - {zh: 雪具快运, en: ski gear delivery, explanation: Sends equipment ahead.}
 
 - role: field
   importance: 3
@@ -65,6 +72,7 @@
     - {zh: 到达时间, en: arrival time, explanation: Times use the 24-hour clock.}
     - {zh: 席别|座席|席别类型|坐席, en: seat class, explanation: 二等座 is the standard class.}
     - {zh: 旅客类型|优惠类型|票种, en: ticket type, explanation: Choose 成人 for an adult.}
+    - {zh: 优惠待类型, en: ticket type, explanation: Choose 成人 (adult).}
 
 - role: message
   importance: 2
@@ -89,6 +97,13 @@
     - {zh: 同站换乘, en: transfer in the same station, explanation: You do not need to leave the station.}
     - {zh: 跨站换乘|不同站换乘, en: transfer between stations, explanation: You must cross town. Allow plenty of time.}
     - {zh: 次日|次日到达|次日达, en: arrives the next day, explanation: This runs overnight.}
+    - {zh: 车票当日当次有效|限乘当日当次车, en: valid only for this train and date, explanation: Change the ticket if you will miss it.}
+    - {zh: 总票价, en: total fare, explanation: The price of all the tickets.}
+    - {zh: 未完成订单|未支付订单, en: unpaid orders, explanation: Seats are held only until the timer ends.}
+    - {zh: 席位已锁定, en: your seat is held, explanation: Pay before the timer ends.}
+    - {zh: 退票成功, en: ticket canceled for a refund, explanation: The money can take days to come back.}
+    - {zh: 退票费|退票手续费, en: cancellation fee, explanation: Kept from your refund.}
+    - {zh: 应退票款, en: fare to be refunded, explanation: What you get back after the fee.}
 
 - role: message
   importance: 1

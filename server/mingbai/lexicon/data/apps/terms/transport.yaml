@@ -70,6 +70,17 @@
     - {zh: 未来用时, en: travel time later on, explanation: Estimates the trip for another departure time.}
     - {zh: 报障|故障报修, en: report a problem, explanation: Reports a broken bike or charger.}
     - {zh: 寻车|响铃寻车|寻车铃, en: ring the bike, explanation: Makes it sound so that you can find it.}
+    - {zh: 继续导航, en: continue navigation, explanation: Returns to the directions.}
+    - {zh: 语音播报, en: voice guidance, explanation: Turns spoken directions on or off.}
+    - {zh: 修改上车点, en: change the pickup point, explanation: Moves where the driver meets you.}
+    - {zh: 更多操作, en: more actions, explanation: "Shows the other choices, such as canceling."}
+    - {zh: 车辆故障, en: report a broken bike, explanation: Reports a fault so that you are not charged.}
+    - {zh: 找停车点|查看还车点|附近停车点, en: find a parking spot, explanation: Shows where you may end the ride.}
+    - {zh: 关锁后仍在计费|关锁未结费, en: still charging after locking, explanation: Reports a ride that did not end.}
+    - {zh: 按线路购票, en: buy by line and station, explanation: "Pick your line, then your station."}
+    - {zh: 按票价购票, en: buy by fare, explanation: Pick a fare if you know it.}
+    - {zh: 线路查询|路线查询, en: route search, explanation: Finds a line or a route.}
+    - {zh: 高德打车, en: Amap taxi, explanation: Books a car from several companies.}
 
 - role: button
   importance: 1
@@ -97,6 +108,10 @@
     - {zh: 百度地图, en: Baidu Maps, explanation: A Chinese map app.}
     - {zh: 哈啰, en: Hello (bikes and rides), explanation: A bike and ride service.}
     - {zh: 怪兽充电, en: Energy Monster (power banks), explanation: Return it to a station of the same brand.}
+    - {zh: 偏好设置|出行偏好, en: preferences, explanation: Sets how routes or cars are chosen.}
+    - {zh: 车主|车主服务, en: for drivers, explanation: Services for car owners.}
+    - {zh: 城际拼车, en: intercity shared ride, explanation: Books a shared car to another city.}
+    - {zh: 送货|货运|搬家, en: deliveries and moving, explanation: Books a van.}
 
 - role: field
   importance: 3
@@ -107,11 +122,14 @@
     - {zh: 起点, en: starting point, explanation: Where the trip begins.}
     - {zh: 查找地点、公交、地铁|搜索地点|搜地点|搜地点、查公交、找路线, en: "search places, buses and metro", explanation: Type or paste a place name.}
     - {zh: 我的位置|当前位置, en: my location, explanation: Where your phone is now.}
+    - {zh: 输入你的目的地|输入目的地|请输入目的地|输入终点|请输入终点, en: enter your destination, explanation: Paste the Chinese name of the place.}
+    - {zh: 目的车站|请选择目的车站, en: destination station, explanation: Choose the station where you get off.}
 
 - role: field
   importance: 2
   terms:
     - {zh: 车辆编号|单车编号, en: bike number, explanation: It is printed under the QR code.}
+    - {zh: 购票张数|张数, en: number of tickets, explanation: How many tickets to buy.}
 
 - role: message
   importance: 3
@@ -164,6 +182,11 @@
     - {zh: 押金已缴纳|已交押金, en: deposit paid, explanation: Claim it back when you are done.}
     - {zh: 拥堵, en: heavy traffic, explanation: Expect delays.}
     - {zh: 畅通, en: clear roads, explanation: No delays.}
+    - {zh: 行程录音保护中|录音保护中, en: the ride is being recorded, explanation: Audio is recorded for safety.}
+    - {zh: 骑行时长|骑行时间|用车时长, en: ride time, explanation: How long you have had the bike.}
+    - {zh: 骑行距离, en: ride distance, explanation: How far you have gone.}
+    - {zh: 停车时长, en: parking time, explanation: How long the car has been parked.}
+    - {zh: 先乘车后付款|先乘后付, en: "ride first, pay later", explanation: The fare is charged after you exit.}
 
 - role: message
   importance: 1
@@ -205,6 +228,9 @@
     - {zh: 愿意等待|继续等待, en: keep waiting, explanation: Continues looking for a driver.}
     - {zh: 全选车型, en: select all ride types, explanation: You may get a more expensive car., warning: adds_cost}
     - {zh: 不走高速, en: avoid highways, explanation: A route with no tolls.}
+    - {zh: 单程票, en: single-trip ticket, explanation: Valid for one trip today.}
+    - {zh: 一日票, en: one-day pass, explanation: Unlimited rides for one day.}
+    - {zh: 三日票, en: three-day pass, explanation: Unlimited rides for three days.}
 
 - role: tab
   importance: 3

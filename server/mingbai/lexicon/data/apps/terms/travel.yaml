@@ -19,6 +19,13 @@
     - {zh: 门票|景点门票|景点|门票/活动|景点游玩, en: attraction tickets, explanation: Books sights and activities., is_also_printed: true}
     - {zh: 地图找房|地图选房, en: find hotels on the map, explanation: Shows rooms by location.}
     - {zh: 住客点评|住客评价, en: guest reviews, explanation: What other guests say.}
+    - {zh: 机+酒|机票+酒店, en: flight and hotel, explanation: Books both as a package.}
+    - {zh: 汽车/船票, en: bus and ferry tickets, explanation: Opens coach and ferry booking.}
+    - {zh: 问酒店, en: ask the hotel, explanation: Sends the hotel a message.}
+    - {zh: 设施政策|设施/政策|设施详情, en: facilities and policies, explanation: Says whether foreign guests are accepted.}
+    - {zh: 低价提醒|降价提醒, en: price alert, explanation: Tells you when the fare drops.}
+    - {zh: 行程规划|行程助手, en: trip planner, explanation: Plans a route for you.}
+    - {zh: 外币兑换, en: currency exchange, explanation: Reserves foreign cash.}
 
 - role: button
   importance: 1
@@ -48,6 +55,7 @@
     - {zh: 位置区域|位置距离, en: area, explanation: Filters by district or landmark.}
     - {zh: 关键字/位置/品牌/酒店名|位置/品牌/酒店, en: "location, brand or hotel name", explanation: Type or paste what you are looking for.}
     - {zh: "{n}间房{n2}成人{n3}儿童|{n}间{n2}成人{n3}儿童", en: "{n} room(s), {n2} adult(s), {n3} child(ren)", explanation: Tap to change the rooms and guests.}
+    - {zh: 特殊要求, en: special requests, explanation: "Optional wishes, which the hotel does not guarantee."}
 
 - role: message
   importance: 3
@@ -57,6 +65,7 @@
     - {zh: 可接待外宾|接待外宾, en: accepts foreign guests, explanation: You can check in with a passport.}
     - {zh: 满房|已订完|订完, en: no rooms left, explanation: Choose other dates or another hotel.}
     - {zh: 预订成功, en: booking confirmed, explanation: Take a screenshot and bring your passport.}
+    - {zh: 仅接待持中国大陆身份证的客人|该酒店仅接待持中国大陆身份证的客人|仅接待大陆客人|只接待大陆客人, en: guests with a mainland Chinese ID only, explanation: This hotel does not take foreign passports.}
 
 - role: message
   importance: 2
@@ -79,6 +88,10 @@
     - {zh: "{n}份早餐", en: "{n} breakfast(s)", explanation: Included in the price.}
     - {zh: 担保|需担保, en: guarantee required, explanation: You pay or hold money now to keep the room.}
     - {zh: 行李寄存, en: luggage storage, explanation: Bags can be left here.}
+    - {zh: 有餐食|含餐食|有餐, en: meal included, explanation: A meal is served on this flight.}
+    - {zh: 无餐食, en: no meal, explanation: No meal is served on this flight.}
+    - {zh: 托运行李额, en: checked baggage allowance, explanation: The weight that you may check for free.}
+    - {zh: "仅剩{n}间", en: "only {n} rooms left", explanation: Rooms left at this price.}
 
 - role: message
   importance: 1
@@ -114,3 +127,5 @@
     - {zh: 舱位|舱等, en: cabin class, explanation: 经济舱 is economy.}
     - {zh: 到店后付款|到店付款, en: pay at the hotel, explanation: A card may still be needed to hold the room.}
     - {zh: 早订优惠, en: early booking discount, explanation: Often not refundable.}
+    - {zh: 时间排序, en: sort by time, explanation: Lists the earliest first.}
+    - {zh: 价格排序, en: sort by price, explanation: Lists the cheapest first.}

@@ -7,6 +7,11 @@
     - {zh: 扫一扫|扫码|扫描二维码, en: scan a QR code, explanation: "Opens the camera to pay, order or unlock by QR code.", is_also_printed: true}
     - {zh: 收付款, en: pay or receive money, explanation: Shows your payment code for a cashier to scan., warning: shows_code}
     - {zh: 付款码|付钱|向商家付款|向商家付钱|付钱码, en: payment code (pay a merchant), explanation: Shows your code for a cashier to scan., warning: shows_code, is_also_printed: true}
+    - {zh: 点击可查看付款码数字|点击查看付款码数字|查看付款码数字|查看数字, en: show the payment code number, explanation: Reveals the digits of your own payment code., warning: shows_code}
+    - {zh: 我的付款码|出示付款码|请出示付款码|向商家出示付款码, en: my payment code, explanation: The code that a cashier scans to charge you., warning: shows_code}
+    - {zh: 扫码支付|扫码付款|扫一扫付款|扫描二维码支付|扫二维码付款, en: scan the QR code to pay, explanation: Scan this code with your wallet app.}
+    - {zh: 同意协议并领卡|立即领卡|领取乘车码|开通乘车码|立即开通乘车码, en: agree and activate the ride code, explanation: Sets up the code for this city. Fares are then charged by themselves., warning: auto_debits}
+    - {zh: 同意协议并下一步|同意协议并绑卡|同意协议并添加|同意协议并验证, en: agree and continue, explanation: Links the card to your wallet., warning: shares_card}
 
 - role: button
   importance: 2
@@ -42,6 +47,17 @@
     - {zh: 扫码乘车|刷码乘车, en: scan to ride, explanation: Shows a code for the metro gate or the bus reader.}
     - {zh: 碰一下, en: tap to pay, explanation: Pays when you touch your phone to Alipay's reader., warning: pays}
     - {zh: 扣款顺序|付款顺序|优先支付方式, en: payment method order, explanation: Sets which card is tried first.}
+    - {zh: 输入卡号添加, en: add by card number, explanation: The way to add a foreign card., warning: shares_card}
+    - {zh: 免输卡号添加, en: add without a card number, explanation: For Chinese banks only.}
+    - {zh: 拍照添卡, en: scan the card, explanation: Reads the card number with the camera., warning: shares_card}
+    - {zh: 查看支持的银行, en: see supported banks, explanation: Lists the cards that can be added.}
+    - {zh: 自助补登|补登, en: fix a missed scan, explanation: Records an entry or exit that the gate missed.}
+    - {zh: 切换卡片, en: switch card, explanation: Chooses another city's ride code.}
+    - {zh: 出示, en: show, explanation: Shows your code or ticket.}
+    - {zh: 好友辅助验证|辅助验证, en: verification by a friend, explanation: An existing user has to scan your code.}
+    - {zh: 开始验证, en: start verification, explanation: Begins the security check.}
+    - {zh: 火车票机票, en: train and flight tickets, explanation: Opens travel booking.}
+    - {zh: 订单与卡包, en: orders and cards, explanation: "Lists your orders, coupons and membership cards."}
 
 - role: button
   importance: 1
@@ -101,6 +117,14 @@
     - {zh: 添加到我的小程序, en: add to my mini programs, explanation: Saves this mini program for later.}
     - {zh: 乘车记录, en: ride history, explanation: Your past metro and bus trips.}
     - {zh: 企业微信, en: WeCom (WeChat for work), explanation: Chats with a company's staff.}
+    - {zh: 仅聊天, en: chats only, explanation: This contact will not see your posts.}
+    - {zh: 朋友权限|设置朋友权限, en: privacy for this contact, explanation: Sets what this contact can see.}
+    - {zh: 设置备注|设置备注和标签|备注名, en: set a nickname, explanation: Gives this contact a name that only you see.}
+    - {zh: 微粒贷借钱, en: Weilidai loans, explanation: Borrowing for mainland residents., warning: borrows}
+    - {zh: 腾讯公益, en: Tencent charity, explanation: Opens donations.}
+    - {zh: Q币充值, en: QQ coin top-up, explanation: Buys game credit.}
+    - {zh: 收支统计, en: spending summary, explanation: Totals your bills by month.}
+    - {zh: 查找交易, en: find a transaction, explanation: Searches your bill list.}
 
 - role: field
   importance: 2
@@ -110,6 +134,8 @@
     - {zh: 有效期, en: valid until, explanation: The expiration date.}
     - {zh: 安全码, en: security code (CVV), explanation: The three digits on the back of your card.}
     - {zh: 账单地址, en: billing address, explanation: The address that your bank has for you.}
+    - {zh: 银行预留手机号|预留手机号, en: phone number registered with the bank, explanation: The number that your bank has on file.}
+    - {zh: 卡类型, en: card type, explanation: The network and kind of your card.}
 
 - role: tab
   importance: 2
