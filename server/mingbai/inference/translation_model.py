@@ -1,6 +1,7 @@
 """Mozilla's Firefox Translations models, run through fxtranslate."""
 
 import logging
+import threading
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from pathlib import Path
@@ -12,6 +13,8 @@ from mingbai.inference import model_files
 MODEL_NAME = "Firefox Translations"
 
 logger = logging.getLogger(__name__)
+# Holds each model thread's Translator, which must also be destroyed on that thread.
+_thread_state = threading.local()
 
 
 @dataclass(frozen=True)
@@ -50,7 +53,6 @@ class TranslationModel:
 
     def __init__(self, file_contents: list[bytes]) -> None:
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="translation")
-        self._translator: Translator | None = None
         self._file_contents = file_contents
 
     def translate_sentence(self, sentence: str) -> str | None:
@@ -63,17 +65,13 @@ class TranslationModel:
         return future.result()
 
     def close(self) -> None:
-        self._executor.submit(self._release_engine)
         self._executor.shutdown()
 
     def _run_engine(self, sentence: str) -> str:
-        if self._translator is None:
-            self._translator = Translator(*self._file_contents)
+        if not hasattr(_thread_state, "translator"):
+            _thread_state.translator = Translator(*self._file_contents)
             self._file_contents = []
-        return self._translator.translate_long(sentence)
-
-    def _release_engine(self) -> None:
-        self._translator = None
+        return str(_thread_state.translator.translate_long(sentence))
 
 
 def load_translation_model(

@@ -20,6 +20,9 @@ QUANTIZED_TYPE = 0x4101
 NORMAL_PIECE, UNKNOWN_PIECE, CONTROL_PIECE = 1, 2, 3
 REAL_MODEL_DIRECTORY = os.environ.get("MINGBAI_TEST_MODEL_DIRECTORY")
 
+# The engine reports being destroyed on the wrong thread as an unraisable exception.
+pytestmark = pytest.mark.filterwarnings("error::pytest.PytestUnraisableExceptionWarning")
+
 
 def encode_vocabulary(output):
     """Return a SentencePiece model whose pieces are </s>, <unk> and `output`."""
