@@ -2,19 +2,12 @@
 
 from collections import Counter
 
+from mingbai.scan.dietary import collect_diet_tags
 from mingbai.scan.schemas import Dish, ScanPreferences
-from mingbai.schemas import Diet, Tag
+from mingbai.schemas import Tag
 
 MAX_TITLE_LENGTH = 40
 MAX_MILD_SPICE_LEVEL = 1
-EXCLUDED_TAGS_BY_DIET: dict[Diet, set[Tag]] = {
-    "vegetarian": {"meat", "fish", "shellfish"},
-    "vegan": {"meat", "fish", "shellfish", "egg", "dairy", "honey"},
-    "halal": {"pork", "alcohol", "blood"},
-    "no_pork": {"pork"},
-    "no_beef": {"beef"},
-    "no_alcohol": {"alcohol"},
-}
 
 
 def build_title(dishes: list[Dish]) -> str:
@@ -22,12 +15,13 @@ def build_title(dishes: list[Dish]) -> str:
     counts = Counter(dish.section for dish in dishes if dish.section)
     sections = [section for section, _ in counts.most_common(2)]
     if sections:
-        title = f"Menu: {', '.join(sections)}"
-        return title if len(title) <= MAX_TITLE_LENGTH else f"Menu: {sections[0]}"
-    first = next((dish for dish in dishes if dish.is_recognized), None)
-    if first is None:
-        return "Menu"
-    return f"Menu: {first.en}" + (" and more" if len(dishes) > 1 else "")
+        title = " and ".join(sections)
+        is_readable = (
+            len(title) <= MAX_TITLE_LENGTH and title.replace("&", "and").count(" and ") < 2
+        )
+        return title if is_readable else sections[0]
+    first = next((dish for dish in dishes if dish.is_recognized), dishes[0])
+    return f"{first.en} and more" if len(dishes) > 1 else first.en
 
 
 def build_summary(dishes: list[Dish], preferences: ScanPreferences) -> str:
@@ -59,9 +53,7 @@ def _describe_conflicts(dishes: list[Dish], preferences: ScanPreferences) -> lis
         f"may contain {allergen.replace('_', ' ')}": {allergen}
         for allergen in preferences.allergens
     }
-    tags_by_phrase["may not suit your diet"] = {
-        tag for diet in preferences.diets for tag in EXCLUDED_TAGS_BY_DIET[diet]
-    }
+    tags_by_phrase["may not suit your diet"] = collect_diet_tags(preferences)
     if preferences.spice_level <= MAX_MILD_SPICE_LEVEL:
         tags_by_phrase["may be spicy"] = {"spicy"}
     counts = {

@@ -5,7 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
 from mingbai.lexicon.dishes import load_dish_lexicon
-from mingbai.scan.menu.summary import EXCLUDED_TAGS_BY_DIET
+from mingbai.scan.dietary import collect_diet_tags
 from mingbai.scan.schemas import ScanPreferences
 from mingbai.scan.sign.advice import Advice
 from mingbai.scan.sign.passages import Passage
@@ -47,8 +47,7 @@ def build_ingredient_advice(
     cues: Sequence[Cue], preferences: ScanPreferences, sign_advice: Advice
 ) -> Advice:
     """Return what conflicts with `preferences`. No wording says that the product is safe."""
-    diet_tags = {tag for diet in preferences.diets for tag in EXCLUDED_TAGS_BY_DIET[diet]}
-    avoided_tags: set[Tag] = {*preferences.allergens, *diet_tags}
+    avoided_tags: set[Tag] = {*preferences.allergens, *collect_diet_tags(preferences)}
     conflicts = [cue for cue in cues if cue.tag in avoided_tags]
     steps: tuple[str, ...] = (CONFIRM_STEP, WHOLE_LABEL_STEP)
     if conflicts:

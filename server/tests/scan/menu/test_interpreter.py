@@ -36,7 +36,7 @@ def test_page_without_dishes_has_no_confidence(texts):
 
 def test_title_names_a_dish_when_there_are_no_sections():
     scan = scan_texts(*ROWS)
-    assert scan.title == f"Menu: {scan.dishes[0].en} and more"
+    assert scan.title == f"{scan.dishes[0].en} and more"
 
 
 def test_summary_gives_the_price_range():
