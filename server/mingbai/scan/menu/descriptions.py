@@ -1,161 +1,181 @@
-"""Finds the lines that describe or translate a dish's name."""
+"""Finds the lines that describe or translate a dish's name.
+
+A description that reads as a food looks like a name, so the page decides: such a text is a
+description only where many names have one in the same position.
+"""
 
 from collections import Counter
-from dataclasses import dataclass
-from typing import Literal
+from collections.abc import Callable
+from operator import attrgetter
 
-from mingbai.scan.menu.roles import TextInfo
-from mingbai.scan.menu.segments import (
-    Segment,
-    SegmentIndex,
-    compute_horizontal_gap,
-    compute_misalignment,
+from mingbai.scan.menu.neighborhood import (
+    Neighborhood,
+    compute_line_step,
+    is_inline,
+    keep_if_aligned,
 )
+from mingbai.scan.menu.segments import Segment
 
-MAX_LINE_DISTANCE = 3.2
-MAX_MISALIGNMENT = 1.5
-MAX_INLINE_GAP = 2.0
 MAX_SMALL_PRINT_RATIO = 0.84
+MAX_DESCRIPTION_FONT_RATIO = 1.15
 MAX_DESCRIPTION_LINE_COUNT = 3
-# Small print under fewer than this share of the names is taken for noise in the font sizes.
+# The lines of one dish are this much nearer to each other than to the next dish.
+MAX_STEP_RATIO = 0.8
+MIN_DESCRIBED_COUNT = 2
 MIN_DESCRIBED_SHARE = 0.3
-MIN_FULLY_DESCRIBED_SHARE = 0.4
-MAX_DESCRIPTION_FONT_RATIO = 1.1
+# Without this share of small print or prose, the supposed descriptions are a list of dishes.
+MIN_MINOR_SHARE = 0.3
 # A translation belongs to the name under it only if that name is this much nearer.
 MAX_LEADING_TRANSLATION_RATIO = 0.8
 
-# Which texts with the role of a name can be descriptions. A minor one is small or not a food.
-_Scope = Literal["no_names", "minor_names", "all_names"]
+# The name that each description or translation belongs to.
+Owners = dict[Segment, Segment]
+_Finder = Callable[[Neighborhood, Owners, list[Segment]], Owners]
 
 
-@dataclass(frozen=True)
-class _Neighborhood:
-    texts: dict[Segment, TextInfo]
-    text_index: SegmentIndex
-    # Texts and prices.
-    full_index: SegmentIndex
-
-    def has_price_in_row(self, text: Segment) -> bool:
-        following = self.full_index.find_next_in_row(text)
-        return following is not None and bool(following.prices)
-
-    def has_price_below(self, text: Segment) -> bool:
-        below = self.full_index.find_below(text, MAX_LINE_DISTANCE)
-        return below is not None and bool(below.prices)
+def find_descriptions(page: Neighborhood) -> Owners:
+    owners = _find_translations(page)
+    for find_owners in (_find_below_names, _find_beside_names):
+        owners |= _find_by_pattern(page, owners, find_owners)
+    # A translation of a description belongs to the name that is described.
+    return {text: owners.get(owner, owner) for text, owner in owners.items()}
 
 
-def find_descriptions(
-    texts: dict[Segment, TextInfo], prices: list[Segment]
-) -> dict[Segment, Segment]:
-    """Return the name that each description or translation belongs to.
-
-    A text that could be a name counts only where many names of the page have a description.
-    """
-    texts = {segment: info for segment, info in texts.items() if not segment.is_vertical}
-    page = _Neighborhood(texts, SegmentIndex(texts), SegmentIndex([*texts, *prices]))
-    owners = _drop_lists(_find_owners(page, "minor_names"), page)
-    described = {owner for text, owner in owners.items() if texts[text].role != "translation"}
-    name_count = sum(info.role == "name" and text not in owners for text, info in texts.items())
-    if len(described) < max(2, MIN_DESCRIBED_SHARE * name_count):
-        return _find_owners(page, "no_names")
-    if len(described) < MIN_FULLY_DESCRIBED_SHARE * name_count:
+def _find_by_pattern(page: Neighborhood, known: Owners, find_owners: _Finder) -> Owners:
+    """Return the owners of all texts if they form a pattern, or else of those that are no name."""
+    candidates = [
+        text
+        for text, info in page.texts.items()
+        if info.role in ("name", "description", "notice", "translation") and text not in known
+    ]
+    owners = find_owners(page, known, candidates)
+    if _is_pattern(page, known, owners):
         return owners
-    return _drop_lists(_find_owners(page, "all_names"), page)
+    return find_owners(page, known, [t for t in candidates if page.texts[t].role != "name"])
 
 
-def _find_owners(page: _Neighborhood, scope: _Scope) -> dict[Segment, Segment]:
-    neighbors: dict[Segment, Segment | None] = {}
-    for segment, info in page.texts.items():
-        if info.role == "translation":
-            neighbors[segment] = _find_translated_text(segment, page.text_index)
-        elif info.role in ("description", "notice") or (
-            scope != "no_names" and info.role == "name"
-        ):
-            neighbors[segment] = _find_described_text(segment, page)
-    owners: dict[Segment, Segment] = {}
-    for segment in _sort_after_neighbors(neighbors):
-        neighbor = neighbors[segment]
-        owner = owners.get(neighbor, neighbor) if neighbor else None
-        if owner and page.texts.get(owner) and _can_describe(segment, owner, page, scope):
-            owners[segment] = owner
-    return {text: owner for text, owner in owners.items() if owner not in owners}
-
-
-def _sort_after_neighbors(neighbors: dict[Segment, Segment | None]) -> list[Segment]:
-    """Return the keys of `neighbors`, each after the neighbor that it continues."""
-    ordered: dict[Segment, None] = {}
-    for start in neighbors:
-        chain: list[Segment] = []
-        segment: Segment | None = start
-        while segment and segment in neighbors and segment not in ordered and segment not in chain:
-            chain.append(segment)
-            segment = neighbors[segment]
-        ordered.update(dict.fromkeys(reversed(chain)))
-    return list(ordered)
-
-
-def _can_describe(text: Segment, owner: Segment, page: _Neighborhood, scope: _Scope) -> bool:
-    info, owner_info = page.texts[text], page.texts[owner]
-    if owner_info.role != "name" or info.role != "name":
-        return owner_info.role == "name"
-    is_small = text.font_size < MAX_SMALL_PRINT_RATIO * owner.font_size
-    is_prose = owner_info.is_food and not info.is_food
-    is_before_price = page.has_price_in_row(text) or page.has_price_below(text)
-    is_no_larger = text.font_size < MAX_DESCRIPTION_FONT_RATIO * owner.font_size
-    is_in_pattern = scope == "all_names" and is_before_price and is_no_larger
-    return (is_small or is_prose or (is_in_pattern and not page.has_price_in_row(owner))) and not (
-        page.has_price_in_row(text) and page.has_price_in_row(owner)
+def _is_pattern(page: Neighborhood, known: Owners, owners: Owners) -> bool:
+    texts = {text: name for text, name in owners.items() if page.texts[text].role != "translation"}
+    described = set(texts.values())
+    minor = {name for text, name in texts.items() if _is_minor(text, name, page)}
+    names = [text for text, info in page.texts.items() if info.role == "name"]
+    name_count = sum(name not in owners and name not in known for name in names)
+    min_count = max(MIN_DESCRIBED_COUNT, MIN_DESCRIBED_SHARE * name_count)
+    return len(described) >= min_count and len(minor) >= max(
+        MIN_DESCRIBED_COUNT, MIN_MINOR_SHARE * len(described)
     )
 
 
-def _drop_lists(owners: dict[Segment, Segment], page: _Neighborhood) -> dict[Segment, Segment]:
-    """Return `owners` without the headings: those over many names, or over several prices."""
-    names = [text for text in owners if page.texts[text].role == "name"]
-    rows = {(owners[text], round(text.center_y / text.font_size)) for text in names}
-    line_counts = Counter(owner for owner, _ in rows)
-    price_counts = Counter(owners[text] for text in names if page.has_price_in_row(text))
+def _is_minor(text: Segment, name: Segment, page: Neighborhood) -> bool:
+    """Return whether `text` is smaller than `name`, or is prose."""
+    info = page.texts[text]
+    return (
+        info.role != "name"
+        or text.font_size < MAX_SMALL_PRINT_RATIO * name.font_size
+        or (page.texts[name].is_food and not info.is_food and not _is_larger(text, name))
+    )
+
+
+def _is_larger(text: Segment, other: Segment) -> bool:
+    return text.font_size > MAX_DESCRIPTION_FONT_RATIO * other.font_size
+
+
+def _find_translations(page: Neighborhood) -> Owners:
+    owners: Owners = {}
+    for text in page.index.segments:
+        if not text.prices and page.texts[text].role == "translation":
+            neighbor = _find_translated_text(text, page)
+            owner = owners.get(neighbor, neighbor) if neighbor else None
+            if owner and page.texts[owner].role == "name":
+                owners[text] = owner
+    return owners
+
+
+def _find_translated_text(text: Segment, page: Neighborhood) -> Segment | None:
+    """Return the text before `text` in its row, or else the nearer one over or under it."""
+    previous = page.index.find_previous_in_row(text)
+    if previous and not previous.prices and is_inline(previous, text):
+        return previous
+    above, below = (
+        line if line and not line.prices else None
+        for line in (page.find_line_above(text), page.find_line_below(text))
+    )
+    above = keep_if_aligned(text, above)
+    below = keep_if_aligned(text, below if below and page.texts[below].role == "name" else None)
+    max_step = MAX_LEADING_TRANSLATION_RATIO * compute_line_step(above, text)
+    return below if compute_line_step(text, below) < max_step else above
+
+
+def _find_below_names(page: Neighborhood, known: Owners, candidates: list[Segment]) -> Owners:
+    """Return the owners of the `candidates` that are under a name, or under its price."""
+    owners: Owners = {}
+    line_counts: Counter[Segment] = Counter()
+    priced_names = set()
+    for text in sorted(candidates, key=attrgetter("center_y")):
+        above = _find_text_above(text, page)
+        if above is None or text in owners:
+            continue
+        name = owners.get(above) or known.get(above, above)
+        if name is text or page.texts[name].role != "name":
+            continue
+        if page.has_price_in_row(text):
+            if name in priced_names or page.has_price_in_row(name):
+                continue
+            if _continues_block(text, above, name, page):
+                priced_names.add(name)
+        if _continues_block(text, above, name, page):
+            owners.update(dict.fromkeys(page.list_inline_texts(text), name))
+            line_counts[name] += page.texts[text].role == "name"
+    # A text over more lines is a heading.
     return {
-        text: owner
-        for text, owner in owners.items()
-        if line_counts[owner] <= MAX_DESCRIPTION_LINE_COUNT and price_counts[owner] <= 1
+        t: name for t, name in owners.items() if line_counts[name] <= MAX_DESCRIPTION_LINE_COUNT
     }
 
 
-def _keep_if_aligned(segment: Segment, other: Segment | None) -> Segment | None:
-    if other and compute_misalignment(segment, other) < MAX_MISALIGNMENT * other.font_size:
-        return other
-    return None
+def _find_text_above(text: Segment, page: Neighborhood) -> Segment | None:
+    above = page.find_line_above(text)
+    if above and above.prices:
+        # A price ends a dish if the text after it has a price of its own.
+        has_price = page.has_price_in_row(text) or page.has_price_below(text)
+        is_name = page.texts[text].role == "name"
+        above = None if has_price and is_name else page.find_line_above(above)
+    return None if above is None or above.prices else keep_if_aligned(text, above)
 
 
-def _is_inline(previous: Segment, segment: Segment) -> bool:
-    return compute_horizontal_gap(previous, segment) < MAX_INLINE_GAP * previous.font_size
+def _continues_block(text: Segment, above: Segment, name: Segment, page: Neighborhood) -> bool:
+    """Return whether `text`, directly under `above`, belongs to the dish that `name` starts."""
+    if page.texts[text].role != "name" or text.font_size < MAX_SMALL_PRINT_RATIO * name.font_size:
+        return True
+    if _is_larger(text, name) or (above is not name and _is_larger(text, above)):
+        return False
+    step = compute_line_step(page.find_line_above(text), text)
+    outer_step = compute_line_step(page.find_line_above(name), name)
+    if not page.has_price_below(text):
+        outer_step = min(outer_step, compute_line_step(text, page.find_line_below(text)))
+    is_apart = above is not name and step * MAX_STEP_RATIO > compute_line_step(name, above)
+    return not is_apart and (step < MAX_STEP_RATIO * outer_step or _is_minor(text, name, page))
 
 
-def _find_described_text(segment: Segment, page: _Neighborhood) -> Segment | None:
-    """Return the text that `segment` continues: the one before it in its row, or over it."""
-    # A price ends a dish, unless the text after it is certain to be a description.
-    index = page.full_index if page.texts[segment].role == "name" else page.text_index
-    above = _keep_if_aligned(segment, index.find_above(segment, MAX_LINE_DISTANCE))
-    previous = page.full_index.find_previous_in_row(segment)
-    if previous is None or previous.prices:
-        return above
-    is_before_price = page.has_price_in_row(segment) or page.has_price_in_row(above or segment)
-    has_own_name = (
-        above is not None and above.font_size > previous.font_size * MAX_DESCRIPTION_FONT_RATIO
-    )
-    if _is_inline(previous, segment) or (is_before_price and not has_own_name):
-        return previous
-    return above
-
-
-def _find_translated_text(segment: Segment, index: SegmentIndex) -> Segment | None:
-    """Return the text before `segment` in its row, or else the nearer one over or under it."""
-    previous = index.find_previous_in_row(segment)
-    if previous and _is_inline(previous, segment):
-        return previous
-    above = _keep_if_aligned(segment, index.find_above(segment, MAX_LINE_DISTANCE))
-    below = _keep_if_aligned(segment, index.find_below(segment, MAX_LINE_DISTANCE))
-    if above is None or below is None:
-        return above or below
-    ratio = (below.center_y - segment.center_y) / (segment.center_y - above.center_y)
-    return below if ratio < MAX_LEADING_TRANSLATION_RATIO else above
+def _find_beside_names(page: Neighborhood, known: Owners, candidates: list[Segment]) -> Owners:
+    """Return the owners of the `candidates` that follow a name, or its price, in its row."""
+    owners: Owners = {}
+    for text in sorted(candidates, key=attrgetter("left")):
+        previous = page.index.find_previous_in_row(text)
+        is_after_price = previous is not None and bool(previous.prices)
+        if previous and is_after_price:
+            previous = page.index.find_previous_in_row(previous)
+        if previous is None or previous.prices or text in owners:
+            continue
+        name = owners.get(previous) or known.get(previous, previous)
+        if name is text or page.texts[name].role != "name":
+            continue
+        if is_after_price:
+            has_price = page.has_price_in_row(text) or page.has_price_below(text)
+            is_description = not has_price and _is_minor(text, name, page)
+        elif page.has_price_in_row(text):
+            is_description = page.texts[text].role != "name" or not _is_larger(text, name)
+        else:
+            is_description = is_inline(previous, text) and _is_minor(text, name, page)
+        if is_description:
+            owners.update(dict.fromkeys(page.list_inline_texts(text), name))
+    return owners

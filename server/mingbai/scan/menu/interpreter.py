@@ -15,7 +15,7 @@ from mingbai.scan.menu.conditions import (
 )
 from mingbai.scan.menu.items import Item
 from mingbai.scan.menu.layout import analyze_layout
-from mingbai.scan.menu.names import parse_name
+from mingbai.scan.menu.names import apply_correction, parse_name
 from mingbai.scan.menu.prices import format_yuan
 from mingbai.scan.menu.pricing import resolve_pricing
 from mingbai.scan.menu.roles import CATEGORY_SUFFIX_PATTERN, get_bare_name
@@ -114,10 +114,10 @@ def _build_dish(item: Item, number: int, section: _Section, lexicon: DishLexicon
     name = parse_name(item)
     details = [name.remark, *(description.text for description in item.descriptions)]
     description = lexicon.describe_dish(name.printed, "，".join(filter(None, details)))
-    zh = description.corrected_name or name.printed
+    zh = apply_correction(name.printed, description.corrected_name, item.name.confidence)
     pricing = resolve_pricing(item.prices, name.unit, name.sizes)
     conditions = " ".join(part.text for part in (item.name, *item.badges, *item.descriptions))
-    pinyin = convert_to_pinyin(zh)
+    pinyin = convert_to_pinyin(description.corrected_name or zh)
     return Dish(
         id=f"dish-{number}",
         label_number=number,

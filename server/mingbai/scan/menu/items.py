@@ -23,6 +23,8 @@ class Item:
     """A dish, a fee, or a heading that has a price."""
 
     name: Segment
+    # The second line of a wrapped name.
+    continuation: Segment | None = None
     price_segments: list[Segment] = field(default_factory=list)
     prices: list[Price] = field(default_factory=list)
     descriptions: list[Segment] = field(default_factory=list)

@@ -16,6 +16,7 @@ from mingbai.scan.menu.vocabulary import PRICE_TIERS, SIZE_REGEX, SIZES, UNIT_RE
 
 MAX_WORD_GAP = 0.5
 MAX_DIGIT_GAP = 1.3
+MAX_DECIMALS_FONT_RATIO = 0.72
 MIN_CELL_GAP = 1.0
 MAX_SUFFIX_GAP = 1.5
 MAX_LETTER_SPACING = 2.5
@@ -27,6 +28,7 @@ NEIGHBOR_ROW_DISTANCE = 4.0
 
 _PRICE_SUFFIX_PATTERN = re.compile(rf"元|起|元?/?(?:{UNIT_REGEX}|{SIZE_REGEX})起?")
 _SPLIT_DIGITS_PATTERN = re.compile(r"¥?\d \d(?:元.*)?")
+_SPLIT_DECIMALS_PATTERN = re.compile(r"[¥$]?\d+ (?:[05689]0?|88|9[89])(?:[元/起].*)?")
 _PRICE_LABELS = {*SIZES, *PRICE_TIERS}
 
 
@@ -67,10 +69,7 @@ def _combine_price_text(
     """Return the price that two neighbors spell (大份 + 18元, 18 + 元/份, 4 + 8), or None."""
     if second.prices:
         is_label = first.text.strip("()") in _PRICE_LABELS and gap < MAX_LABEL_GAP
-        is_digit = gap < MAX_DIGIT_GAP and _SPLIT_DIGITS_PATTERN.fullmatch(
-            f"{first.text} {second.text}"
-        )
-        return first.text + second.text if is_label or is_digit else None
+        return first.text + second.text if is_label else _combine_digits(first, second, gap)
     if gap > MAX_SUFFIX_GAP or second.text in SIZES:
         return None
     if not _PRICE_SUFFIX_PATTERN.fullmatch(second.text):
@@ -82,6 +81,16 @@ def _combine_price_text(
     if following and not following.prices and len(following.text) <= MAX_FRAGMENT_LENGTH:
         return None
     return f"{first.text}/{second.text}"
+
+
+def _combine_digits(first: Segment, second: Segment, gap: float) -> str | None:
+    """Return the amount of two spaced digits, or of a number and its decimals in small print."""
+    text = f"{first.text} {second.text}"
+    if second.font_size < MAX_DECIMALS_FONT_RATIO * first.font_size:
+        is_decimal = gap < MAX_WORD_GAP and _SPLIT_DECIMALS_PATTERN.fullmatch(text)
+        return f"{first.text}.{second.text}" if is_decimal else None
+    is_spaced = gap < MAX_DIGIT_GAP and _SPLIT_DIGITS_PATTERN.fullmatch(text)
+    return first.text + second.text if is_spaced else None
 
 
 def _is_spaced_name(first: Segment, second: Segment, gap: float, index: SegmentIndex) -> bool:

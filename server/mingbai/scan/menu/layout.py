@@ -7,6 +7,7 @@ from mingbai.scan.menu.descriptions import find_descriptions
 from mingbai.scan.menu.items import Item, attach_badges, collect_prices
 from mingbai.scan.menu.joining import join_segments
 from mingbai.scan.menu.name_lists import split_name_list
+from mingbai.scan.menu.neighborhood import Neighborhood
 from mingbai.scan.menu.pairing import pair_prices
 from mingbai.scan.menu.roles import TextInfo, classify_texts, select_prices
 from mingbai.scan.menu.sections import assign_sections
@@ -14,6 +15,7 @@ from mingbai.scan.menu.segments import Segment
 from mingbai.scan.menu.selection import select_dish_names
 from mingbai.scan.menu.shared_prices import share_list_prices, spread_uniform_prices
 from mingbai.scan.menu.splitting import split_line
+from mingbai.scan.menu.wrapping import find_continuations
 from mingbai.scan.page import Page
 
 
@@ -27,7 +29,10 @@ def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
     segments = join_segments([segment for line in page.lines for segment in split_line(line)])
     texts = classify_texts(segments, lexicon)
     prices = select_prices(segments, texts)
-    owners = find_descriptions(texts, prices)
+    neighborhood = Neighborhood(texts, prices)
+    owners = find_descriptions(neighborhood)
+    first_lines = find_continuations(neighborhood, owners, lexicon)
+    owners = {text: first_lines.get(name, name) for text, name in owners.items()} | first_lines
     name_lists = _expand_name_lists(texts, owners, lexicon)
     price_by_name = pair_prices(texts, owners, prices)
 
@@ -38,7 +43,11 @@ def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
     for name in items.keys() & price_by_name.keys():
         items[name].price_segments.append(price_by_name[name])
     for text, name in owners.items():
-        if name in dishes and text not in dishes and texts[text].role in ("name", "description"):
+        if name not in dishes or text in dishes:
+            continue
+        if text in first_lines:
+            dishes[name].continuation = text
+        elif texts[text].role in ("name", "description"):
             dishes[name].descriptions.append(text)
 
     unpaired = set(prices) - set(price_by_name.values())

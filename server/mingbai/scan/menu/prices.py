@@ -52,7 +52,7 @@ _PREFIX_REGEX = rf"""
 """
 _AMOUNT_REGEX = rf"""
     (?P<currency>
-       (?:[¥+]|rmb|cny|{FOREIGN_CURRENCY_REGEX}
+       (?:[¥+]|rmb|cny|人民币|{FOREIGN_CURRENCY_REGEX}
          |(?<![a-z])[yv](?=\d)|^[羊半芈](?=\d)  # Misreadings of ¥.
        )[\s:.]*)?
     (?:(?<!\d)(?<!\d\.)(?P<digits>\d{{1,2}},\d{{3}}|\d+(?:\.\d{{1,2}}|,[05]0)?)(?!\d)
@@ -84,7 +84,7 @@ _CODE_PATTERN = re.compile(
 _MEASURE_PATTERN = re.compile(
     rf"{build_alternation(WORDS['measure'])}(?![a-z])|{UNIT_REGEX}|[a-z]{{4}}|\+|\s*(?:ml|°|%)"
 )
-_COUNTER_PATTERN = re.compile(rf"(?:{build_alternation(WORDS['counter'])}|[a-z])$")
+_COUNTER_PATTERN = re.compile(rf"(?:{build_alternation(WORDS['counter'])}|(?<![a-z]{{2}})[a-z])$")
 _DECIMAL_COMMA_PATTERN = re.compile(r",(?=\d\d$)")
 _NUMERAL_LINE_PATTERN = re.compile(rf"(?=.*[十廿百千拾佰仟])(?=..){_NUMERAL}")
 
@@ -148,10 +148,12 @@ def _is_attached_to_name(match: re.Match[str]) -> bool:
     return match.start() > 0 and has_han(match.string[match.start() - 1])
 
 
+def is_in_brackets(text: str, index: int) -> bool:
+    return text.rfind("(", 0, index) > text.rfind(")", 0, index)
+
+
 def _is_enclosed(match: re.Match[str]) -> bool:
-    """Return whether the number of `match` is inside brackets."""
-    text = match.string[: match.end("digits" if match["digits"] else "numerals")]
-    return text.rfind("(") > text.rfind(")")
+    return is_in_brackets(match.string, match.end("digits" if match["digits"] else "numerals"))
 
 
 def _is_price(match: re.Match[str]) -> bool:

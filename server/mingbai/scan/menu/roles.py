@@ -34,8 +34,9 @@ MIN_PRICE_FONT_RATIO = 0.3
 MIN_CODE = 100
 
 _BRACKET_PATTERN = re.compile(r"\([^)]*\)?")
+_SPACING_SLASH_PATTERN = re.compile(r"(?:./){2,}.")
 _NOTICE_PATTERN = re.compile(
-    rf"{build_alternation(WORDS['notice'])}|[路街道]\d+号|\d折|满\d+元?[减送]|[!?]|\d{{6}}"
+    rf"{build_alternation(WORDS['notice'])}|[路街道]\d+号|\d折|限\d|满\d+元?[减送]|[!?]|\d{{6}}"
 )
 _INGREDIENT_WARNING_PATTERN = re.compile("含|过敏")
 _VENUE_PATTERN = re.compile(rf"{build_alternation(WORDS['venue_suffix'])}$")
@@ -62,8 +63,12 @@ class TextInfo:
 
 def get_bare_name(text: str) -> str:
     """Return `text` without its remarks in brackets, spaces and decorative slashes."""
-    name = _BRACKET_PATTERN.sub("", text).replace(" ", "")
-    return name[::2] if re.fullmatch(r"(?:./){2,}.", name) else name
+    return remove_spacing_slashes(_BRACKET_PATTERN.sub("", text).replace(" ", ""))
+
+
+def remove_spacing_slashes(name: str) -> str:
+    """Return 店长推荐 for 店/长/推/荐."""
+    return name[::2] if _SPACING_SLASH_PATTERN.fullmatch(name) else name
 
 
 def classify_texts(segments: list[Segment], lexicon: DishLexicon) -> dict[Segment, TextInfo]:
@@ -82,7 +87,8 @@ def classify_text(text: str, lexicon: DishLexicon) -> TextInfo:
     name = get_bare_name(text)
     role = _find_non_dish_role(text, name, lexicon)
     if role:
-        return TextInfo(role)
+        # A combination such as 汉堡+薯条+可乐 is a dish if it has a price of its own.
+        return TextInfo(role, lexicon.score_dish_name(name) if "+" in name else 0.0)
     score = lexicon.score_dish_name(name)
     is_category = CATEGORY_SUFFIX_PATTERN.search(name) is not None
     is_heading = is_category or lexicon.translate_section(name) is not None

@@ -30,6 +30,7 @@ class Segment:
     slope: float = 0.0
     # Empty for text. Several for a list such as 18/22.
     prices: tuple[Price, ...] = ()
+    confidence: float = 1.0
     center_x: float = field(init=False)
     center_y: float = field(init=False)
 
@@ -86,6 +87,7 @@ def merge_segments(segments: Sequence[Segment]) -> Segment:
         top=min(segment.top for segment in segments),
         right=max(segment.right for segment in segments),
         bottom=max(segment.bottom for segment in segments),
+        confidence=min(segment.confidence for segment in segments),
     )
 
 

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from mingbai.chinese import HAN_PATTERN, has_han, normalize_chinese
-from mingbai.scan.menu.prices import Price, find_prices
+from mingbai.scan.menu.prices import Price, find_prices, is_in_brackets
 from mingbai.scan.menu.segments import Segment
 from mingbai.scan.menu.vocabulary import SIZES, WORDS, build_alternation
 from mingbai.scan.page import TextLine
@@ -20,10 +20,11 @@ MIN_NAME_GAP_IN_PITCHES = 1.9
 MIN_NAME_GAP = 1.35
 MAX_DIGIT_PITCH = 1.3
 
-_CIRCLED_NUMBER_PATTERN = re.compile("[①-⑳❶-❿]")
+# Circled item numbers, and dash leaders that were read as 一.
+_ORNAMENT_PATTERN = re.compile("[①-⑳❶-❿]|一{2,}")
 _SPACED_DIGITS_PATTERN = re.compile(r"(?<!\d)(?<!\d\.)\d(?: \d){1,2}(?!\.?\d)")
 _ITEM_NUMBER_PATTERN = re.compile(
-    r"\W*(?:[a-z]?\d{1,3}[.、)]|[a-z]\d{1,3}|0\d+)\s*(?=[\u3400-\u9fff])"
+    r"\W*(?:[a-z]?\d{1,3}[.、)]|(?:[a-z]|no\.?|top) ?\d{1,3}|0\d+)\s*(?=[\u3400-\u9fff])"
 )
 _PRICE_LIST_SEPARATOR_PATTERN = re.compile(r"\s*[-/~|]\s*")
 # From the first letter, digit or bracket to the last: drops bullets and dot leaders.
@@ -66,7 +67,7 @@ def _estimate_centers(line: TextLine) -> list[float]:
 
 
 def _read_characters(line: TextLine) -> _Characters:
-    source = _CIRCLED_NUMBER_PATTERN.sub(" ", line.text)
+    source = _ORNAMENT_PATTERN.sub(lambda match: " " * len(match[0]), line.text)
     centers = line.character_centers or _estimate_centers(line)
     pairs = [
         (character, center)
@@ -114,6 +115,7 @@ def _find_name_gaps(characters: _Characters, start: int, end: int) -> list[int]:
         for (left, right), step in zip(pairwise(indexes), steps, strict=True)
         if not (between := characters.text[left + 1 : right]).strip()
         and (step > min_gap or (between and is_word_list))
+        and not is_in_brackets(characters.text, right)
     ]
 
 
@@ -160,4 +162,6 @@ def _build_segment(
         shift = line.slope * ((first + last) / 2 - line.center_x)
         box = (low, line.top + shift, high, line.bottom + shift)
     printed, text = characters.printed[start:end], characters.text[start:end]
-    return Segment(printed, text, *box, font_size, line.is_vertical, line.slope, prices)
+    return Segment(
+        printed, text, *box, font_size, line.is_vertical, line.slope, prices, line.confidence
+    )

@@ -10,6 +10,7 @@ from mingbai.scan.schemas import PriceUnit
 WordRole = Literal[
     "notice",
     "filler",
+    "tag",
     "venue_suffix",
     "heading_suffix",
     "description_prefix",

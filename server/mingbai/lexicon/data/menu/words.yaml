@@ -1,6 +1,7 @@
 # Words that give a menu's text its role. Model-written. terms are simplified and lowercase.
 # notice: a text that contains one is not a dish, and its numbers are not prices.
 # filler: a text that is exactly one is not a dish. heading_suffix: ends a section heading.
+# tag: a mark beside a name that is no part of it.
 # description_prefix: starts a description. set_meal: a heading whose price is for all its dishes.
 # measure: a number before one is a quantity. counter: a number after one is not a price.
 - role: notice
@@ -9,12 +10,15 @@
     谢谢, 感谢, 敬请, 谢绝, 请勿, 禁止, 温馨提示, 提示, 注意, 备注, 须知, 如有, 仅供参考, 实物为准, 图片, 解释权,
     版权, 编号, 日期, 桌号, 台号, 人数, 服务员, 合计, 总计, 小计, 投诉, 监督, 加盟, 连锁, 有限公司, 集团, 浪费,
     节约, 光盘行动, 顾客, 免费, 充值, 办卡, 积分, 优惠券, 领券, 红包, 月售, 已售, 销量, 好评, 点赞, 评价, 评分,
-    回头客, 人推荐, 起送, 购物车, 去结算, 选规格, 选好了, 搜索, 外卖, 送餐, 人均, 最低消费, 消费满, 始于, 创始]
+    回头客, 人推荐, 起送, 购物车, 去结算, 选规格, 选好了, 搜索, 外卖, 送餐, 人均, 最低消费, 消费满, 始于, 创始,
+    指数, 热量, 千卡, 大卡, 卡路里, 限购, 库存, 剩余, 回购, 下单, 收藏, 配送, 分钟, 模板, 请输入, 点击, 文字]
 - role: filler
   terms: [菜单, 菜谱, 菜牌, 餐单, 餐牌, 食谱, 价目表, 价目单, 价格表, 点菜单, 点餐单, 点单, 点餐, 菜名, 品名,
     名称, 菜品, 菜品名称, 品种, 品项, 价格, 单价, 售价, 金额, 数量, 单位, 规格, 序号, 份数, 商家, 首页, 订单,
     我的, 更多, 全部, 详情, 加入, 堂食, 自取, 外带, 内用, 微辣, 中辣, 特辣, 重辣, 不辣, 辣度, 糖度, 甜度, 温度,
     少冰, 去冰, 常温, 无糖, 半糖, 全糖, 少糖, 美味, 美食, 正宗, 健康, 营养, 新鲜]
+- role: tag
+  terms: [招牌, 新品, 推荐, 人气, 特色, 必点, 热销, 热卖, 爆款, 特价, 限量, 店长推荐, 主厨推荐, 新, 荐, 辣, 微辣, 中辣, 特辣]
 - role: venue_suffix
   terms: [餐厅, 饭店, 酒店, 酒楼, 酒家, 菜馆, 餐馆, 饭馆, 面馆, 饭庄, 食府, 食堂, 山庄, 大排档, 小馆, 分店, 总店,
     专卖店, 店, 馆, 菜单, 菜谱, 价目表, 价格表]
