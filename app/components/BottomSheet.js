@@ -36,9 +36,10 @@ function useSheetMotion(initialOffset, onClose) {
 
 /**
  * A sheet that is open while it is mounted. The Modal gives it Android's back button and keeps the
- * screen reader inside it. `header` replaces the title; `footer` does not scroll.
+ * screen reader inside it. `header` replaces the title; `footer` does not scroll;
+ * `scrim` is the color token of the backdrop.
  */
-export function BottomSheet({ title, header, footer, onClose, children }) {
+export function BottomSheet({ title, header, footer, scrim = 'scrim', onClose, children }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -47,7 +48,7 @@ export function BottomSheet({ title, header, footer, onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView
-        style={{ flex: 1, overflow: 'hidden', backgroundColor: theme.scrim.val }}
+        style={{ flex: 1, overflow: 'hidden', backgroundColor: theme[scrim].val }}
       >
         <Pressable
           aria-hidden

@@ -1,10 +1,14 @@
-import { ScrollView } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { spaceScale } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Check } from './icons';
 import { Touchable } from './Touchable';
+
+// Space kept to the left of the selected chip when its row opens scrolled.
+const REVEAL_MARGIN = 160;
 
 const VARIANTS = {
   filter: {
@@ -57,8 +61,12 @@ export function Chip({ title, isChecked, onPress, role = 'radio', variant = 'fil
 
 /** One choice among `options` ({value, title}), in a row that scrolls sideways. */
 export function ChipRow({ label, options, value, onChange, variant }) {
+  const scrollRef = useRef(null);
+  const revealChip = ({ nativeEvent: { layout } }) =>
+    scrollRef.current?.scrollTo({ x: Math.max(layout.x - REVEAL_MARGIN, 0), animated: false });
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -68,13 +76,14 @@ export function ChipRow({ label, options, value, onChange, variant }) {
       contentContainerStyle={{ gap: spaceScale.sm, paddingHorizontal: spaceScale.md }}
     >
       {options.map((option) => (
-        <Chip
-          key={option.value}
-          title={option.title}
-          variant={variant}
-          isChecked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={option.value} onLayout={option.value === value ? revealChip : undefined}>
+          <Chip
+            title={option.title}
+            variant={variant}
+            isChecked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -17,14 +17,26 @@ const ROW_LAYOUT = {
 };
 
 /** An icon or `leading` element, text, and a chevron or `trailing` element. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress, ...props }) {
+export function ListRow({
+  title,
+  titleLineLimit,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  ...props
+}) {
   const Container = onPress ? Touchable : XStack;
   const chevron = onPress && <ChevronRight size={20} color="$controlBorder" flexShrink={0} />;
   return (
     <Container onPress={onPress} {...ROW_LAYOUT} {...props}>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} size={40} />)}
       <YStack flex={1}>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" numberOfLines={titleLineLimit}>
+          {title}
+        </AppText>
         {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
       </YStack>
       {trailing === undefined ? chevron : trailing}

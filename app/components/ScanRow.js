@@ -42,6 +42,7 @@ export function ScanRow({ scan, dateText, ...props }) {
     <RowCard
       leading={thumbnail}
       title={scan.title}
+      titleLineLimit={2}
       subtitle={[t(`scanKinds.${scan.kind}`), dishCount, dateText].filter(Boolean).join(' · ')}
       trailing={
         scan.saved ? (

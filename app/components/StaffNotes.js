@@ -1,10 +1,14 @@
 import { Panel } from './Panel';
 import { PhraseText } from './PhraseText';
 
-const HEADLINE_SIZE = 40;
-const NOTE_SIZE = 28;
+// Who is allergic and how severely stand out from the instructions that follow them.
+const ALLERGY_EMPHASES = [
+  { size: 40, color: '$danger' },
+  { size: 28, color: '$danger' },
+];
+const NOTE_SIZE = 24;
 
-/** Notes for staff in a tinted block. An allergy block is red and opens with a larger sentence. */
+/** Notes for staff in a tinted block. `isAllergy` is for the notes of composeAllergyNotes. */
 export function StaffNotes({ notes, isAllergy = false, isEnglishShown }) {
   if (notes.length === 0) return null;
   return (
@@ -13,9 +17,9 @@ export function StaffNotes({ notes, isAllergy = false, isEnglishShown }) {
         <PhraseText
           key={note.en}
           phrase={note}
-          size={isAllergy && index === 0 ? HEADLINE_SIZE : NOTE_SIZE}
-          color={isAllergy ? '$danger' : '$text'}
+          size={NOTE_SIZE}
           isEnglishShown={isEnglishShown}
+          {...(isAllergy && ALLERGY_EMPHASES[index])}
         />
       ))}
     </Panel>

@@ -5,10 +5,25 @@ import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
 /** An empty, error, offline or permission state. `children` follow the text. */
-export function StateMessage({ icon, tone = 'primary', title, text, isAlert = false, children }) {
+export function StateMessage({
+  icon,
+  tone = 'primary',
+  title,
+  text,
+  isAlert = false,
+  children,
+  ...props
+}) {
   useAnnouncement(isAlert && title);
   return (
-    <YStack flexGrow={1} alignItems="center" justifyContent="center" gap="$sm" padding="$md">
+    <YStack
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      gap="$sm"
+      padding="$md"
+      {...props}
+    >
       <View padding="$ms" marginBottom="$sm">
         <View
           position="absolute"

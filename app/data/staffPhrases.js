@@ -113,6 +113,11 @@ export const SPICE_PHRASES = {
 
 export const ORDER_GREETING = { zh: '你好，我想点：', en: 'Hello, I would like to order:' };
 
+export const NOTES_BELOW_PHRASE = {
+  zh: '下面还有饮食要求，请看完再下单。',
+  en: 'Please read my dietary notes below before placing the order.',
+};
+
 export const WEIGH_FIRST_PHRASE = {
   zh: '按重量算的菜，请先称好并告诉我总价，我同意了再做。',
   en: 'For dishes sold by weight, weigh first and tell me the total. Cook them once I agree.',

@@ -16,6 +16,7 @@ const schemeIndependentColors = {
   gold: '#F2C94C',
   onGold: '#1A1A1A',
   scrim: 'rgba(0, 0, 0, 0.35)',
+  faintScrim: 'rgba(0, 0, 0, 0.1)',
 };
 
 // A tone is a color with a matching `<tone>Tint` background.

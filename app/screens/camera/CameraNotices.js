@@ -33,7 +33,7 @@ export function CameraNotices({ mode, error }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
-    <YStack gap="$sm" position="relative">
+    <YStack gap="$sm">
       {isOffline && <Banner isAlert icon={WifiOff} text={t('upload.offline.title')} />}
       {error && (
         <Banner isAlert tone="danger" icon={TriangleAlert} text={t(`camera.errors.${error}`)} />

@@ -2,7 +2,7 @@ import { CameraView } from 'expo-camera';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { View, YStack } from 'tamagui';
+import { useTheme, View, YStack } from 'tamagui';
 
 import { AppText } from '../../components/AppText';
 
@@ -16,6 +16,7 @@ const CORNERS = [
 
 /** The live preview with its frame, pinch zoom and `hint`. `children` are banners over its top. */
 export function Viewfinder({ isActive, hint, onZoomChange, children, ...cameraProps }) {
+  const theme = useTheme();
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) =>
@@ -32,15 +33,24 @@ export function Viewfinder({ isActive, hint, onZoomChange, children, ...cameraPr
         backgroundColor="$nightPanel"
       >
         {isActive && <CameraView facing="back" style={StyleSheet.absoluteFill} {...cameraProps} />}
-        {children}
-        <View flex={1} margin="$ms" marginBottom={0} position="relative">
+        <View position="relative" zIndex={1}>
+          {children}
+        </View>
+        {/* The shadow dims the preview outside the frame, which keeps the corners visible on paper. */}
+        <View
+          flex={1}
+          marginHorizontal="$sm"
+          position="relative"
+          borderRadius={14}
+          style={{ boxShadow: `0 0 0 400px ${theme.scrim.val}` }}
+        >
           {CORNERS.map((corner, index) => (
             <View
               key={index}
               position="absolute"
               width={34}
               height={34}
-              borderColor="$onNight"
+              borderColor="$accent"
               {...corner}
             />
           ))}

@@ -30,7 +30,7 @@ export const PhraseCard = memo(function PhraseCard({ card, onOpen, onShowActions
           />
         )}
       </XStack>
-      <ChineseText size={card.zh.length > 24 ? 22 : 28} isBold>
+      <ChineseText size={card.zh.length > 12 ? 24 : 28} isBold>
         {card.zh}
       </ChineseText>
       {isCustom && (

@@ -84,6 +84,8 @@ export function SavedScreen({ navigation }) {
             renderItem={renderRow}
             ListEmptyComponent={
               <StateMessage
+                padding="$xl"
+                paddingTop="$xxl"
                 icon={Search}
                 title={t('saved.noMatch.title')}
                 text={t('saved.noMatch.text')}

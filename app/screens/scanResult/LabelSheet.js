@@ -48,7 +48,7 @@ export function LabelSheet({ labels, label, onSelect, onClose }) {
     </XStack>
   );
   return (
-    <BottomSheet header={header} footer={footer} onClose={onClose}>
+    <BottomSheet header={header} footer={footer} scrim="faintScrim" onClose={onClose}>
       <XStack gap="$sm" alignItems="flex-start">
         <YStack flex={1} gap="$xs">
           <AppText role="heading" variant="title">

@@ -15,7 +15,11 @@ import {
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { LabelOverlay, SelectionHighlight } from './LabelOverlay';
 
-const SELECTED_SCALES = { lowestScale: 1, highestScale: 2.5 };
+const SELECTED_SCALES = { lowestScale: 1, highestScale: 1.8 };
+// The part of the photo's width that a label's number takes, to the left of its box.
+const NUMBER_WIDTH = 0.05;
+
+const includeNumber = (box) => ({ ...box, x: box.x - NUMBER_WIDTH, w: box.w + NUMBER_WIDTH });
 
 /**
  * The zoomable photo with its numbered labels, in a viewport of `height`. It moves to
@@ -45,7 +49,7 @@ export function LabeledPhoto({
   });
 
   const showSelection = useEffectEvent(() => {
-    if (selectedLabel) showBox(selectedLabel.box, SELECTED_SCALES);
+    if (selectedLabel) showBox(includeNumber(selectedLabel.box), SELECTED_SCALES);
     else showBox(computeLabelBounds(labels), { lowestScale: overviewScale, highestScale: 1 });
   });
   useEffect(() => {

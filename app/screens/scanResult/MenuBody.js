@@ -115,7 +115,12 @@ export function MenuBody({ scanId, detail, actions }) {
           </MenuToolbar>
         }
         ListEmptyComponent={
-          <StateMessage icon={Search} title={t('menu.empty.title')} text={t('menu.empty.text')}>
+          <StateMessage
+            padding="$xl"
+            icon={Search}
+            title={t('menu.empty.title')}
+            text={t('menu.empty.text')}
+          >
             <PillButton variant="outlined" title={t('menu.empty.action')} onPress={showAllDishes} />
           </StateMessage>
         }

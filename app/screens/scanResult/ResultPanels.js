@@ -21,7 +21,7 @@ import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
 import BUILT_IN_CARDS from '../../data/builtInCards.json';
 import { deriveFlags } from '../../models/dishFlags';
-import { formatYuan } from '../../models/order';
+
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { splitFirstSentence } from '../../utils/text';
 import { CueGroups } from './CueGroups';
@@ -91,7 +91,9 @@ export function SummaryPanel({ result: { title, summary, payment, facts } }) {
         {title}
       </AppText>
       <AppText color="$textSecondary">{summary}</AppText>
-      {hasAmount && <FactRow name={t('payment.amount')} value={formatYuan(payment.amountCny)} />}
+      {hasAmount && (
+        <FactRow name={t('payment.amount')} value={`¥${payment.amountCny.toFixed(2)}`} />
+      )}
       {facts.map((fact, index) => (
         <FactRow key={index} {...fact} />
       ))}

@@ -23,6 +23,8 @@ import { HoldButton } from './HoldButton';
 import { MicrophoneSheet } from './MicrophoneSheet';
 import { SpeakNotice } from './SpeakNotice';
 
+const SHORT_PHRASE_LENGTH = 16;
+
 /** The half of the person who speaks in `direction`: `children`, then their hold button. */
 function SpeakerHalf({ direction, hold, conversation, bottomInset, children, ...props }) {
   const isOffline = useIsOffline();
@@ -73,7 +75,11 @@ export function FaceToFaceScreen({ navigation }) {
         {glossDirection === 'toZh' && (
           <Badge tone="warning" text={t('speak.wordByWordInChinese')} />
         )}
-        <ChineseText size={phrase ? 40 : 22} isBold textAlign="center">
+        <ChineseText
+          size={phrase && phrase.zh.length <= SHORT_PHRASE_LENGTH ? 40 : 26}
+          isBold
+          textAlign="center"
+        >
           {phrase?.zh ?? t('speak.faceToFaceInChinese')}
         </ChineseText>
       </SpeakerHalf>

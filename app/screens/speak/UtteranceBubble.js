@@ -17,7 +17,14 @@ export function getBubbleStyle(direction) {
     direction === 'toZh'
       ? { alignSelf: 'flex-end', backgroundColor: '$primaryTint', borderBottomRightRadius: 4 }
       : { alignSelf: 'flex-start', backgroundColor: '$card', borderBottomLeftRadius: 4 };
-  return { maxWidth: '90%', borderRadius: '$panel', ...side };
+  return {
+    maxWidth: '90%',
+    borderRadius: '$panel',
+    shadowColor: '$faintScrim',
+    shadowRadius: 3,
+    shadowOffset: { width: 0, height: 1 },
+    ...side,
+  };
 }
 
 export const UtteranceBubble = memo(function UtteranceBubble({ utterance, onCorrect }) {

@@ -1,14 +1,22 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { ChineseText } from '../../components/ChineseText';
 import { PresentationFrame } from '../../templates/PresentationFrame';
+import { spaceScale } from '../../theme/metrics';
 
-function selectChineseSize(text) {
-  if (text.length <= 10) return 64;
-  return text.length <= 28 ? 52 : 40;
+const MIN_CHINESE_SIZE = 40;
+const MAX_CHINESE_SIZE = 72;
+
+/** Return the size at which a short `text` fills one line of `lineWidth`, or else the minimum. */
+function selectChineseSize(text, lineWidth) {
+  return Math.min(
+    Math.max(Math.floor(lineWidth / text.length), MIN_CHINESE_SIZE),
+    MAX_CHINESE_SIZE,
+  );
 }
 
 /**
@@ -17,6 +25,7 @@ function selectChineseSize(text) {
  */
 export function LargeTextScreen({ route }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { phrase, answerSet, hasDisclaimer, isWordByWord, isForTraveler } = route.params;
 
   const renderForStaff = (isEnglishShown) => (
@@ -26,7 +35,7 @@ export function LargeTextScreen({ route }) {
           {t('speak.wordByWordInChinese')}
         </ChineseText>
       )}
-      <ChineseText size={selectChineseSize(phrase.zh)} isBold>
+      <ChineseText size={selectChineseSize(phrase.zh, width - 2 * spaceScale.md)} isBold>
         {phrase.zh}
       </ChineseText>
       {isEnglishShown && <AppText variant="heading">{phrase.en}</AppText>}

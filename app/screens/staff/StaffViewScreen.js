@@ -4,7 +4,7 @@ import { Caption } from '../../components/AppText';
 import { ChineseText } from '../../components/ChineseText';
 import { PhraseText } from '../../components/PhraseText';
 import { StaffNotes } from '../../components/StaffNotes';
-import { ORDER_GREETING } from '../../data/staffPhrases';
+import { NOTES_BELOW_PHRASE, ORDER_GREETING } from '../../data/staffPhrases';
 import { useOrder } from '../../hooks/useOrder';
 import { useScanDetail } from '../../hooks/useScanDetail';
 import {
@@ -17,8 +17,21 @@ import { usePreferencesStore } from '../../stores/preferencesStore';
 import { PresentationFrame } from '../../templates/PresentationFrame';
 import { getItemName } from '../../utils/menuText';
 
-// With more lines, the allergy block could start below the fold and be missed.
-const MAX_LINE_COUNT_ABOVE_ALLERGY = 2;
+// With more lines, the notes could start below the fold and be missed.
+const MAX_LINE_COUNT_WITHOUT_REMINDER = 2;
+
+function NotesReminder({ allergyHeadline, hasDietNotes }) {
+  if (!allergyHeadline && !hasDietNotes) return null;
+  const tone = allergyHeadline ? 'danger' : 'warning';
+  return (
+    <YStack padding="$ms" borderRadius="$banner" backgroundColor={`$${tone}Tint`}>
+      <ChineseText size={20} isBold color={`$${tone}`}>
+        {allergyHeadline?.zh}
+        {NOTES_BELOW_PHRASE.zh}
+      </ChineseText>
+    </YStack>
+  );
+}
 
 function StaffOrderLine({ line, isEnglishShown }) {
   const { name, quantity } = composeOrderLine(line);
@@ -49,13 +62,13 @@ export function StaffViewScreen({ route }) {
   const { lines } = useOrder(scanId, result?.dishes);
   const preferences = usePreferencesStore();
   const allergyNotes = composeAllergyNotes(preferences);
-  const otherNotes = [...composeDietNotes(preferences), ...composePriceRequests(lines)];
+  const dietNotes = composeDietNotes(preferences);
+  const otherNotes = [...dietNotes, ...composePriceRequests(lines)];
   const spokenText = [
     ORDER_GREETING.zh,
     ...lines.map(composeOrderLine).map(({ name, quantity }) => `${name}，${quantity}。`),
     ...[...allergyNotes, ...otherNotes].map((note) => note.zh),
   ].join('');
-  const repeatsAllergy = allergyNotes.length > 0 && lines.length > MAX_LINE_COUNT_ABOVE_ALLERGY;
 
   return (
     <PresentationFrame
@@ -63,15 +76,8 @@ export function StaffViewScreen({ route }) {
       answerSet="order"
       renderBody={(isEnglishShown) => (
         <>
-          {repeatsAllergy && (
-            <YStack padding="$ms" borderRadius="$banner" backgroundColor="$dangerTint">
-              <PhraseText
-                phrase={{ ...allergyNotes[0], zh: `注意：${allergyNotes[0].zh}` }}
-                size={24}
-                color="$danger"
-                isEnglishShown={false}
-              />
-            </YStack>
+          {lines.length > MAX_LINE_COUNT_WITHOUT_REMINDER && (
+            <NotesReminder allergyHeadline={allergyNotes[0]} hasDietNotes={dietNotes.length > 0} />
           )}
           <PhraseText phrase={ORDER_GREETING} size={26} isEnglishShown={false} />
           {lines.map((line) => (
