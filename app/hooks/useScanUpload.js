@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { isEmptyResult } from '../models/scan';
+import { isDraft, isEmptyResult } from '../models/scan';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { completeScan, deleteScan, useScanStore } from '../stores/scanStore';
 import { useExclusiveAction } from './useExclusiveAction';
@@ -44,11 +44,12 @@ export function useScanUpload({ scanId, mode, isNewPhoto }) {
     sendOnMount();
   }, []);
 
-  /** Go back. A photo that was just taken is deleted; an earlier draft or result stays. */
+  /** Go back. A photo that was just taken is deleted, unless its result has already arrived. */
   function discardUpload() {
     abortAction();
     navigation.goBack();
-    if (isNewPhoto) deleteScan(files, scanId);
+    const storedScan = useScanStore.getState().scansById[scanId];
+    if (isNewPhoto && storedScan && isDraft(storedScan)) deleteScan(files, scanId);
   }
 
   return { scan, status, sendScan, discardUpload };

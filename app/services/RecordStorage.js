@@ -11,7 +11,11 @@ export const storageStatus = createStore(() => ({ hasWriteError: false }));
 
 async function writePendingValues() {
   let hasWriteError = false;
-  for (const [key, value] of [...pendingValues]) {
+  const changes = [...pendingValues];
+  // Deletions go first, because they free the space that a failed write needs.
+  const deletions = changes.filter(([, value]) => value === null);
+  const writes = changes.filter(([, value]) => value !== null);
+  for (const [key, value] of [...deletions, ...writes]) {
     try {
       await (value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value));
       if (pendingValues.get(key) === value) pendingValues.delete(key);
@@ -22,7 +26,7 @@ async function writePendingValues() {
   storageStatus.setState({ hasWriteError });
 }
 
-/** Write every pending change in order. A failed write stays pending for the next flush. */
+/** Write every pending change. A failed write stays pending for the next flush. */
 export function flushRecords() {
   flushQueue = flushQueue.then(writePendingValues);
   return flushQueue;
@@ -52,8 +56,15 @@ export async function readRecord(key) {
   return parseRecord(json);
 }
 
+/** Return the keys that start with `prefix`, as they will be once pending changes are written. */
 export async function listRecordKeys(prefix) {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const keys = new Set([...(await AsyncStorage.getAllKeys()), ...pendingValues.keys()]);
+  return [...keys].filter((key) => key.startsWith(prefix) && pendingValues.get(key) !== null);
+}
+
+/** Delete every record whose key starts with `prefix`, corrupt ones included. */
+export async function deleteRecords(prefix) {
+  await Promise.all((await listRecordKeys(prefix)).map(deleteRecord));
 }
 
 /** Return the stored records whose key starts with `prefix`, by their `id`, without corrupt ones. */

@@ -1,5 +1,5 @@
 import { DEFAULT_PREFERENCES } from '../models/preferences';
-import { eraseCards, listCards, storeCards } from './cardStore';
+import { eraseAllCards, eraseCards, listCards, storeCards } from './cardStore';
 import { createPersistedStore } from './createPersistedStore';
 import { usePreferencesStore } from './preferencesStore';
 
@@ -32,7 +32,7 @@ export async function startSession(api, { token, userId, email }, keepsLocalData
   await api.storeAccountToken(token);
   if (!keepsLocalData) {
     usePreferencesStore.setState(DEFAULT_PREFERENCES);
-    await eraseCards(listCards());
+    await eraseAllCards();
   }
   if (userId !== useAccountStore.getState().userId) await prepareCardsForNewAccount();
   await useAccountStore.setState({ email, userId, lastSyncedAt: null, isSessionExpired: false });

@@ -2,7 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { createEditTimestamp } from '../models/merge';
-import { deleteRecord, readRecordsById, writeRecord } from '../services/RecordStorage';
+import {
+  deleteRecord,
+  deleteRecords,
+  readRecordsById,
+  writeRecord,
+} from '../services/RecordStorage';
 
 const CARD_PREFIX = 'card:';
 
@@ -46,4 +51,10 @@ export async function eraseCards(cards) {
   cards.forEach((card) => delete cardsById[card.id]);
   useCardStore.setState({ cardsById });
   await Promise.all(cards.map((card) => deleteRecord(CARD_PREFIX + card.id)));
+}
+
+/** Remove every card from this device only, corrupt ones included. */
+export function eraseAllCards() {
+  useCardStore.setState({ cardsById: {} });
+  return deleteRecords(CARD_PREFIX);
 }

@@ -1,6 +1,6 @@
 import { signOut, useAccountStore } from './accountStore';
 import { refreshAllowanceDay, useAllowanceStore } from './allowanceStore';
-import { eraseCards, listCards, loadCards } from './cardStore';
+import { eraseAllCards, loadCards } from './cardStore';
 import { clearConversation, useConversationStore } from './conversationStore';
 import { loadStore } from './createPersistedStore';
 import { useEntitlementStore } from './entitlementStore';
@@ -31,5 +31,5 @@ export async function deleteLocalData({ api, files }) {
   await signOut(api);
   clearConversation();
   useOrderStore.setState({ quantitiesByScanId: {} });
-  await Promise.all([deleteAllScans(files), eraseCards(listCards())]);
+  await Promise.all([deleteAllScans(files), eraseAllCards()]);
 }

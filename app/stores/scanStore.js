@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { findExpiredScans } from '../models/scan';
 import {
   deleteRecord,
+  deleteRecords,
   listRecordKeys,
   readRecord,
   readRecordsById,
@@ -72,7 +73,8 @@ export async function createDraft(files, { tiles, mode, position }) {
 /** Store the server's `result` for a scan, replacing any earlier result and order. */
 export async function completeScan(files, scanId, mode, result) {
   clearOrder(scanId);
-  await writeRecord(RESULT_PREFIX + scanId, result);
+  // Records are written in order. An await here would let a deletion remove the scan in between.
+  writeRecord(RESULT_PREFIX + scanId, result);
   await storeScan({
     ...getScan(scanId),
     mode,
@@ -113,6 +115,6 @@ export async function deleteScan(files, scanId) {
 /** Delete every scan, corrupt ones included. */
 export async function deleteAllScans(files) {
   useScanStore.setState({ scansById: {}, hiddenIds: [] });
-  await Promise.all((await listRecordKeys(SCAN_PREFIX)).map(deleteRecord));
+  await deleteRecords(SCAN_PREFIX);
   await deleteOrphans(files);
 }
