@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { applyPreferenceEdits } from '../models/preferences';
 import { updatePreferences, usePreferencesStore } from '../stores/preferencesStore';
 import { showToast } from '../stores/toastStore';
 import { hasChinese } from '../utils/text';
@@ -21,7 +22,6 @@ export function usePreferencesForm() {
   const { isRunning, runExclusive } = useExclusiveAction();
   const [defaultValues] = useState(getEditablePreferences);
   const { control, handleSubmit, formState } = useForm({ defaultValues });
-  const { isDirty, dirtyFields } = formState;
 
   /** Return whether the note now has a reliable Chinese version. */
   async function translateNote(note, signal) {
@@ -37,12 +37,10 @@ export function usePreferencesForm() {
   }
 
   async function saveValues(values, signal, onSaved) {
-    // Untouched fields are left out, so that a change synced meanwhile is not reverted.
-    const changes = Object.fromEntries(
-      Object.keys(dirtyFields).map((name) => [name, values[name]]),
-    );
-    if ('note' in changes) {
-      changes.note = changes.note.trim();
+    const current = usePreferencesStore.getState();
+    const edited = { ...values, note: values.note.trim() };
+    const changes = applyPreferenceEdits(current, defaultValues, edited);
+    if (changes.note !== current.note) {
       const isWrittenInChinese = hasChinese(changes.note) && !/[a-z]{3}/i.test(changes.note);
       changes.noteZh = isWrittenInChinese ? changes.note : '';
     }
@@ -56,7 +54,7 @@ export function usePreferencesForm() {
 
   return {
     control,
-    isDirty,
+    isDirty: formState.isDirty,
     isSaving: isRunning,
     savePreferences: (onSaved) =>
       handleSubmit((values) => runExclusive((signal) => saveValues(values, signal, onSaved)))(),

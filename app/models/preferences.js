@@ -1,4 +1,4 @@
-/** @typedef {import('../services/apiSchema').components['schemas']['Preferences']} Preferences */
+/** @typedef {import('../services/apiSchema').components['schemas']['Preferences-Output']} Preferences */
 
 export const DIETS = ['vegetarian', 'vegan', 'halal', 'no_pork', 'no_beef', 'no_alcohol'];
 export const ALLERGENS = [
@@ -27,3 +27,23 @@ export const DEFAULT_PREFERENCES = {
   noteZh: '',
   updatedAt: null,
 };
+
+function applyListEdit(currentValues, initialValues, editedValues) {
+  const addedValues = editedValues.filter((value) => !initialValues.includes(value));
+  const isRemoved = (value) => initialValues.includes(value) && !editedValues.includes(value);
+  return [...new Set([...currentValues, ...addedValues])].filter((value) => !isRemoved(value));
+}
+
+/**
+ * Return the fields of `edited` with only the form's own changes from `initial` applied to
+ * `current`, so that an allergen that was synced while the form was open is kept.
+ */
+export function applyPreferenceEdits(current, initial, edited) {
+  const resolveValue = (field, value) => {
+    if (Array.isArray(value)) return applyListEdit(current[field], initial[field], value);
+    return value === initial[field] ? current[field] : value;
+  };
+  return Object.fromEntries(
+    Object.entries(edited).map(([field, value]) => [field, resolveValue(field, value)]),
+  );
+}
