@@ -16,7 +16,7 @@ export function startSyncScheduler({ synchronize, connectLive }) {
   let isRunning = false;
   let isRequested = false;
   let failureCount = 0;
-  let retryTimer;
+  let retryTimer = null;
   let connection = null;
 
   function scheduleRetry() {
@@ -36,12 +36,14 @@ export function startSyncScheduler({ synchronize, connectLive }) {
     if (isRunning || controller.signal.aborted) return;
     isRunning = true;
     clearTimeout(retryTimer);
+    retryTimer = null;
     try {
       while (isRequested) {
         isRequested = false;
         await synchronize(controller.signal);
       }
-      if (controller.signal.aborted) return;
+      // A connection that closed during the sync is reopened by its retry, after the backoff.
+      if (controller.signal.aborted || retryTimer !== null) return;
       if (connection?.isOpen()) failureCount = 0;
       connection ??= connectLive({ onChange: requestSync, onClose: handleClose });
     } catch {
