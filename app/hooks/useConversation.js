@@ -79,7 +79,7 @@ export function useConversation() {
     );
     const isFinished = outcome?.status === 'succeeded' || outcome?.status === 'empty';
     if (isFinished) retainClipFile(null);
-    else setUnsentClip({ uri, direction });
+    setUnsentClip(isFinished ? null : { uri, direction });
   }
 
   return { pendingDirection, notice, setNotice, unsentClip, sendText, sendClip, discardClip };

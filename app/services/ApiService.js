@@ -50,7 +50,7 @@ export function createApiService({ apiUrl, secureStorage, files }) {
 
     deleteAccount: () => sendAccountRequest('delete', '/account'),
 
-    /** @returns {Promise<Schemas['Preferences']>} */
+    /** @returns {Promise<Schemas['Preferences-Output']>} */
     syncPreferences: (preferences, isFirstSync, signal) =>
       sendAccountRequest('put', '/sync/preferences', {
         body: preferences,
@@ -58,7 +58,7 @@ export function createApiService({ apiUrl, secureStorage, files }) {
         signal,
       }),
 
-    /** @returns {Promise<{cards: Schemas['Card'][]}>} */
+    /** @returns {Promise<{cards: Schemas['Card-Output'][]}>} */
     syncCards: (cards, signal) =>
       sendAccountRequest('put', '/sync/cards', { body: { cards }, signal }),
 

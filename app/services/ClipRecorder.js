@@ -43,7 +43,7 @@ async function recordClip(recorder, hold, onCaptureStart) {
     // Without options, iOS reuses the previous file and overwrites a clip kept for a retry.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     try {
-      if (hold.hasEnded()) return 'tooShort';
+      if (hold.hasEnded()) return (await hold.ended) === 'cancelled' ? 'cancelled' : 'tooShort';
       return await captureUntilReleased(recorder, hold, onCaptureStart);
     } finally {
       // Android refuses the next prepare unless every prepare is followed by a stop.

@@ -9,7 +9,8 @@ let previousBrightness = null;
 let operationQueue = Promise.resolve();
 
 function enqueueOperation(operation) {
-  operationQueue = operationQueue.then(operation, operation);
+  // The text stays readable without these adjustments, so a failure is not reported.
+  operationQueue = operationQueue.then(operation).catch(() => {});
   return operationQueue;
 }
 
@@ -20,13 +21,13 @@ async function raiseBrightness() {
 }
 
 async function restoreBrightness() {
+  await deactivateKeepAwake(KEEP_AWAKE_TAG);
   if (previousBrightness === null) return;
   // iOS brightness is system-wide; Android's is an override on the app's window.
   await (Platform.OS === 'android'
     ? Brightness.restoreSystemBrightnessAsync()
     : Brightness.setBrightnessAsync(previousBrightness));
   previousBrightness = null;
-  await deactivateKeepAwake(KEEP_AWAKE_TAG);
 }
 
 /** A presentation keeps the screen awake at full brightness while another person reads it. */

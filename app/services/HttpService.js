@@ -20,15 +20,22 @@ function unwrapResponse({ data, error, response }) {
   return data;
 }
 
+function rejectOnAbort(signal) {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = () => reject(new Error('Request was aborted'));
+    if (signal.aborted) rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+  });
+}
+
 /** Run `operation(signal)`, aborting it after REQUEST_TIMEOUT_MS or when `callerSignal` aborts. */
 async function runWithTimeout(operation, callerSignal) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   const signal = AbortSignal.any([controller.signal, callerSignal].filter(Boolean));
   try {
-    const result = await operation(signal);
-    if (signal.aborted) throw new Error('Response arrived after the request was aborted');
-    return result;
+    // The race also bounds the steps that ignore the signal, such as a keychain read.
+    return await Promise.race([rejectOnAbort(signal), operation(signal)]);
   } finally {
     clearTimeout(timer);
   }
