@@ -11,10 +11,10 @@ from operator import attrgetter
 from mingbai.scan.menu.neighborhood import (
     Neighborhood,
     compute_line_step,
+    is_aligned,
     is_inline,
-    keep_if_aligned,
 )
-from mingbai.scan.menu.segments import Segment
+from mingbai.scan.menu.segments import Segment, merge_segments
 
 MAX_SMALL_PRINT_RATIO = 0.84
 MAX_DESCRIPTION_FONT_RATIO = 1.15
@@ -57,7 +57,11 @@ def _find_by_pattern(page: Neighborhood, known: Owners, find_owners: _Finder) ->
 def _is_pattern(page: Neighborhood, known: Owners, owners: Owners) -> bool:
     texts = {text: name for text, name in owners.items() if page.texts[text].role != "translation"}
     described = set(texts.values())
-    minor = {name for text, name in texts.items() if _is_minor(text, name, page)}
+    minor = {
+        name
+        for text, name in texts.items()
+        if _is_minor(text, name, page) or not page.texts[name].is_food
+    }
     names = [text for text, info in page.texts.items() if info.role == "name"]
     name_count = sum(name not in owners and name not in known for name in names)
     min_count = max(MIN_DESCRIBED_COUNT, MIN_DESCRIBED_SHARE * name_count)
@@ -67,13 +71,15 @@ def _is_pattern(page: Neighborhood, known: Owners, owners: Owners) -> bool:
 
 
 def _is_minor(text: Segment, name: Segment, page: Neighborhood) -> bool:
-    """Return whether `text` is smaller than `name`, or is prose."""
-    info = page.texts[text]
-    return (
-        info.role != "name"
-        or text.font_size < MAX_SMALL_PRINT_RATIO * name.font_size
-        or (page.texts[name].is_food and not info.is_food and not _is_larger(text, name))
-    )
+    """Return whether `text` is small print, or names no food although `name` does."""
+    is_prose = page.texts[name].is_food and not page.texts[text].is_food
+    return _is_small_print(text, name, page) or (is_prose and not _is_larger(text, name))
+
+
+def _is_small_print(text: Segment, name: Segment, page: Neighborhood) -> bool:
+    """Return whether the role of `text`, or its font beside that of `name`, rules out a dish."""
+    is_small = text.font_size < MAX_SMALL_PRINT_RATIO * name.font_size
+    return is_small or page.texts[text].role != "name"
 
 
 def _is_larger(text: Segment, other: Segment) -> bool:
@@ -97,11 +103,11 @@ def _find_translated_text(text: Segment, page: Neighborhood) -> Segment | None:
     if previous and not previous.prices and is_inline(previous, text):
         return previous
     above, below = (
-        line if line and not line.prices else None
+        line if line and not line.prices and is_aligned(text, line) else None
         for line in (page.find_line_above(text), page.find_line_below(text))
     )
-    above = keep_if_aligned(text, above)
-    below = keep_if_aligned(text, below if below and page.texts[below].role == "name" else None)
+    if below is None or page.texts[below].role != "name":
+        return above
     max_step = MAX_LEADING_TRANSLATION_RATIO * compute_line_step(above, text)
     return below if compute_line_step(text, below) < max_step else above
 
@@ -110,41 +116,56 @@ def _find_below_names(page: Neighborhood, known: Owners, candidates: list[Segmen
     """Return the owners of the `candidates` that are under a name, or under its price."""
     owners: Owners = {}
     line_counts: Counter[Segment] = Counter()
-    priced_names = set()
+    block_prices: dict[Segment, Segment | None] = {}
     for text in sorted(candidates, key=attrgetter("center_y")):
-        above = _find_text_above(text, page)
-        if above is None or text in owners:
+        above = None if text in owners else _find_text_above(text, page)
+        name = _get_name(above, text, page, owners, known)
+        if above is None or name is None:
             continue
-        name = owners.get(above) or known.get(above, above)
-        if name is text or page.texts[name].role != "name":
+        price = page.find_row_price(text)
+        block_price = block_prices.get(name) or page.find_row_price(name)
+        if (price and block_price and price is not block_price) or not _continues_block(
+            text, above, name, page
+        ):
             continue
-        if page.has_price_in_row(text):
-            if name in priced_names or page.has_price_in_row(name):
-                continue
-            if _continues_block(text, above, name, page):
-                priced_names.add(name)
-        if _continues_block(text, above, name, page):
-            owners.update(dict.fromkeys(page.list_inline_texts(text), name))
-            line_counts[name] += page.texts[text].role == "name"
+        block_prices[name] = block_price or price
+        owners.update(dict.fromkeys(page.list_inline_texts(text), name))
+        line_counts[name] += page.texts[text].role == "name"
     # A text over more lines is a heading.
     return {
         t: name for t, name in owners.items() if line_counts[name] <= MAX_DESCRIPTION_LINE_COUNT
     }
 
 
+def _get_name(
+    neighbor: Segment | None, text: Segment, page: Neighborhood, owners: Owners, known: Owners
+) -> Segment | None:
+    """Return the name that `text` would describe: `neighbor`, or the owner of `neighbor`."""
+    if neighbor is None or neighbor.prices:
+        return None
+    name = owners.get(neighbor) or known.get(neighbor, neighbor)
+    return (
+        name
+        if name is not text and page.texts[name].role == "name" and len(name.text) > 1
+        else None
+    )
+
+
 def _find_text_above(text: Segment, page: Neighborhood) -> Segment | None:
     above = page.find_line_above(text)
-    if above and above.prices:
-        # A price ends a dish if the text after it has a price of its own.
-        has_price = page.has_price_in_row(text) or page.has_price_below(text)
-        is_name = page.texts[text].role == "name"
-        above = None if has_price and is_name else page.find_line_above(above)
-    return None if above is None or above.prices else keep_if_aligned(text, above)
+    if above is None or not above.prices:
+        return above
+    # A price ends a dish if the name after it has a price of its own.
+    is_dish = page.texts[text].role == "name" and page.has_price(text)
+    return None if is_dish else page.find_line_above(above)
 
 
 def _continues_block(text: Segment, above: Segment, name: Segment, page: Neighborhood) -> bool:
     """Return whether `text`, directly under `above`, belongs to the dish that `name` starts."""
-    if page.texts[text].role != "name" or text.font_size < MAX_SMALL_PRINT_RATIO * name.font_size:
+    line = merge_segments(page.list_inline_texts(text))
+    if not (is_aligned(text, above) or is_aligned(line, name)):
+        return False
+    if _is_small_print(text, name, page):
         return True
     if _is_larger(text, name) or (above is not name and _is_larger(text, above)):
         return False
@@ -152,8 +173,10 @@ def _continues_block(text: Segment, above: Segment, name: Segment, page: Neighbo
     outer_step = compute_line_step(page.find_line_above(name), name)
     if not page.has_price_below(text):
         outer_step = min(outer_step, compute_line_step(text, page.find_line_below(text)))
+    has_price = any(page.has_price(line) for line in (name, above, text))
+    is_close = has_price and step < MAX_STEP_RATIO * outer_step
     is_apart = above is not name and step * MAX_STEP_RATIO > compute_line_step(name, above)
-    return not is_apart and (step < MAX_STEP_RATIO * outer_step or _is_minor(text, name, page))
+    return not is_apart and (is_close or _is_minor(text, name, page))
 
 
 def _find_beside_names(page: Neighborhood, known: Owners, candidates: list[Segment]) -> Owners:
@@ -164,15 +187,12 @@ def _find_beside_names(page: Neighborhood, known: Owners, candidates: list[Segme
         is_after_price = previous is not None and bool(previous.prices)
         if previous and is_after_price:
             previous = page.index.find_previous_in_row(previous)
-        if previous is None or previous.prices or text in owners:
-            continue
-        name = owners.get(previous) or known.get(previous, previous)
-        if name is text or page.texts[name].role != "name":
+        name = _get_name(previous, text, page, owners, known)
+        if previous is None or name is None or text in owners:
             continue
         if is_after_price:
-            has_price = page.has_price_in_row(text) or page.has_price_below(text)
-            is_description = not has_price and _is_minor(text, name, page)
-        elif page.has_price_in_row(text):
+            is_description = _is_small_print(text, name, page) and not page.has_price(text)
+        elif page.find_row_price(text):
             is_description = page.texts[text].role != "name" or not _is_larger(text, name)
         else:
             is_description = is_inline(previous, text) and _is_minor(text, name, page)

@@ -65,7 +65,7 @@ def _describe_section(
     if heading is None:
         return _Section(None, [])
     if heading.prices:
-        return _Section(f"{format_yuan(heading.prices[0].amount or 0)} Each", [])
+        return _Section(f"{format_yuan(heading.amount)} Each", [])
     name = get_bare_name(heading.text)
     english = _translate_heading(name, lexicon, context)
     food = CATEGORY_SUFFIX_PATTERN.sub("", name)

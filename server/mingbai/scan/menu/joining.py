@@ -56,7 +56,9 @@ def _join_neighbors(first: Segment, second: Segment, index: SegmentIndex) -> Seg
     if first.prices or second.prices:
         text = _combine_price_text(first, second, gap, index)
         prices = tuple(match.price for match in find_prices(text)) if text else ()
-        return replace(merge_segments([first, second]), prices=prices) if prices else None
+        font_size = max(first.font_size, second.font_size)
+        joined = replace(merge_segments([first, second]), prices=prices, font_size=font_size)
+        return joined if prices else None
     is_remark = second.text.startswith("(") and gap < MAX_LETTER_SPACING
     if is_remark or _is_spaced_name(first, second, gap, index):
         return merge_segments([first, second])

@@ -4,12 +4,15 @@ from dataclasses import dataclass
 
 from mingbai.lexicon.dishes import DishLexicon
 from mingbai.scan.menu.descriptions import find_descriptions
-from mingbai.scan.menu.items import Item, attach_badges, collect_prices
+from mingbai.scan.menu.items import Item, attach_badges, collect_prices, withhold_prices
 from mingbai.scan.menu.joining import join_segments
+from mingbai.scan.menu.misreadings import find_misread_prices
 from mingbai.scan.menu.name_lists import split_name_list
 from mingbai.scan.menu.neighborhood import Neighborhood
 from mingbai.scan.menu.pairing import pair_prices
-from mingbai.scan.menu.roles import TextInfo, classify_texts, select_prices
+from mingbai.scan.menu.perspective import smooth_slopes
+from mingbai.scan.menu.price_selection import select_prices
+from mingbai.scan.menu.roles import TextInfo, classify_texts
 from mingbai.scan.menu.sections import assign_sections
 from mingbai.scan.menu.segments import Segment
 from mingbai.scan.menu.selection import select_dish_names
@@ -26,7 +29,9 @@ class MenuLayout:
 
 
 def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
-    segments = join_segments([segment for line in page.lines for segment in split_line(line)])
+    segments = join_segments(
+        [segment for line in smooth_slopes(page.lines) for segment in split_line(line)]
+    )
     texts = classify_texts(segments, lexicon)
     prices = select_prices(segments, texts)
     neighborhood = Neighborhood(texts, prices)
@@ -52,6 +57,7 @@ def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
 
     unpaired = set(prices) - set(price_by_name.values())
     collect_prices(list(items.values()), unpaired, texts)
+    withhold_prices(list(dishes.values()), find_misread_prices(prices))
     attach_badges(list(dishes.values()), texts)
     share_list_prices(dishes, name_lists)
     sorted_dishes = assign_sections(list(dishes.values()), unpaired, texts)

@@ -36,7 +36,7 @@ _TAG_PATTERN = re.compile(
 )
 # OCR reads the check box of an order form as 口 or 〇. The exceptions are words: 口水鸡, 爽口.
 _CHECK_BOX_PATTERN = re.compile(
-    r"^[口〇](?=..)(?!\s*[水蘑味袋口福感留])|(?<=..[^可爽适入脆利\s])口$"
+    r"^[口〇](?=..)(?!\s*(?:水\s*[鸡鱼鸭虾]|[蘑味袋口福感留]))|(?<=.[^可爽适入脆利\s])口$"
 )
 _HAN_SPACING_PATTERN = re.compile(r"(?<![a-zA-Z])\s+|\s+(?![a-zA-Z])")
 

@@ -19,10 +19,8 @@ def is_inline(previous: Segment, segment: Segment) -> bool:
     return compute_horizontal_gap(previous, segment) < MAX_INLINE_GAP * previous.font_size
 
 
-def keep_if_aligned(segment: Segment, other: Segment | None) -> Segment | None:
-    if other and compute_misalignment(segment, other) < MAX_MISALIGNMENT * other.font_size:
-        return other
-    return None
+def is_aligned(segment: Segment, other: Segment) -> bool:
+    return compute_misalignment(segment, other) < MAX_MISALIGNMENT * other.font_size
 
 
 def compute_line_step(upper: Segment | None, lower: Segment | None) -> float:
@@ -50,9 +48,12 @@ class Neighborhood:
             texts.append(following)
         return texts
 
-    def has_price_in_row(self, text: Segment) -> bool:
+    def find_row_price(self, text: Segment) -> Segment | None:
         following = self.index.find_next_in_row(self.list_inline_texts(text)[-1])
-        return following is not None and bool(following.prices)
+        return following if following and following.prices else None
+
+    def has_price(self, text: Segment) -> bool:
+        return self.find_row_price(text) is not None or self.has_price_below(text)
 
     def has_price_below(self, text: Segment) -> bool:
         below = self.find_line_below(text)

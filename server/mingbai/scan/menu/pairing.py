@@ -27,7 +27,7 @@ ROLE_COSTS = {
     "heading": 0.25,
     "description": 0.25,
     "translation": 0.3,
-    "size": 0.3,
+    "price_label": 0.3,
 }
 POSSIBLE_HEADING_COST = 0.15
 SINGLE_CHARACTER_COST = 0.35
@@ -71,7 +71,7 @@ def _compute_name_costs(
     """Return how unlikely each text is to be what a price is for. Other texts are left out."""
     names = [text for text, info in texts.items() if info.role in ROLE_COSTS and text not in owners]
     # A size in a row is joined to its price. In a vertical list it has a price of its own.
-    names = [name for name in names if texts[name].role != "size" or name.is_vertical]
+    names = [name for name in names if texts[name].role != "price_label" or name.is_vertical]
     font_sizes = [name.font_size for name in names if texts[name].role != "translation"]
     title_font_size = MIN_TITLE_FONT_RATIO * statistics.median(font_sizes or [0])
     costs = {

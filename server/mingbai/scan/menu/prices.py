@@ -28,6 +28,7 @@ MAX_AMOUNT = 50_000
 MAX_ATTACHED_AMOUNT = 999
 MARKET_NOTE = PriceNote(kind="market", text="Market price: ask before you order")
 UNKNOWN_UNIT_NOTE = PriceNote(kind="other", text="The unit is unclear: ask what this price is for")
+UNCLEAR_NOTE = PriceNote(kind="other", text="The price is unclear: ask before you order")
 FROM_NOTE = PriceNote(kind="from", text="Starting price: it may be higher")
 
 FOREIGN_CURRENCY_REGEX = r"(?:[$€£฿₩]|(?<![a-z])(?:(?:nt|hk|us|s|a|c)\$|nt|twd|hkd|mop|rm|sgd|usd))"

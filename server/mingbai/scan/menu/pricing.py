@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from mingbai.scan.menu.items import apply_sizes
+from mingbai.scan.menu.price_labels import apply_sizes
 from mingbai.scan.menu.prices import Price, format_yuan
 from mingbai.scan.menu.vocabulary import Size, Unit
 from mingbai.scan.schemas import PriceNote, PriceUnit, PriceVariant

@@ -1,9 +1,7 @@
-"""Decides from its words what each segment can be, and drops numbers that are no price."""
+"""Decides from its words what each text can be."""
 
 import re
-import statistics
 from dataclasses import dataclass, replace
-from itertools import pairwise
 from typing import Literal
 
 from mingbai.chinese import HAN_PATTERN, has_han
@@ -11,27 +9,30 @@ from mingbai.lexicon.dishes import DishLexicon
 from mingbai.scan.menu.conditions import BADGE_PATTERN, find_fee_type
 from mingbai.scan.menu.segments import (
     Segment,
-    SegmentIndex,
-    compute_horizontal_gap,
-    group_into_columns,
 )
-from mingbai.scan.menu.vocabulary import SIZE_REGEX, UNIT_REGEX, WORDS, build_alternation
+from mingbai.scan.menu.vocabulary import (
+    PRICE_TIERS,
+    SIZE_REGEX,
+    UNIT_REGEX,
+    WORDS,
+    build_alternation,
+)
 
 Role = Literal[
-    "name", "heading", "description", "translation", "fee", "size", "badge", "notice", "filler"
+    "name",
+    "heading",
+    "description",
+    "translation",
+    "fee",
+    "price_label",
+    "badge",
+    "notice",
+    "filler",
 ]
 
 MIN_FOOD_SCORE = 0.5
 MIN_HEADING_FONT_RATIO = 1.12
 MAX_NAME_LENGTH = 16
-MIN_COLUMN_LENGTH = 3
-MAX_COLUMN_ROW_DISTANCE = 8.0
-MIN_REGULAR_SHARE = 0.6
-MAX_BARE_TO_MEDIAN_RATIO = 40
-MAX_BARE_TO_MARKED_RATIO = 4
-# A smaller bare number is a misread dot leader or ornament.
-MIN_PRICE_FONT_RATIO = 0.3
-MIN_CODE = 100
 
 _BRACKET_PATTERN = re.compile(r"\([^)]*\)?")
 _SPACING_SLASH_PATTERN = re.compile(r"(?:./){2,}.")
@@ -96,9 +97,14 @@ def classify_text(text: str, lexicon: DishLexicon) -> TextInfo:
     return TextInfo("heading" if is_heading and not can_be_dish else "name", score, is_heading)
 
 
+def _is_tier_label(text: str) -> bool:
+    """Return whether `text` is a tier such as 会员价, and not also a tag or a filler."""
+    return text in PRICE_TIERS and text not in WORDS["tag"] and text not in WORDS["filler"]
+
+
 def _find_non_dish_role(text: str, name: str, lexicon: DishLexicon) -> Role | None:
-    if _SIZE_LIST_PATTERN.fullmatch(text.strip("()")):
-        return "size"
+    if _SIZE_LIST_PATTERN.fullmatch(text.strip("()")) or _is_tier_label(text):
+        return "price_label"
     if not has_han(text):
         return "translation"
     if BADGE_PATTERN.fullmatch(text) or UNIT_LABEL_PATTERN.fullmatch(text):
@@ -115,65 +121,3 @@ def _find_non_dish_role(text: str, name: str, lexicon: DishLexicon) -> Role | No
     if han_count > MAX_NAME_LENGTH or _DESCRIPTION_PATTERN.search(name):
         return None if lexicon.is_known_dish(name) else "description"
     return None
-
-
-def select_prices(segments: list[Segment], texts: dict[Segment, TextInfo]) -> list[Segment]:
-    """Return the price segments without item numbers, codes and the amounts of notices."""
-    index = SegmentIndex(segments)
-    prices = [segment for segment in segments if segment.prices]
-    bare_prices = [price for price in prices if price.is_bare_number]
-    excluded = _find_non_price_columns(bare_prices, index) | _find_codes(bare_prices, prices)
-    if texts:
-        min_font_size = MIN_PRICE_FONT_RATIO * statistics.median(text.font_size for text in texts)
-        excluded.update(price for price in bare_prices if price.font_size < min_font_size)
-    for segment, info in texts.items():
-        following = index.find_next_in_row(segment) if info.role == "notice" else None
-        if following and compute_horizontal_gap(segment, following) < segment.font_size:
-            excluded.add(following)
-    return [price for price in prices if price not in excluded]
-
-
-def _get_amount(segment: Segment) -> float:
-    return segment.prices[0].amount or 0
-
-
-def _find_codes(bare_prices: list[Segment], prices: list[Segment]) -> set[Segment]:
-    """Return the bare numbers that are far larger than the prices of the page."""
-    if not bare_prices:
-        return set()
-    max_amount = MAX_BARE_TO_MEDIAN_RATIO * statistics.median_low(map(_get_amount, prices))
-    marked_amounts = [_get_amount(price) for price in prices if not price.is_bare_number]
-    if len(marked_amounts) > len(bare_prices):
-        max_amount = MAX_BARE_TO_MARKED_RATIO * max(marked_amounts)
-    return {price for price in bare_prices if _get_amount(price) > max(max_amount, MIN_CODE)}
-
-
-def _find_non_price_columns(bare_prices: list[Segment], index: SegmentIndex) -> set[Segment]:
-    """Return the item numbers, which count up before their names, and quantity columns of 1."""
-    numbers: set[Segment] = set()
-    for column in group_into_columns(bare_prices, MAX_COLUMN_ROW_DISTANCE):
-        if len(column) < MIN_COLUMN_LENGTH:
-            continue
-        amounts = [_get_amount(number) for number in column]
-        steps = [lower - upper for upper, lower in pairwise(amounts)]
-        if steps.count(1) > MIN_REGULAR_SHARE * len(steps):
-            matches = [_precedes_name(number, index) for number in column]
-        elif amounts.count(1) > MIN_REGULAR_SHARE * len(amounts):
-            matches = [_precedes_price(number, index) for number in column]
-        else:
-            continue
-        if sum(matches) > len(column) / 2:
-            numbers.update(column)
-    return numbers
-
-
-def _precedes_price(number: Segment, index: SegmentIndex) -> bool:
-    following = index.find_next_in_row(number)
-    return following is not None and bool(following.prices)
-
-
-def _precedes_name(number: Segment, index: SegmentIndex) -> bool:
-    previous, following = index.find_previous_in_row(number), index.find_next_in_row(number)
-    if following is None or following.prices:
-        return False
-    return previous is None or bool(previous.prices)

@@ -37,6 +37,7 @@ LOOKBACK_COUNT = 2
 MAX_CERTAIN_OFFSET = 0.45
 # In a shorter column no other rows confirm an offset.
 MIN_DRIFTING_COLUMN_LENGTH = 3
+MAX_OFFSET_CHANGE = 0.5
 LONE_OFFSET_COST = 0.3
 MIN_ALIGNMENT_MARGIN = 0.2
 MIN_CANDIDATE_SCORE = 0.15
@@ -93,9 +94,13 @@ def _align_column(
     if not off_row:
         return pairs
     if len(pairs) < MIN_DRIFTING_COLUMN_LENGTH:
-        return [replace(p, score=p.score - LONE_OFFSET_COST * p.offset) for p in pairs]
+        return [_penalize_offset(pair) for pair in pairs]
     others = [[pair for pair in row if pair not in off_row] for row in candidates_by_price]
     other_total, other_pairs = _find_best_path(others)
+    pairs = [
+        _penalize_offset(pair) if pair in off_row and _is_lone_offset(pairs, index) else pair
+        for index, pair in enumerate(pairs)
+    ]
     if other_total < total - MIN_ALIGNMENT_MARGIN:
         return pairs
     other_prices = {owners.get(pair.name, pair.name): pair.price.prices for pair in other_pairs}
@@ -105,6 +110,16 @@ def _align_column(
         else replace(pair, is_doubtful=True)
         for pair in pairs
     ]
+
+
+def _penalize_offset(pair: Pair) -> Pair:
+    return replace(pair, score=pair.score - LONE_OFFSET_COST * pair.offset)
+
+
+def _is_lone_offset(pairs: list[Pair], index: int) -> bool:
+    """Return whether neither neighbor of the pair at `index` has a similar offset."""
+    neighbors = pairs[max(index - 1, 0) : index] + pairs[index + 1 : index + 2]
+    return all(abs(other.offset - pairs[index].offset) > MAX_OFFSET_CHANGE for other in neighbors)
 
 
 def _is_between(other: Segment, name: Segment, price: Segment) -> bool:

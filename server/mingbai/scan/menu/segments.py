@@ -39,6 +39,11 @@ class Segment:
         self.center_y = (self.top + self.bottom) / 2
 
     @property
+    def amount(self) -> float:
+        """The amount of the first price, or 0 for a text or a market price."""
+        return (self.prices[0].amount or 0) if self.prices else 0
+
+    @property
     def is_labeled_price(self) -> bool:
         return any(price.size or price.tier for price in self.prices)
 

@@ -6,8 +6,8 @@ from mingbai.chinese import has_han
 from mingbai.scan.menu.roles import TextInfo
 from mingbai.scan.menu.segments import Segment, is_similar_size, split_into_lists
 
-# A page on which no more than this share of the priced names are foods is not a menu.
-MIN_FOOD_SHARE = 0.15
+# A page without a food is a menu of poetic names only if it has this many prices.
+MIN_POETIC_MENU_LENGTH = 6
 # With prices on more than this share of its foods, a page's other texts are rarely dishes.
 MIN_PRICED_SHARE = 0.4
 MIN_LONE_DISH_SCORE = 0.9
@@ -28,7 +28,7 @@ def select_dish_names(
         if info.role == "name" and len(text.text) > 1 and text not in paired and text not in owners
     ]
     foods = {name for name in priced + unpriced if texts[name].is_food}
-    if len(foods) <= MIN_FOOD_SHARE * len(priced):
+    if not foods and len(priced) < MIN_POETIC_MENU_LENGTH:
         return []
     is_price_list = len(priced) > MIN_PRICED_SHARE * len(foods)
     font_size = statistics.median(name.font_size for name in (priced if is_price_list else foods))

@@ -26,6 +26,7 @@ def find_price_headings(
     if len(unpriced_sizes) < MIN_SHARING_DISH_COUNT:
         return []
     min_font_size = MIN_HEADING_FONT_RATIO * statistics.median(unpriced_sizes)
+    is_sparse = len(unpriced_sizes) > MIN_UNPRICED_SHARE * len(items)
     headings = [
         item
         for item in items
@@ -34,7 +35,12 @@ def find_price_headings(
         and (
             texts[item.name].is_heading
             or item.prices[0].is_uniform
-            or (item.name.font_size > min_font_size and _is_per_dish(item.prices[0]))
+            or (
+                _is_per_dish(item.prices[0])
+                and item.name.font_size > min_font_size
+                and item.prices[0].is_marked
+            )
+            or (_is_per_dish(item.prices[0]) and is_sparse and not texts[item.name].is_food)
         )
     ]
     if len(unpaired) * MIN_SHARING_DISH_COUNT > len(unpriced_sizes):
@@ -44,6 +50,7 @@ def find_price_headings(
         Item(price, prices=list(price.prices))
         for price in SegmentIndex(unpaired).segments
         if _is_per_dish(price.prices[0])
+        and price.prices[0].is_marked
         and not set_meals.find_in_band(price, SET_MEAL_LABEL_DISTANCE, SET_MEAL_LABEL_DISTANCE)
     ]
 
@@ -51,7 +58,7 @@ def find_price_headings(
 def _is_per_dish(price: Price) -> bool:
     is_per_person = price.unit is not None and price.unit.unit == "person"
     is_low = price.amount is not None and price.amount <= MAX_UNTITLED_AMOUNT
-    return price.is_marked and is_low and not is_per_person
+    return is_low and not is_per_person
 
 
 def is_price_shared(section: list[Item]) -> bool:
