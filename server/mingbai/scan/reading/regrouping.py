@@ -65,8 +65,10 @@ class Regrouper:
             if self._may_cross_rows(reading, typical_thickness)
         }
         for block in _find_blocks(crossing):
-            if self._is_doubtful(block) and all(reading in bounds for reading in block):
-                self._regroup_block(block, bounds)
+            # The rows of an earlier block may have replaced some of this one.
+            remaining = [reading for reading in block if reading in bounds]
+            if remaining and self._is_doubtful(remaining):
+                self._regroup_block(remaining, bounds)
         return list(bounds)
 
     def _may_cross_rows(self, reading: Reading, typical_thickness: float) -> bool:
