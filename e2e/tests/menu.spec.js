@@ -89,7 +89,7 @@ test('tapping a label on the photo scrolls to its dish and highlights the row', 
   const dish = dishes.find(({ zh }) => zh === '担担面');
   const { box } = labels.find(({ n }) => n === dish.labelNumber);
   await app.openApp({ scans: [{ fixture: 'menu' }] });
-  await app.tapButtons(/ · Today/, 'Show the photo full screen');
+  await app.tapButtons(/ \d+ dishes /, 'Show the photo full screen');
   const photo = app.page.getByRole('dialog').getByRole('img', { name: /^Your photo/ });
   const overlay = photo.locator('svg');
   const { width, height } = await overlay.boundingBox();

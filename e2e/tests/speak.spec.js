@@ -56,3 +56,16 @@ test('typed Chinese is translated into English', async ({ app }) => {
   await app.expectText(/^thank/i);
   await expect.poll(async () => (await app.readRecord('allowance')).textUsed).toBe(1);
 });
+
+test('a quick tap shows "Hold to speak", and the next hold records', async ({ app, page }) => {
+  // With a fixed clock, the tap is short however slow the machine is.
+  await page.clock.setFixedTime(Date.now());
+  await app.openApp();
+  await app.openTab('Speak');
+
+  await app.tapButtons('I speak');
+
+  await app.expectText('Hold to speak');
+  await app.expectText('Voice 50/50');
+  await app.startRecording();
+});
