@@ -9,22 +9,15 @@ from functools import cache
 from typing import NamedTuple
 
 from pydantic import Field
-from rapidfuzz.distance import Levenshtein
 
 from mingbai.chinese import normalize_chinese
 from mingbai.lexicon.loading import LexiconEntry, load_entries
 
 METERS_PER_DEGREE = 111_195
-# Characters of a name other than its city and its generic ending. With fewer, one changed
-# character often gives another real place: 北海公园 and 北山公园, 大慈恩寺 and 大报恩寺.
-MIN_DISTINCTIVE_LENGTH = 4
-GENERIC_ENDING_PATTERN = re.compile(
-    r"((国家)?(森林|遗址)?公园|博物[馆院]|纪念[馆碑]|旅游区|古[城镇街]|石窟|长城|瀑布|大[佛厦街院]"
-    r"|[禅古]?寺|[庙塔宫殿门山湖楼阁])$"
-)
 # Variant forms that calligraphers write and OCR returns, and that OpenCC does not simplify.
 VARIANT_CHARACTERS = str.maketrans(
-    "関楽蔵寳舘峯寜甯淸靑髙眞徳歳団児黒菓", "关乐藏宝馆峰宁宁清青高真德岁团儿黑果"
+    "関楽蔵寳舘峯寜甯淸靑髙眞徳歳団児黒菓霊隠竜亀円観厳閤廰歴蘓仏囯圗頣鶮鸖",
+    "关乐藏宝馆峰宁宁清青高真德岁团儿黑果灵隐龙龟圆观严阁厅历苏佛国图颐鹤鹤",
 )
 
 
@@ -83,19 +76,7 @@ class Gazetteer:
 
     sites: tuple[Site, ...]
     sites_by_name: dict[str, Site]
-    sites_by_distinctive_name: dict[str, Site]
     sites_by_shared_name: dict[str, list[Site]]
-
-    def find_site_by_misread_name(self, key: str) -> Site | None:
-        """Return the site of a distinctive name that has one inner character wrong or missing."""
-        sites = [
-            site
-            for name, site in self.sites_by_distinctive_name.items()
-            if MIN_DISTINCTIVE_LENGTH <= len(key) <= len(name)
-            and (key[0], key[-1]) == (name[0], name[-1])
-            and Levenshtein.distance(key, name) == 1
-        ]
-        return sites[0] if len({site.en for site in sites}) == 1 else None
 
     def find_site_at(self, latitude: float, longitude: float) -> Site | None:
         """Return the site of the smallest area that contains the position, then the nearest."""
@@ -116,22 +97,14 @@ def normalize_name(name: str) -> str:
     return re.sub(r"^\W*the\b|[^a-z0-9\u3400-\u9fff]", "", lowercase_name)
 
 
-def _is_distinctive(name: str, site: Site) -> bool:
-    stem = GENERIC_ENDING_PATTERN.sub("", name.removeprefix(site.city.zh))
-    return not name.isascii() and len(stem) >= MIN_DISTINCTIVE_LENGTH
-
-
 @cache
 def load_gazetteer() -> Gazetteer:
     sites = tuple(load_entries("landmarks/*.yaml", Site))
     sites_by_name = {
         normalize_name(name): site for site in sites for name in site.list_identifying_names()
     }
-    sites_by_distinctive_name = {
-        name: site for name, site in sites_by_name.items() if _is_distinctive(name, site)
-    }
     sites_by_shared_name: dict[str, list[Site]] = {}
     for site in sites:
         for name in site.shared_names:
             sites_by_shared_name.setdefault(normalize_name(name), []).append(site)
-    return Gazetteer(sites, sites_by_name, sites_by_distinctive_name, sites_by_shared_name)
+    return Gazetteer(sites, sites_by_name, sites_by_shared_name)

@@ -7,22 +7,22 @@ from mingbai.chinese import HAN_PATTERN, has_han
 from mingbai.lexicon.landmarks import Site, load_gazetteer, normalize_name
 from mingbai.scan.context import Position
 from mingbai.scan.landmark.inscriptions import Inscription, find_inscriptions
+from mingbai.scan.landmark.misreadings import find_site_by_misread_name
 from mingbai.scan.landmark.sign_markers import is_on_ordinary_sign
 from mingbai.scan.page import Page
 
 # Words around a name on an entrance, in normalized form. Any other word makes it another name.
-PREFIX_PATTERN = re.compile(
-    r"^(欢迎您?(来到|光临|参观|游览)|世界(文化|自然)?遗产|全国重点文物保护单位|中国|[敕勅]建|御制"
-    r"|welcometo(the)?)+"
+_PREFIX_PATTERN = re.compile(
+    r"^(欢迎您?(来到|光临|参观|游览)|世界(文化|自然)?遗产|全国重点文物保护单位|国家5?级旅游景区|中国"
+    r"|[敕勅]建|御[制笔题]|welcometo(the)?)+"
 )
-SUFFIX_PATTERN = re.compile(
-    r"(风景名胜区|(旅游|风)?景区|旅游区|欢迎[您你]|简介|介绍|scenic(area|spot)|welcomesyou)+$"
+_SUFFIX_PATTERN = re.compile(
+    r"((国家级?)?风景名胜区|(文化)?(旅游|风)?景区|旅游区|欢迎[您你]|简介|介绍|(导[览游]|全景|游览)图"
+    r"|御笔|留念|scenic(area|spot)|welcomesyou)+$"
 )
 # Fractions of the largest font size: of the page, and of a name of the site that wins.
 MIN_NAME_FONT_SIZE = 0.25
 MAX_RIVAL_FONT_SIZE = 0.6
-# OCR often misreads a character of calligraphy. Above this, a near miss is a different name.
-MAX_MISREAD_CONFIDENCE = 0.9
 MAX_SHARED_NAME_DISTANCE_METERS = 1_000
 # Farther from a site than this, its name or its look belongs to a namesake or a replica.
 MAX_SITE_DISTANCE_METERS = 60_000
@@ -45,7 +45,10 @@ def find_name_match(page: Page, position: Position | None) -> NameMatch | None:
         for inscription in inscriptions
         if inscription.font_size >= MIN_NAME_FONT_SIZE * largest_font_size
         for reading in inscription.list_readings()
-        if (site := find_site_by_name(reading, position, inscription.confidence))
+        if (
+            site := find_site_by_name(reading, position, inscription.confidence)
+            or _find_corroborated_site(reading, position, page)
+        )
     ]
     match = _select_dominant_match(matches)
     if match is None or is_on_ordinary_sign(match.inscription, page):
@@ -59,16 +62,16 @@ def find_site_by_name(text: str, position: Position | None, confidence: float = 
     if has_han(key):
         # Latin letters beside a Chinese name are its translation, or misread Manchu script.
         key = re.sub(r"[a-z]", "", key)
-    bare_key = SUFFIX_PATTERN.sub("", key)
-    keys = (key, bare_key, PREFIX_PATTERN.sub("", bare_key))
+    bare_key = _SUFFIX_PATTERN.sub("", key)
+    keys = (key, bare_key, _PREFIX_PATTERN.sub("", bare_key))
     return next((site for key in keys if (site := _look_up_key(key, position, confidence))), None)
 
 
 def _look_up_key(key: str, position: Position | None, confidence: float) -> Site | None:
     gazetteer = load_gazetteer()
     site = gazetteer.sites_by_name.get(key)
-    if site is None and confidence < MAX_MISREAD_CONFIDENCE:
-        site = gazetteer.find_site_by_misread_name(key)
+    if site is None and key not in gazetteer.sites_by_shared_name:
+        site = find_site_by_misread_name(key, confidence)
     if position is None:
         return site
     coordinates = (position.latitude, position.longitude)
@@ -80,6 +83,15 @@ def _look_up_key(key: str, position: Position | None, confidence: float) -> Site
         if site.is_within(MAX_SHARED_NAME_DISTANCE_METERS, *coordinates)
     )
     return next(nearby_sites, None)
+
+
+def _find_corroborated_site(text: str, position: Position | None, page: Page) -> Site | None:
+    """Return the site of a shared name whose city is printed elsewhere on `page`."""
+    for site in load_gazetteer().sites_by_shared_name.get(normalize_name(text), []):
+        # With 市, since streets all over China are named after other cities.
+        if any(f"{site.city.zh}市" in line.normalized_text for line in page.lines):
+            return find_site_by_name(site.city.zh + site.zh, position)
+    return None
 
 
 def _select_dominant_match(matches: list[NameMatch]) -> NameMatch | None:

@@ -90,6 +90,15 @@ def test_small_ticket_sign_does_not_cancel_the_position():
     assert response.title == "Temple of Heaven"
 
 
+def test_small_ticket_sign_does_not_cancel_a_plaque_that_fills_the_photo():
+    plaque = build_row("岳阳楼", font_size=300)
+
+    assert (
+        interpret_photo(plaque, build_row("购票处", top=1400, font_size=40)).title
+        == "Yueyang Tower"
+    )
+
+
 def test_plaque_is_a_landmark_in_auto_mode():
     assert is_landmark_plaque(build_page(build_row("寺山寒")))
 

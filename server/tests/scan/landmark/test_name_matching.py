@@ -80,15 +80,24 @@ def test_name_is_found_over_two_lines(lines):
     [
         ("五狱独尊", 0.7, "Mount Tai"),
         ("世界人民团结万岁", 0.7, "Tiananmen Gate"),
+        ("世界人民大团结万", 0.99, "Tiananmen Gate"),
+        ("樓鵲黃", 0.7, "Yellow Crane Tower"),
+        ("析年殿", 0.7, "Temple of Heaven"),
+        ("院物搏宫故", 0.8, "Forbidden City"),
+        ("析年殿", 0.99, None),
+        ("樓鶴松", 0.7, None),
+        ("寺雲白", 0.7, None),
+        ("中山公园", 0.7, None),
+        ("中国共产党第二次全国代表大会会址", 0.7, None),
+        ("太和堂", 0.7, None),
+        ("天津环球金融中心", 0.7, None),
         ("东方之珠", 0.99, None),
         ("北山公园", 0.7, None),
         ("大报恩寺", 0.7, None),
         ("天下第一泉", 0.7, None),
     ],
 )
-def test_only_an_uncertain_reading_of_a_distinctive_name_may_differ(
-    text, confidence, expected_title
-):
+def test_only_a_likely_misreading_may_differ_from_the_name(text, confidence, expected_title):
     assert find_title(build_row(text, confidence=confidence)) == expected_title
 
 
@@ -99,6 +108,15 @@ def test_name_that_many_places_share_is_not_evidence(text):
 
 def test_shared_name_is_found_with_its_city():
     assert find_title(build_row("杭州西湖")) == "West Lake"
+
+
+@pytest.mark.parametrize(
+    ("caption", "expected_title"), [("西安市人民政府立", "Xi'an Bell Tower"), ("西安风味", None)]
+)
+def test_shared_name_is_found_with_its_city_on_another_line(caption, expected_title):
+    assert (
+        find_title(build_row("钟楼"), build_row(caption, top=450, font_size=30)) == expected_title
+    )
 
 
 def test_shared_name_is_found_with_a_nearby_position():
@@ -120,6 +138,7 @@ def test_namesake_in_another_city_is_not_the_site():
         "故宫 500m",
         "← 颐和园",
         "黄山 Hotel",
+        "东方明珠KTV",
     ],
 )
 def test_line_that_only_contains_a_name_is_not_evidence(text):

@@ -10,8 +10,8 @@
   zh: 故宫
   city: [Beijing, 北京]
   areas: [[39.9145, 116.3909, 350], [39.9185, 116.3907, 350]]
-  names: [故宫博物院, 紫禁城, Palace Museum, 神武门, 太和门, 中和殿, 保和殿, 乾清门, 乾清宫, 交泰殿, 坤宁宫, 养心殿, 慈宁宫, 皇极殿, 建极绥猷, Hall of Supreme Harmony, Palace of Heavenly Purity, Gate of Divine Prowess, 太和殿, 协和门, 熙和门, 景运门, 隆宗门, 顺贞门, 宁寿宫, 储秀宫, 翊坤宫, 延禧宫, 钟粹宫, 景仁宫, 承乾宫, 寿康宫, 文华殿, 武英殿, 奉先殿, 钦安殿, 中正仁和, 皇建有极]
-  shared_names: [午门, 御花园, 东华门, 西华门, 正大光明, Meridian Gate]
+  names: [故宫博物院, 紫禁城, Palace Museum, 神武门, 太和门, 中和殿, 保和殿, 乾清门, 乾清宫, 交泰殿, 坤宁宫, 养心殿, 慈宁宫, 皇极殿, 建极绥猷, Hall of Supreme Harmony, Palace of Heavenly Purity, Gate of Divine Prowess, 太和殿, 协和门, 熙和门, 景运门, 隆宗门, 顺贞门, 宁寿宫, 储秀宫, 翊坤宫, 延禧宫, 钟粹宫, 景仁宫, 承乾宫, 寿康宫, 文华殿, 武英殿, 奉先殿, 钦安殿, 中正仁和, 皇建有极, 午门, 故宫博物馆, 允执厥中, 日精门, 月华门, 体仁阁, 弘义阁, 畅音阁, 贞度门, 昭德门, 锡庆门, 坤宁门, 养心门, 慈宁门, 宁寿门, 皇极门, 漱芳斋]
+  shared_names: [御花园, 东华门, 西华门, 正大光明, Meridian Gate]
   history: Built from 1406 to 1420 for the Yongle Emperor, this walled palace was home to 24 Ming and Qing emperors. The last, Puyi, left in 1924, and it opened as the Palace Museum the next year.
   etiquette:
     - Book ahead with your passport and bring the original.
@@ -74,7 +74,7 @@
   zh: 正阳门
   city: [Beijing, 北京]
   areas: [[39.8992, 116.3916, 80], [39.8979, 116.3917, 80]]
-  names: [正阳门箭楼, Zhengyangmen, Zhengyang Gate]
+  names: [正阳门箭楼, Zhengyangmen, Zhengyang Gate, 正阳门城楼, 前门箭楼]
   shared_names: [正阳门, 前门, Qianmen]
   history: Built in 1419, this was the main south gate of Beijing's inner city. The gatehouse and its arrow tower survived when the city walls were pulled down in the 1960s.
   etiquette:
@@ -85,7 +85,7 @@
   zh: 天坛
   city: [Beijing, 北京]
   areas: [[39.8822, 116.4066, 450], [39.8765, 116.4068, 350], [39.8805, 116.4010, 350]]
-  names: [天坛公园, 祈年殿, 祈年门, 皇穹宇, 皇乾殿, 圜丘, 圜丘坛, Hall of Prayer for Good Harvests, Imperial Vault of Heaven, Circular Mound Altar, 成贞门]
+  names: [天坛公园, 祈年殿, 祈年门, 皇穹宇, 皇乾殿, 圜丘, 圜丘坛, Hall of Prayer for Good Harvests, Imperial Vault of Heaven, Circular Mound Altar, 成贞门, 天坛祈年殿, 圜丘台, 神乐署]
   shared_names: [回音壁]
   history: Completed in 1420, this is where Ming and Qing emperors sacrificed to Heaven and prayed for good harvests. The round, triple-roofed Hall of Prayer was rebuilt after lightning burned it in 1889.
   etiquette:
@@ -96,7 +96,7 @@
   zh: 颐和园
   city: [Beijing, 北京]
   areas: [[39.9975, 116.2690, 500], [39.9900, 116.2670, 650]]
-  names: [佛香阁, 十七孔桥, 排云殿, 谐趣园, 德和园, 云辉玉宇, 清晏舫, Tower of Buddhist Incense, Seventeen Arch Bridge, 仁寿殿, 昆明湖, 众香界, 排云门, 廓如亭, 玉澜堂, 宜芸馆, 星拱瑶枢]
+  names: [佛香阁, 十七孔桥, 排云殿, 谐趣园, 德和园, 云辉玉宇, 清晏舫, Tower of Buddhist Incense, Seventeen Arch Bridge, 仁寿殿, 昆明湖, 众香界, 排云门, 廓如亭, 玉澜堂, 宜芸馆, 星拱瑶枢, 涵虚罨秀, 德辉殿, 文昌院, 山色湖光共一楼, 寿协仁符, 万寿山昆明湖, 听鹂馆]
   shared_names: [万寿山, 乐寿堂]
   history: The Qianlong Emperor laid out this lake garden from 1750. Anglo-French troops burned it in 1860, and Empress Dowager Cixi rebuilt it from the 1880s as her summer residence.
   etiquette:
@@ -107,7 +107,7 @@
   zh: 圆明园
   city: [Beijing, 北京]
   areas: [[40.0075, 116.2990, 650], [40.0090, 116.3080, 350]]
-  names: [圆明园遗址公园, 大水法, 远瀛观, 海晏堂, Yuanmingyuan, Yuanmingyuan Park]
+  names: [圆明园遗址公园, 大水法, 远瀛观, 海晏堂, Yuanmingyuan, Yuanmingyuan Park, 圆明园遗址, 西洋楼遗址, 谐奇趣, 黄花阵]
   history: Begun in the early 1700s, this vast garden was the main residence of several Qing emperors. British and French troops looted and burned it in 1860, and the ruins are kept as a memorial.
   etiquette:
     - Don't climb or sit on the ruins.
@@ -139,7 +139,7 @@
   zh: 北海公园
   city: [Beijing, 北京]
   areas: [[39.9255, 116.3830, 280], [39.9295, 116.3815, 250]]
-  names: [琼岛春阴]
+  names: [琼岛春阴, 北海白塔, 积翠堆云, 濠濮间]
   shared_names: [北海, 琼华岛, 五龙亭, 九龙壁]
   history: This imperial garden has been in use since the 12th century. The White Dagoba on its island was built in 1651, ahead of a visit by the Fifth Dalai Lama.
   etiquette:
@@ -161,7 +161,7 @@
   zh: 恭王府
   city: [Beijing, 北京]
   areas: [[39.9358, 116.3800, 120]]
-  names: [恭王府博物馆, Prince Kung's Palace Museum, Prince Gong Mansion]
+  names: [恭王府博物馆, Prince Kung's Palace Museum, Prince Gong Mansion, 恭亲王府, 恭王府花园, 锡晋斋]
   history: It was built in the 1770s for Heshen, a famously corrupt minister, and later given to Prince Gong. It is the best preserved of Beijing's Qing princely homes.
   etiquette:
     - Book ahead with your passport.
@@ -232,7 +232,7 @@
   zh: 明十三陵
   city: [Beijing, 北京]
   areas: [[40.2990, 116.2430, 220], [40.2945, 116.2170, 220]]
-  names: [十三陵, Thirteen Ming Tombs, 明长陵, 明定陵]
+  names: [十三陵, Thirteen Ming Tombs, 明长陵, 明定陵, 十三陵神道, 明昭陵]
   shared_names: [定陵, 长陵, 祾恩殿]
   history: Thirteen Ming emperors are buried in this valley, starting with the Yongle Emperor, who died in 1424. Only Dingling has been excavated, and its underground chambers are open.
   etiquette:
@@ -269,3 +269,23 @@
   etiquette:
     - The altar needs its own ticket.
     - Give room to people practicing tai chi or water calligraphy.
+
+- en: Tanzhe Temple
+  zh: 潭柘寺
+  city: [Beijing, 北京]
+  areas: [[39.9040, 116.0240, 200]]
+  names: [岫云禅寺]
+  history: Tradition dates this hillside temple to AD 307, and a saying holds that it is older than Beijing itself. Its great ginkgo is known as the Emperor Tree.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: White Cloud Temple
+  zh: 北京白云观
+  city: [Beijing, 北京]
+  areas: [[39.8995, 116.3378, 110]]
+  shared_names: [白云观, White Cloud Temple]
+  history: Founded in the 8th century, it became the seat of the Quanzhen school of Taoism under Qiu Chuji in the 1220s. It houses the Chinese Taoist Association.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.

@@ -5,7 +5,7 @@
   zh: 少林寺
   city: [Dengfeng, 登封]
   areas: [[34.5075, 112.9355, 450]]
-  names: [嵩山少林, 嵩山少林寺, Shaolin Monastery, 天下第一祖庭]
+  names: [嵩山少林, 嵩山少林寺, Shaolin Monastery, 天下第一祖庭, 少林禅寺, 少林寺塔林, 少林文化人类遗产]
   shared_names: [塔林, 天下第一名刹]
   history: The monastery was founded in 495 and is honored as the cradle of Chan (Zen) Buddhism and Shaolin kung fu. Its Pagoda Forest holds more than 200 tombs of monks.
   etiquette:
@@ -27,7 +27,7 @@
   zh: 白马寺
   city: [Luoyang, 洛阳]
   areas: [[34.7230, 112.5990, 230]]
-  names: [Baima Temple, 中国第一古刹]
+  names: [Baima Temple, 中国第一古刹, 释源祖庭]
   history: By tradition this was China's first Buddhist temple, founded in AD 68. It is named for the horse that carried scriptures here from the west.
   etiquette:
     - Take off your shoes where asked in the Thai, Indian and Burmese halls.
@@ -68,7 +68,7 @@
   zh: 黄鹤楼
   city: [Wuhan, 武汉]
   areas: [[30.5470, 114.2970, 170]]
-  names: [黄鹤楼公园, 气吞云梦, Huanghelou, 楚天极目, 南维高拱, 北斗平临, 势连衡岳, 三楚一楼]
+  names: [黄鹤楼公园, 气吞云梦, Huanghelou, 楚天极目, 南维高拱, 北斗平临, 势连衡岳, 三楚一楼, 帘卷乾坤]
   history: A tower first stood here in AD 223, and a Tang poem by Cui Hao made it famous. It was destroyed many times; the present one was finished in 1985.
   etiquette:
     - Use the separate staircases for going up and down.
@@ -88,7 +88,7 @@
   zh: 武当山
   city: [Shiyan, 十堰]
   areas: [[32.4008, 111.0040, 1200], [32.4270, 111.0150, 1300]]
-  names: [治世玄岳, Mount Wudang, Wudang Mountain]
+  names: [治世玄岳, Mount Wudang, Wudang Mountain, 武当金顶, 武当山古建筑群, 大岳太和宫]
   shared_names: [紫霄宫, 金顶, 太和宫, 南岩宫]
   history: The Yongle Emperor built a vast complex of Taoist temples here from 1412. The mountains are the legendary home of tai chi.
   etiquette:
@@ -140,7 +140,7 @@
   zh: 岳阳楼
   city: [Yueyang, 岳阳]
   areas: [[29.3845, 113.0885, 200]]
-  names: [巴陵胜状, 南极潇湘, 北通巫峡]
+  names: [巴陵胜状, 南极潇湘, 北通巫峡, 洞庭天下水, 岳阳天下楼, 三醉亭]
   history: The tower overlooks Dongting Lake and owes its fame to an essay of 1046 by Fan Zhongyan. The present wooden building dates from 1880.
   etiquette:
     - Numbers inside are limited, so wait your turn.
@@ -150,7 +150,7 @@
   zh: 岳麓书院
   city: [Changsha, 长沙]
   areas: [[28.1830, 112.9360, 120]]
-  names: [惟楚有材, 于斯为盛, 道南正脉]
+  names: [惟楚有材, 于斯为盛, 道南正脉, 惟楚有材于斯为盛, 赫曦台]
   history: Founded in 976, it was one of the great academies of imperial China, and the philosopher Zhu Xi lectured here. It is now part of Hunan University.
   etiquette:
     - Classes are still held, so keep your voice down.
@@ -179,7 +179,7 @@
   zh: 滕王阁
   city: [Nanchang, 南昌]
   areas: [[28.6840, 115.8757, 150]]
-  names: [瑰伟绝特, Pavilion of Prince Teng, 东引瓯越, 南溟迥深, 西控蛮荆, 北辰高远, 栋宿浦云]
+  names: [瑰伟绝特, Pavilion of Prince Teng, 东引瓯越, 南溟迥深, 西控蛮荆, 北辰高远, 栋宿浦云, 滕阁秋风, 襟江带湖, 西江第一楼]
   history: A Tang prince built the first pavilion in 653, and a preface by the young poet Wang Bo made it famous. The present one, the 29th, was finished in 1989.
   etiquette:
     - Leave the elevator for visitors who need it.
@@ -189,9 +189,56 @@
   zh: 庐山
   city: [Jiujiang, 九江]
   areas: [[29.5600, 115.9750, 2500]]
-  names: [Lushan National Park, Lushan Mountain, 含鄱口]
+  names: [Lushan National Park, Lushan Mountain, 含鄱口, 庐山瀑布, 庐山国家公园]
   shared_names: [三叠泉]
   history: Poets and monks have celebrated these misty peaks for 1,600 years. Foreign residents built a summer town here from 1895, later used by China's leaders.
   etiquette:
     - Many villas are occupied; enter only those marked open.
     - Stay on the paths in fog.
+
+- en: Guanlin Temple
+  zh: 关林
+  city: [Luoyang, 洛阳]
+  areas: [[34.6075, 112.4775, 170]]
+  names: [关林庙]
+  history: By tradition the head of the general Guan Yu was buried here in 220. The halls, which honor him as a god of loyalty, date mostly from the 1590s.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: Songyang Academy
+  zh: 嵩阳书院
+  city: [Dengfeng, 登封]
+  areas: [[34.4815, 113.0275, 150]]
+  history: The site began as a temple in 484 and became one of the great Confucian academies of the Song dynasty. Two cypresses here are thousands of years old.
+  etiquette:
+    - Don't touch the carvings or the stone tablets.
+    - Bring your passport, as tickets are usually issued by name.
+
+- en: Tianxin Pavilion
+  zh: 天心阁
+  city: [Changsha, 长沙]
+  areas: [[28.1870, 112.9760, 110]]
+  history: The pavilion stands on the last stretch of Changsha's old city wall. It burned in the great fire of 1938 and was rebuilt in 1983.
+  etiquette:
+    - Keep to the marked direction on the stairs.
+    - Don't touch the inscriptions or lean over the railings.
+
+- en: Guiyuan Temple
+  zh: 归元禅寺
+  city: [Wuhan, 武汉]
+  areas: [[30.5480, 114.2545, 130]]
+  names: [归元寺, 归元古刹]
+  history: This Chan Buddhist temple was founded in 1658. Visitors count along its 500 gilded arhats, up to their own age, to learn their fortune.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: Wuhan Yangtze River Bridge
+  zh: 武汉长江大桥
+  city: [Wuhan, 武汉]
+  areas: [[30.5525, 114.2830, 300]]
+  history: Opened in 1957 with Soviet help, it was the first road and rail bridge across the Yangtze. Cars use the upper deck and trains the lower.
+  etiquette:
+    - Keep to the sidewalk, and don't climb the railings.
+    - Don't photograph the guards or fly a drone.

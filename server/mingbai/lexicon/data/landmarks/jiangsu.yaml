@@ -5,7 +5,7 @@
   zh: 拙政园
   city: [Suzhou, 苏州]
   areas: [[31.3262, 120.6245, 140]]
-  names: [与谁同坐轩, 卅六鸳鸯馆, 荷风四面]
+  names: [与谁同坐轩, 卅六鸳鸯馆, 荷风四面, 十八曼陀罗花馆, 雪香云蔚]
   shared_names: [远香堂]
   history: A retired official began Suzhou's largest classical garden in 1509. Ponds fill much of it, and it borrows the view of a distant pagoda.
   etiquette:
@@ -16,7 +16,7 @@
   zh: 留园
   city: [Suzhou, 苏州]
   areas: [[31.3175, 120.5880, 110]]
-  names: [冠云峰, 五峰仙馆]
+  names: [冠云峰, 五峰仙馆, 长留天地间, 吴下名园]
   history: The garden was first laid out in 1593. It is admired for its winding corridors and a 6.5 m limestone rock from Lake Tai.
   etiquette:
     - Keep quiet during music performances.
@@ -36,7 +36,7 @@
   zh: 网师园
   city: [Suzhou, 苏州]
   areas: [[31.3000, 120.6297, 70]]
-  names: [Master-of-Nets Garden]
+  names: [Master-of-Nets Garden, 网师小筑, 殿春簃]
   history: This small garden began in the 12th century and was remade in the 18th. It is a model of making a little space feel large.
   etiquette:
     - The passages are narrow, so let groups pass.
@@ -57,7 +57,7 @@
   zh: 寒山寺
   city: [Suzhou, 苏州]
   areas: [[31.3125, 120.5648, 120]]
-  names: [Cold Mountain Temple, 寒拾殿, 古寒山寺]
+  names: [Cold Mountain Temple, 寒拾殿, 古寒山寺, 寒山古寺, 寒山禅寺, 妙利宗风]
   history: The temple was founded in the 6th century. A Tang poem by Zhang Ji about its midnight bell is learned by children in China and Japan.
   etiquette:
     - Ring the bell only with a ticket, three times.
@@ -87,7 +87,7 @@
   zh: 中山陵
   city: [Nanjing, 南京]
   areas: [[32.0620, 118.8485, 330]]
-  names: [Dr. Sun Yat-sen's Mausoleum, 中国国民党葬总理孙先生于此]
+  names: [Dr. Sun Yat-sen's Mausoleum, 中国国民党葬总理孙先生于此, 孙中山陵, 中山陵园]
   shared_names: [天下为公, 博爱, 天地正气]
   history: Sun Yat-sen, founder of the Republic of China, was buried here in 1929. A stairway of 392 steps climbs to his blue-roofed hall.
   etiquette:
@@ -108,7 +108,7 @@
   zh: 南京夫子庙
   city: [Nanjing, 南京]
   areas: [[32.0228, 118.7838, 200]]
-  names: [Fuzimiao, 天下文枢, 江南贡院]
+  names: [Fuzimiao, 天下文枢, 江南贡院, 古秦淮]
   shared_names: [夫子庙, 秦淮河, Confucius Temple]
   history: The temple was founded in 1034 beside the Qinhuai River. The examination hall next to it was the largest in imperial China.
   etiquette:
@@ -172,9 +172,71 @@
   zh: 瘦西湖
   city: [Yangzhou, 扬州]
   areas: [[32.4100, 119.4160, 400]]
-  names: [五亭桥]
+  names: [五亭桥, 瘦西湖公园]
   shared_names: [二十四桥]
   history: Salt merchants lined this old moat with gardens in the 1700s to impress visiting emperors. Its Five Pavilion Bridge dates from 1757.
   etiquette:
     - Wear the life jacket on boats.
     - Don't pull on the willows or blossoms for photos.
+
+- en: Canglang Pavilion
+  zh: 沧浪亭
+  city: [Suzhou, 苏州]
+  areas: [[31.2968, 120.6215, 80]]
+  names: [Surging Wave Pavilion, Blue Wave Pavilion]
+  history: The poet Su Shunqin laid out this garden in the 1040s, making it the oldest in Suzhou. Unusually, it borrows the canal outside its walls as part of the view.
+  etiquette:
+    - Keep to the paths, and don't climb the rockeries.
+    - Let others pass on narrow bridges before you take photos.
+
+- en: Ge Garden
+  zh: 个园
+  city: [Yangzhou, 扬州]
+  areas: [[32.4015, 119.4385, 100]]
+  names: [Geyuan Garden]
+  history: A salt merchant built the garden in 1818. It is known for its bamboo and for four rockeries, each made of a different stone to suggest a season.
+  etiquette:
+    - Keep to the paths, and don't climb the rockeries.
+    - Let others pass on narrow bridges before you take photos.
+
+- en: Daming Temple
+  zh: 扬州大明寺
+  city: [Yangzhou, 扬州]
+  areas: [[32.4235, 119.4085, 150]]
+  names: [栖灵塔, 鉴真纪念堂, 平山堂, 淮东第一观]
+  shared_names: [大明寺, Daming Temple]
+  history: The temple was founded in the 5th century. Its abbot Jianzhen reached Japan in 753, on his sixth attempt, and taught Buddhist discipline there.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: Jinshan Temple
+  zh: 镇江金山寺
+  city: [Zhenjiang, 镇江]
+  areas: [[32.2175, 119.4110, 150]]
+  names: [江天禅寺, 慈寿塔]
+  shared_names: [金山寺, Jinshan Temple]
+  history: This temple, founded in the 4th century, covers a hill that was once an island in the Yangtze. In legend the White Snake flooded it to win back her husband.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: Yuejiang Tower
+  zh: 阅江楼
+  city: [Nanjing, 南京]
+  areas: [[32.0965, 118.7415, 150]]
+  history: The first Ming emperor wrote an essay in 1374 about a tower on this hill, but never built it. It was finally completed in 2001.
+  etiquette:
+    - Keep to the marked direction on the stairs.
+    - Don't touch the inscriptions or lean over the railings.
+
+- en: Tongli Water Town
+  zh: 同里古镇
+  city: [Suzhou, 苏州]
+  areas: [[31.1610, 120.7170, 330]]
+  names: [退思园, Tongli Ancient Town]
+  shared_names: [同里, Tongli]
+  history: This canal town has about 1,000 years of history and dozens of stone bridges. Its Retreat and Reflection Garden was built in the 1880s by a dismissed official.
+  etiquette:
+    - People live here, so ask before you photograph inside a home.
+    - Take care on the canal banks, which have no railings.

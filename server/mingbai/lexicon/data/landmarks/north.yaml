@@ -5,7 +5,7 @@
   zh: 山海关
   city: [Qinhuangdao, 秦皇岛]
   areas: [[40.0080, 119.7530, 300], [39.9675, 119.7960, 250]]
-  names: [天下第一关, 老龙头, Shanhaiguan, Shanhai Pass, First Pass Under Heaven, Old Dragon's Head]
+  names: [天下第一关, 老龙头, Shanhaiguan, Shanhai Pass, First Pass Under Heaven, Old Dragon's Head, 山海关古城, 澄海楼]
   part_of: Great Wall of China
   history: The Ming built this fortress in 1381 where the Great Wall meets the sea. In 1644 General Wu Sangui opened its gates to the Manchus, who went on to rule China.
   etiquette:
@@ -16,7 +16,7 @@
   zh: 避暑山庄
   city: [Chengde, 承德]
   areas: [[40.9880, 117.9340, 700]]
-  names: [承德避暑山庄, 澹泊敬诚, 烟波致爽]
+  names: [承德避暑山庄, 澹泊敬诚, 烟波致爽, 热河行宫]
   shared_names: [丽正门, Mountain Resort]
   history: The Kangxi Emperor began this summer retreat in 1703. Qing rulers received Mongol and Tibetan leaders here, and built temples in their styles on the hills around it.
   etiquette:
@@ -77,7 +77,7 @@
   zh: 平遥古城
   city: [Jinzhong, 晋中]
   areas: [[37.2030, 112.1780, 650]]
-  names: [平遥县衙, 日升昌, 日升昌记, Ancient City of Ping Yao]
+  names: [平遥县衙, 日升昌, 日升昌记, Ancient City of Ping Yao, 平遥城墙, 日升昌票号]
   history: Pingyao keeps its 14th-century walls and street plan almost whole. In the 1800s it was China's banking center, led by the Rishengchang draft bank.
   etiquette:
     - The streets are free; one pass covers the walls and museums.
@@ -108,7 +108,7 @@
   zh: 晋祠
   city: [Taiyuan, 太原]
   areas: [[37.7080, 112.4360, 280]]
-  names: [晋祠博物馆, 难老泉]
+  names: [晋祠博物馆, 难老泉, 晋祠胜境, 三晋名泉]
   shared_names: [圣母殿]
   history: The shrine honors the founder of the ancient state of Jin. Its Hall of the Holy Mother, built in the 11th century, keeps lifelike Song dynasty clay figures.
   etiquette:
@@ -160,7 +160,7 @@
   zh: 泰山
   city: [Tai'an, 泰安]
   areas: [[36.2550, 117.1030, 1200], [36.2330, 117.1100, 1200]]
-  names: [五岳独尊, 孔子登临处, Taishan Mountain, Tai Shan, 拔地通天]
+  names: [五岳独尊, 孔子登临处, Taishan Mountain, Tai Shan, 拔地通天, 东岳泰山, 泰山极顶, 昂头天外]
   shared_names: [南天门, 中天门, 玉皇顶, 十八盘, 碧霞祠]
   history: The foremost of China's five sacred peaks has been worshiped for 3,000 years. Emperors climbed it to sacrifice to Heaven, and its cliffs are covered with inscriptions.
   etiquette:
@@ -182,7 +182,7 @@
   zh: 曲阜孔庙
   city: [Qufu, 曲阜]
   areas: [[35.5955, 116.9848, 230]]
-  names: [曲阜三孔, 孔府, 孔林, 至圣林, 至圣庙]
+  names: [曲阜三孔, 孔府, 孔林, 至圣林, 至圣庙, 先师手植桧]
   shared_names: [孔庙, 万仞宫墙, 金声玉振, 大成殿, 杏坛, 圣府, Temple of Confucius]
   history: The temple was founded at the home of Confucius in 478 BC, a year after he died. With his family's mansion and cemetery, it grew into one of the largest historic complexes in China.
   etiquette:
@@ -193,7 +193,7 @@
   zh: 趵突泉
   city: [Jinan, 济南]
   areas: [[36.6605, 117.0100, 150]]
-  names: [趵突泉公园]
+  names: [趵突泉公园, 泺源堂]
   history: The best known of Jinan's 72 springs appears in records more than 2,500 years old. The Qianlong Emperor is said to have named it the finest spring under heaven.
   etiquette:
     - Don't throw coins or food into the pools.
@@ -225,7 +225,7 @@
   zh: 沈阳故宫
   city: [Shenyang, 沈阳]
   areas: [[41.7962, 123.4495, 150]]
-  names: [沈阳故宫博物院, Mukden Palace, Shenyang Palace Museum, 大政殿]
+  names: [沈阳故宫博物院, Mukden Palace, Shenyang Palace Museum, 大政殿, 盛京皇宫]
   shared_names: [崇政殿, 凤凰楼, 文溯阁]
   history: The Manchu rulers Nurhaci and Hong Taiji built this palace from 1625, before the Qing took Beijing. Its octagonal hall and flanking pavilions echo a camp of tents.
   etiquette:
@@ -274,3 +274,44 @@
   etiquette:
     - Stay on the boardwalks, and never cross a border marker.
     - Carry your passport; the summit often closes for weather.
+
+- en: Zhaozhou Bridge
+  zh: 赵州桥
+  city: [Shijiazhuang, 石家庄]
+  areas: [[37.7202, 114.7633, 150]]
+  names: [Anji Bridge]
+  shared_names: [安济桥]
+  history: The craftsman Li Chun built this bridge around AD 600. It is the oldest surviving stone bridge with a shallow arch and open spandrels.
+  etiquette:
+    - Walk carefully, as the stone is worn smooth.
+    - Don't sit on the carved railings.
+
+- en: Longxing Temple
+  zh: 正定隆兴寺
+  city: [Zhengding, 正定]
+  areas: [[38.1440, 114.5765, 170]]
+  shared_names: [隆兴寺, 摩尼殿, Longxing Temple]
+  history: Founded in 586, the temple keeps several Song dynasty halls. Its bronze Guanyin, cast in 971, stands more than 20 m tall.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: Putuo Zongcheng Temple
+  zh: 普陀宗乘之庙
+  city: [Chengde, 承德]
+  areas: [[41.0125, 117.9280, 280]]
+  names: [小布达拉宫, 万法归一]
+  history: The Qianlong Emperor completed this temple in 1771, modeling it on the Potala Palace in Lhasa. He received Mongol and Tibetan leaders here.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: Wang Family Compound
+  zh: 王家大院
+  city: [Lingshi, 灵石]
+  areas: [[36.8950, 111.8680, 250]]
+  shared_names: [王家大院, Wang Family Compound]
+  history: A clan of merchants and officials built these hillside courtyards mainly in the 17th to 19th centuries. They are known for carvings in brick, wood and stone.
+  etiquette:
+    - Don't touch the carvings or the stone tablets.
+    - Bring your passport, as tickets are usually issued by name.

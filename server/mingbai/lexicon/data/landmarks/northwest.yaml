@@ -5,7 +5,7 @@
   zh: 兵马俑
   city: [Xi'an, 西安]
   areas: [[34.3850, 109.2731, 350]]
-  names: [秦始皇兵马俑, 秦始皇兵马俑博物馆, 秦兵马俑, 秦始皇帝陵博物院, 秦兵马俑一号坑, 秦兵马俑一号坑大厅, Terracotta Warriors, Terra-cotta Warriors and Horses, Emperor Qinshihuang's Mausoleum Site Museum, Museum of Qin Terra-cotta Warriors and Horses]
+  names: [秦始皇兵马俑, 秦始皇兵马俑博物馆, 秦兵马俑, 秦始皇帝陵博物院, 秦兵马俑一号坑, 秦兵马俑一号坑大厅, Terracotta Warriors, Terra-cotta Warriors and Horses, Emperor Qinshihuang's Mausoleum Site Museum, Museum of Qin Terra-cotta Warriors and Horses, 兵马俑博物馆, 秦兵马俑博物馆, 秦陵兵马俑, 秦始皇陵, 兵马俑一号坑, 秦兵马俑二号坑遗址, 秦兵马俑三号坑遗址, 秦兵马俑二号坑, 秦兵马俑三号坑]
   history: About 8,000 life-size clay soldiers guard the tomb of China's First Emperor, who died in 210 BC. Farmers digging a well found them in 1974.
   etiquette:
     - Book with your passport, and ignore touts who offer other "terracotta" sites.
@@ -15,7 +15,7 @@
   zh: 大雁塔
   city: [Xi'an, 西安]
   areas: [[34.2198, 108.9594, 200]]
-  names: [大慈恩寺, Big Wild Goose Pagoda, Dayan Pagoda, Da Ci'en Temple]
+  names: [大慈恩寺, Big Wild Goose Pagoda, Dayan Pagoda, Da Ci'en Temple, 慈恩寺塔, 玄奘三藏院]
   history: It was built in 652 to hold the scriptures that the monk Xuanzang brought from India. His journey inspired the novel Journey to the West.
   etiquette:
     - It stands in a working temple, so don't take photos in the halls.
@@ -36,7 +36,7 @@
   zh: 西安城墙
   city: [Xi'an, 西安]
   areas: [[34.2530, 108.9423, 130]]
-  names: [City Wall of Xi'an, Fortifications of Xi'an]
+  names: [City Wall of Xi'an, Fortifications of Xi'an, 西安古城墙, 西安明城墙]
   shared_names: [永宁门, 安远门, 长乐门, 安定门]
   history: The Ming built this wall in the 1370s, partly on Tang foundations. At nearly 14 km around, it is among the most complete city walls in China.
   etiquette:
@@ -100,7 +100,7 @@
   zh: 华清宫
   city: [Xi'an, 西安]
   areas: [[34.3640, 109.2070, 230]]
-  names: [Huaqing Pool, Huaqing Hot Springs]
+  names: [Huaqing Pool, Huaqing Hot Springs, 骊山华清宫, 海棠汤]
   shared_names: [华清池]
   history: These hot springs were the winter retreat of the Tang emperor Xuanzong and his consort Yang Guifei. Chiang Kai-shek was seized here by his own generals in 1936.
   etiquette:
@@ -153,7 +153,7 @@
   zh: 鸣沙山月牙泉
   city: [Dunhuang, 敦煌]
   areas: [[40.0875, 94.6700, 900]]
-  names: [月牙泉, Crescent Lake, Crescent Spring, Mingsha Mountain]
+  names: [月牙泉, Crescent Lake, Crescent Spring, Mingsha Mountain, 月泉阁]
   shared_names: [鸣沙山]
   history: This crescent-shaped spring has survived among high dunes for at least 2,000 years. The sand hums as it slides.
   etiquette:
@@ -164,7 +164,7 @@
   zh: 嘉峪关
   city: [Jiayuguan, 甘肃]
   areas: [[39.8013, 98.2160, 400]]
-  names: [嘉峪关关城, Jiayu Pass, Jiayuguan Pass]
+  names: [嘉峪关关城, Jiayu Pass, Jiayuguan Pass, 嘉峪关长城, 嘉峪关城楼]
   shared_names: [天下第一雄关, 天下雄关]
   part_of: Great Wall of China
   history: Begun in 1372, this fort marked the western end of the Ming Great Wall. Exiles left China through its outer gate.
@@ -261,3 +261,24 @@
   etiquette:
     - Stay on the paved path; the earth walls crumble easily.
     - Summer heat passes 40°C, so carry water.
+
+- en: Daming Palace
+  zh: 大明宫
+  city: [Xi'an, 西安]
+  areas: [[34.2920, 108.9590, 650]]
+  names: [大明宫国家遗址公园, 大明宫遗址, 含元殿遗址]
+  shared_names: [大明宫, 丹凤门]
+  history: Tang emperors ruled from this palace for more than 200 years from 663. It was destroyed as the dynasty fell, and its foundations are now a park.
+  etiquette:
+    - Keep off the earthen foundations.
+    - Bring water, as the site is large and has little shade.
+
+- en: Tang Paradise
+  zh: 大唐芙蓉园
+  city: [Xi'an, 西安]
+  areas: [[34.2145, 108.9695, 350]]
+  names: [紫云楼]
+  history: This park opened in 2005 near the site of a Tang imperial garden. Its halls are modern buildings in Tang style, and are lit up at night.
+  etiquette:
+    - Ask before you photograph visitors in costume.
+    - Keep to the paths around the lake.

@@ -143,3 +143,13 @@
   etiquette:
     - Buy boat rides at the official docks.
     - Many houses are homes, so don't photograph through their doors.
+
+- en: Site of the First Party Congress
+  zh: 中共一大会址
+  city: [Shanghai, 上海]
+  areas: [[31.2222, 121.4707, 70]]
+  names: [中国共产党第一次全国代表大会会址, 中国共产党第一次全国代表大会纪念馆, 中共一大纪念馆]
+  history: Thirteen delegates, including Mao Zedong, met in this lane house in July 1921 to found the Chinese Communist Party. It became a museum in 1952.
+  etiquette:
+    - Bring your passport, as entry is usually by reservation.
+    - Keep your voice down in the exhibition.

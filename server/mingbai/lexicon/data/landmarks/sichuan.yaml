@@ -16,7 +16,7 @@
   zh: 武侯祠
   city: [Chengdu, 成都]
   areas: [[30.6480, 104.0470, 140]]
-  names: [汉昭烈庙, 成都武侯祠博物馆, Wuhou Temple, 明良千古]
+  names: [汉昭烈庙, 成都武侯祠博物馆, Wuhou Temple, 明良千古, 武侯祠博物馆, 汉昭烈之陵]
   shared_names: [名垂宇宙]
   history: The shrine honors Zhuge Liang, strategist of the Three Kingdoms period. It adjoins the tomb of his ruler, Liu Bei, who died in 223.
   etiquette:
@@ -79,7 +79,7 @@
   zh: 都江堰
   city: [Chengdu, 成都]
   areas: [[31.0020, 103.6070, 550]]
-  names: [Dujiangyan, 宝瓶口, 飞沙堰, 安澜索桥]
+  names: [Dujiangyan, 宝瓶口, 飞沙堰, 安澜索桥, 都江堰水利工程, 深淘滩低作堰]
   shared_names: [鱼嘴, 二王庙]
   history: The governor Li Bing built these works around 256 BC to divide the Min River without a dam. They still water the Chengdu plain.
   etiquette:
@@ -101,6 +101,7 @@
   zh: 乐山大佛
   city: [Leshan, 乐山]
   areas: [[29.5469, 103.7693, 350]]
+  names: [嘉州凌云寺大弥勒石像]
   shared_names: [凌云寺]
   history: The 71 m seated Buddha was carved from the cliff between 713 and 803. The monk Haitong hoped that it would calm the rivers below.
   etiquette:
@@ -111,7 +112,7 @@
   zh: 峨眉山
   city: [Leshan, 乐山]
   areas: [[29.5250, 103.3360, 1300], [29.5650, 103.3900, 2800]]
-  names: [Emeishan, Emei Mountain, 峨眉金顶, 震旦第一山]
+  names: [Emeishan, Emei Mountain, 峨眉金顶, 震旦第一山, 峨眉天下秀]
   shared_names: [金顶, 报国寺, 万年寺, 天下名山]
   history: This 3,099 m sacred Buddhist mountain is devoted to the bodhisattva Samantabhadra. A golden statue of him stands on the summit.
   etiquette:
@@ -152,7 +153,7 @@
   zh: 解放碑
   city: [Chongqing, 重庆]
   areas: [[29.5603, 106.5733, 90]]
-  names: [人民解放纪念碑, Jiefangbei]
+  names: [人民解放纪念碑, Jiefangbei, 抗战胜利纪功碑]
   history: The monument was completed in 1947 to mark victory over Japan and renamed in 1950. It was once among the tallest structures in the city center.
   etiquette:
     - Don't climb on its base.
@@ -178,3 +179,25 @@
   etiquette:
     - Don't touch the carvings.
     - Don't use flash, which harms the paint and gilding.
+
+- en: Huanglong Valley
+  zh: 黄龙风景名胜区
+  city: [Aba, 阿坝]
+  areas: [[32.7400, 103.8280, 1500]]
+  names: [黄龙五彩池, 黄龙古寺]
+  shared_names: [黄龙, Huanglong]
+  history: Calcite has built thousands of colored pools along this valley, which climbs above 3,500 m. It became a World Heritage Site in 1992.
+  etiquette:
+    - Stay on the boardwalk, and don't touch the water.
+    - Walk slowly, as the altitude can make you ill.
+
+- en: Chongqing People's Auditorium
+  zh: 重庆市人民大礼堂
+  city: [Chongqing, 重庆]
+  areas: [[29.5645, 106.5500, 120]]
+  names: [重庆人民大礼堂]
+  shared_names: [人民大礼堂]
+  history: The hall was completed in 1954, when Chongqing governed China's southwest. Its dome copies the Temple of Heaven, above a steel frame.
+  etiquette:
+    - Check for events, as the hall closes during meetings.
+    - Leave room for the dancers in the square.

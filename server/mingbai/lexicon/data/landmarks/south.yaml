@@ -5,7 +5,7 @@
   zh: 鼓浪屿
   city: [Xiamen, 厦门]
   areas: [[24.4470, 118.0630, 650]]
-  names: [Gulangyu, Kulangsu, 日光岩, 菽庄花园]
+  names: [Gulangyu, Kulangsu, 日光岩, 菽庄花园, 鼓浪洞天]
   history: The island became an international settlement in 1903, and consuls and overseas Chinese filled it with villas. It has no private cars and is known for its pianos.
   etiquette:
     - Book the ferry ahead with your passport, and check which pier it leaves from.
@@ -15,7 +15,7 @@
   zh: 南普陀寺
   city: [Xiamen, 厦门]
   areas: [[24.4430, 118.0925, 150]]
-  names: [南普陀, South Putuo Temple, 鹭岛名山]
+  names: [南普陀, South Putuo Temple, 鹭岛名山, 南普陀禅寺]
   history: The temple dates from the late Tang period and was rebuilt in 1684. It has housed a Buddhist college since 1925.
   etiquette:
     - Don't release animals into the ponds.
@@ -180,7 +180,7 @@
   zh: 天涯海角
   city: [Sanya, 三亚]
   areas: [[18.2950, 109.3450, 500]]
-  names: [南天一柱]
+  names: [南天一柱, 海判南天]
   shared_names: [天涯]
   history: The name means "the edge of the sky and the corner of the sea," as Hainan was a place of exile. The best-known boulder was inscribed in the Qing dynasty.
   etiquette:
@@ -250,3 +250,24 @@
   etiquette:
     - Watch for ash falling from the incense coils.
     - Don't photograph people praying.
+
+- en: Foshan Ancestral Temple
+  zh: 佛山祖庙
+  city: [Foshan, 佛山]
+  areas: [[23.0315, 113.1075, 110]]
+  shared_names: [祖庙, 灵应祠, 万福台]
+  history: The temple to the Taoist god Beidi was founded in the 11th century and rebuilt in 1372. It is known for its ceramic roof figures and its lion dances.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.
+
+- en: Guangxiao Temple
+  zh: 广州光孝寺
+  city: [Guangzhou, 广州]
+  areas: [[23.1320, 113.2510, 110]]
+  names: [诃林]
+  shared_names: [光孝寺, Guangxiao Temple]
+  history: This is among the oldest Buddhist sites in southern China. Huineng, the sixth patriarch of Chan (Zen), was ordained here in 676.
+  etiquette:
+    - Dress modestly, and don't photograph the statues where signs forbid it.
+    - Step over the thresholds, and keep clear of people who are praying.

@@ -46,7 +46,7 @@
   zh: 丽江古城
   city: [Lijiang, 丽江]
   areas: [[26.8730, 100.2350, 550]]
-  names: [Lijiang Old Town, Lijiang Ancient Town, 大研古城]
+  names: [Lijiang Old Town, Lijiang Ancient Town, 大研古城, 大研古镇]
   shared_names: [木府, 四方街]
   history: This Naxi town grew from the 13th century as a market on the Tea Horse Road. Streams run along its lanes, and it never had a wall.
   etiquette:
@@ -145,3 +145,13 @@
   etiquette:
     - Walk clockwise and remove your hat.
     - Ask before taking photos; some chapels charge or forbid it.
+
+- en: Daguan Tower
+  zh: 昆明大观楼
+  city: [Kunming, 昆明]
+  areas: [[25.0245, 102.6715, 200]]
+  shared_names: [大观楼, 拔浪千层]
+  history: The tower was first built in the 1690s on the shore of Lake Dian. It is famous for a couplet of 180 characters by the poor scholar Sun Ranweng.
+  etiquette:
+    - Keep to the marked direction on the stairs.
+    - Don't touch the inscriptions or lean over the railings.
