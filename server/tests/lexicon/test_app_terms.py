@@ -3,8 +3,10 @@ from collections import Counter
 from mingbai.chinese import has_han, normalize_chinese
 from mingbai.lexicon.app_screens import find_screen, load_screens
 from mingbai.lexicon.app_terms import load_app_lexicon, load_term_groups
+from mingbai.lexicon.payment_messages import load_payment_options
 from mingbai.lexicon.phrase_patterns import expand_alternatives
 
+MAX_STEP_HEADING_LENGTH = 44
 ENTRIES = [entry for group in load_term_groups() for entry in group.terms]
 TEMPLATES = [template for entry in ENTRIES for template in expand_alternatives(entry.zh)]
 
@@ -34,3 +36,9 @@ def test_every_entry_has_english_and_an_explanation():
 def test_every_screen_is_found_by_its_own_cues():
     for screen in load_screens():
         assert find_screen([screen.key_cues, screen.cues]) == screen
+
+
+def test_every_step_opens_with_a_short_sentence():
+    steps = [step for screen in load_screens() for step in screen.steps]
+    steps += load_payment_options().values()
+    assert [step for step in steps if "." not in step[:MAX_STEP_HEADING_LENGTH]] == []

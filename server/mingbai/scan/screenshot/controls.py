@@ -18,9 +18,12 @@ MIN_WRAPPED_LINE_WIDTH = 0.5
 
 _NOTICE_PATTERN = re.compile(
     "(?<![申邀])请(?!输入|选择|填写)|是否|确[定认]要|失败|无法|不支持|错误|异常|不足|过期|超时|"
-    "封闭|暂停|停运|临时|务必|须持"
+    "封闭|暂停|停运|临时|务必|须(?!知)|仅接待"
 )
 _LINK_PATTERN = re.compile(r"[>›]\s*$|^(?:立即|去|查看|查询|点击|确认|选择|添加|申请|刷新|我的)")
+_LICENSE_PLATE_PATTERN = re.compile(
+    r"[京津沪渝冀豫云辽黑湘皖鲁新苏浙赣鄂桂甘晋蒙陕吉闽贵粤青藏川宁琼][A-Z][·•. ]?[A-Z\d*]{5,6}"
+)
 
 
 @dataclass(frozen=True, eq=False)
@@ -43,6 +46,10 @@ class Control:
     def is_link(self) -> bool:
         """Whether the text opens with a command or ends in a chevron."""
         return self.is_short and _LINK_PATTERN.search(self.paragraph.normalized_text) is not None
+
+    @property
+    def is_license_plate(self) -> bool:
+        return _LICENSE_PLATE_PATTERN.fullmatch(self.paragraph.normalized_text) is not None
 
     @property
     def recurring_charge_warning(self) -> WarningEntry | None:

@@ -15,6 +15,7 @@ from mingbai.scan.screenshot.controls import Control
 NOTICE_EXPLANATION = "A message from the app. Read it before you continue."
 PLACE_EXPLANATION = "The name of a place. Compare the characters with signs or your booking."
 DISH_EXPLANATION = "A dish or a drink. Scan it in Menu mode to check it against your allergies."
+LICENSE_PLATE_EXPLANATION = "Match it with the car. The first character is the province."
 LINK_EXPLANATION = "Looks like a button or a link. Tapping should do what it says."
 TEXT_EXPLANATION = "We can't tell what tapping this does, if anything."
 # A shorter term at the start of a text is often only a modifier, such as 支付 in 支付编号.
@@ -46,6 +47,8 @@ def _translate_control(control: Control, context: ScanContext) -> tuple[str, boo
     """Return the English of `control`, and whether it is only a gloss."""
     lexicon = load_app_lexicon()
     text = _DECORATION_PATTERN.sub("", control.paragraph.normalized_text)
+    if control.is_license_plate:
+        return f"license plate {text[1:]}", False
     if control.reading.exact_term:
         composition = lexicon.control_composer.compose_english(text)
         if not composition.is_word_by_word:
@@ -59,6 +62,8 @@ def _translate_control(control: Control, context: ScanContext) -> tuple[str, boo
 def _describe_control(control: Control) -> tuple[LabelRole, str]:
     if term := control.reading.exact_term:
         return term.role, term.explanation
+    if control.is_license_plate:
+        return "message", LICENSE_PLATE_EXPLANATION
     if translate_place(control.reading.han_text):
         return "text", PLACE_EXPLANATION
     if control.is_notice or (control.recurring_charge_warning and not control.is_short):

@@ -60,7 +60,12 @@ def test_unknown_status_starts_with_the_bill_list(rows):
     "rows", [["点击可查看付款码数字"], ["付款", "1345 6789 0123 456789"], ["付钱", "2881 ******"]]
 )
 def test_own_payment_code_is_warned_about(rows):
-    assert OWN_CODE_WARNING in scan_rows(*rows).next_steps
+    assert OWN_CODE_WARNING in scan_rows(*rows).next_steps[:2]
+
+
+def test_own_payment_code_label_keeps_its_warning():
+    [label] = scan_rows("点击可查看付款码数字").labels
+    assert "Never share" in label.warning
 
 
 def test_list_of_payments_has_no_amount():

@@ -36,17 +36,30 @@ def test_label_explains_what_tapping_does():
     assert not label.is_word_by_word
 
 
-def test_crowded_screen_keeps_its_main_action_within_the_limit():
-    minor_terms = [
+def build_minor_rows():
+    """Return rows of more minor buttons than a result can label."""
+    terms = [
         term.zh.split("|")[0]
         for group in load_term_groups()
         if (group.role, group.importance) == ("button", 1)
         for term in group.terms
     ]
-    rows = ["|".join(minor_terms[index : index + 3]) for index in range(0, 36, 3)]
-    result = scan_rows(*rows, "立即支付")
+    return ["|".join(terms[index : index + 3]) for index in range(0, 36, 3)]
+
+
+def test_crowded_screen_keeps_its_main_action_within_the_limit():
+    result = scan_rows(*build_minor_rows(), "立即支付")
     assert len(result.labels) == MAX_LABEL_COUNT
     assert "立即支付" in get_originals(result)
+
+
+def test_crowded_screen_keeps_an_unknown_full_width_button():
+    assert "开始冲洗" in get_originals(scan_rows(*build_minor_rows(), "开始冲洗"))
+
+
+def test_crowded_screen_keeps_the_license_plate():
+    label = scan_rows(*build_minor_rows(), "京B·12345").labels[-1]
+    assert label.translation == "License plate B·12345"
 
 
 def test_advertisements_get_no_label():
@@ -131,6 +144,11 @@ def test_last_step_names_the_button_that_spends_money():
 
 def test_own_payment_code_is_the_first_step():
     assert "payment code private" in scan_rows("向商家付款", "零钱").next_steps[0]
+
+
+@pytest.mark.parametrize("text", ["向商家付款", "点击可查看付款码数字", "2881 ****** 查看数字"])
+def test_caption_of_own_payment_code_has_a_warning(text):
+    assert "Never share" in scan_label(text).warning
 
 
 def test_screen_without_chinese_has_zero_confidence():

@@ -172,13 +172,26 @@
 - {zh: "前{n}分钟免费", en: "first {n} minutes free"}
 - {zh: "未满{n}周岁", en: "under age {n}"}
 - {zh: "(将|会|)收取{x}", en: "{x} will be charged."}
-- {zh: "{x}:有", en: "{x}: available"}
-- {zh: "{x}:无", en: "{x}: sold out"}
 - {zh: "{name}师傅", en: "driver {name}"}
 - {zh: 放票, en: tickets are released.}
 - {zh: 想给(你|您)发送通知, en: wants to send you notifications.}
 - {zh: "对准{x}", en: "to aim at {x}"}
 - {zh: "末{n}位|后{n}位", en: "last {n} digits"}
+- {zh: "(立即|马上|点击|一键|我要){noun}", en: "{noun}"}
+- {zh: "{noun}(信息|资料)", en: "{noun} information"}
+- {zh: "{noun}列表", en: "{noun} list"}
+- {zh: "{noun}中心", en: "{noun} center"}
+- {zh: "{noun}状态", en: "{noun} status"}
+- {zh: "{noun}(原因|理由)", en: "{noun} reason"}
+- {zh: "{noun}政策", en: "{noun} policy"}
+- {zh: "暂无{noun}", en: "no {noun}"}
+- {zh: "{x}不存在", en: "{x} does not exist."}
+- {zh: "{x}为空", en: "{x} is empty."}
+- {zh: "{x}(失效|过期)", en: "{x} has expired."}
+- {zh: "设为{x}", en: "to set as {x}"}
+- {zh: "{n}位(验证码|数字)", en: "{n}-digit code"}
+- {zh: "{n}(s|秒)后(重新获取|重发|重新发送)", en: "resend in {n} s"}
+- {zh: "余{n}", en: "{n} left"}
 
 # Verbs
 - {zh: 支付|付款, en: to pay}
@@ -491,3 +504,36 @@
 - {zh: 金融理财, en: finance}
 - {zh: 交通出行, en: transport}
 - {zh: 购物消费, en: shopping}
+- {zh: 站点, en: stop}
+- {zh: 寻找, en: to look for}
+- {zh: 车辆, en: vehicle}
+- {zh: 结束, en: to end}
+- {zh: 参与|参加, en: to take part}
+- {zh: 体验, en: to try}
+- {zh: 登记, en: to register}
+- {zh: 预定, en: to book}
+- {zh: 呼叫, en: to call}
+- {zh: 骑行, en: ride}
+- {zh: 行程, en: trip}
+- {zh: 退票, en: ticket refund}
+- {zh: 改签, en: ticket change}
+- {zh: 充值, en: top-up}
+- {zh: 房东, en: host}
+- {zh: 景点, en: attraction}
+- {zh: 交通, en: transport}
+- {zh: 排行, en: ranking}
+- {zh: 等级, en: level}
+- {zh: 奖品, en: prize}
+- {zh: 精品|精彩, en: selected}
+- {zh: 定位, en: location}
+- {zh: 出发城市, en: departure city}
+- {zh: 到达城市, en: arrival city}
+- {zh: 码, en: code}
+- {zh: 购物车, en: cart}
+- {zh: 有, en: available}
+- {zh: 无, en: none}
+- {zh: "须携带{x}", en: "you must bring {x}."}
+- {zh: 入院, en: entry}
+- {zh: 已免运费, en: free shipping}
+- {zh: 降价, en: price drop}
+- {zh: 已投金额, en: amount inserted}

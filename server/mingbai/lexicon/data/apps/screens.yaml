@@ -12,28 +12,28 @@
   key_cues: 不同意 同意并继续 仅浏览
   cues: 隐私政策 用户协议 个人信息 隐私保护
   steps:
-    - Agree only if you want to use the app. Most will not open otherwise.
+    - Agree only if you need the app. Most will not open otherwise.
 - title: Sign in
   summary: This screen signs you in, usually with a code sent to your phone.
   key_cues: 获取验证码 发送验证码 一键登录 密码登录 验证码登录 忘记密码 登录方式 微信登录 手机号登录 账户登录 账号登录 快捷登录
   cues: 登录 注册 手机号 验证码 密码 用户协议
   steps:
     - Change +86 to your own country code. Then enter your phone number.
-    - Tick the agreement circle if there is one. Signing in does not work without it.
+    - Tick the agreement circle. If there is one, signing in does not work without it.
 - title: Identity check
   summary: The app wants to verify who you are.
   key_cues: 实名认证 人脸识别 上传证件 身份认证
   cues: 证件 护照 姓名 身份证
   steps:
-    - Choose 护照 (passport) as the document type.
-    - Type your name exactly as in your passport.
+    - Choose 护照 (passport). It is listed under the document type.
+    - Type your name as in your passport. It has to match exactly.
 - title: Passenger or visitor details
   summary: This form asks for each person's name and ID document.
   key_cues: 证件类型 证件号 身份证号
   cues: 姓名 手机号 国籍 性别 出生日期 联系方式
   steps:
-    - Change the ID type to 护照 (passport). The default is a Chinese ID card.
-    - Type the name and number exactly as in the passport. Staff compare them at the gate.
+    - Choose 护照 (passport) as the ID type. The default is a Chinese ID card.
+    - Copy the passport exactly. Staff compare the name and number at the gate.
   card_id: help-book-with-passport
 - title: Train booking
   summary: This is the order form for a train ticket.
@@ -41,7 +41,7 @@
   cues: 二等座 一等座 商务座 硬座 硬卧 提交订单 乘车人 经停
   steps:
     - Check the date and both station names. Big cities have several stations.
-    - Add each passenger with their passport details.
+    - Add each passenger. Use their passport details.
     - Bring the same passport to the station. It is your ticket.
   card_id: help-passport-lane
 - title: Train ticket
@@ -49,7 +49,7 @@
   key_cues: 改签 变更到站 检票口 电子客票 已出票
   cues: 退票 二等座 一等座 车厢 订单号 成人票
   steps:
-    - Note the station, train number and departure time. Gates close several minutes early.
+    - Note the station, train and time. Gates close several minutes before departure.
     - Take your passport to the staffed gate.
   card_id: help-passport-lane
 - title: Train search
@@ -57,7 +57,7 @@
   key_cues: 查询车票 只看高铁 车站大屏 车票查询
   cues: 火车票 学生票 出发地 时刻表 高铁 汽车票 铁路
   steps:
-    - Set the departure on the left and the destination on the right.
+    - Set the two stations. The departure is on the left and the destination on the right.
     - Pick the date, then search.
 - title: Train list
   summary: These are the trains for your route, with the seats left in each class.
@@ -78,23 +78,23 @@
   key_cues: 入住 离店 大床 双床 房型 钟点 星级
   cues: 酒店 早餐 免费取消 不可取消 房间 民宿 成人
   steps:
-    - Check that the hotel takes foreign guests. 内宾 means mainland Chinese guests only.
-    - Check the dates and the cancellation rule before you pay.
+    - Check that foreigners can stay. 内宾 means mainland Chinese guests only.
+    - Check the dates. Read the cancellation rule before you pay.
 - title: Reservation
   summary: This screen reserves a visit, an event or an appointment.
   key_cues: 参观日期 预约日期 游玩日期 预约须知 个人预约 立即预约 预约时段 约满 入园 入馆 添加游客
   cues: 预约 门票 成人票 上午 下午 参观 余票
   steps:
     - Pick a date and time slot. 约满 means fully booked.
-    - Choose 护照 (passport) if it asks for ID. Bring the same passport.
+    - Choose 护照 (passport) as your ID. Bring the same passport.
   card_id: help-book-with-passport
 - title: Your ride
   summary: This screen follows a car that you have booked.
   key_cues: 联系司机 司机已 司机正在 取消行程 行程分享 等待应答
   cues: 司机 车牌 尾号 上车点 师傅 报警
   steps:
-    - Match the license plate before you get in.
-    - Show the driver the last four digits of your phone number.
+    - Match the license plate. Do it before you get in.
+    - Confirm the ride with the driver. Show the last four digits of your phone number.
   card_id: help-find-taxi
 - title: Book a ride
   summary: This screen books a taxi or a private car.
@@ -109,15 +109,15 @@
   key_cues: 租借 可借 可还 柜机
   cues: 充电宝 押金 免押 归还 封顶 计费
   steps:
-    - Check the hourly price and the deposit.
-    - Return it to a station of the same brand. Make sure that the order shows as ended.
+    - Check the price and the deposit. The price is usually by the hour or half hour.
+    - Return it to the same brand. Any of its stations works, but check that the order shows as ended.
 - title: Shared bike
   summary: This screen unlocks or returns a shared bike.
   key_cues: 开锁 还车 扫码用车 扫码骑 共享单车 骑行卡 禁停区 骑行中
   cues: 单车 用车 骑行 停车点 运营区 调度费
   steps:
     - Scan the code on the bike to unlock it.
-    - Park in a marked zone and end the ride in the app. Charges run until you do.
+    - Park in a marked zone. Charges run until you end the ride in the app.
 - title: Map and directions
   summary: This screen finds places and routes.
   key_cues: 导航 到这去 去这里 号线 我的位置 查找地点 步行少 换乘少 图层 路况
@@ -131,7 +131,40 @@
   cues: 地铁 公交 闸机 刷新 开通
   steps:
     - Check that the city is right. Each city has its own code.
-    - Hold the code to the reader as you enter. On the metro, scan again as you leave.
+    - Hold the code to the reader. On the metro, do it as you enter and again as you leave.
+- title: Luggage locker
+  summary: This screen rents or opens a locker.
+  key_cues: 存包 取包 开柜 结束寄存 中途开门
+  cues: 寄存 小柜 中柜 大柜 押金 密码
+  steps:
+    - Note the locker number and password. You need both to get your bag back.
+    - End the rental when you leave. Charges run until you do.
+- title: Hospital services
+  summary: This screen books a doctor, pays fees or shows test results.
+  key_cues: 就诊人 预约挂号 门诊缴费 科室 挂号费
+  cues: 挂号 门诊 医院 医生 急诊 报告
+  steps:
+    - Add the patient first. If 护照 (passport) is not offered, register at the hospital's counter.
+    - Call 120 in an emergency.
+- title: Restaurant queue
+  summary: This screen holds your place in line for a table.
+  key_cues: 过号 取消排队 小桌 排队取号 叫号
+  cues: 排队 取号 中桌 大桌 等待 前方
+  steps:
+    - Stay near the entrance. Numbers are called in Chinese, so show yours to the host.
+- title: Food delivery
+  summary: This screen follows an order on its way to you.
+  key_cues: 联系骑手 骑手正在 骑手已 催单
+  cues: 配送 送达 骑手 联系商家
+  steps:
+    - Keep your phone nearby. The courier may call, or leave the order at the front desk.
+- title: Add a bank card
+  summary: This form links a card to your wallet.
+  key_cues: 输入卡号 预留手机号 安全码 卡类型 持卡人
+  cues: 添加银行卡 卡号 有效期 信用卡 银行
+  steps:
+    - Type the name as on the card. It should also match your passport.
+    - Keep your bank's app at hand. It may ask you to approve the card.
 - title: Item options
   summary: This screen sets the size, flavor and extras of one item.
   key_cues: 甜度 糖度 辣度 少冰 去冰 加料 已选规格
@@ -145,7 +178,7 @@
   key_cues: 提交订单 确认订单 订单确认 确认下单 填写订单
   cues: 合计 备注 优惠券 配送费 打包费 餐具 去支付 支付方式 地址 小计
   steps:
-    - Check the items, the branch or address, and the total.
+    - Check the items and the total. Check the branch or the address too.
     - Submit the order when it is right. Your wallet then asks you to pay.
 - title: Order food
   summary: This is a menu that you order from on your phone.
@@ -153,7 +186,7 @@
   cues: 去结算 购物车 热销 招牌 月售 自取 套餐 点菜
   steps:
     - Tap + to add a dish. Then open the cart at the bottom to order.
-    - Scan the dishes in Menu mode for ingredient cues. Confirm any allergy with staff.
+    - Scan the dishes in Menu mode. It shows ingredient cues, but confirm any allergy with staff.
   card_id: payment-order-without-code
 - title: Membership offer
   summary: This screen sells a membership, which may renew and charge you by itself.
@@ -206,15 +239,15 @@
   key_cues: 收付款 零钱通 余额宝 支付设置
   cues: 扫一扫 钱包 银行卡 账单 零钱 卡包 转账 出行 生活缴费 手机充值 信用卡还款
   steps:
-    - To pay, scan the shop's code or show your own.
-    - Look under 账单 (bills) for past payments.
+    - Scan the shop's code to pay. Or show your own for them to scan.
+    - Look under 账单 (bills). It lists your past payments.
   card_id: payment-scan-my-code
 - title: WeChat
   summary: This is one of WeChat's screens for chats, contacts and mini programs.
   key_cues: 通讯录 朋友圈 发起群聊 微信号 按住说话 视频通话
   cues: 微信 发现 小程序 公众号 扫一扫 添加朋友 视频号
   steps:
-    - Press and hold a message to translate it.
+    - Press and hold a message. Then choose 翻译 to translate it.
     - Switch WeChat to English. Go to 我, 设置, 通用, then 多语言.
 - title: Local services
   summary: This is the home screen of an app for food, hotels and things to do.
@@ -228,6 +261,13 @@
   cues: 酒店 机票 火车票 旅游 门票 民宿 租车 行程
   steps:
     - Choose what you want to book. Have your passport details ready.
+- title: Phone settings
+  summary: This screen changes the phone's own settings.
+  key_cues: 飞行模式 蜂窝网络 数据漫游 个人热点 无线局域网 移动数据
+  cues: 设置 蓝牙 电池 通用 通知 亮度
+  steps:
+    - Turn on 数据漫游 for a foreign SIM. It means data roaming, which your provider may charge for.
+    - Look for 语言 (language). It switches the phone to English.
 - title: Settings
   summary: This screen changes the app's settings.
   key_cues: 退出登录 账号与安全 清除缓存 多语言 切换账号
@@ -239,4 +279,4 @@
   key_cues: 我的订单 个人中心 我的钱包
   cues: 优惠券 积分 收藏 客服 设置 会员 地址 余额 待收货
   steps:
-    - Look under 订单 (orders) for bookings and refunds.
+    - Look under 订单 (orders). It lists your bookings and refunds.

@@ -22,6 +22,7 @@
     - {zh: 确认转账|立即转账, en: confirm transfer, explanation: Sends the money., warning: pays}
     - {zh: 确认充值, en: confirm top-up, explanation: Adds this amount to the account., warning: pays}
     - {zh: 确认购买|确定购买, en: confirm purchase, explanation: Places the order., warning: orders}
+    - {zh: 支付并下单, en: pay and place the order, explanation: Pays and sends the order., warning: pays}
 
 - role: button
   importance: 2
@@ -78,6 +79,10 @@
     - {zh: 分销中心|我的推广|推广中心, en: referral center, explanation: For people who resell this shop's goods.}
     - {zh: 商家入驻|商务合作|加盟合作|我要合作, en: become a partner, explanation: "For businesses, not for customers."}
     - {zh: 问大家, en: buyers' questions, explanation: Questions that earlier buyers answered.}
+    - {zh: 我的拼团|拼团, en: group buys, explanation: Deals that need several buyers.}
+    - {zh: 我的砍价|砍价, en: price-cut deals, explanation: A promotion that asks friends to help.}
+    - {zh: 兑换中心, en: redemption center, explanation: Exchanges points or codes.}
+    - {zh: 提交评价|发表评价, en: submit review, explanation: Publishes your review.}
 
 - role: field
   importance: 3
@@ -96,6 +101,7 @@
     - {zh: 支付剩余时间|剩余支付时间|剩余时间, en: time left to pay, explanation: The order is canceled when this runs out.}
     - {zh: "付款给{x}|向{x}付款|支付给{x}", en: "pay to {x}", explanation: Who receives the money. Check the name with staff.}
     - {zh: "转账给{x}|向{x}转账", en: "transfer to {x}", explanation: "The money goes to a person, which foreign cards usually cannot do."}
+    - {zh: 合计金额|应付合计|实付合计, en: total amount, explanation: The total of this order.}
 
 - role: message
   importance: 2
@@ -150,6 +156,7 @@
     - {zh: 满减|满减优惠, en: spend-and-save discount, explanation: Money off above a minimum spend.}
     - {zh: 极速退款, en: fast refund, explanation: The platform refunds you without waiting for the seller.}
     - {zh: 积分抵扣, en: points discount, explanation: Loyalty points taken off the price.}
+    - {zh: 成长值, en: membership points, explanation: Progress toward the next level.}
 
 - role: option
   importance: 3
@@ -179,3 +186,11 @@
     - {zh: 招商银行, en: China Merchants Bank, explanation: A Chinese bank.}
     - {zh: 交通银行, en: Bank of Communications, explanation: A Chinese bank.}
     - {zh: 邮储银行|邮政储蓄银行, en: Postal Savings Bank, explanation: A Chinese bank.}
+    - {zh: 匿名评价, en: review anonymously, explanation: Hides your name.}
+    - {zh: 先吃后付|餐后付款, en: "eat first, pay later", explanation: You pay at the end of the meal.}
+
+- role: field
+  importance: 2
+  terms:
+    - {zh: 兑换码|优惠码, en: promo code, explanation: Type a code if you have one.}
+    - {zh: 取消原因, en: cancellation reason, explanation: Choose why you are canceling.}

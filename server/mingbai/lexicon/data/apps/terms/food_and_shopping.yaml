@@ -12,6 +12,9 @@
     - {zh: 加入购物车|加购|加入购物袋, en: add to cart, explanation: Adds the item. You do not pay yet.}
     - {zh: 购物车|购物袋|已选商品|已点菜品, en: shopping cart, explanation: What you have chosen so far.}
     - {zh: 外卖|外送|美团外卖|外卖配送|饿了么|外卖到家, en: food delivery, explanation: Orders food to your address., is_also_printed: true}
+    - {zh: 我要加菜, en: add more dishes, explanation: Reopens the menu for your table.}
+    - {zh: 我要结账|我要买单, en: pay the bill, explanation: Opens the checkout., warning: orders}
+    - {zh: 去点菜|去这里点单|去这下单, en: order here, explanation: Opens this shop's menu.}
 
 - role: button
   importance: 2
@@ -54,6 +57,11 @@
     - {zh: 连接WIFI|WIFI连接|一键连WiFi, en: connect to Wi-Fi, explanation: Joins the shop's network.}
     - {zh: 美食团购, en: restaurant deals, explanation: Lists prepaid meal deals.}
     - {zh: 搜索菜品|搜索商品|搜索商家|搜索商家或商品, en: search items or shops, explanation: Type or paste a Chinese name.}
+    - {zh: 联系店家|联系门店, en: contact the shop, explanation: Calls or messages the shop.}
+    - {zh: 更换门店, en: change store, explanation: Chooses another branch.}
+    - {zh: 扫码入座, en: scan your table's code, explanation: Links the order to your table.}
+    - {zh: 加入订单, en: add to order, explanation: Adds this item.}
+    - {zh: 食品安全档案|商家资质, en: business licenses, explanation: Shows the shop's permits.}
 
 - role: button
   importance: 1
@@ -87,6 +95,11 @@
     - {zh: 猫眼电影, en: movie tickets, explanation: Opens movie booking.}
     - {zh: 网友推荐菜, en: dishes recommended by diners, explanation: What other customers liked.}
     - {zh: 美团优选, en: Meituan groceries, explanation: Next-day grocery pickup.}
+    - {zh: 商超便利|果蔬生鲜, en: supermarkets and groceries, explanation: Lists shops that deliver groceries.}
+    - {zh: 医药健康, en: pharmacy and health, explanation: Lists pharmacies that deliver.}
+    - {zh: 甜品饮品|饮品甜点, en: desserts and drinks, explanation: Lists sweets and drinks.}
+    - {zh: 快餐便当|快餐简餐, en: fast food and boxed meals, explanation: Lists quick meals.}
+    - {zh: 地方菜系|地方菜, en: regional cuisine, explanation: Lists restaurants by region.}
 
 - role: field
   importance: 3
@@ -154,6 +167,10 @@
     - {zh: 已下单菜品|已点菜单, en: dishes already ordered, explanation: What your table has ordered so far.}
     - {zh: 期望时间|期望送达时间, en: requested delivery time, explanation: When you asked for it to arrive.}
     - {zh: 免预约|无需预约, en: no reservation needed, explanation: You can just go.}
+    - {zh: 购物车为空|购物车空空如也, en: your cart is empty, explanation: Add an item first.}
+    - {zh: 商家正在备餐|商家备餐中, en: the shop is preparing your order, explanation: It is not ready yet.}
+    - {zh: 配送范围, en: delivery area, explanation: Where this shop delivers.}
+    - {zh: 预计送达时间, en: estimated delivery time, explanation: When it should arrive.}
 
 - role: message
   importance: 1
@@ -225,6 +242,13 @@
     - {zh: 温, en: warm, explanation: Served warm.}
     - {zh: 单人餐|单人套餐, en: set meal for one, explanation: A fixed meal for one person.}
     - {zh: 双人餐|双人套餐, en: set meal for two, explanation: A fixed meal for two people.}
+    - {zh: 立即取餐, en: pick up now, explanation: The shop starts on it right away.}
+    - {zh: 预约取餐, en: schedule pickup, explanation: Choose a later time.}
+    - {zh: 不要辣, en: no chili, explanation: Asks for no spice.}
+    - {zh: 少点辣|少辣, en: less spicy, explanation: Asks for less chili.}
+    - {zh: 多点辣|加辣, en: extra spicy, explanation: Asks for more chili.}
+    - {zh: 少盐, en: less salt, explanation: Asks for less salt.}
+    - {zh: 少油, en: less oil, explanation: Asks for less oil.}
 
 - role: tab
   importance: 2
@@ -253,3 +277,16 @@
     - {zh: 素菜|时蔬, en: vegetable dishes, explanation: They can still contain meat or lard.}
     - {zh: 特色小炒|小炒, en: stir-fries, explanation: Lists the stir-fried dishes.}
     - {zh: 酒水饮料, en: drinks, explanation: "Lists drinks, including alcohol."}
+    - {zh: 今日特价, en: today's specials, explanation: Lists discounted dishes.}
+    - {zh: 今日推荐|厨师推荐|本店特色|本店招牌, en: house specials (recommended), explanation: Lists what the shop recommends.}
+    - {zh: 热销排行, en: best sellers, explanation: Lists the most ordered items.}
+
+- role: option
+  importance: 1
+  terms:
+    - {zh: 速度最快|配送最快, en: fastest delivery, explanation: Lists the quickest shops first.}
+    - {zh: 起送价最低, en: lowest minimum order, explanation: Lists the smallest minimums first.}
+    - {zh: 配送费最低, en: lowest delivery fee, explanation: Lists the cheapest delivery first.}
+    - {zh: 满意, en: satisfied, explanation: Shows or gives a good rating.}
+    - {zh: 不满意|吐槽, en: not satisfied, explanation: Shows or gives a bad rating.}
+    - {zh: 只看有内容的评价, en: only reviews with text, explanation: Hides bare ratings.}

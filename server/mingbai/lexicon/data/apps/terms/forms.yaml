@@ -19,6 +19,8 @@
     - {zh: 取包|取件|我要取件, en: collect, explanation: Opens your locker.}
     - {zh: 开柜|打开柜门, en: open the locker, explanation: Unlocks the door.}
     - {zh: 结束寄存, en: end the rental, explanation: Opens the locker and stops the charges.}
+    - {zh: 添加同行人|新增同行人, en: add a companion, explanation: Adds another visitor's details., warning: shares_identity}
+    - {zh: 预约入口|预约登记, en: make a reservation, explanation: Opens the booking form.}
 
 - role: button
   importance: 2
@@ -108,6 +110,10 @@
     - {zh: 取件密码|设置取件密码, en: locker password, explanation: You need it to get your bag back.}
     - {zh: 开始时间|开始日期, en: start time or date, explanation: When it begins.}
     - {zh: 结束时间|结束日期, en: end time or date, explanation: When it ends.}
+    - {zh: 同行人, en: companions, explanation: The people visiting with you.}
+    - {zh: 来访事由|访问事由, en: purpose of visit, explanation: Why you are visiting.}
+    - {zh: 被访人, en: person to visit, explanation: Your host's name.}
+    - {zh: 车牌号码, en: license plate number, explanation: Leave it empty if you have no car.}
 
 - role: message
   importance: 3
@@ -144,6 +150,11 @@
     - {zh: 有号, en: appointments available, explanation: This doctor can be booked.}
     - {zh: 无号, en: no appointments left, explanation: Try another doctor or day.}
     - {zh: 挂号费, en: appointment fee, explanation: Paid before you see the doctor.}
+    - {zh: 已满|名额已满, en: full, explanation: Choose another time.}
+    - {zh: 预约状态, en: reservation status, explanation: Whether your booking is confirmed.}
+    - {zh: 预约编号|预约号, en: reservation number, explanation: Show this to staff.}
+    - {zh: 暂无预约|暂无预约记录, en: no reservations, explanation: Nothing is booked yet.}
+    - {zh: 签到成功, en: checked in, explanation: Your arrival was recorded.}
 
 - role: option
   importance: 3

@@ -33,6 +33,8 @@
     - {zh: 确认添加, en: confirm and add, explanation: Saves what you entered.}
     - {zh: 联系我们, en: contact us, explanation: Shows the business's phone number or chat., is_also_printed: true}
     - {zh: 使用说明|使用须知|使用指南|用户指南|操作指南, en: instructions, explanation: Explains how this works., is_also_printed: true}
+    - {zh: 我已知晓|已知悉|我已知悉|我已了解|我已阅读, en: I understand, explanation: Confirms that you read the notice.}
+    - {zh: 立即参与|参与活动|立即体验, en: join now, explanation: Usually opens a promotion.}
 
 - role: button
   importance: 1
@@ -125,6 +127,19 @@
     - {zh: 取消关注|不再关注, en: unfollow, explanation: Stops messages from this account.}
     - {zh: 放弃修改|不保存, en: discard changes, explanation: Leaves without saving.}
     - {zh: 返回上一页|返回上页, en: go back, explanation: Returns to the last screen.}
+    - {zh: 下一页, en: next page, explanation: Shows the next page.}
+    - {zh: 上一页, en: previous page, explanation: Shows the last page.}
+    - {zh: 一键拨号|拨号, en: call, explanation: Dials the number.}
+    - {zh: 查看位置|查看地图, en: view on the map, explanation: Shows where it is.}
+    - {zh: 我的发布, en: my posts, explanation: Lists what you posted.}
+    - {zh: 我的关注, en: following, explanation: Lists the accounts that you follow.}
+    - {zh: 我的粉丝|粉丝数, en: followers, explanation: Lists the people who follow you.}
+    - {zh: 系统消息|系统通知, en: system messages, explanation: Notices from the app.}
+    - {zh: 活动中心, en: promotions, explanation: Lists current offers.}
+    - {zh: 多选, en: select several, explanation: Lets you pick more than one item.}
+    - {zh: 引用, en: quote, explanation: Replies to this message.}
+    - {zh: 浮窗, en: floating window, explanation: Keeps this page open at the edge of the screen.}
+    - {zh: 反馈与投诉, en: feedback and complaints, explanation: Reports a problem.}
 
 - role: message
   importance: 2

@@ -11,6 +11,8 @@
     - {zh: 退票, en: refund ticket, explanation: Cancels the ticket. The fee rises near departure., warning: cancels, is_also_printed: true}
     - {zh: 抢票|去抢票|立即抢票, en: try for a sold-out ticket, explanation: "The agent keeps trying to buy it. A seat is not guaranteed, and extras cost more.", warning: orders}
     - {zh: 预订|立即预订|订|预定|去预订|立即预定, en: book, explanation: Opens the booking form for this choice., is_also_printed: true}
+    - {zh: 确认改签, en: confirm the ticket change, explanation: Replaces your ticket., warning: cancels}
+    - {zh: 确认退票, en: confirm the ticket refund, explanation: Cancels your ticket., warning: cancels}
 
 - role: button
   importance: 2
@@ -32,6 +34,12 @@
     - {zh: 行程信息提示, en: trip information sheet, explanation: A reminder of your trip. It is not a ticket.}
     - {zh: 购乘意险|乘意险, en: buy accident insurance, explanation: Optional insurance for the trip., warning: adds_cost}
     - {zh: 显示票价|显示余票, en: show fares or seats left, explanation: Switches what the list shows.}
+    - {zh: 站站查询, en: search by stations, explanation: Finds trains between two stations.}
+    - {zh: 车次查询, en: search by train number, explanation: Finds one train's timetable.}
+    - {zh: 余票查询, en: search available tickets, explanation: Shows the seats left.}
+    - {zh: 监控余票|余票监控, en: watch for tickets, explanation: Alerts you when a seat is free.}
+    - {zh: 订单跟踪, en: track the order, explanation: Shows its progress.}
+    - {zh: 送票上门, en: ticket delivery, explanation: "Not needed: your passport is the ticket.", warning: adds_cost}
 
 - role: button
   importance: 1
@@ -73,6 +81,7 @@
     - {zh: 席别|座席|席别类型|坐席, en: seat class, explanation: 二等座 is the standard class.}
     - {zh: 旅客类型|优惠类型|票种, en: ticket type, explanation: Choose 成人 for an adult.}
     - {zh: 优惠待类型, en: ticket type, explanation: Choose 成人 (adult).}
+    - {zh: 通知手机, en: phone for notifications, explanation: Where booking messages are sent.}
 
 - role: message
   importance: 2
@@ -104,12 +113,26 @@
     - {zh: 退票成功, en: ticket canceled for a refund, explanation: The money can take days to come back.}
     - {zh: 退票费|退票手续费, en: cancellation fee, explanation: Kept from your refund.}
     - {zh: 应退票款, en: fare to be refunded, explanation: What you get back after the fee.}
+    - {zh: 已改签, en: ticket changed, explanation: This ticket was replaced by another.}
+    - {zh: 已退票, en: ticket refunded, explanation: This ticket is no longer valid.}
+    - {zh: 待兑现, en: on the waiting list, explanation: You do not have a ticket yet.}
+    - {zh: 兑现成功, en: waiting list ticket issued, explanation: You now have a ticket.}
+    - {zh: 兑现失败, en: waiting list failed, explanation: No seat became free.}
+    - {zh: 截止兑现时间, en: waiting list deadline, explanation: It stops trying at this time.}
 
 - role: message
   importance: 1
   terms:
     - {zh: "剩{n}张|余{n}张|仅剩{n}张", en: "{n} tickets left", explanation: Book soon.}
     - {zh: "{n}车{n2}号", en: "car {n}, seat {n2}", explanation: Your place on the train.}
+    - {zh: 始, en: first station, explanation: The train starts here.}
+    - {zh: 终, en: last station, explanation: The train ends here.}
+    - {zh: 过, en: passing through, explanation: The train stops here on its way.}
+    - {zh: 到时|到点, en: arrival time, explanation: When the train arrives.}
+    - {zh: 发点, en: departure time, explanation: When the train leaves.}
+    - {zh: 停留|停留时间, en: stop duration, explanation: How long the train waits.}
+    - {zh: 运行时间|运行时长, en: travel time, explanation: How long the trip takes.}
+    - {zh: 站序, en: stop number, explanation: The order of the stops.}
 
 - role: option
   importance: 3
@@ -156,3 +179,5 @@
     - {zh: 出发最晚|最晚出发, en: latest departure, explanation: "Sorts by departure time, latest first."}
     - {zh: 车型|车次类型, en: train or vehicle type, explanation: Filters by kind of train or car.}
     - {zh: 跨站|多买几站, en: buy a longer trip, explanation: Buys extra stops to get a seat on a sold-out train., warning: adds_cost}
+    - {zh: 极速出票|优先出票, en: priority ticketing, explanation: A paid extra that you do not need., warning: adds_cost}
+    - {zh: 普通预订, en: standard booking, explanation: Books without paid extras.}

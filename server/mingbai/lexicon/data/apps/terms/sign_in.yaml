@@ -26,6 +26,9 @@
     - {zh: 去开启|立即开启|开启, en: turn on, explanation: Switches on the feature described.}
     - {zh: 开启定位|打开定位|开启定位服务, en: turn on location, explanation: Lets the app see where you are., warning: shares_location}
     - {zh: 仅浏览|仅使用基本功能, en: browse only, explanation: Uses the app without sharing extra data.}
+    - {zh: 微信授权|点击授权|授权微信登录, en: authorize with WeChat, explanation: Signs you in with WeChat., warning: shares_profile}
+    - {zh: 获取用户信息|获取头像昵称, en: get profile photo and nickname, explanation: Signs you in with your profile., warning: shares_profile}
+    - {zh: 确认登录, en: confirm login, explanation: Signs in the other device. Confirm only if it is yours.}
 
 - role: button
   importance: 2
@@ -53,6 +56,16 @@
     - {zh: 找回账号, en: recover account, explanation: Helps you get back into your account.}
     - {zh: 冻结账号|紧急冻结, en: freeze account, explanation: Locks your account if your phone is lost.}
     - {zh: 更换手机号|换绑手机, en: change phone number, explanation: Moves your account to another number.}
+    - {zh: 扫码登录|二维码登录, en: log in by QR code, explanation: Shows a code to scan with your phone.}
+    - {zh: 免密登录, en: log in without a password, explanation: Uses a text message code.}
+    - {zh: 取消登录, en: cancel login, explanation: Leaves you signed out.}
+    - {zh: 看不清|换一张|看不清换一张, en: show another image, explanation: Loads a new verification picture.}
+    - {zh: 重置密码, en: reset password, explanation: Sets a new password.}
+    - {zh: 完成注册, en: finish signing up, explanation: Creates the account., warning: agrees}
+    - {zh: 没有账号|还没有账号, en: "no account yet? (register)", explanation: Opens the sign-up form.}
+    - {zh: 已有账号, en: "already have an account? (log in)", explanation: Opens the sign-in form.}
+    - {zh: 绑定微信, en: link WeChat, explanation: Connects your WeChat account., warning: shares_profile}
+    - {zh: 编辑资料|修改资料|编辑个人资料, en: edit profile, explanation: Changes your name and photo.}
 
 - role: button
   importance: 1
@@ -85,6 +98,8 @@
     - {zh: 昵称, en: nickname, explanation: The name that other users see.}
     - {zh: 邀请码, en: invitation code, explanation: Optional. Leave it empty.}
     - {zh: 设置密码, en: set a password, explanation: Choose a password for this app.}
+    - {zh: 原密码|旧密码, en: current password, explanation: The password that you use now.}
+    - {zh: 个性签名, en: bio, explanation: A short line on your profile.}
 
 - role: message
   importance: 3
@@ -103,6 +118,8 @@
     - {zh: 获取你的昵称、头像|获取你的公开信息, en: wants your nickname and profile photo, explanation: The service will see your public profile., warning: shares_profile}
     - {zh: 发送一次以下消息|发送以下消息, en: wants to send you these messages, explanation: "Allows order updates, such as when your food is ready."}
     - {zh: 定位失败|无法获取位置|定位服务未开启, en: location unavailable, explanation: "Turn on location for this app, or type the address."}
+    - {zh: 账号不存在|用户不存在, en: account does not exist, explanation: "Check the number, or register first."}
+    - {zh: 该手机号已注册|手机号已注册, en: phone number already registered, explanation: Log in instead.}
 
 - role: message
   importance: 2
@@ -121,3 +138,4 @@
     - {zh: 记住密码, en: remember password, explanation: Keeps you signed in on this phone.}
     - {zh: 自动登录, en: log in automatically, explanation: Keeps you signed in on this phone.}
     - {zh: 总是保持以上选择, en: always keep this choice, explanation: Stops the app from asking again.}
+    - {zh: 记住我, en: remember me, explanation: Keeps you signed in on this device.}

@@ -27,6 +27,10 @@
     - {zh: 骑行导航, en: cycling navigation, explanation: Gives turn-by-turn directions by bike.}
     - {zh: 开始骑行, en: start riding, explanation: Begins the ride or its directions.}
     - {zh: 关锁|锁车|我要锁车, en: lock the bike, explanation: Check that the app shows the ride as ended.}
+    - {zh: 呼叫专车, en: call a premier car, explanation: Books a more expensive car., warning: orders}
+    - {zh: 呼叫顺风车, en: request a hitch ride, explanation: Asks a private driver going your way., warning: orders}
+    - {zh: 结束行程, en: end the trip, explanation: Stops the charges.}
+    - {zh: 去乘车|立即乘车, en: ride now, explanation: Opens the code for the gate or the bus.}
 
 - role: button
   importance: 2
@@ -81,6 +85,16 @@
     - {zh: 按票价购票, en: buy by fare, explanation: Pick a fare if you know it.}
     - {zh: 线路查询|路线查询, en: route search, explanation: Finds a line or a route.}
     - {zh: 高德打车, en: Amap taxi, explanation: Books a car from several companies.}
+    - {zh: 确认到达, en: confirm arrival, explanation: Ends the ride.}
+    - {zh: 设为起点|从这里出发|从这出发, en: set as the starting point, explanation: Plans a route from this place.}
+    - {zh: 设为终点, en: set as the destination, explanation: Plans a route to this place.}
+    - {zh: 站点查询, en: search stops, explanation: Finds a bus stop or a station.}
+    - {zh: 换乘查询, en: route and transfer search, explanation: Plans a trip by bus or metro.}
+    - {zh: 附近站点|附近车站, en: nearby stops, explanation: Lists the stops near you.}
+    - {zh: 公交线路, en: bus routes, explanation: Lists bus lines.}
+    - {zh: 出口信息, en: exit information, explanation: Lists the station's exits.}
+    - {zh: 重新规划, en: reroute, explanation: Finds a new route.}
+    - {zh: 开不了锁|无法开锁, en: cannot unlock, explanation: Reports a bike that stays locked.}
 
 - role: button
   importance: 1
@@ -112,6 +126,12 @@
     - {zh: 车主|车主服务, en: for drivers, explanation: Services for car owners.}
     - {zh: 城际拼车, en: intercity shared ride, explanation: Books a shared car to another city.}
     - {zh: 送货|货运|搬家, en: deliveries and moving, explanation: Books a van.}
+    - {zh: 评价司机, en: rate the driver, explanation: Opens the rating form.}
+    - {zh: 司机招募|成为司机|车主招募, en: become a driver, explanation: "For drivers, not passengers."}
+    - {zh: 测距, en: measure distance, explanation: Measures between points on the map.}
+    - {zh: 模拟导航, en: simulated navigation, explanation: Previews the route.}
+    - {zh: 举报违停, en: report bad parking, explanation: Reports a badly parked bike.}
+    - {zh: 骑行记录, en: ride history, explanation: Lists your past rides.}
 
 - role: field
   importance: 3
@@ -124,6 +144,8 @@
     - {zh: 我的位置|当前位置, en: my location, explanation: Where your phone is now.}
     - {zh: 输入你的目的地|输入目的地|请输入目的地|输入终点|请输入终点, en: enter your destination, explanation: Paste the Chinese name of the place.}
     - {zh: 目的车站|请选择目的车站, en: destination station, explanation: Choose the station where you get off.}
+    - {zh: 到哪儿去|到哪里去|去哪里|想去哪儿|您想去哪儿, en: "where to? (destination)", explanation: Paste the Chinese name of the place.}
+    - {zh: 你在哪儿|从哪儿出发|您在哪儿上车|从哪里出发|您在哪儿, en: "where from? (pickup point)", explanation: Sets where the trip starts.}
 
 - role: field
   importance: 2
@@ -152,6 +174,10 @@
     - {zh: 可还, en: returns accepted, explanation: There are empty slots here.}
     - {zh: 在这里上车|从这里上车|在此上车|上车, en: get in here (pickup point), explanation: Wait at this spot for the car.}
     - {zh: 司机即将到达, en: the driver is almost there, explanation: Go to the pickup point now.}
+    - {zh: 等待接驾|等待司机接驾, en: waiting for pickup, explanation: The driver is coming. Go to the pickup point.}
+    - {zh: 正在为你寻找车辆|正在为您寻找车辆|正在寻找车辆, en: looking for a car, explanation: No driver has accepted yet.}
+    - {zh: 开锁中|正在开锁, en: unlocking, explanation: Wait for the lock to open.}
+    - {zh: 开锁成功|解锁成功, en: unlocked, explanation: The ride and its charges have started.}
 
 - role: message
   importance: 2
@@ -187,6 +213,11 @@
     - {zh: 骑行距离, en: ride distance, explanation: How far you have gone.}
     - {zh: 停车时长, en: parking time, explanation: How long the car has been parked.}
     - {zh: 先乘车后付款|先乘后付, en: "ride first, pay later", explanation: The fare is charged after you exit.}
+    - {zh: 已到站, en: arrived at the stop, explanation: The vehicle is at this stop.}
+    - {zh: 等待发车, en: waiting to depart, explanation: The vehicle has not left the first stop.}
+    - {zh: 定位中|正在定位, en: finding your location, explanation: "Wait, or turn on location services."}
+    - {zh: 剩余电量, en: battery left, explanation: How much charge remains.}
+    - {zh: 续航|预计续航, en: range, explanation: How far the battery will take you.}
 
 - role: message
   importance: 1
@@ -231,6 +262,12 @@
     - {zh: 单程票, en: single-trip ticket, explanation: Valid for one trip today.}
     - {zh: 一日票, en: one-day pass, explanation: Unlimited rides for one day.}
     - {zh: 三日票, en: three-day pass, explanation: Unlimited rides for three days.}
+    - {zh: 愿拼, en: willing to share, explanation: "Other passengers may join, for a lower fare."}
+    - {zh: 不拼车|独享, en: no sharing, explanation: The car is for your group only.}
+    - {zh: 实时用车|现在用车, en: ride now, explanation: Books a car for right now.}
+    - {zh: 最短距离|距离最短, en: shortest distance, explanation: Prefers the shortest route.}
+    - {zh: 少收费|避免收费, en: fewer tolls, explanation: Avoids toll roads.}
+    - {zh: 大众常选, en: most popular route, explanation: The route that most people take.}
 
 - role: tab
   importance: 3

@@ -26,6 +26,8 @@
     - {zh: 低价提醒|降价提醒, en: price alert, explanation: Tells you when the fare drops.}
     - {zh: 行程规划|行程助手, en: trip planner, explanation: Plans a route for you.}
     - {zh: 外币兑换, en: currency exchange, explanation: Reserves foreign cash.}
+    - {zh: 续住, en: extend your stay, explanation: Adds nights to your booking., warning: adds_cost}
+    - {zh: 联系房东, en: contact the host, explanation: Messages the owner.}
 
 - role: button
   importance: 1
@@ -56,6 +58,7 @@
     - {zh: 关键字/位置/品牌/酒店名|位置/品牌/酒店, en: "location, brand or hotel name", explanation: Type or paste what you are looking for.}
     - {zh: "{n}间房{n2}成人{n3}儿童|{n}间{n2}成人{n3}儿童", en: "{n} room(s), {n2} adult(s), {n3} child(ren)", explanation: Tap to change the rooms and guests.}
     - {zh: 特殊要求, en: special requests, explanation: "Optional wishes, which the hotel does not guarantee."}
+    - {zh: 最晚到店|最晚到店时间|保留时间|房间保留至, en: latest arrival time, explanation: The room is held until then.}
 
 - role: message
   importance: 3
@@ -92,6 +95,10 @@
     - {zh: 无餐食, en: no meal, explanation: No meal is served on this flight.}
     - {zh: 托运行李额, en: checked baggage allowance, explanation: The weight that you may check for free.}
     - {zh: "仅剩{n}间", en: "only {n} rooms left", explanation: Rooms left at this price.}
+    - {zh: 取消政策|取消规则, en: cancellation policy, explanation: Says when canceling is free.}
+    - {zh: 含双早|双早, en: breakfast for two included, explanation: Two breakfasts are in the price.}
+    - {zh: 含单早|单早, en: breakfast for one included, explanation: One breakfast is in the price.}
+    - {zh: "宜住{n}人", en: "sleeps {n}", explanation: How many guests fit.}
 
 - role: message
   importance: 1
@@ -129,3 +136,11 @@
     - {zh: 早订优惠, en: early booking discount, explanation: Often not refundable.}
     - {zh: 时间排序, en: sort by time, explanation: Lists the earliest first.}
     - {zh: 价格排序, en: sort by price, explanation: Lists the cheapest first.}
+    - {zh: 整套|整套房源, en: entire home, explanation: You get the whole place.}
+    - {zh: 独立单间, en: private room, explanation: A room in a shared home.}
+    - {zh: 欢迎度排序, en: sort by popularity, explanation: Lists the most booked first.}
+
+- role: button
+  importance: 3
+  terms:
+    - {zh: 去预定|在线预订|立即下订, en: book now, explanation: Opens the booking form.}

@@ -58,6 +58,12 @@
     - {zh: 开始验证, en: start verification, explanation: Begins the security check.}
     - {zh: 火车票机票, en: train and flight tickets, explanation: Opens travel booking.}
     - {zh: 订单与卡包, en: orders and cards, explanation: "Lists your orders, coupons and membership cards."}
+    - {zh: 识别图中二维码|识别二维码, en: scan the QR code in this image, explanation: Opens what the code links to.}
+    - {zh: 接听, en: answer, explanation: Takes the call.}
+    - {zh: 挂断, en: hang up, explanation: Ends the call.}
+    - {zh: 静音, en: mute, explanation: Turns your microphone off.}
+    - {zh: 免提|扬声器, en: speakerphone, explanation: Plays the call aloud.}
+    - {zh: 余额充值, en: top up balance, explanation: Adds money to this account.}
 
 - role: button
   importance: 1
@@ -142,3 +148,8 @@
   terms:
     - {zh: 微信, en: WeChat (chats), explanation: "Your conversations, or WeChat as a way to pay or share."}
     - {zh: 通讯录, en: contacts, explanation: "Your friends, groups and followed accounts."}
+
+- role: message
+  importance: 2
+  terms:
+    - {zh: 将二维码放入框内即可自动扫描|将二维码/条码放入框内即可自动扫描, en: place the QR code in the frame to scan, explanation: Point the camera at the code.}
