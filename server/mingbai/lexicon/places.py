@@ -26,6 +26,7 @@ _ROAD_SUFFIXES = {
     "高速": "Expressway",
     "高速公路": "Expressway",
     "步行街": "Pedestrian Street",
+    "桥": "Bridge",
     "大桥": "Bridge",
     "立交": "Interchange",
     "立交桥": "Interchange",
@@ -49,9 +50,9 @@ _AREA_SUFFIXES = {"省": "Province", "市": "City", "区": "District", "湖": "L
 _SUFFIXES = TermIndex(_ROAD_SUFFIXES | _AREA_SUFFIXES)
 # Grammar, instructions and negations: romanizing one would hide the meaning of a sign.
 _NAME_PATTERN = re.compile(
-    r"(?:(?![不无未非勿禁没请的了是在此本该往至到从由须需将已或及与])[\u3400-\u9fff])+"
+    r"(?:(?![不无未非勿禁没请的了是在此本该往至到从由须需将已或及与把你我您])[\u3400-\u9fff])+"
 )
-_COMMON_NOUN_PATTERN = re.compile("[道线铁电网修走问迷]路|[车本到进出网终点]站|农村")
+_COMMON_NOUN_PATTERN = re.compile("[道线铁电网修走问迷]路|[车本到进出网终点]站|农村|[天吊过]桥")
 
 
 class PlaceEntry(LexiconEntry):

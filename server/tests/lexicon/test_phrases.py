@@ -69,9 +69,11 @@ def test_composes_covered_text(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
-        ("禁止吸烟、饮食", "Do not smoke, eat"),
-        ("禁止吸烟饮食", "Do not smoke, eat"),
-        ("禁止鸣笛、饮食", "Do not <鸣笛>, eat"),
+        ("禁止吸烟、饮食", "Do not smoke or eat"),
+        ("禁止吸烟饮食", "Do not smoke or eat"),
+        ("禁止吸烟，饮食", "Do not smoke or eat"),
+        ("禁止：吸烟、饮食", "Do not smoke or eat"),
+        ("禁止鸣笛、饮食", "Do not <鸣笛> or eat"),
     ],
 )
 def test_keeps_a_list_inside_its_negation(text, expected):

@@ -13,10 +13,13 @@ Of two entries for the same text and part of speech, the earlier one wins.
 """
 
 from mingbai.lexicon.phrases.composer import Composition, PhraseComposer, PhraseEntry
+from mingbai.lexicon.phrases.negation import MODAL_PATTERN, PROHIBITION_PATTERN
 from mingbai.lexicon.phrases.notation import expand_alternatives
 from mingbai.lexicon.phrases.writer import PhraseMatch, Translator, capitalize_first
 
 __all__ = [
+    "MODAL_PATTERN",
+    "PROHIBITION_PATTERN",
     "Composition",
     "PhraseComposer",
     "PhraseEntry",

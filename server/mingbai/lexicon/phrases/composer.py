@@ -4,12 +4,14 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
+from functools import cache
 from typing import Generic, Self, TypeVar
 
 from pydantic import model_validator
 
 from mingbai.chinese import HAN_PATTERN, has_han, normalize_chinese
 from mingbai.lexicon.loading import LexiconEntry
+from mingbai.lexicon.phrases.negation import join_prohibited_items
 from mingbai.lexicon.phrases.notation import (
     PHRASE_SLOT_TYPES,
     SLOT_PATTERN,
@@ -98,7 +100,9 @@ class PhraseComposer(Generic[EntryT]):
         `matches` and `coverage`.
         """
         normalized_text = _IGNORED_PATTERN.sub("", normalize_chinese(text)).strip()
-        parts = _CLAUSE_DELIMITER_PATTERN.split(normalized_text)
+        parts = _CLAUSE_DELIMITER_PATTERN.split(
+            join_prohibited_items(normalized_text, self.terms.values_by_term)
+        )
         clauses = [
             _Clause(text, self._parse_clause(text) if has_han(text) else (), delimiter.strip())
             for text, delimiter in zip(parts[::2], [*parts[1::2], ""], strict=True)
@@ -106,9 +110,11 @@ class PhraseComposer(Generic[EntryT]):
         composition = _compose_clauses(clauses, None)
         if translate_to_english is None or not composition.is_word_by_word:
             return composition
-        translation = translate_to_english(normalized_text)
+        # An uncovered part is often the whole text again.
+        translate_once = cache(translate_to_english)
+        translation = translate_once(normalized_text)
         if translation.method == "gloss":
-            return _compose_clauses(clauses, translate_to_english)
+            return _compose_clauses(clauses, translate_once)
         return replace(composition, english=translation.target, is_word_by_word=False)
 
     def _parse_clause(self, clause: str) -> tuple[Node[EntryT], ...]:

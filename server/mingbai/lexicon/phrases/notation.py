@@ -14,13 +14,16 @@ SLOT_PATTERN = re.compile(r"\{([a-z]+\d?)\}")
 
 _GROUP_PATTERN = re.compile(r"\(([^()]*)\)")
 _DEFINITE_PATTERN = re.compile(r"[A-Z][a-z]+ [A-Z0-9]|(?:the|this|your|all|floor) ")
+_PREPOSITION_PATTERN = re.compile(r"(?:on|inside|under|near|before|after|from) ")
 _DIGITS = r"\d+(?:[.,/]\d+)*"
 # One number only: 两三 is "two or three", which must not become 23.
 _NUMERALS = (
     "(?<![一二两三四五六七八九十百千])"
     "(?:[二三四五六七八九]?十[一二三四五六七八九]?|[一二两三四五六七八九][百千]?)"
 )
-_CLOCK = r"\d{1,2}(?::\d{2}(?::\d{2})?|[点时](?:\d{1,2}分?|半|整)?)"
+_DAY_PERIODS = {"早上": "morning", "上午": "morning", "下午": "afternoon", "晚上": "evening"}
+_SPOKEN_CLOCK = rf"(?:{'|'.join(_DAY_PERIODS)})?\d{{1,2}}[点时](?:\d{{1,2}}分?|半|整)?"
+_CLOCK = rf"(?:\d{{1,2}}:\d{{2}}(?::\d{{2}})?|{_SPOKEN_CLOCK})"
 _DAY = r"(?:\d{4}年)?\d{1,2}月\d{1,2}[日号]"
 _TOKEN_START = r"(?<![A-Za-z0-9])(?<!\d[:./])"
 # A value slot is matched by its expression alone. Any other slot holds a nested phrase.
@@ -77,6 +80,8 @@ def fill_slots(template: str, slots: Mapping[str, str]) -> str:
     for slot_name, english in slots.items():
         if english == "1":
             template = re.sub(rf"(\{{{slot_name}\}} [a-z]{{2,}}[^\Wsu])s\b", r"\1", template)
+        if _PREPOSITION_PATTERN.match(english):
+            template = re.sub(rf"\b(?:at|in|on)(?: the)? (?=\{{{slot_name}\}})", "", template)
         if _DEFINITE_PATTERN.match(english):
             template = re.sub(rf"\b(?:the|your|this|a) (?=\{{{slot_name}\}})", "", template)
     return SLOT_PATTERN.sub(lambda slot: slots[slot[1]], template)
@@ -88,11 +93,16 @@ def format_value(slot_type: str, text: str) -> str:
         number = parse_chinese_number(text)
         return text.replace("至", "-") if number is None else f"{number:.10g}"
     if slot_type == "time" and not text.isascii():
-        hour, minute = re.split("[点时]", text.replace("半", "30").rstrip("分整"))
-        return f"{hour}:{minute:0>2}"
+        return _format_time(text)
     if slot_type == "date" and not text.isascii():
         return _format_date(text)
     return text.replace("、", ", ")
+
+
+def _format_time(text: str) -> str:
+    hour, minute, *_ = *re.findall(r"\d+", text.replace("半", "30")), "00"
+    period = _DAY_PERIODS.get(text[:2])
+    return f"{hour}:{minute:0>2}" + (f" in the {period}" if period else "")
 
 
 def _format_date(text: str) -> str:

@@ -4,13 +4,15 @@ import math
 import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import accumulate, pairwise
 from typing import Generic, TypeVar
 
 import rjieba
 
 from mingbai.chinese import has_han
+from mingbai.lexicon.dictionary import load_dictionary
+from mingbai.lexicon.phrases.negation import LIST_SEPARATORS, NEGATION_PATTERN, PROHIBITION_PATTERN
 from mingbai.lexicon.phrases.notation import (
     VALUE_EXPRESSIONS,
     PartOfSpeech,
@@ -45,6 +47,8 @@ BROKEN_SCOPE_COST = 8.0
 ROMANIZED_CHARACTER_COST = 0.7
 UNKNOWN_WORD_COST = 1.0
 UNKNOWN_CHARACTER_COST = 1.5
+# By length. A dictionary word such as 留学生 is cheaper than a term plus an unknown character.
+DICTIONARY_WORD_COSTS = {2: 3.0, 3: 3.3, 4: 4.0}
 # Paid for reading an unknown word as another part of speech than the tagger's.
 RETAGGING_COST = 0.3
 # Paid on each side of a boundary inside a two-character word, such as 出口 in 进出口.
@@ -56,7 +60,6 @@ _LITERAL_PATTERNS = (
     re.compile(r"[^\u3400-\u9fff、]+"),
     re.compile(r"[A-Za-z0-9]+(?:[.:,][0-9]+)*|[^\u3400-\u9fff]"),
 )
-_PROHIBITION_PATTERN = re.compile("禁止|严禁|勿|不[得要准许可]|谢绝")
 _VALUE_PATTERNS = {name: re.compile(VALUE_EXPRESSIONS[name]) for name in ("date", "time")}
 
 
@@ -108,8 +111,12 @@ class ClauseParser(Generic[EntryT]):
         self._nodes_by_end: dict[int, list[Node[EntryT]]] = defaultdict(list)
         # The cheapest reading of each (start, end, slot type).
         self._readings: dict[tuple[int, int, str], Reading[EntryT]] = {}
+        markers = [m.span() for m in PROHIBITION_PATTERN.finditer(text) if m.end() < len(text)]
         for node in (*self._create_known_nodes(terms), *self._create_unknown_nodes()):
-            self._nodes_by_end[node.end].append(node)
+            # A prohibition that is read as a word on its own has no scope.
+            is_marker = any(node.start <= start < node.end <= end for start, end in markers)
+            cost = node.cost + BROKEN_SCOPE_COST
+            self._nodes_by_end[node.end].append(replace(node, cost=cost) if is_marker else node)
 
     def parse_nodes(self) -> tuple[Node[EntryT], ...]:
         """Return the top-level nodes of the cheapest reading, which cover the whole clause."""
@@ -151,14 +158,28 @@ class ClauseParser(Generic[EntryT]):
                 yield Node(*value.span(), TERM_COST, format_value(slot_type, value[0]))
 
     def _create_unknown_nodes(self) -> Iterator[Node[EntryT]]:
-        characters = [(index, character, "") for index, character in enumerate(self._text)]
-        for start, word, tag in self._words + characters:
-            if all(map(has_han, word)):
-                end = start + len(word)
-                cost = UNKNOWN_WORD_COST + UNKNOWN_CHARACTER_COST * len(word)
-                cost += self._compute_split_cost(start, end)
-                yield Node(start, end, cost + RETAGGING_COST * (tag == "v"), None, "noun")
-                yield Node(start, end, cost + RETAGGING_COST * (tag != "v"), None, "verb")
+        verb_spans = {(start, start + len(word)) for start, word, tag in self._words if tag == "v"}
+        for (start, end), word_cost in self._compute_word_costs().items():
+            cost = word_cost + self._compute_split_cost(start, end)
+            is_verb = (start, end) in verb_spans
+            yield Node(start, end, cost + RETAGGING_COST * is_verb, None, "noun")
+            yield Node(start, end, cost + RETAGGING_COST * (not is_verb), None, "verb")
+
+    def _compute_word_costs(self) -> dict[tuple[int, int], float]:
+        """Return the cost of each span that can be read as one word outside the entries."""
+        words = [(start, word) for start, word, _ in self._words] + list(enumerate(self._text))
+        costs = {
+            (start, start + len(word)): UNKNOWN_WORD_COST + UNKNOWN_CHARACTER_COST * len(word)
+            for start, word in words
+            if all(map(has_han, word))
+        }
+        has_word = load_dictionary().has_word
+        for length, cost in DICTIONARY_WORD_COSTS.items():
+            for start in range(len(self._text) - length + 1):
+                word = self._text[start : start + length]
+                if has_word(word) and all(map(has_han, word)) and not NEGATION_PATTERN.search(word):
+                    costs[start, start + length] = cost
+        return costs
 
     def _add_readings(self, start: int, end: int) -> None:
         """Extend each reading that begins at `start` by a node that ends at `end`."""
@@ -189,11 +210,15 @@ class ClauseParser(Generic[EntryT]):
 
     def _is_scope_broken(self, statement: Node[EntryT], node: Node[EntryT]) -> bool:
         """Return whether `node` may be part of a prohibition that `statement` begins."""
-        if not _PROHIBITION_PATTERN.search(self._text, statement.start, statement.end):
+        if not PROHIBITION_PATTERN.search(self._text, statement.start, statement.end):
             return False
         # An unknown word may be an adverb of what follows it, as in 请勿 + 猛力 + 拉门.
-        is_list_item = node.part_of_speech == "verb" or node.english in (None, ",")
-        return is_list_item or statement.has_unknown_end
+        if node.part_of_speech == "verb" or node.english is None or statement.has_unknown_end:
+            return True
+        return self._is_separator(node)
+
+    def _is_separator(self, node: Node[EntryT]) -> bool:
+        return self._text[node.start : node.end] in LIST_SEPARATORS
 
     def _add_pattern_node(self, start: int, end: int) -> None:
         """Add the cheapest pattern of each part of speech that matches exactly this span."""
@@ -230,10 +255,16 @@ class ClauseParser(Generic[EntryT]):
             return VALUE_SLOT_COST, (Node(start, end, VALUE_SLOT_COST, english),)
         if slot_type in ("place", "name"):
             return self._read_name(slot_type, start, end)
-        if slot_type in ("noun", "verb"):
-            return self._readings.get((start, end, slot_type))
-        if (reading := self._readings.get((start, end, "x"))) is None:
+        is_typed = slot_type in ("noun", "verb")
+        reading = self._readings.get((start, end, slot_type if is_typed else "x"))
+        if (
+            reading is None
+            or self._is_separator(reading[1][0])
+            or self._is_separator(reading[1][-1])
+        ):
             return None
+        if is_typed:
+            return reading
         statement_count = sum(node.part_of_speech == "statement" for node in reading[1])
         return reading[0] + UNTYPED_SLOT_COST + NESTED_STATEMENT_COST * statement_count, reading[1]
 

@@ -8,6 +8,12 @@ from typing import Generic, TypeVar
 import rjieba
 
 from mingbai.chinese import has_han
+from mingbai.lexicon.phrases.negation import (
+    LIST_SEPARATORS,
+    MODAL_PATTERN,
+    NEGATION_PATTERN,
+    PROHIBITION_PATTERN,
+)
 from mingbai.lexicon.phrases.notation import PartOfSpeech, fill_slots
 from mingbai.lexicon.phrases.parser import Node
 from mingbai.lexicon.places import romanize_name
@@ -22,7 +28,7 @@ MIN_PROSE_LENGTH = 10
 MIN_PROSE_UNKNOWN_SHARE = 0.25
 PLACE_NAME_TAG = "ns"
 
-_NEGATION_PATTERN = re.compile("[不无未非勿禁莫没]|谢绝|停止|暂停|取消")
+_NEGATIVE_TEMPLATE_PATTERN = re.compile(r"(?:Do not|cannot|no longer) \{verb")
 # A subject slot can absorb the negation of its predicate, as in 电梯未 + 停用.
 _TRAILING_NEGATION_PATTERN = re.compile("[不未没勿][有会再曾]?$")
 
@@ -70,29 +76,40 @@ class EnglishWriter(Generic[EntryT]):
         is_sentence_start = english.endswith((". ", "! ", "? "))
         return english + (capitalize_first(clause_english) if is_sentence_start else clause_english)
 
-    def _render_nodes(self, nodes: Sequence[Node[EntryT]], is_slot: bool = False) -> str:
-        """Return the English of `nodes`. A slot stays one sentence, in the scope of its pattern."""
+    def _render_nodes(self, nodes: Sequence[Node[EntryT]], template: str | None = None) -> str:
+        """Return the English of `nodes`: a clause, or a slot of `template` as one sentence."""
+        is_slot = template is not None
+        is_negative_slot = is_slot and _NEGATIVE_TEMPLATE_PATTERN.search(template or "") is not None
         english = ""
         word_count = 0
         previous: PartOfSpeech = "noun"
+        is_after_separator = False
         for node in _merge_unknown_nodes(nodes):
+            text = self._clause[node.start : node.end]
+            is_prohibited = is_negative_slot or self._is_prohibited(node)
+            if english and is_prohibited and text in LIST_SEPARATORS:
+                is_after_separator = True
+                continue
             node_english = self._render_node(node)
-            separator = _get_separator(previous, node.part_of_speech, node_english)
-            if is_slot and "statement" in (previous, node.part_of_speech):
-                separator = " "
-                node_english = _lower_first(node_english)
-            if not english or node_english == ",":
-                english += node_english
-            elif separator == " ":
-                english += f" {node_english}"
+            is_next_verb = node.part_of_speech == "verb" and previous != "noun"
+            if english and is_prohibited and (is_after_separator or is_next_verb):
+                # After "Do not smoke", ", take photos" would read as an instruction.
+                english += f" or {_lower_first(node_english)}"
+                word_count = 0
             else:
-                node_english = capitalize_first(node_english) if "." in separator else node_english
-                english = english.rstrip(",") + separator + node_english
-            is_word = has_han(self._clause[node.start : node.end])
-            word_count = word_count + 1 if is_word and node.part_of_speech != "statement" else 0
+                is_inline = is_slot or (is_prohibited and node.part_of_speech != "statement")
+                english = _append_node(english, previous, node, node_english, is_inline)
+            is_word = has_han(text) and node.part_of_speech != "statement"
+            word_count = word_count + 1 if is_word else 0
             self.is_word_by_word |= word_count > MAX_COMPOUND_WORD_COUNT
             previous = previous if node_english == "," else node.part_of_speech
+            is_after_separator = False
         return english
+
+    def _is_prohibited(self, node: Node[EntryT]) -> bool:
+        """Return whether `node` is in the scope of an earlier prohibition of the clause."""
+        markers = list(PROHIBITION_PATTERN.finditer(self._clause, 0, node.start))
+        return bool(markers) and not MODAL_PATTERN.search(self._clause, markers[-1].end(), node.end)
 
     def _render_node(self, node: Node[EntryT]) -> str:
         text = self._clause[node.start : node.end]
@@ -106,7 +123,7 @@ class EnglishWriter(Generic[EntryT]):
         if node.entry is None:
             return node.english
         match_index, is_negated = len(self.matches), self._is_negated(node)
-        slots = {name: self._render_nodes(nodes, is_slot=True) for name, nodes in node.slots}
+        slots = {name: self._render_nodes(nodes, node.english) for name, nodes in node.slots}
         english = fill_slots(node.english, slots)
         if node.part_of_speech == "statement":
             english = capitalize_first(english) if has_han(text[0]) else english
@@ -117,16 +134,20 @@ class EnglishWriter(Generic[EntryT]):
     def _is_negated(self, node: Node[EntryT]) -> bool:
         slot_ends = (nodes[-1].end for _, nodes in node.slots if nodes[-1].end < node.end)
         return bool(
-            _NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start)
-        ) or any(
-            _TRAILING_NEGATION_PATTERN.search(self._clause, node.start, end) for end in slot_ends
+            self._is_prohibited(node)
+            or NEGATION_PATTERN.search(self._clause, self._sentence_start, node.start)
+            or any(
+                _TRAILING_NEGATION_PATTERN.search(self._clause, node.start, end)
+                for end in slot_ends
+            )
         )
 
 
 def _is_prose(clause: str, unknown_runs: Sequence[str]) -> bool:
     """Return whether `clause` is so far from the entries that a general gloss reads better."""
-    is_list = "、" in clause
-    is_fragmented = not is_list and len(clause) >= MIN_PROSE_LENGTH and len(unknown_runs) > 1
+    if "、" in clause or PROHIBITION_PATTERN.search(clause):
+        return False
+    is_fragmented = len(clause) >= MIN_PROSE_LENGTH and len(unknown_runs) > 1
     return is_fragmented and sum(map(len, unknown_runs)) / len(clause) > MIN_PROSE_UNKNOWN_SHARE
 
 
@@ -140,6 +161,21 @@ def _convert_to_fragment(text: str, english: str) -> str:
 def _lower_first(english: str) -> str:
     """Lowercase the first word, unless it is an acronym or begins a name such as Exit B."""
     return re.sub(r"^[A-Z](?=[a-z]+\b(?! [A-Z0-9]))", lambda match: match[0].lower(), english)
+
+
+def _append_node(
+    english: str, previous: PartOfSpeech, node: Node[EntryT], node_english: str, is_inline: bool
+) -> str:
+    """Return `english` and `node_english`, as one sentence if `is_inline`."""
+    if not english or node_english == ",":
+        return english + node_english
+    if is_inline and "statement" in (previous, node.part_of_speech):
+        return f"{english} {_lower_first(node_english)}"
+    separator = _get_separator(previous, node.part_of_speech, node_english)
+    if separator == " ":
+        return f"{english} {node_english}"
+    node_english = capitalize_first(node_english) if "." in separator else node_english
+    return english.rstrip(",") + separator + node_english
 
 
 def _get_separator(previous: PartOfSpeech, following: PartOfSpeech, following_english: str) -> str:

@@ -8,7 +8,7 @@ from mingbai.lexicon.dishes import load_dish_lexicon
 from mingbai.scan.dietary import collect_diet_tags
 from mingbai.scan.schemas import ScanPreferences
 from mingbai.scan.sign.advice import Advice
-from mingbai.scan.sign.passages import Passage
+from mingbai.scan.sign.blocks import Block
 from mingbai.schemas import Cue, Tag
 
 PHARMACIST_CARD_ID = "help-ask-pharmacist"
@@ -25,21 +25,21 @@ _OTHER_FIELD_PATTERN = re.compile(
 )
 
 
-def find_label_cues(passages: Sequence[Passage]) -> list[Cue] | None:
+def find_label_cues(blocks: Sequence[Block]) -> list[Cue] | None:
     """Return the cues of the ingredient list and allergen statements, or None without either."""
-    if not any(_STATEMENT_PATTERN.search(passage.text) for passage in passages):
+    if not any(_STATEMENT_PATTERN.search(block.text) for block in blocks):
         return None
     statement = ""
     is_in_statement = False
-    for passage in passages:
-        if _STATEMENT_PATTERN.search(passage.text) or passage.text.startswith(("含", "内含")):
+    for block in blocks:
+        if _STATEMENT_PATTERN.search(block.text) or block.text.startswith(("含", "内含")):
             # The period ends the scope of any 不含 or 可能含有 in the previous statement.
-            statement += f"。{passage.text}"
+            statement += f"。{block.text}"
             is_in_statement = True
-        elif _OTHER_FIELD_PATTERN.match(passage.text):
+        elif _OTHER_FIELD_PATTERN.match(block.text):
             is_in_statement = False
         elif is_in_statement:
-            statement += passage.text
+            statement += block.text
     return load_dish_lexicon().find_ingredient_cues(statement)
 
 

@@ -15,6 +15,8 @@
     望京 三元桥 四惠 苹果园 公主坟 什刹海 南锣鼓巷 宋家庄 天通苑 西二旗 草桥 陆家嘴 徐家汇 新天地 张江
     五角场 七宝 田子坊 朱家角 客村 公园前 岗顶 沙面 车公庙 华强北 前海湾 解放碑 洪崖洞 磁器口 观音桥
     李子坝 新街口 龙翔桥 光谷 小寨 乌镇 周庄 鼓浪屿
+    上地 黄庄 西三旗 回龙观 亚运村 木樨地 马甸 安贞 双井 劲松 方庄 亦庄 莲花池 魏公村
+    街道口 水果湖 徐东 关山 鲁巷 洪山 江汉 硚口 江夏
   english_names:
     {天安门: "Tian'anmen", 故宫: Forbidden City, 天坛: Temple of Heaven, 颐和园: Summer Palace,
      圆明园: Old Summer Palace, 雍和宫: Lama Temple, 长城: Great Wall, 朝阳门: Chaoyangmen,

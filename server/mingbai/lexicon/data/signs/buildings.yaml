@@ -57,6 +57,13 @@
     此门(不通|不开|已关|已封|关闭|停用): This door is closed.
     (请|)(勿|不要)(推|拉)(门|): Do not push or pull.
     门禁: access control
+    (出门|开门)请按(开关|按钮|键): Press the button to open the door.
+    (请|)(走|使用)(旁门|侧门|边门): Use the side door.
+    (请|)(走|使用)(正门|大门): Use the main entrance.
+    (左右|向左|向右)(推|拉|移)(门|开|)|推拉门|移门: sliding door
+    冷气开放|空调开放: "Air-conditioned: keep the door closed."
+    请进: Please come in.
+    (轻触|按下|触摸)(开门|即开): Touch to open the door.
 
 - topic:
     category: facility
@@ -156,8 +163,37 @@
     吸烟亭: smoking shelter
     洗手(池|台|处): sinks
     意见箱: suggestion box
+    (投诉|举报|建议)箱: complaints box
+    (捐款|募捐|功德)箱: donation box
+    报箱|奶箱: delivery box
+    还书(处|箱|口|机|台): book return
+    (借书|借还书|借阅|借还)(处|台|区|机|室): book borrowing (lending)
+    (自助|)(打印|复印)(机|区|处): printing and copying
+    (打卡|考勤)机: time clock
+    签到(处|台)|报到处: sign-in desk
+    报名(处|点): registration desk
+    登记(处|台): registration desk
+    电话亭: phone booth
+    (便民|志愿者|志愿)服务(点|台|亭|岗)|(志愿者|志愿)服务站: public service and help point
+    (会员|积分)(服务|兑换)(中心|处|台)|会员中心|会员积分兑换处: member points and services desk
+    (赠品|礼品|奖品)(领取|兑换|发放)(处|台): gift pickup
+    退换货(处|中心|): returns and exchanges
+    (开|)发票(处|领取处|开具处): invoice desk
+    (包装|打包)(处|台|区): packing counter
+    提货(处|区|点): goods pickup
+    填单(台|处|区): form-filling desk
+    取报告(处|): report pickup
+    (卸货|收货|装卸)(区|处|口|平台): loading area
+    男(宾|宾部|浴室|浴|更衣室): men's section
+    女(宾|宾部|浴室|浴|更衣室): women's section
+    (化妆|补妆)(间|室): powder room
+    洗衣(间|机): laundry
+    微波炉: microwave
+    (阅读|读书|学习)(区|角|室): reading and study area
+    体验(区|中心|店|馆): hands-on experience area
+    (就餐|用餐)区: dining area
     信箱|邮箱|信报箱|邮筒: mailbox
-    (公告|宣传|通知|信息|公示)栏: notice board
+    (公告|宣传|通知|信息|公示|布告|告示|张贴)(栏|板|牌): notice (bulletin) board
 
 - topic:
     category: disruption
@@ -196,12 +232,24 @@
     (操作|工作)间: workroom
     厨房|后厨: kitchen
     值班室: duty room
-    (电梯|通信|电信|网络|计算机)机房: equipment room
-    (电气|电表|水表|燃气表|阀门)(间|室|井): meter and utility room
+    电梯机房: elevator machine room
+    (通信|电信|网络)机房: network equipment room
+    计算机(机房|房|室)|电脑室: computer room
+    电气(间|室|井): electrical room
+    电表(间|室|井): electricity meter room
+    水表(间|室|井|箱): water meter
+    燃气表(间|室|箱): gas meter
+    阀门(间|室|井): valve room
     变压器室: transformer room
     (垃圾|污物|污洗)(间|室): waste room
     (员工|职工)(休息室|更衣室): staff room
     布草间: linen room
+    (超净|洁净|无尘|无菌)(间|室|区|车间): clean room
+    (配餐|备餐)(间|室): pantry
+    (洗碗|洗消|消毒)(间|室): washing and disinfection room
+    发电机房: generator room
+    冷库: cold storage
+    (排烟|排风|送风)(机房|井): ventilation room
 
 - topic:
     category: name
@@ -216,12 +264,17 @@
     (报告|演讲)厅: lecture hall
     多功能(厅|室): multipurpose hall
     (洽谈|讨论|研讨)室: discussion room
-    (培训|活动)(室|中心): training and activity room
+    培训(室|中心|部|教室): training center
+    活动(室|中心): activity center
     (打印|复印|文印)室: copy room
-    (档案|资料)室: records room
+    档案(室|馆): archives (records room)
+    资料室: reference room
     (收发|传达)室: mail and reception room
     (总|)经理(室|办公室): manager's office
-    (主任|院长|校长)(室|办公室): director's office
+    主任(室|办公室): director's office
+    院长(室|办公室): dean's or director's office
+    校长(室|办公室): principal's or president's office
+    书记(室|办公室): Party secretary's office
     财务(部|室|处|科): finance department
     人事(部|处|科)|人力资源(部|): human resources
     行政(部|楼|处): administration
@@ -233,9 +286,36 @@
     办事处: branch office
     (董事长|总裁|总监|主管)(室|办公室): executive office
     秘书(室|处): secretary's office
-    (工程|项目|业务|采购|生产|运营)部: business department
+    工程部: engineering department
+    项目部: project office
+    业务部: business department
+    采购部: purchasing department
+    生产部: production department
+    运营部: operations department
     党(委|支部|总支)(办公室|): Communist Party office
     工会: labor union
+    领导(办公室|办公区): leadership offices
+    总务(处|科|部): general affairs office
+    (综合|行政)办公室|综合(部|科|处): general office
+    客服部: customer service department
+    设计(部|室|院): design department
+    法务部: legal department
+    审计(处|部|室|局): audit office
+    宣传(部|科): publicity department
+    组织部: organization department
+    外事(处|办|办公室)|国际(交流|合作)(处|中心|部): international office
+    团委: Youth League committee
+    纪委: discipline committee
+    信访(办|室|局): petitions office
+    调度(室|中心): dispatch room
+    (演播|录音|广播)(室|厅|棚|站): broadcast and recording studio
+    编辑部: editorial office
+    大堂经理: lobby manager
+    值班经理: duty manager
+    贵宾接待室: VIP reception room
+    车间: workshop
+    指挥(部|中心): command center
+    办证大厅|办证中心|办证处|办事大厅|办事中心|业务大厅|业务中心|业务处: service hall
     (电话|视频)会议室: conference call room
     (面试|谈话)室: interview room
 
@@ -271,8 +351,60 @@
     (计算|网络|信息)中心: computing center
     (学生|大学生)(活动中心|会): student center
     招生(办|办公室): admissions office
+    留学生(公寓|楼|宿舍): international student dormitory
+    (男生|男)(宿舍|公寓): men's dormitory
+    (女生|女)(宿舍|公寓): women's dormitory
+    学生公寓: student apartments (dormitory)
+    学生(食堂|餐厅): student cafeteria (canteen)
+    教(工|职工)(食堂|餐厅): staff cafeteria (canteen)
+    多媒体教室: multimedia classroom
+    阶梯教室: lecture theater
+    (学术|)交流中心: exchange and conference center
+    学术报告厅: academic lecture hall
+    国家(重点|)实验室: national key laboratory
+    工程(技术|)(研究|)中心: engineering research center
+    科技(楼|大楼): science and technology building
+    主(楼|教学楼): main building
+    综合楼: general building
+    学(生工作|工)(处|部|办|办公室)|学生处: student affairs office
+    就业(指导|服务|指导服务)中心: career center
+    心理(健康教育|健康|辅导)中心: mental health counseling center
+    校史馆: school history museum
+    校友会: alumni association
+    校(门|大门): campus gate
+    医学院: medical school
+    法学院: law school
+    商学院: business school
+    理学院: school of science
+    工学院: school of engineering
+    文学院: school of literature
+    "{noun}学院": "{noun} school (college)"
+    科技大学: University of Science and Technology
+    理工大学: University of Technology
+    师范大学: Normal University
+    交通大学: Jiaotong University
+    复旦大学: Fudan University
+    同济大学: Tongji University
+    (中国|)人民大学: Renmin University
+    高中|高级中学: high school
+    初中: junior high school
+    党校: Party school
+    (信息|电子信息)工程: information engineering
+    模式识别: pattern recognition
+    考(场|点|试中心): exam room
+    书库: book stacks
+    (期刊|报刊)(室|阅览室): periodicals reading room
+    电子阅览室: computer reading room
+    少年宫: children's activity center
+    托(儿所|管班|育): child care
     操场|运动场: sports field
-    (篮球|网球|足球|羽毛球|乒乓球)(场|馆|室): ball court
+    篮球(场|馆): basketball court
+    网球(场|馆): tennis court
+    足球场: soccer (football) field
+    羽毛球(场|馆): badminton court
+    乒乓球(馆|室): table tennis room
+    排球(场|馆): volleyball court
+    田径场: running track
     "{noun}系": department of {noun}
     清华大学: Tsinghua University
     北京大学: Peking University
@@ -310,6 +442,27 @@
     出版社: publishing house
     电视台: TV station
     基地: base
+    海事局: maritime bureau
+    工商(局|所|行政管理局)|市场监(督管理|管)(局|所): market regulation office
+    (人民|)检察院: prosecutor's office
+    街道办(事处|): subdistrict office
+    村(民委员|委)会: village committee
+    供电(局|所|公司): power company
+    国家电网: State Grid
+    自来水(厂|公司): water company
+    气象(局|台|站): weather bureau
+    报社|杂志社: newspaper office
+    基金会: foundation
+    商会: chamber of commerce
+    红十字会: Red Cross
+    (养老|敬老|福利)院|老年公寓: care home
+    (开发|高新|高新技术开发|经济开发|经济技术开发)区: development zone
+    人才(市场|中心|交流中心): job center
+    公证处: notary office
+    文化(馆|宫|中心|站): cultural center
+    别墅: villas
+    家属(院|区|楼): staff housing
+    中国共产党|中共: Communist Party of China
 
 - terms:
     男|男士: men
@@ -355,10 +508,12 @@
     电气|电力: electric power
     自动化: automation
     材料: materials
-    化学|化工: chemistry
+    化学: chemistry
+    化工: chemical engineering
     物理: physics
     数学: mathematics
-    生物|生命科学: biology
+    生物: biology
+    生命科学: life science
     航空航天: aeronautics and astronautics
     理工: science and technology
     师范: teacher training
@@ -368,7 +523,8 @@
     贸易|商贸: trade
     投资: investment
     发展|开发: development
-    建筑|建设: construction
+    建筑: architecture and building
+    建设: construction
     设计: design
     文化: culture
     艺术: art

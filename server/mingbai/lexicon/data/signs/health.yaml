@@ -23,6 +23,21 @@
     医院: hospital
     人民医院: People's Hospital
     中医(医|)院: traditional Chinese medicine hospital
+    校医院: campus hospital
+    附属医院: affiliated hospital
+    儿童医院: children's hospital
+    妇幼保健(院|所): maternity and child hospital
+    西药房: Western medicine pharmacy
+    中药房: Chinese medicine pharmacy
+    (献血|无偿献血)(屋|车|点|站|): blood donation
+    疾(病预防控制|控)中心: disease control center
+    门诊收费(处|): outpatient cashier
+    住院收费(处|): inpatient cashier
+    产房: delivery room
+    隔离(区|病房|室): isolation area
+    核酸(检测|采样)(点|处|): PCR testing
+    (体温|测温)(检测|测量|)(点|处): temperature check
+    医生办公室: doctors' office
     诊所|卫生(院|所|室|站)|(社区|)卫生服务(中心|站): medical clinic
     医务室|医疗(室|点|站): first aid room
     门诊(部|楼|大厅|): outpatient clinic
@@ -128,7 +143,8 @@
     (一|每)次{n}(克|g): "{n} g each time"
     (一|每)次半片: half a tablet each time
     每(隔|){n}小时(一|1)次: once every {n} hours
-    (一|每)(日|天)(不超过|不得超过|最多){n}次|24小时(内|)(不超过|不得超过){n}次: no more than {n} times in 24 hours
+    (一|每)(日|天)(不超过|不得超过|最多){n}次: no more than {n} times a day
+    24小时(内|)(不超过|不得超过){n}次: no more than {n} times in 24 hours
     口服: by mouth
     外用: for external use
     (禁止|不可|不得|切勿)(内服|口服): Do not swallow.

@@ -18,6 +18,9 @@
     (紧急|应急|疏散)集合(点|地点): emergency assembly point
     逃生(窗|口|门): escape hatch
     安全门: safety door
+    (安全|消防|应急|紧急|)疏散(指示|标志|指示灯|方向|路线|线路): evacuation route
+    (消防|应急|紧急)门: emergency door
+    (避难|疏散)(区|区域|场地): emergency shelter area
 
 - topic:
     category: facility
@@ -33,6 +36,9 @@
     消防(设施|器材)(严禁|禁止|请勿)(挪用|遮挡|圈占): Do not move or block firefighting equipment.
     灭火器使用(方法|说明): how to use the fire extinguisher
     (火警|火灾)(时|)(请|)(按下|击碎玻璃): In case of fire, break the glass or press.
+    (拔下|拔出|拔掉|拉出)保险(销|栓): Pull out the safety pin.
+    (用力|)(压下|按下|握紧)(手柄|压把): Squeeze the handle.
+    对准(火源|火焰)(根部|)(扫射|喷射|): Aim at the base of the fire.
     消防(水池|水源|水箱|取水口): firefighting water supply
     (自动|)喷(淋|水灭火)(系统|): fire sprinklers
     (烟感|烟雾)(报警|探测)器: smoke detector
@@ -45,6 +51,16 @@
     消防(控制室|中控室|值班室): fire control room
     (微型|)消防站|消防(队|中队|支队): fire station
     灭火毯: fire blanket
+    (按下|按此|压下|击碎玻璃)(报警|按钮报警): Press to sound the alarm.
+    (消火栓|消防栓)(按钮|启泵按钮): fire hydrant pump button
+    (消防|防火)(重点|安全重点)(部位|单位|区域): key fire safety area
+    消防(沙|砂)(箱|池|桶|): fire sand
+    消防(水枪|水泵|管道|水管): firefighting water equipment
+    (声光|)(报警|警报)器|警铃: alarm
+    消防(广播|应急广播): fire announcement speaker
+    消防(救援|登高)(窗|窗口|口|面|场地): firefighter access
+    消防(安全|)(须知|常识|知识|提示|宣传栏): fire safety information
+    火警(请|)(拨打|打|拨): In a fire, call.
     (排烟|送风)口: smoke vent
     应急(照明|灯): emergency lighting
     (安全|应急|逃生)锤: emergency hammer
@@ -98,6 +114,7 @@
       - Find the nearest stairs now, so that you know the way.
   terms:
     (如遇|遇|发生|)(火灾|火警)(时|)(请勿|严禁|禁止|不要)(使用|乘坐|乘)电梯: Do not use the elevator in a fire.
+    (如遇|遇|发生|)(火灾|火警)(时|)请(走|使用)(楼梯|安全通道|疏散楼梯): In a fire, use the stairs.
 
 - topic:
     category: rule
@@ -144,7 +161,9 @@
     (有电|高压|高压电)危险: "Danger: high voltage electricity."
     (当心|小心|注意|防止)(触电|有电): "Caution: risk of electric shock."
     高压(电|): high voltage
-    (配电|电表|电源|控制|开关)(箱|柜): electrical cabinet
+    (配电|动力|照明配电|照明|强电|弱电|电)(箱|柜): electrical power distribution box
+    电表箱: electricity meter box
+    (电源|控制|开关)(箱|柜): electrical control box
     变压器: electrical transformer
     (下有|地下)(电缆|光缆): Buried cable.
     (禁止|严禁)合闸: Do not switch on.
@@ -168,7 +187,7 @@
     steps:
       - Watch your feet, and lift wheeled luggage.
   terms:
-    (小心|当心|注意)(台阶|脚下|楼梯|阶梯|绊倒|脚下安全): "Caution: watch your step."
+    (小心|当心|注意)(台阶|脚下|楼梯|阶梯|绊倒|脚下安全|门槛|踏空): "Caution: watch your step."
     (请|)(小心|当心|注意)(站台|列车与站台|列车与站台之间的|脚下|)(间隙|空隙|缝隙): Mind the gap.
 
 - topic:
@@ -189,8 +208,15 @@
   terms:
     水深危险|深水区: "Danger: deep water."
     (小心|当心|谨防)(落水|溺水): "Caution: risk of drowning."
-    (禁止|严禁|请勿)(游泳|下水|戏水): No swimming.
-    (禁止|严禁|请勿)(滑冰|上冰): Keep off the ice.
+
+- topic:
+    category: rule
+    meaning: "This sign keeps people out of the water: {phrase}."
+    steps:
+      - Stay out of the water and off any ice. Keep children back from the edge.
+  terms:
+    (禁止|严禁|请勿)(游泳|下水|戏水|嬉水|野泳|下河|下湖): No swimming.
+    (禁止|严禁|请勿)(滑冰|上冰): "No skating: keep off the ice."
 
 - topic:
     category: danger
@@ -203,16 +229,35 @@
     (小心|当心|注意|谨防)(烫伤|烫手|高温|开水): "Caution: hot."
     (小心|当心|注意)玻璃: "Caution: glass."
     (小心|当心|注意)(落石|滚石): "Caution: falling rocks."
+    (小心|当心|注意)(玻璃门|玻璃幕墙): "Caution: glass door."
+    (小心|当心|注意)(衣裙|裙摆|衣物)(夹入|卷入|): "Caution: keep loose clothing clear."
+    (小心|当心|注意)(叉车|吊物): "Caution: forklifts and cranes."
+    (小心|当心|注意)(火车|列车): Beware of trains.
+    (小心|当心|注意)(斜坡|坡道|陡坡): "Caution: slope."
+    (悬崖|陡崖)危险|(小心|当心)悬崖: "Danger: cliff."
+    (高温|表面高温)(危险|勿触): "Danger: hot surface."
+    (开水|热水|高温)(烫手|烫伤)|水温(高|很高): "Caution: hot water."
+    山高路(险|陡|滑)|(山路|坡)陡(峭|路滑): "Caution: steep mountain path."
+    注意防(尘|毒): "Caution: dust or fumes."
+    (设备|机器)(运行|运转)中: Machinery running.
+    (请勿|禁止|严禁)(阻止|阻挡|阻碍)(车门|电梯门|门)(关闭|): Do not block the doors from closing.
+    灯亮(时|)(勿入|请勿入内|禁止入内): Do not enter when the light is on.
+    (危房|危墙|墙体危险): "Danger: unsafe structure."
+    (放射|辐射)(区|区域)|电离辐射: radiation area
+    (已|)(喷洒|喷施)农药: Pesticide has been sprayed.
+    (高空|上方|吊装)(作业|施工): Work overhead.
+    (禁止|严禁|请勿)(跨越|越过|超越)(黄线|安全线|警戒线): Do not cross the yellow safety line.
     (小心|当心|注意)(落物|坠物|高空坠物): "Caution: falling objects."
     (小心|当心|注意)(坠落|跌落): "Caution: risk of falling."
     (小心|当心|注意)(车辆|来车|来往车辆): Watch for vehicles.
     油漆未干: Wet paint.
     内有(恶犬|猛犬)|(小心|当心)(有狗|恶犬): Beware of the dog.
     (当心|小心)(电离|)辐射: "Caution: radiation."
-    (当心|小心)中毒|有毒|剧毒: "Caution: poison."
+    (当心|小心)中毒: "Caution: poison."
+    (有毒|剧毒)(物品|品|物质|): poisonous (toxic) substances
     小心轻放|易碎(物品|品|): "Fragile: handle with care."
     (禁止|严禁|请勿)(攀爬|攀登|翻越): No climbing.
-    (禁止|严禁|请勿)(倚靠|依靠): Do not lean here.
+    (禁止|严禁|请勿)(倚靠|依靠|依扶|扶靠): Do not lean here.
     (禁止|严禁|请勿)(倚靠|依靠)(车门|屏蔽门|站台门): Do not lean on the doors.
     (禁止|严禁|请勿)靠近: Keep away.
     (禁止|严禁|请勿)跳下(站台|): Do not jump onto the tracks.
@@ -224,7 +269,8 @@
     (禁止|严禁|请勿)高空抛物: Do not throw things from windows.
     (当心|小心|注意)(机械伤人|伤手|压手): "Caution: machinery can injure hands."
     (当心|小心)(腐蚀|化学品): "Caution: corrosive chemicals."
-    (当心|小心|注意)(激光|磁场): "Caution: laser or magnetic field."
+    (当心|小心|注意)激光: "Caution: laser."
+    (当心|小心|注意)(强|)磁场: "Caution: magnetic field."
     (当心|小心)感染|生物危害: "Caution: biohazard."
     (当心|小心|注意)(坑洞|塌方|滑坡): "Caution: unstable ground."
     (当心|小心|注意)(碰撞|撞伤): "Caution: risk of collision."
@@ -255,7 +301,7 @@
     非(工作|本单位|本公司|专业)人员(请勿|禁止|不得|严禁|谢绝)(入内|进入)|非工作人员(止步|免进|勿入): "No entry: staff only."
     (游客|顾客|旅客|乘客|宾客|观众|游人)止步|谢绝参观: No entry for visitors.
     止步: "Stop: do not enter."
-    未经(许可|允许|批准|授权): without permission
+    未经(许可|允许|批准|授权|同意)(禁止|严禁|不得|请勿|不准)(入内|进入): No entry without permission.
     员工(通道|专用|入口|专用通道): Staff only.
     "{noun}重地": "Restricted area: {noun}."
     军事(禁区|管理区): restricted military area
@@ -339,6 +385,52 @@
     (请|)(将|把|)垃圾(请|)(入箱|入桶|带走|扔进垃圾桶|放入垃圾箱): Put trash in the bin or take it with you.
     (请|)(看管|照看|看护|照顾)好(您的|)(小孩|孩子|儿童|老人和小孩): Look after your children.
     (请|)左行右立: Stand on the right, walk on the left.
+    (禁止|严禁|请勿)(烧烤|野炊): No barbecues.
+    (禁止|严禁|请勿)(露营|搭帐篷|搭建帐篷): No camping.
+    (禁止|严禁|请勿)(奔跑|追逐|追逐打闹|嬉戏打闹|打闹): No running or rough play.
+    (禁止|严禁|请勿)(蹦跳|跳跃): No jumping.
+    (禁止|严禁|请勿)(饮酒|喝酒|酗酒): No alcohol.
+    (禁止|严禁|请勿)(赌博): No gambling.
+    (禁止|严禁|请勿)(乞讨|乞讨卖艺|卖艺): No begging or busking.
+    (禁止|严禁|请勿)(放风筝): No kites.
+    (禁止|严禁|请勿)(躺卧|坐卧): Do not sit or lie here.
+    (禁止|严禁|请勿)(使用|动用)明火: No open flames.
+    (禁止|严禁|请勿)(派发|散发|发放)(传单|广告): No leafleting.
+    (禁止|严禁|请勿)(乱扔|乱丢)烟头: Do not drop cigarette butts.
+    (禁止|严禁|请勿)(开挖|挖掘|取土): No digging.
+    (禁止|严禁|请勿)(超载|超员): No overloading.
+    (禁止|严禁|请勿)(乘人|载人): No passengers.
+    (禁止|严禁|请勿)(占座|占位): Do not save seats.
+    (禁止|严禁|请勿)(捕鱼|捕捞|捕猎): No fishing or hunting.
+    (禁止|严禁|请勿)(吃东西|吃零食): No eating.
+    (禁止|严禁|请勿)(外放|外放声音): "No speaker audio: use headphones."
+    请保持室内卫生|请保持室内清洁|请保持室内整洁|请保持公共卫生|请保持公共清洁|请保持公共整洁|请保持环境清洁|请保持环境整洁|请注意室内卫生|请注意室内清洁|请注意室内整洁|请注意公共卫生|请注意公共清洁|请注意公共整洁|请注意环境卫生|请注意环境清洁|请注意环境整洁|保持室内卫生|保持室内清洁|保持室内整洁|保持公共卫生|保持公共清洁|保持公共整洁|保持环境清洁|保持环境整洁|注意室内卫生|注意室内清洁|注意室内整洁|注意公共卫生|注意公共清洁|注意公共整洁|注意环境卫生|注意环境清洁|注意环境整洁: Keep this place clean.
+    (请|)(爱护|保护)(花木|绿植|植物|一草一木): Take care of the flowers and trees.
+    (请|)(节约|珍惜)每一滴水: Save every drop of water.
+    (请|)(节约|珍惜)每一度电: Save electricity.
+    (请|)(节约|珍惜)(能源|资源): Save energy and resources.
+    (请|)(随手|及时)关(水|水龙头|闭水龙头): Turn off the faucet.
+    (请|)(轻拿轻放|小心轻拿): Handle with care.
+    偷一罚十: Shoplifters pay ten times the price.
+    垃圾不落地: No littering.
+    (请勿|禁止|严禁)(乱动|动): Do not touch.
+    谢绝同行(参观|)|同行(免进|勿入|莫入): No competitors.
+    (请勿|禁止|不要)(拆开|拆|打开)包装: Do not open the packaging.
+    (请勿|禁止|严禁)野外用火: No outdoor fires.
+    (每次|每人|)限带{n}件: Take in at most {n} items.
+    (每人|)限购{n}(件|份|个|): "Limit: {n} per customer."
+    (儿童|小孩)乘梯(须|需|必须)(由|有)(成人|家长)陪同|(儿童|小孩)(须|需|应)在(成人|家长)(陪同|看护)下(乘坐|游玩|使用|进入): Children must be with an adult.
+    (宠物|小孩)(必须|须|请)抱(起|住|好): Carry small children and pets.
+    (遛狗|遛犬)(请|须|)(牵绳|拴绳): Keep dogs on a leash.
+    草坪(养护|养护中|维护中): "Lawn under maintenance: keep off the grass."
+    (会议|考试)(进行|)中|正在(开会|考试): Meeting or exam in progress.
+    (静|安静): Quiet.
+    (请|)(爱护|爱惜)(图书|书籍): Take care of the books.
+    (餐后|用餐后|)(请|)(自觉|自行|)(回收|送回|收拾|归还)餐具: Return your tray and dishes.
+    (请|)文明(用餐|就餐): Dine considerately.
+    (请|)(出入|进出)(请|)(出示证件|登记): Show your ID or sign in to pass.
+    (出入|进出)(请|)下车: Get off your bike at the gate.
+    (请|)(穿|换|戴)鞋套: Wear shoe covers.
     衣冠不整(者|)(谢绝|请勿|禁止)入内: No entry without proper dress.
 
 - topic:
@@ -382,6 +474,63 @@
     从我做起: It starts with me.
     (高高兴兴|平平安安)(上班|回家|出门)(来|去|): Get there and home safely.
     绿色出行|低碳(生活|出行): Go green.
+    同一个世界: One world.
+    同一个梦想: One dream.
+    知识就是力量: Knowledge is power.
+    文明施工: Considerate construction work.
+    你我同行|你我共建|你我共同的责任: We are in it together.
+    安全(责任|)重于泰山|责任重于泰山: Safety is a heavy responsibility.
+    质量第一|百年大计: Quality first.
+    (顾客|客户|用户)至上|顾客是上帝: The customer comes first.
+    诚信(经营|为本|服务)|诚实守信: Honest business.
+    以人为本: People first.
+    实事求是: Seek truth from facts.
+    与时俱进: Move with the times.
+    自强不息: Never stop striving.
+    好好学习: Study hard.
+    天天向上: Improve every day.
+    (共建|构建|建设|共创)和谐(社会|社区|校园|家园): Build a harmonious society.
+    (共建|共创|建设|爱护)(美好|美丽|绿色|我们的)(家园|校园|城市): Make our home beautiful.
+    节能(减排|环保|降耗): Save energy and protect the environment.
+    绿水青山就是金山银山: Clear waters and green mountains are priceless.
+    不忘初心: Stay true to the founding mission.
+    牢记使命: Remember the mission.
+    科学发展(观|): scientific development
+    远离毒品|拒绝毒品: Stay away from drugs.
+    扫黑除恶: Fight organized crime.
+    消除(火灾|安全|)隐患: Remove safety hazards.
+    (关注|重视)消防: Take fire safety seriously.
+    预防火灾: Prevent fires.
+    警钟长鸣: Stay alert.
+    生命至上: Life comes first.
+    防患于未然: Prevent trouble before it starts.
+    (祝您|)购物愉快: Enjoy your shopping.
+    (祝您|)用餐愉快: Enjoy your meal.
+    宾至如归: Make yourself at home.
+    (厉行|勤俭)节约: Be thrifty.
+    (反对|杜绝)铺张浪费: Do not waste.
+    (举手之劳|从小事做起): Small acts help.
+    植树造林: Plant trees.
+    全民健身: Fitness for all.
+    计划生育: family planning
+    改革开放: reform and opening up
+    乡村振兴: rural revitalization
+    尊老爱幼: Respect the old and care for the young.
+    遵纪守法: Obey the law.
+    微笑服务: Service with a smile.
+    饮水思源: When you drink water, remember its source.
+    出入平安: Come and go in safety.
+    恭喜发财: May you prosper.
+    生意兴隆: May business thrive.
+    (新年|新春|春节)快乐|恭贺新(禧|春): Happy New Year.
+    圣诞快乐: Merry Christmas.
+    节日快乐|欢度(佳节|国庆|春节): Happy holidays.
+    门前三包(责任牌|责任制|): responsibility for keeping the storefront clean
+    文明(单位|窗口|示范单位): model workplace award
+    热烈(庆祝|祝贺){x}: Warm congratulations on {x}.
+    热烈欢迎{x}: A warm welcome to {x}.
+    热烈欢迎: A warm welcome.
+    欢迎(新同学|新生): Welcome, new students.
 
 - terms:
     吸烟|抽烟: to smoke

@@ -31,6 +31,18 @@
     (自动|自助)(取款|柜员|存取款|提款)机|取款机|存取款一体机: ATM
     (外币|货币)兑换(处|点|): currency exchange
     储蓄所: savings bank
+    中国人民银行: People's Bank of China
+    (本机|)(暂无|没有|无)现金|现金不足: This machine has no cash.
+    商业银行: commercial bank
+    花旗银行: Citibank
+    渣打银行: Standard Chartered Bank
+    东亚银行: Bank of East Asia
+    现金(业务|服务|柜台|区): cash counter
+    非现金(业务|区): non-cash services
+    (网上|电子|手机)银行: online banking
+    (取号|排队|叫号)机: queue ticket machine
+    插卡(口|处): card slot
+    (外汇|外币)(牌价|汇率)|汇率: exchange rates
     (个人|对私)业务: personal banking
     (公司|对公)业务: business banking
     (贵宾|财富)(理财|管理)中心: wealth management center
@@ -99,6 +111,38 @@
     炸鸡(店|): fried chicken
     熟食(店|)|卤味: deli
     吉野家: Yoshinoya
+    德克士: Dicos fried chicken
+    赛百味: Subway sandwiches
+    真功夫: Real Kungfu fast food
+    味千(拉面|): Ajisen Ramen noodles
+    呷哺呷哺: Xiabu Xiabu hot pot
+    小肥羊: Little Sheep hot pot
+    东来顺: Donglaishun hot pot
+    庆丰包子(铺|): Qingfeng steamed bun shop
+    好利来: Holiland bakery
+    味多美: Wedome bakery
+    稻香村: Daoxiangcun pastries
+    哈根达斯: Haagen-Dazs ice cream
+    喜茶: Heytea tea shop
+    奈雪的茶: Nayuki tea shop
+    霸王茶姬: Chagee tea shop
+    周黑鸭: Zhou Hei Ya spiced duck
+    绝味(鸭脖|): Juewei spiced duck
+    老乡鸡: Laoxiangji fast food
+    华莱士: Wallace fried chicken
+    上岛咖啡: UBC Coffee
+    农家(菜|乐|院|饭): farmhouse restaurant
+    私房菜: private kitchen restaurant
+    土菜(馆|): country-style restaurant
+    (早餐|早点)(店|铺): breakfast shop
+    小炒: stir-fried dishes
+    盖(浇|)饭: rice with toppings
+    鸡公煲: chicken casserole
+    砂锅: clay pot dishes
+    牛排(馆|店): steakhouse
+    酒馆: pub
+    咖啡吧|水吧: drinks bar
+    夜宵|宵夜: late-night food
     永和(大王|豆浆): Yonghe fast food
 
 - topic:
@@ -167,6 +211,56 @@
     (自行|电动|)车行: bicycle and scooter shop
     手机(店|卖场|城|广场): phone store
     商业(街|中心|广场): shopping area
+    华联(超市|商厦|): Hualian supermarket
+    中百(仓储|超市): Zhongbai supermarket
+    武商(量贩|广场): Wushang store
+    京客隆: Jingkelong supermarket
+    联华(超市|): Lianhua supermarket
+    欧尚: Auchan supermarket
+    量贩(店|): discount store
+    物美(超市|): Wumart supermarket
+    永辉(超市|): Yonghui supermarket
+    大润发: RT-Mart supermarket
+    华润万家: Vanguard supermarket
+    盒马(鲜生|): Freshippo supermarket
+    麦德龙: Metro wholesale store
+    万达广场: Wanda Plaza mall
+    名创优品: Miniso
+    无印良品: Muji
+    迪卡侬: Decathlon sporting goods
+    李宁: Li-Ning sportswear
+    安踏: Anta sportswear
+    特步: Xtep sportswear
+    耐克: Nike
+    阿迪达斯: Adidas
+    海澜之家: HLA menswear
+    美特斯邦威: Metersbonwe clothing
+    周大福: Chow Tai Fook jewelry
+    老凤祥: Lao Feng Xiang jewelry
+    天福茗茶: Tenfu tea shop
+    吴裕泰: Wuyutai tea shop
+    良品铺子: Bestore snack shop
+    宝岛眼镜: Baodao eyeglasses shop
+    商厦|商贸城: shopping center
+    奥特莱斯|折扣店: outlet store
+    卖场|大卖场: superstore
+    专柜: brand counter
+    门市(部|)|经营部|经销(部|处|店): sales outlet
+    总店: main store
+    直营店: company store
+    加盟店: franchise store
+    杂货(店|铺|)|日杂: general store
+    零食(店|铺): snack shop
+    饰品(店|): fashion accessories
+    成人(用品|保健): adult products
+    茗茶: fine tea
+    书(吧|局|社|坊): bookstore
+    花(坊|艺|卉): flower shop
+    酒(行|庄|业): wine and liquor shop
+    布(行|店): fabric shop
+    鞋行|鞋柜: shoe store
+    肉(店|铺): butcher
+    二手(市场|店)|旧货(市场|): secondhand market
 
 - topic:
     category: name
@@ -203,8 +297,60 @@
     物流: logistics
     邮局|邮政(局|所|支局|): post office
     中国邮政: China Post
-    开锁|配钥匙: locksmith
+    开锁|换锁: locksmith
+    配钥匙: key cutting
     家政(服务|): housekeeping service
+    链家(地产|): Lianjia real estate
+    我爱我家: 5i5j real estate
+    中国人寿(保险|): China Life insurance
+    中国平安|平安保险: Ping An insurance
+    中国人保: PICC insurance
+    太平洋保险: China Pacific insurance
+    顺丰(速运|快递|): SF Express delivery
+    圆通(速递|快递): YTO Express delivery
+    申通(快递|): STO Express delivery
+    中通快递: ZTO Express delivery
+    韵达(快递|): Yunda Express delivery
+    菜鸟驿站: Cainiao parcel pickup
+    新东方: New Oriental education
+    修鞋|擦鞋|皮鞋美容: shoe repair and shine
+    修车|自行车(修理|维修): vehicle or bicycle repair
+    修表: watch repair
+    手机(维修|修理): cell phone repair
+    电脑(维修|修理): computer repair
+    家电(维修|修理): appliance repair
+    裁缝(店|)|改衣|缝纫: tailor and alterations
+    汽车(美容|装饰): car detailing
+    汽(车|)配(件|): auto parts
+    补胎: tire repair
+    租车|汽车租赁: car rental
+    搬家(公司|): moving company
+    中介: agency
+    美容美发: beauty and hair salon
+    烫(发|染)|染发: hair perms and coloring
+    剪发|洗剪吹: haircut
+    纹身|刺青: tattoos
+    盲人按摩: massage by blind therapists
+    水疗: spa
+    婚纱摄影: wedding photography
+    证件照: ID photos
+    配镜|验光(配镜|): eye tests and glasses
+    歌厅|卡拉OK|练歌房|量贩KTV: karaoke
+    游戏厅|电玩(城|): game arcade
+    舞厅|夜总会: nightclub
+    废品(回收|收购)(站|): scrap recycling
+    高价(回收|收购){noun}: We buy {noun} at high prices.
+    宽带: broadband internet
+    福彩|体彩|双色球: lottery
+    学车: driving lessons
+    浴池|澡堂: public bathhouse
+    (移动|联通|电信|手机)(充值|缴费|交费): mobile phone top up
+    (管道|下水道)疏通|疏通(下水道|管道): drain cleaning
+    办证: document services
+    上门(服务|): home visits
+    上门维修: home repair service
+    跆拳道: taekwondo
+    武术: martial arts
 
 - topic:
     category: name
@@ -228,11 +374,19 @@
     收银(台|处|)|收款(台|处)|(结账|付款|缴费|收费)(处|台|窗口): cashier (checkout)
     自助(收银|结账|缴费)(机|区|): self-checkout
     (无|未)购物(通道|出口): exit without a purchase
+    (可|欢迎|支持)(刷卡|使用银行卡): Bank cards accepted.
+    (请|)扫码(支付|付款|缴费): Scan the QR code to pay.
+
+- topic:
+    category: rule
+    meaning: "This limits how you can pay: {phrase}."
+    card_id: payment-cash
+    steps:
+      - Check that you can pay this way before you order or buy.
+  terms:
     (只|仅)(收|限|支持)现金: Cash only.
     (不收|不接受|不支持)现金: Cash not accepted.
-    (可|欢迎|支持)(刷卡|使用银行卡): Bank cards accepted.
     (不能|不可|不支持)刷卡: Cards not accepted.
-    (请|)扫码(支付|付款|缴费): Scan the QR code to pay.
 
 - topic:
     category: rule
@@ -255,7 +409,7 @@
     (全场|)2折: 80% off
     (全场|)(3|三)折: 70% off
     (全场|)(4|四)折: 60% off
-    (全场|)(5|五)折: 50% off
+    (全场|)(5|五)折: 50% off (half price)
     (全场|)(6|六)折: 40% off
     (全场|)(7|七)折: 30% off
     (全场|)(8|八)折: 20% off
@@ -273,6 +427,21 @@
     清仓|甩卖|清仓处理: clearance sale
     (盛大|隆重|)开业: grand opening
     新品(上市|): new arrivals
+    "{n}折起": discounts (pay from {n} tenths of the price)
+    (全场|)(5|五)折起: up to 50% off
+    半价(优惠|销售): half price sale
+    换季(清仓|特价|打折): end-of-season sale
+    限时(抢购|优惠|特价|特惠): limited-time offer
+    会员(价|专享|特价): member price
+    买{n}(送|赠){n2}: Buy {n}, get {n2} free.
+    大酬宾|酬宾: big sale
+    (周年|)店庆: anniversary sale
+    厂家直销: factory direct
+    热(卖|销)(中|): best seller
+    试营业: soft opening
+    免费(品尝|试吃): free tasting
+    免费(送货|配送)|送货上门: home delivery
+    抽奖: prize draw
 
 - topic:
     category: name
@@ -281,11 +450,20 @@
       - Carry on. It asks nothing of visitors.
   terms:
     招聘|诚聘|招工: Now hiring.
-    (房屋|旺铺|店铺|)(出租|招租): for rent
+    (旺铺|店铺|门面|商铺)(出租|招租): shop for rent
+    (房屋|房间|单间|有房)(出租|招租): rooms for rent
+    出租|招租: for rent
     (旺铺|店铺|)转让|出售: for sale
     招商|招商加盟|加盟: business partners wanted
     招生: now enrolling
     广告位(招租|): advertising space
+    招聘(启事|信息): "Job notice: now hiring."
+    寻物启事: lost item notice
+    寻人启事: missing person notice
+    求购: wanted to buy
+    求租: wanted to rent
+    合租: shared rental
+    家教: private tutoring
 
 - topic:
     category: facility
@@ -318,11 +496,27 @@
     "{noun}(因|由于){noun2}(原因|需要|影响|)(临时|暂时|)(关闭|封闭|闭馆|闭园|停业|暂停营业|暂停开放)": "{noun} closed due to {noun2}."
     (暂停|暂不|暂不对外|暂停对外)(营业|开放)|(临时|暂时)(关闭|封闭|闭馆|闭园|停业): Temporarily closed.
     停止(营业|开放)|(已|)(关闭|封闭|闭馆|闭园|停业|歇业|闭店|打烊)|休息中: Closed.
-    (不对外|未)开放: Not open to the public.
+    (不对外|未|不)开放: Not open to the public.
+    (尚未|还未|暂未|未)(恢复|开始|正式|)(营业|开业|运营|开通)|(尚未|还未|暂未)(恢复|对外|)开放|未恢复开放: "Closed: not open yet."
+    不再(营业|开放|对外开放)|永久(关闭|停业): Permanently closed.
+    (今日|今天|本日)(休息|不营业|不开放|店休|闭店|停业|闭馆): Closed today.
+    (周末|双休日|周六日|周六周日)(休息|不营业|不开放|不办公): Closed on weekends.
+    "{noun}(不营业|不开放|不办公|店休|休馆|休业)": "{noun}: closed."
+    (周|星期)(日|天)休息: Closed on Sundays.
+    (法定|)节假日休息: Closed on public holidays.
+    (午休|午间休息)(时间|中|): Closed for lunch.
+    (暂时|临时)离开|马上回来|外出中: Away for a moment.
+    (盘点中|停业盘点|停业整顿|放假): Closed for now.
     (正在|停业)装修|装修(中|停业): Closed for renovation.
 
 - terms:
-    (恢复|重新)(开放|营业): reopens
+    (恢复|重新)(开放|营业|开馆|开园): reopens
+    即将(开业|开放|开幕)|敬请期待: "Not open yet: coming soon."
+    不休息|无休|全年无休|不打烊: open every day
+    (每天|每日)(开放|营业): open daily
+    (不再|暂停|停止|取消)免费(开放|参观|入园|入场|): no longer free
+    (吸烟区|吸烟室)(已|)(取消|撤销|关闭): There is no longer a smoking area.
+    营业: open for business
     本店: this shop
     (内部|店面)装修: renovation
     商品|产品: goods
@@ -432,11 +626,17 @@
     烤鱼: grilled fish
     冰淇淋|冰激凌: ice cream
     果汁: juice
-    牛奶|酸奶|乳业: dairy
+    牛奶|鲜奶: milk
+    酸奶: yogurt
+    乳业: dairy
     婚纱|婚庆: weddings
-    (窗帘|布艺|家纺): home textiles
+    窗帘: curtains
+    布艺|家纺: home textiles
     灯(具|饰): lighting
-    (门窗|陶瓷|瓷砖|卫浴): home fittings
+    门窗: doors and windows
+    陶瓷|瓷器: ceramics
+    瓷砖: tiles
+    卫浴|洁具: bathroom fittings
     轮胎: tires
     刻章: seal engraving
     (印刷|喷绘): printing

@@ -37,6 +37,11 @@
     (自行车|非机动车)(停放处|停车处|停放区|存放处|停放点|停车区)|存车处: bicycle parking
     (专用|私家|私人|固定)车位: reserved parking space
     充电(桩|站): charging station
+    (公共|共享)自行车(租赁|服务|停放|)(点|站|): public bicycle rental
+    (电动车|摩托车)(停放处|停车处|停放区|停车区): scooter parking
+    (无障碍|残疾人)(停车位|车位|专用车位): accessible parking space
+    (访客|来宾|顾客)(停车位|车位|停车场): visitor parking
+    停车(须知|管理规定): parking rules
 
 - topic:
     category: rule
@@ -90,6 +95,39 @@
     允许掉头: U-turn allowed.
     (前方|)(道路|车道)变窄: Road narrows.
     减速带: speed bump
+    (请|)按(线|标线|车道)行驶: Stay in your lane.
+    (靠|)右侧(通行|行驶)|靠右行驶: Keep right.
+    (靠|)左侧(通行|行驶)|靠左行驶: Keep left.
+    注意(避让|让行): Watch out and give way.
+    注意(信号灯|红绿灯): Traffic lights ahead.
+    注意(非机动车|自行车): Watch for bicycles.
+    (注意|前方)合流: Merging traffic.
+    双向(交通|通行|行驶): two-way traffic
+    潮汐车道|可变(导向|)车道: reversible lane
+    (左转|左转弯)(专用|)车道: left-turn lane
+    (右转|右转弯)(专用|)车道: right-turn lane
+    (禁止|严禁|请勿)(变道|变更车道): No lane changes.
+    (禁止|严禁|请勿)逆行: Do not go against traffic.
+    (禁止|严禁|请勿)超速(行驶|): No speeding.
+    (禁止|严禁|请勿)疲劳驾驶: Do not drive tired.
+    (禁止|严禁|请勿)(横穿|穿越)(马路|道路|公路): Do not cross the road here.
+    (禁止|严禁)直行: No straight ahead.
+    (请|)开(启|)(车灯|大灯|灯行驶): Turn on your headlights.
+    连续(弯道|弯路|转弯): winding road
+    (连续|长)下坡: long downhill
+    遵守交通(规则|法规|信号): Obey traffic rules.
+    一停二看三通过|一慢二看三通过: Stop, look, then cross.
+    停车(检查|接受检查): Stop for inspection.
+    检查站: checkpoint
+    严管(路段|街|路): strictly enforced road
+    违(法|章)停车: illegal parking
+    (一律|)(拖移|拖走|拖离): Vehicles will be towed.
+    (行人|)过街(请|)按(按钮|钮|键): Press the button to cross.
+    限行: driving restrictions
+    (铁路|铁道)道口: railroad crossing
+    人车分流: People and vehicles use separate ways.
+    机非(分道|分离): Cars and bicycles use separate lanes.
+    (前方|)(拥堵|事故): congestion or accident
     (限时|临时)停车: short-stay parking
     (请|)(按位|入位|有序|规范)(停车|停放): Park inside the marked spaces.
     (请|)(锁好|关好)(车门|门窗|车门车窗): Lock up before you leave.
@@ -133,6 +171,13 @@
     垃圾分类: waste sorting
     垃圾(站|房|投放点|收集点|中转站): trash collection point
     废(旧|)电池: used batteries
+    (废旧|)电池回收(箱|处|): battery recycling
+    废纸(回收|): waste paper recycling
+    (旧衣|旧衣物|衣物)回收(箱|): clothing recycling
+    回收(箱|桶|站): recycling bin
+    灭烟(处|柱|台)|烟灰(缸|桶): ashtray
+    (剩饭|剩菜|泔水|残渣)(桶|): leftover food
+    茶(叶|)渣(桶|): used tea leaves
 
 - topic:
     category: facility
@@ -144,6 +189,10 @@
     派出所|公安(局|分局)|警察局: police station
     警务(室|站|工作站|亭)|治安(岗亭|亭)|岗亭: police post
     警察|公安|民警: police
+    (治安|)报警(点|亭|服务点|服务台): police call point
+    交(通|)警(察|)(大队|支队|中队): traffic police unit
+    城管|城市管理(执法|)(局|): city enforcement officers
+    有困难找(民警|警察): Ask the police if you need help.
     交警|交通警察: traffic police
     出入境管理(局|处|大厅|): exit and entry administration (visas)
     保安(室|部|)|保卫(处|科|部)|门卫(室|)|警卫(室|): security office

@@ -196,7 +196,7 @@
     列车进站: Train approaching.
     (即将到达|前方到站(是|)|下一站是){place}: "Next stop: {place}."
     "{place}(到了|已到)": "This stop: {place}."
-    (下一|下|后续)(班|趟|次)(列车|车|): next train
+    (下一|后续)(班|趟|次)(列车|车)|下一(班|趟)|下(班|趟|次)(列车|车): next train
     (本|第一)(班|趟)(列车|车): this train
     "{n}分钟(后|)(到达|进站|到站)": Arrives in {n} minutes.
     (强|弱)冷车厢: cooler or warmer car
@@ -273,12 +273,21 @@
   terms:
     "{code}(号|)检票口|检票口{code}": Ticket Gate {code}
     检票(口|处): ticket gate
-    候车(室|厅|区|大厅): waiting room
-    (软席|软卧|贵宾|母子|军人)候车(室|区): special waiting lounge
     进站(通道|大厅): way to the trains
     (验证|验票)(口|处): ticket and ID check
-    "{code}(号|)候车(室|厅|区)|第{code}候车室": Waiting Room {code}
     进站口: station entrance
+
+- topic:
+    category: facility
+    meaning: "This is where passengers wait for their train or bus: {phrase}."
+    card_id: help-find-gate
+    steps:
+      - Watch the departure board for your number and gate.
+  terms:
+    候车(室|厅|区|大厅): waiting room
+    (软席|软卧|贵宾|军人)候车(室|区): special waiting lounge
+    (母子|母婴)候车区|母子候车室: waiting area for parents with babies
+    "{code}(号|)候车(室|厅|区)|第{code}候车室": Waiting Room {code}
 
 - topic:
     category: facility
@@ -298,6 +307,7 @@
     (列车|本次列车|)(开往|往|去往|驶往){place}(方向|)|{place}方向: Toward {place}.
     下一站{place}|下站{place}: "Next stop: {place}."
     终点站{place}: "Last stop: {place}."
+    列车运行前方(是|到站是){place}: "Next stop: {place}."
     下一站|下站: next stop
     终点站|终到站: last stop
     (始发|起点)站: first stop
@@ -449,6 +459,12 @@
     (超规|超大|逾重)行李: oversize baggage
     行李(查询|服务): baggage inquiries
     行李转盘: baggage carousel
+    航班(动态|信息): flight information
+    (国际|国内)航班中转: connecting flights
+    (不正常|延误)航班(服务|柜台): delayed flight desk
+    行李打包(处|): baggage wrapping
+    卫星厅: satellite terminal
+    远机位(登机口|): bus boarding gates
     候机(厅|区|室|大厅): departure lounge
     转机|中转柜台: connecting flights
     贵宾(室|厅|休息室): VIP lounge
@@ -587,7 +603,8 @@
     外国人|外宾|外籍人士: foreigners
     充电宝|移动电源: power banks
     锂电池: lithium batteries
-    手推车|行李车: luggage carts
+    手推车: carts
+    行李车: luggage carts
     码头: pier
     轮渡|渡轮: ferry
     入境: entering China
@@ -685,6 +702,10 @@
     (请|)(持|凭)票(进站|乘车|候车|上车): A ticket is required to enter.
     (一人一票|一人一卡): One ticket per person.
     (请|)(放入|插入|投入)车票: Insert your ticket.
+    (出站|)请投票|回收车票: Insert your ticket to exit.
+    头等舱休息室: first class lounge
+    海关申报: customs declaration
+    全列: whole train
     (请|)(取走|取回|收好)(您的|)(车票|证件|卡片): Take your ticket or card back.
     (请|)(放置|放入)(二代|)身份证: Place your Chinese ID card here.
     (请|)勿尾随: Do not follow others through the gate.

@@ -14,6 +14,16 @@
     民宿: homestay
     青年旅(舍|社): youth hostel
     度假(村|酒店): resort
+    如家(快捷|)(酒店|): Home Inn hotel
+    汉庭(酒店|): Hanting hotel
+    (7|七)天(连锁|)酒店: 7 Days Inn hotel
+    锦江之星: Jinjiang Inn hotel
+    全季酒店: Ji Hotel
+    希尔顿(酒店|): Hilton hotel
+    万豪(酒店|): Marriott hotel
+    假日酒店: Holiday Inn hotel
+    山庄: country resort
+    公寓酒店|酒店式公寓: apartment hotel
     住宿: lodging
     前台|总台: front desk
     入住登记|办理入住: hotel check-in
@@ -116,6 +126,23 @@
     科技馆: science museum
     展览(馆|中心)|会展中心: exhibition center
     展(厅|室|区|馆)|陈列(室|馆): exhibition hall
+    基本陈列|常设展(览|): permanent exhibition
+    (临时|专题|特别)展(览|厅)|特展|临展(厅|): special exhibition
+    序厅: introductory hall
+    天文(馆|台): planetarium
+    旧址: former site
+    (烈士|)陵园: memorial cemetery
+    道观: Taoist temple
+    大雄宝殿: main Buddha hall
+    祠堂: ancestral hall
+    城墙: city wall
+    温泉: hot spring
+    瀑布: waterfall
+    滑雪场: ski resort
+    (溜冰|滑冰)场: skating rink
+    自然保护区: nature reserve
+    海滩|沙滩|海水浴场: beach
+    老街|古街: old street
     (大|)剧(院|场): theater
     音乐厅: concert hall
     体育(馆|场|中心): stadium

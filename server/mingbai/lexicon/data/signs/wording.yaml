@@ -8,24 +8,45 @@
     steps:
       - Follow this rule. Ask staff if you are unsure whether it applies to you.
   terms:
-    (请勿|切勿|勿|请不要|不要|不得|不准|不许|不可|严禁|禁止|谢绝|不允许){verb}: Do not {verb}.
+    (请勿|切勿|勿|请不要|不要|不得|不准|不许|不可|严禁|禁止|谢绝|不允许|莫|切莫|请别|别|禁){verb}: Do not {verb}.
+    "{verb}(均|都|一律|)(禁止|严禁|不允许)": Do not {verb}.
+    (禁止|严禁|不得|不准|不允许){noun}{verb}: "{noun} must not {verb}."
+    (禁带|禁止携带|严禁携带|请勿携带|不得携带|禁止带入){noun}: Do not bring {noun}.
+    (禁止|严禁|不得)(有|从事|进行|出现|)(以下|下列|如下)(行为|活动|事项)|(以下|下列)(行为|活动)(均|一律|)(禁止|严禁)|禁止(事项|行为): The following are prohibited.
+    (禁止|严禁|不得|请勿)(携带|带入)(以下|下列|如下)物品(入内|进站|)|(以下|下列)物品(禁止|严禁|不得)(携带|带入): Do not bring the following items.
+    (均|都|一律|全部)(禁止|严禁|不允许): All are prohibited.
+    除{noun}(外|以外|之外)(禁止|严禁|不得|请勿)(通行|入内|进入|驶入): No entry except for {noun}.
+    除{noun}(外|以外|之外)(禁止|严禁|不得|请勿){verb}: Do not {verb}, except for {noun}.
+    未经(许可|允许|批准|授权|同意)(禁止|严禁|不得|请勿|不准){verb}: Do not {verb} without permission.
+    非紧急情况(下|时|)(请勿|禁止|不得|严禁|勿){verb}: Do not {verb} except in an emergency.
+    "{noun}(内|里|中|)(全面|一律|)(禁止|严禁|请勿)(吸烟|抽烟)": No smoking in the {noun}.
+    "{noun}(上|上面|上方)(请勿|不得|严禁|禁止){verb}": Do not {verb} on the {noun}.
+    "{noun}(下|下面|下方)(请勿|不得|严禁|禁止){verb}": Do not {verb} under the {noun}.
+    "{noun}(内|里)(请勿|不得|严禁|禁止){verb}": Do not {verb} in the {noun}.
+    请勿在{noun}上面{verb}|请不要在{noun}上面{verb}|不要在{noun}上面{verb}|不得在{noun}上面{verb}|严禁在{noun}上面{verb}|禁止在{noun}上面{verb}: Do not {verb} on the {noun}.
+    (请勿|禁止|严禁|不要)(将|把|)(头|手|头手|身体)伸出{noun}(外|): Do not put your head or hands outside the {noun}.
     (严禁|禁止|谢绝|不准){noun}: No {noun}.
     (请勿|切勿|请不要|不要|不得|不许|不准|严禁|禁止){x}: Do not {x}.
     "{noun}(请勿|切勿|不得|不准|不许|不可|严禁|禁止|谢绝){verb}": "{noun}: do not {verb}."
-    "{noun}(禁止|不得|严禁|请勿|谢绝)(入内|进入)|{noun}(止步|免进|莫入|禁入)|(禁止|严禁|谢绝){noun}(入内|进入)": No entry for {noun}.
+    "{noun}(禁止|不得|严禁|请勿|谢绝)(入内|进入)|{noun}(止步|免进|莫入|禁入|勿入|勿进)|(禁止|严禁|谢绝){noun}(入内|进入)": No entry for {noun}.
     "{noun}(禁止|不得|严禁)(通行|驶入)|(禁止|严禁){noun}(通行|驶入)|{noun}禁行": "{noun} may not pass."
     "{noun}(禁止|不得|严禁|不可)(携带|带入|携带乘机|携带登机|带上飞机|携带上车)": "{noun} may not be brought along."
     "{noun}(禁止|不得|严禁|不可)托运": "{noun} may not go in checked baggage."
     (请勿|请不要|不要|不得|严禁|禁止)(将|把){noun}{verb}: "{noun}: do not {verb}."
-    (请勿|请不要|不要|不得|严禁|禁止)在{noun}(上|内|里|中|){verb}: Do not {verb} at the {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)(将|把){noun}(倒|扔|丢|投|放|冲)(入|进|到|在){noun2}(内|里|中|): Do not put {noun} in the {noun2}.
+    (请勿|请不要|不要|不得|严禁|禁止)(将|把){noun}(带|推|拿)(出|离){noun2}: Do not take {noun} out of the {noun2}.
+    (请将|请把){noun}(倒|扔|丢|投|放)(入|进|到){noun2}(内|里|中|): Put {noun} in the {noun2}.
+    非{noun}未经(许可|允许|批准|同意)(请勿|禁止|不得|严禁)(入内|进入): No entry without permission, except for {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)在{noun}{verb}: Do not {verb} at the {noun}.
     (请勿|请不要|不要|不得|严禁|禁止)在(此|此处){verb}|(此处|此地)(请勿|不得|严禁|禁止){verb}: Do not {verb} here.
-    (请勿|请不要|不要|不得|严禁|禁止)向{noun}{verb}: Do not {verb} into the {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)向{noun}(内|里|){verb}: Do not {verb} to the {noun}.
     (请勿|请不要|不要|不得|严禁|禁止)(携带|带){noun}(入内|进入|进站|上车|乘车|进站乘车|进站上车|入园|入馆|登机|乘机): Do not bring in {noun}.
     (请勿|请不要|不要|不得|严禁|禁止)(携带|带){noun}进入{noun2}|(请勿|请不要|不要|不得|严禁|禁止)(将|把){noun}带(入|进){noun2}: Do not bring {noun} into the {noun2}.
     非{noun}(请勿|禁止|不得|严禁|勿){verb}: Do not {verb}, except for {noun}.
     非{noun}(请勿|禁止|不得|严禁|谢绝)(入内|进入)|非{noun}(止步|免进|莫入|勿入): No entry except for {noun}.
     (仅限|只限|仅供){noun}(使用|通行|)|{noun}专用: "{noun} only."
     禁止|严禁|不准: prohibited
+    请勿|切勿|不得|不许: do not
 
 - topic:
     category: danger
@@ -41,7 +62,8 @@
     "{noun}危险": "Danger: {noun}."
     危险: Danger.
     小心|当心|警告|警示: Caution.
-    注意安全|请注意安全|安全第一: Take care and stay safe.
+    注意安全|请注意安全: Take care and stay safe.
+    安全第一: Safety first.
     危险(区域|地带|区): danger zone
 
 - terms:
@@ -84,7 +106,38 @@
     "{noun}(即将|将要|马上){verb}": "{noun} about to {verb}."
     即将{verb}: About to {verb}.
     "{noun}正在{verb}": "{noun} starting to {verb}."
-    (停止|暂停){verb}: You cannot {verb} for now.
+    (停止|暂停|暂不|暂时停止){verb}: You cannot {verb} for now.
+    (停止|暂停|暂不)(供应|提供){noun}|{noun}(停止|暂停)供应: No {noun} for now.
+    暂停{noun}: No {noun} for now.
+    (不再|不可再|不能再){verb}: You can no longer {verb}.
+    不再(提供|供应|设|设置|设立|有){noun}: There is no longer any {noun}.
+    不再{x}: no longer {x}
+    "{noun}(不再|不可再){verb}": "{noun}: you can no longer {verb}."
+    (暂停|停止)(出售|销售|发售){noun}: "{noun} not on sale for now."
+    "{noun}(暂停|停止|暂不){verb}": "{noun}: you cannot {verb} for now."
+    "{noun}(上|上面)": on the {noun}
+    (尚未|还未|暂未){x}: not yet {x}
+    恢复{verb}: You can {verb} again.
+    暂不可用|暂不可使用|暂不能用|暂无法用|暂无法使用|暂时不可用|暂时不可使用|暂时不能用|暂时不能使用|暂时无法用|暂时无法使用|不可用|不可使用|不能用|不能使用|无法用|无法使用: Not available.
+    恕不{verb}: We do not {verb}.
+    (不予|恕不)(办理|受理): Not handled here.
+    未经(许可|允许|批准|授权|同意): without permission
+    除{noun}(以外|之外): except {noun}
+    (为|给){noun}让座: to give up your seat to {noun}
+    (需要帮助|有需要)的(人|乘客|人士|旅客): people in need
+    "{noun}(下|下方|下面)": under the {noun}
+    (下有|下方有|地下有){noun}: "{noun} underground."
+    (请|)(保持|间隔){noun}(距离|间距): Keep {noun} apart.
+    "{noun}由此(去|进|上|下|前往|进入)": This way to {noun}.
+    "{noun}(已|)(搬|迁|移|搬迁)(至|到){noun2}": "{noun} has moved to {noun2}."
+    (已|)(搬|迁|移|搬迁)(至|到){noun}: Moved to {noun}.
+    "{verb}(处|点)": place to {verb}
+    "{verb}窗口": window to {verb}
+    "{n}月": month {n}
+    "{n}周年": "{n}-year anniversary"
+    第{n}(届|期): No. {n}
+    "{n}(平方米|平米)": "{n} square meters"
+    "{n}(个|件|张|位|份|只|本|台)": "{n}"
     (只|仅)(能|可|许|准){verb}: You may only {verb}.
     (只|仅)收{noun}: Only {noun} accepted.
     只出不进: Exit only, no entry.
@@ -205,7 +258,7 @@
     "{time}(后|之后|以后)": after {time}
     (至|截至|截止到){date}: until {date}
     "{noun}(至|到){noun2}": "{noun} to {noun2}"
-    即日起: from today
+    即日起|从即日起|自即日起: from today
     今(日|天): today
     明(日|天): tomorrow
     当(日|天): same day
@@ -597,4 +650,189 @@
     (呼叫|服务|门)铃: call bell
     线(内|外): behind the line
     不小心: accidentally
+    "{verb}中": "in progress: {verb}"
+    "{verb}者": those who {verb}
+    (发生|遇|遇到)(火灾|火警)时|(火灾|火警)时: in a fire
+    (发生|出现){noun}时: in case of {noun}
+    (暂无|暂时没有){noun}: No {noun} for now.
+    为了{noun}: for {noun}
+    在{noun}陪同下|(由|有){noun}陪同: accompanied by {noun}
+    "{verb}在{noun}": to {verb} at the {noun}
+    (上|登上){noun}: to go on the {noun}
+    "{n}元/斤": "{n} yuan per 500 g"
+    "{n}元/(公斤|千克)": "{n} yuan per kg"
+    "{n}元/(月)": "{n} yuan per month"
+    更{noun}: more {noun}
+    让{x}: to let {x}
+    "{noun}专区": "{noun} section"
+    提起|拿起: to pick up
+    连接|接上: to connect
+    拔下: to pull out
+    压下: to press down
+    退出: to exit
+    锁门: to lock the door
+    更衣: to change clothes
+    换鞋: to change shoes
+    洗澡|淋浴: to shower
+    登山|爬山: to climb the mountain
+    游玩: to play
+    抱起|抱好: to carry
+    阻止|阻碍: to obstruct
+    掉落|掉入: to fall onto
+    推出: to push out
+    倒入: to pour into
+    烧开: to boil
+    保存: to keep
+    储水: to store water
+    做好: to make
+    上班: to start work
+    下班: to leave work
+    上课: to attend class
+    自习: to study
+    借阅: to borrow
+    申报: to declare
+    抽血: to have blood drawn
+    探视: to visit patients
+    测温|测量体温: to have your temperature taken
+    售药: to sell medicine
+    过夜|留宿: to stay overnight
+    养犬|饲养: to keep animals
+    私拉(电线|): to run wires without permission
+    开采: to mine
+    排放: to discharge
+    污染: to pollute
+    放生: to release animals
+    划船: to go boating
+    骑马: to ride horses
+    跑步: to run
+    锻炼: to exercise
+    试用|试戴|试玩: to try
+    挑选|挑拣: to pick over
+    称重: to weigh
+    点餐|点菜: to order food
+    打包: to pack to go
+    蹦跳|跳跃: to jump
+    遗忘|忘记|遗留: to forget
+    丢失|遗失: to lose
+    越过|超越: to cross
+    嬉水|戏水: to play in the water
+    滑冰|溜冰|轮滑: to skate
+    开挖|挖掘: to dig
+    避让|让行|礼让: to give way to
+    交回|交还: to hand back
+    交给|交至|交到: to hand in to
+    关闭|关: to close
+    关灯: to turn off the lights
+    切断|断开: to cut off
+    锁好|上锁: to lock
+    启动: to start
+    拆卸|拆除|拆: to take apart
+    拆封|拆开: to unwrap
+    搬动|搬运|搬: to move
+    扒|撬: to pry
+    摇晃: to shake
+    撞击|碰撞: to hit
+    按动|乱按: to press
+    动|碰|摸: to touch
+    靠: to lean on
+    爬: to climb
+    喝: to drink
+    吃: to eat
+    穿|穿着|穿戴: to wear
+    脱|脱下: to take off
+    取|拿|拿取|取用: to take
+    放: to put
+    冲洗|冲水: to flush
+    洗: to wash
+    洗衣: to wash clothes
+    清理|打扫: to clean
+    整理|收拾: to tidy
+    涂写|涂画|刻画|涂鸦: to write graffiti
+    吐痰: to spit
+    采摘|攀折|摘: to pick
+    投喂|喂食|喂: to feed
+    逗弄|挑逗|惊吓: to tease
+    遛狗: to walk dogs
+    捕捞|捕捉: to catch
+    砍伐: to cut down
+    焚烧|燃烧: to burn
+    燃放: to set off
+    生火|用火|点火: to light a fire
+    抛物|抛掷|投掷: to throw things
+    唱歌: to sing
+    跳舞: to dance
+    踢球|打球: to play ball
+    说话|讲话|交谈: to talk
+    打电话|接打电话: to make phone calls
+    录音: to record audio
+    直播: to livestream
+    自拍: to take selfies
+    散发|派发|发放: to hand out
+    自带: to bring your own
+    带出: to take out
+    外借|借用|借: to borrow
+    转借: to lend
+    接待: to receive
+    供应: to supply
+    申请: to apply for
+    报名: to sign up
+    签到|签字|签名: to sign
+    填写: to fill in
+    输入: to enter
+    兑换: to exchange
+    转账|汇款: to transfer money
+    点清|清点: to count
+    当面点清: to count your money at the counter
+    泄露|透露: to reveal
+    轻信: to trust
+    陌生人: strangers
+    报告|告知: to report
+    举报: to report
+    发现: to find
+    陪同|陪伴: to accompany
+    搀扶: to support
+    照顾好|照料: to look after
+    牵好: to hold on to
+    握住|紧握|握紧|扶: to hold
+    站稳: to stand firm
+    尾随: to follow others through
+    返回: to go back
+    停靠: to stop
+    倒车: to reverse
+    熄火: to turn off the engine
+    加油: to refuel
+    卸货|装卸: to unload
+    珍惜|爱惜|珍爱: to cherish
+    关爱: to care for
+    尊重: to respect
+    维护: to maintain
+    预防|防范: to prevent
+    避免: to avoid
+    减少: to reduce
+    提高: to improve
+    加强: to strengthen
+    促进|推动|推进: to promote
+    创建|打造|创造|共建|共创: to build
+    享受: to enjoy
+    体验: to experience
+    分享: to share
+    参加|参与: to take part in
+    庆祝: to celebrate
+    学习: to study
+    影响|妨碍: to disturb
+    违反: to violate
+    赔偿: to pay for damage
+    承担: to bear
+    光临|惠顾: to visit
+    选购: to shop
+    随手{verb}: to {verb} as you go
+    (轻轻|轻){verb}: to {verb} gently
+    (大声|高声){verb}: to {verb} loudly
+    正确{verb}: to {verb} correctly
+    (单独|独自){verb}: to {verb} alone
+    定期{verb}: to {verb} regularly
+    (仔细|认真){verb}: to {verb} carefully
+    共同{verb}: to {verb} together
+    (已|已经)(安装|装有|设置){noun}: "{noun} in use."
+    (将|把){noun}(交回|交还|交给|交至|交到|归还){noun2}: to return {noun} to the {noun2}
     下周: next week
