@@ -10,6 +10,7 @@ from mingbai.scan.menu.segments import (
     SegmentIndex,
     compute_horizontal_gap,
     compute_misalignment,
+    group_into_columns,
 )
 
 PRICE_BELOW_SCORE = 0.88
@@ -110,6 +111,15 @@ def _list_offset_bins(name: Segment, price: Segment, bin_size: float) -> list[tu
         for column_step in (0, 1)
         for row_step in (0, 1)
     ]
+
+
+def find_alternating_pairs(names: list[Segment], prices: list[Segment]) -> dict[Segment, Segment]:
+    """Return the pairs of the columns that read name, price, name, price from top to bottom."""
+    pairs: dict[Segment, Segment] = {}
+    for column in group_into_columns([*names, *prices], MAX_DISTANT_OFFSET):
+        if [bool(segment.prices) for segment in column] == [False, True] * (len(column) // 2):
+            pairs.update(zip(column[::2], column[1::2], strict=True))
+    return pairs
 
 
 def find_isolated_pairs(names: list[Segment], prices: list[Segment]) -> dict[Segment, Segment]:

@@ -18,6 +18,7 @@ from mingbai.scan.menu.segments import Segment, merge_segments
 
 MAX_SMALL_PRINT_RATIO = 0.84
 MAX_DESCRIPTION_FONT_RATIO = 1.15
+MAX_INLINE_FONT_RATIO = 1.3
 MAX_DESCRIPTION_LINE_COUNT = 3
 # The lines of one dish are this much nearer to each other than to the next dish.
 MAX_STEP_RATIO = 0.8
@@ -130,8 +131,8 @@ def _find_below_names(page: Neighborhood, known: Owners, candidates: list[Segmen
             continue
         block_prices[name] = block_price or price
         owners.update(dict.fromkeys(page.list_inline_texts(text), name))
-        line_counts[name] += page.texts[text].role == "name"
-    # A text over more lines is a heading.
+        line_counts[name] += page.texts[text].role == "name" and page.texts[text].is_food
+    # A text over more foods is a heading.
     return {
         t: name for t, name in owners.items() if line_counts[name] <= MAX_DESCRIPTION_LINE_COUNT
     }
@@ -171,8 +172,9 @@ def _continues_block(text: Segment, above: Segment, name: Segment, page: Neighbo
         return False
     step = compute_line_step(page.find_line_above(text), text)
     outer_step = compute_line_step(page.find_line_above(name), name)
-    if not page.has_price_below(text):
-        outer_step = min(outer_step, compute_line_step(text, page.find_line_below(text)))
+    below = page.find_line_below(text)
+    if below and not below.prices and not _is_small_print(below, name, page):
+        outer_step = min(outer_step, compute_line_step(text, below))
     has_price = any(page.has_price(line) for line in (name, above, text))
     is_close = has_price and step < MAX_STEP_RATIO * outer_step
     is_apart = above is not name and step * MAX_STEP_RATIO > compute_line_step(name, above)
@@ -193,7 +195,10 @@ def _find_beside_names(page: Neighborhood, known: Owners, candidates: list[Segme
         if is_after_price:
             is_description = _is_small_print(text, name, page) and not page.has_price(text)
         elif page.find_row_price(text):
-            is_description = page.texts[text].role != "name" or not _is_larger(text, name)
+            is_description = (
+                page.texts[text].role != "name"
+                or text.font_size < MAX_INLINE_FONT_RATIO * name.font_size
+            )
         else:
             is_description = is_inline(previous, text) and _is_minor(text, name, page)
         if is_description:

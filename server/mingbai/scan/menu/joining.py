@@ -26,16 +26,32 @@ MAX_FRAGMENT_LENGTH = 2
 MAX_COMPACT_PITCH = 1.1
 NEIGHBOR_ROW_DISTANCE = 4.0
 
-_PRICE_SUFFIX_PATTERN = re.compile(rf"元|起|元?/?(?:{UNIT_REGEX}|{SIZE_REGEX})起?")
+_PRICE_SUFFIX_PATTERN = re.compile(rf"元|起|元?\s*/?\s*(?:{UNIT_REGEX}|{SIZE_REGEX})起?")
 _SPLIT_DIGITS_PATTERN = re.compile(r"¥?\d \d(?:元.*)?")
 _SPLIT_DECIMALS_PATTERN = re.compile(r"[¥$]?\d+ (?:[05689]0?|88|9[89])(?:[元/起].*)?")
 _PRICE_LABELS = {*SIZES, *PRICE_TIERS}
 
 
 def join_segments(segments: list[Segment]) -> list[Segment]:
-    """Return `segments` with each run of row neighbors that belong together as one segment."""
-    index = SegmentIndex(segment for segment in segments if not segment.is_vertical)
-    result = [segment for segment in segments if segment.is_vertical]
+    """Return `segments` with each run of neighbors that belong together as one segment."""
+    words = [segment for segment in segments if len(segment.text) > 1 and not segment.prices]
+    is_vertical_page = sum(word.is_vertical for word in words) > len(words) / 2
+    if is_vertical_page:
+        segments = _join_columns(segments)
+    vertical = [segment for segment in segments if segment.is_vertical]
+    return vertical + _join_rows([segment for segment in segments if not segment.is_vertical])
+
+
+def _join_columns(segments: list[Segment]) -> list[Segment]:
+    """Return `segments` with the stacked characters and digits of each column joined."""
+    pieces = [s.transpose() for s in segments if s.is_vertical or len(s.text) == 1]
+    columns = [replace(s.transpose(), is_vertical=len(s.text) > 1) for s in _join_rows(pieces)]
+    return columns + [s for s in segments if not s.is_vertical and len(s.text) > 1]
+
+
+def _join_rows(segments: list[Segment]) -> list[Segment]:
+    index = SegmentIndex(segments)
+    result = []
     consumed: set[Segment] = set()
     for segment in sorted(index.segments, key=lambda segment: segment.left):
         if segment in consumed:
@@ -55,10 +71,11 @@ def _join_neighbors(first: Segment, second: Segment, index: SegmentIndex) -> Seg
     gap = compute_horizontal_gap(first, second) / max(first.font_size, second.font_size)
     if first.prices or second.prices:
         text = _combine_price_text(first, second, gap, index)
-        prices = tuple(match.price for match in find_prices(text)) if text else ()
+        if not text or not (prices := tuple(match.price for match in find_prices(text))):
+            return None
         font_size = max(first.font_size, second.font_size)
-        joined = replace(merge_segments([first, second]), prices=prices, font_size=font_size)
-        return joined if prices else None
+        merged = merge_segments([first, second])
+        return replace(merged, printed=text, text=text, prices=prices, font_size=font_size)
     is_remark = second.text.startswith("(") and gap < MAX_LETTER_SPACING
     if is_remark or _is_spaced_name(first, second, gap, index):
         return merge_segments([first, second])
@@ -69,7 +86,7 @@ def _combine_price_text(
     first: Segment, second: Segment, gap: float, index: SegmentIndex
 ) -> str | None:
     """Return the price that two neighbors spell (大份 + 18元, 18 + 元/份, 4 + 8), or None."""
-    if second.prices:
+    if second.prices or second.text == "0":
         is_label = first.text.strip("()") in _PRICE_LABELS and gap < MAX_LABEL_GAP
         return first.text + second.text if is_label else _combine_digits(first, second, gap)
     if gap > MAX_SUFFIX_GAP or second.text in SIZES:

@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from dataclasses import replace
 
 from mingbai.scan.menu.arrangements import (
+    find_alternating_pairs,
     find_isolated_pairs,
     find_prices_before,
     find_repeated_offset,
@@ -58,7 +59,7 @@ def pair_prices(
 
     names = [name for name in costs if texts[name].role == "name" and name not in owners]
     foods = [name for name in names if texts[name].is_food and not texts[name].is_heading]
-    price_by_name = _pair_distant_prices(foods, prices, price_by_name)
+    price_by_name = _pair_distant_prices(foods, prices, price_by_name, texts)
     is_sparse = len(prices) < MAX_SPARSE_PRICE_SHARE * len(foods)
     list_names = find_names_with_list_price(names, price_by_name, is_sparse)
     withheld = doubtful | {name for name in list_names if not texts[name].is_heading}
@@ -147,21 +148,31 @@ def _prefer_majority(first: list[Pair], second: list[Pair], cost: float) -> list
 
 
 def _pair_distant_prices(
-    names: list[Segment], prices: list[Segment], price_by_name: dict[Segment, Segment]
+    names: list[Segment],
+    prices: list[Segment],
+    price_by_name: dict[Segment, Segment],
+    texts: dict[Segment, TextInfo],
 ) -> dict[Segment, Segment]:
     """Return `price_by_name`, completed or replaced by pairs that are not adjacent."""
-    paired = {*price_by_name, *price_by_name.values()}
-    unpaired_prices = [price for price in prices if price not in paired]
-    if not unpaired_prices or paired.issuperset(names):
-        return price_by_name
-    # A price can be nearer to the next card's name. Only the right offset pairs every card.
     in_row = {name: price for name, price in price_by_name.items() if is_same_row(name, price)}
-    paired_in_row = {*in_row, *in_row.values()}
-    repeated = find_repeated_offset(
-        [name for name in names if name not in paired_in_row],
-        [price for price in prices if price not in paired_in_row],
+    stacked = {
+        n: p for n, p in price_by_name.items() if n not in in_row and texts[n].role != "description"
+    }
+    if len(in_row) + len(stacked) == len(prices) or price_by_name.keys() >= set(names):
+        return price_by_name
+    # A price can be nearer to the next card's name. Only the right arrangement pairs every card.
+    card_names = [name for name in names if name not in in_row]
+    card_prices = _list_unpaired(prices, in_row)
+    cards = max(
+        (find(card_names, card_prices) for find in (find_repeated_offset, find_alternating_pairs)),
+        key=len,
     )
-    if len(repeated) > len(price_by_name) - len(in_row) + 1:
-        return in_row | repeated
-    isolated = find_isolated_pairs(names, [p for p in unpaired_prices if not p.is_bare_number])
-    return isolated | price_by_name
+    if len(cards) > len(stacked) + 1:
+        return in_row | cards
+    marked_prices = [p for p in _list_unpaired(prices, price_by_name) if not p.is_bare_number]
+    return find_isolated_pairs(names, marked_prices) | price_by_name
+
+
+def _list_unpaired(prices: list[Segment], price_by_name: dict[Segment, Segment]) -> list[Segment]:
+    paired = set(price_by_name.values())
+    return [price for price in prices if price not in paired]

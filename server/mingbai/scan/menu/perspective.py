@@ -6,7 +6,7 @@ from dataclasses import replace
 
 from mingbai.scan.page import TextLine
 
-MIN_MEASURED_ASPECT_RATIO = 3.0
+MIN_MEASURED_ASPECT_RATIO = 2.5
 MIN_MEASURED_LINE_COUNT = 5
 
 

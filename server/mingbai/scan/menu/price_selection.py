@@ -18,6 +18,7 @@ MAX_BARE_TO_MEDIAN_RATIO = 40
 MAX_BARE_TO_MARKED_RATIO = 4
 # A smaller bare number is a misread dot leader or ornament.
 MIN_PRICE_FONT_RATIO = 0.3
+MIN_PRICE_TO_QUANTITY_RATIO = 2.5
 MIN_CODE = 100
 
 
@@ -26,7 +27,8 @@ def select_prices(segments: list[Segment], texts: dict[Segment, TextInfo]) -> li
     index = SegmentIndex(segments)
     prices = [segment for segment in segments if segment.prices]
     bare_prices = [price for price in prices if price.is_bare_number]
-    excluded = _find_non_price_columns(bare_prices, index) | _find_codes(bare_prices, prices)
+    excluded = _find_item_numbers(bare_prices, index) | _find_codes(bare_prices, prices)
+    excluded.update(price for price in bare_prices if _is_quantity(price, index))
     if texts:
         min_font_size = MIN_PRICE_FONT_RATIO * statistics.median(text.font_size for text in texts)
         excluded.update(price for price in bare_prices if price.font_size < min_font_size)
@@ -48,32 +50,37 @@ def _find_codes(bare_prices: list[Segment], prices: list[Segment]) -> set[Segmen
     return {price for price in bare_prices if price.amount > max(max_amount, MIN_CODE)}
 
 
-def _find_non_price_columns(bare_prices: list[Segment], index: SegmentIndex) -> set[Segment]:
-    """Return the item numbers, which count up before their names, and quantity columns of 1."""
+def _find_item_numbers(bare_prices: list[Segment], index: SegmentIndex) -> set[Segment]:
+    """Return the columns that count up before the names, or as codes before the prices."""
     numbers: set[Segment] = set()
     for column in group_into_columns(bare_prices, MAX_COLUMN_ROW_DISTANCE):
-        if len(column) < MIN_COLUMN_LENGTH:
+        steps = [lower.amount - upper.amount for upper, lower in pairwise(column)]
+        if len(column) < MIN_COLUMN_LENGTH or steps.count(1) <= MIN_REGULAR_SHARE * len(steps):
             continue
-        amounts = [number.amount for number in column]
-        steps = [lower - upper for upper, lower in pairwise(amounts)]
-        if steps.count(1) > MIN_REGULAR_SHARE * len(steps):
-            matches = [
-                _precedes_name(number, index)
-                or (number.amount > MIN_CODE and _precedes_price(number, index))
-                for number in column
-            ]
-        elif amounts.count(1) > MIN_REGULAR_SHARE * len(amounts):
-            matches = [_precedes_price(number, index) for number in column]
-        else:
-            continue
-        if sum(matches) > len(column) / 2:
+        match_count = sum(
+            _precedes_name(number, index)
+            or (number.amount > MIN_CODE and _find_next_amount(number, index) > 0)
+            for number in column
+        )
+        if match_count > len(column) / 2:
             numbers.update(column)
     return numbers
 
 
-def _precedes_price(number: Segment, index: SegmentIndex) -> bool:
+def _is_quantity(number: Segment, index: SegmentIndex) -> bool:
+    """Return whether `number` is a quantity or a stray digit between a name and its price."""
+    if (
+        len(number.text) > 1
+        or _find_next_amount(number, index) < MIN_PRICE_TO_QUANTITY_RATIO * number.amount
+    ):
+        return False
+    previous = index.find_previous_in_row(number)
+    return previous is not None and not previous.prices
+
+
+def _find_next_amount(number: Segment, index: SegmentIndex) -> float:
     following = index.find_next_in_row(number)
-    return following is not None and bool(following.prices)
+    return following.amount if following else 0
 
 
 def _precedes_name(number: Segment, index: SegmentIndex) -> bool:

@@ -6,6 +6,7 @@ top-to-bottom sequence of pairs with the highest total score.
 """
 
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from mingbai.scan.menu.segments import (
     MIN_ROW_DISTANCE,
@@ -39,6 +40,11 @@ MAX_CERTAIN_OFFSET = 0.45
 MIN_DRIFTING_COLUMN_LENGTH = 3
 MAX_OFFSET_CHANGE = 0.5
 LONE_OFFSET_COST = 0.3
+LONE_GAP_COST = 0.02
+MAX_LONE_GAP_COST = 0.25
+# The most that the offset of a drifting column changes, as a share of the step between two rows.
+MAX_DRIFT = 0.3
+COMPLETENESS_BONUS = 2.0
 MIN_ALIGNMENT_MARGIN = 0.2
 MIN_CANDIDATE_SCORE = 0.15
 
@@ -90,15 +96,18 @@ def _align_column(
 ) -> list[Pair]:
     """Return the best alignment, without the pairs that an almost equal alignment contradicts."""
     total, pairs = _find_best_path(candidates_by_price)
+    if len(candidates_by_price) < MIN_DRIFTING_COLUMN_LENGTH:
+        return [_penalize_lone_pair(pair) for pair in pairs]
     off_row = {pair for pair in pairs if pair.offset > MAX_CERTAIN_OFFSET}
     if not off_row:
         return pairs
-    if len(pairs) < MIN_DRIFTING_COLUMN_LENGTH:
-        return [_penalize_offset(pair) for pair in pairs]
+    _, longest = _find_best_path(candidates_by_price, COMPLETENESS_BONUS)
+    if len(longest) == len(candidates_by_price) and _is_steady_drift(longest):
+        return longest
     others = [[pair for pair in row if pair not in off_row] for row in candidates_by_price]
     other_total, other_pairs = _find_best_path(others)
     pairs = [
-        _penalize_offset(pair) if pair in off_row and _is_lone_offset(pairs, index) else pair
+        _penalize_lone_pair(pair) if pair in off_row and _is_lone_offset(pairs, index) else pair
         for index, pair in enumerate(pairs)
     ]
     if other_total < total - MIN_ALIGNMENT_MARGIN:
@@ -112,8 +121,27 @@ def _align_column(
     ]
 
 
-def _penalize_offset(pair: Pair) -> Pair:
-    return replace(pair, score=pair.score - LONE_OFFSET_COST * pair.offset)
+def _is_steady_drift(pairs: list[Pair]) -> bool:
+    """Return whether the prices leave the rows of their names gradually, and never by a jump."""
+    return any(pair.offset < MAX_CERTAIN_OFFSET for pair in pairs) and all(
+        _compute_offset_change(upper, lower)
+        < MAX_DRIFT * (lower.name.center_y - upper.name.center_y)
+        for upper, lower in pairwise(pairs)
+    )
+
+
+def _compute_offset_change(upper: Pair, lower: Pair) -> float:
+    return abs(
+        compute_row_offset(upper.name, upper.price) - compute_row_offset(lower.name, lower.price)
+    )
+
+
+def _penalize_lone_pair(pair: Pair) -> Pair:
+    """Return `pair` with the cost of an offset and a gap that no other row confirms."""
+    gap = max(pair.price.left - pair.name.right, 0) / pair.name.font_size
+    offset = pair.offset if pair.offset > MAX_CERTAIN_OFFSET else 0
+    cost = LONE_OFFSET_COST * offset + min(LONE_GAP_COST * gap, MAX_LONE_GAP_COST)
+    return replace(pair, score=pair.score - cost)
 
 
 def _is_lone_offset(pairs: list[Pair], index: int) -> bool:
@@ -157,31 +185,31 @@ def _find_candidates(
 
 
 def _compute_transition_cost(upper: Pair, lower: Pair) -> float:
-    font_size = lower.name.font_size
-    change = compute_row_offset(upper.name, upper.price) - compute_row_offset(
-        lower.name, lower.price
-    )
+    change = _compute_offset_change(upper, lower)
     misalignment = compute_misalignment(upper.name, lower.name)
-    cost = (OFFSET_CHANGE_COST * abs(change) + MISALIGNMENT_COST * misalignment) / font_size
+    cost = (OFFSET_CHANGE_COST * change + MISALIGNMENT_COST * misalignment) / lower.name.font_size
     return min(cost, MAX_TRANSITION_COST)
 
 
-def _extend_path(pair: Pair, predecessors: list[_Path]) -> _Path:
-    best = _Path(pair.score, pair, None)
+def _extend_path(pair: Pair, predecessors: list[_Path], pair_bonus: float) -> _Path:
+    score = pair.score + pair_bonus
+    best = _Path(score, pair, None)
     for path in predecessors:
         if path.pair.name.center_y < pair.name.center_y - MIN_ROW_DISTANCE * pair.name.font_size:
-            total = path.total + pair.score - _compute_transition_cost(path.pair, pair)
+            total = path.total + score - _compute_transition_cost(path.pair, pair)
             if total > best.total:
                 best = _Path(total, pair, path)
     return best
 
 
-def _find_best_path(candidates_by_price: list[list[Pair]]) -> tuple[float, list[Pair]]:
+def _find_best_path(
+    candidates_by_price: list[list[Pair]], pair_bonus: float = 0
+) -> tuple[float, list[Pair]]:
     paths_by_price: list[list[_Path]] = []
     best: list[_Path] = []
     for candidates in candidates_by_price:
         recent = [path for paths in paths_by_price[-LOOKBACK_COUNT:] for path in paths]
-        paths = [_extend_path(pair, recent + best) for pair in candidates]
+        paths = [_extend_path(pair, recent + best, pair_bonus) for pair in candidates]
         paths_by_price.append(paths)
         best = sorted(best + paths, key=lambda path: path.total)[-1:]
     pairs = []
@@ -189,4 +217,4 @@ def _find_best_path(candidates_by_price: list[list[Pair]]) -> tuple[float, list[
     while path:
         pairs.append(path.pair)
         path = path.previous
-    return (best[0].total if best else 0), pairs
+    return (best[0].total if best else 0), pairs[::-1]

@@ -22,6 +22,12 @@ MAX_DIGIT_PITCH = 1.3
 
 # Circled item numbers, and dash leaders that were read as 一.
 _ORNAMENT_PATTERN = re.compile("[①-⑳❶-❿]|一{2,}")
+# What OCR reads for a decimal point, a 0 and a 1 in a number.
+_MISREAD_DIGIT_PATTERNS = {
+    ".": re.compile(r"(?<=\d)(?:[、·。,，](?=5(?!\d))|[、·。](?=[05]0(?!\d))|[:：](?=[05]0元))"),
+    "0": re.compile(r"(?<=\d)[oO](?![a-zA-Z])"),
+    "1": re.compile(r"(?<![a-zA-Z\d])[lI](?=\d(?!\d))"),
+}
 _SPACED_DIGITS_PATTERN = re.compile(r"(?<!\d)(?<!\d\.)\d(?: \d){1,2}(?!\.?\d)")
 _ITEM_NUMBER_PATTERN = re.compile(
     r"\W*(?:[a-z]?\d{1,3}[.、)]|(?:[a-z]|no\.?|top) ?\d{1,3}|0\d+)\s*(?=[\u3400-\u9fff])"
@@ -68,6 +74,8 @@ def _estimate_centers(line: TextLine) -> list[float]:
 
 def _read_characters(line: TextLine) -> _Characters:
     source = _ORNAMENT_PATTERN.sub(lambda match: " " * len(match[0]), line.text)
+    for replacement, pattern in _MISREAD_DIGIT_PATTERNS.items():
+        source = pattern.sub(replacement, source)
     centers = line.character_centers or _estimate_centers(line)
     pairs = [
         (character, center)
@@ -137,7 +145,13 @@ def _split_text(characters: _Characters, start: int, end: int) -> list[Segment]:
 
 
 def _is_meaningful(text: str) -> bool:
-    return has_han(text) or text in SIZES or _LATIN_PHRASE_PATTERN.search(text) is not None
+    """Return whether `text` is a word, a size, or a 0 that may end a spaced number."""
+    return (
+        has_han(text)
+        or text in SIZES
+        or text == "0"
+        or _LATIN_PHRASE_PATTERN.search(text) is not None
+    )
 
 
 def _estimate_font_size(characters: _Characters, start: int, end: int) -> float:

@@ -3,7 +3,6 @@
 from mingbai.lexicon.dishes import DishLexicon
 from mingbai.scan.menu.neighborhood import Neighborhood, compute_line_step, is_aligned
 from mingbai.scan.menu.segments import Segment, is_similar_size
-from mingbai.scan.menu.vocabulary import WORDS
 
 MAX_LINE_STEP = 1.4
 # The two lines of a name are this much nearer to each other than to the dishes around them.
@@ -16,11 +15,7 @@ def find_continuations(
     page: Neighborhood, owners: dict[Segment, Segment], lexicon: DishLexicon
 ) -> dict[Segment, Segment]:
     """Return the first line of each wrapped name, keyed by its second line."""
-    names = {
-        text
-        for text, info in page.texts.items()
-        if info.role == "name" and text not in owners and text.text not in WORDS["tag"]
-    }
+    names = {t for t, info in page.texts.items() if info.role == "name" and t not in owners}
     first_lines = {}
     for first in names:
         second = page.find_line_below(first)

@@ -32,6 +32,13 @@
 - {terms: [二两, 2两], zh: 二两, en: 100 g}
 - {terms: [三两, 3两], zh: 三两, en: 150 g}
 - {terms: [四两, 4两], zh: 四两, en: 200 g}
+- {terms: [6寸, 6英寸], zh: 6寸, en: 6 inch, ends_names: true}
+- {terms: [7寸, 7英寸], zh: 7寸, en: 7 inch, ends_names: true}
+- {terms: [8寸, 8英寸], zh: 8寸, en: 8 inch, ends_names: true}
+- {terms: [9寸, 9英寸], zh: 9寸, en: 9 inch, ends_names: true}
+- {terms: [10寸, 10英寸], zh: 10寸, en: 10 inch, ends_names: true}
+- {terms: [12寸, 12英寸], zh: 12寸, en: 12 inch, ends_names: true}
+- {terms: [14寸, 14英寸], zh: 14寸, en: 14 inch, ends_names: true}
 - {terms: [热], zh: 热, en: Hot, ends_names: true}
 - {terms: [冰, 冷, 冻], zh: 冰, en: Iced, ends_names: true}
 - {terms: [单点, 单品], zh: 单点, en: On its own}
