@@ -48,10 +48,11 @@ def _merge_part(animal: Term, part: Term) -> Term:
 
 def _merge_cut(noun: Term, cut: Term) -> Term:
     has_marinade = noun.role != "ingredient"
+    is_repeated = make_singular(remove_slot(cut.english)) in noun.english.split()
     return replace(
         noun,
         text=noun.text + cut.text,
-        english=fill_slot(cut.english, noun.english),
+        english=noun.english if is_repeated else fill_slot(cut.english, noun.english),
         cues=merge_cues([noun.cues, cut.cues]),
         seasoning_cues=merge_cues(
             [noun.seasoning_cues, cut.seasoning_cues if has_marinade else {}]

@@ -3,6 +3,8 @@
 from collections import defaultdict
 from collections.abc import Iterator
 
+from pypinyin import lazy_pinyin
+
 from mingbai.lexicon.dishes.attachment import attach_dependents
 from mingbai.lexicon.dishes.entries import Misreading
 from mingbai.lexicon.dishes.recognition import is_understood
@@ -11,7 +13,7 @@ from mingbai.lexicon.dishes.terms import CONTENT_ROLES, UNLISTED_ROLES, Term
 from mingbai.lexicon.dishes.vocabulary import Vocabulary
 from mingbai.lexicon.loading import load_entries
 
-_MIN_WILDCARD_NAME_LENGTH = 4
+_WILDCARD_NAME_LENGTHS = range(4, 9)
 _MIN_ORNAMENT_TERM_LENGTH = 3
 _MAX_CORRECTED_LENGTH = 20
 _WILDCARD = "\0"
@@ -27,11 +29,11 @@ class NameCorrector:
             for group in entry.similar:
                 for character in group:
                     self._similar_characters[character] += group.replace(character, "")
-        self._dishes_by_pattern: defaultdict[str, list[str]] = defaultdict(list)
-        for name in vocabulary.dishes:
-            if len(name) >= _MIN_WILDCARD_NAME_LENGTH:
-                for index in range(len(name)):
-                    self._dishes_by_pattern[_replace_at(name, index, _WILDCARD)].append(name)
+        self._characters_by_pattern: defaultdict[str, str] = defaultdict(str)
+        for name, term in self._index.values_by_term.items():
+            if len(name) in _WILDCARD_NAME_LENGTHS and term.role in CONTENT_ROLES:
+                for index, character in enumerate(name):
+                    self._characters_by_pattern[_replace_at(name, index, _WILDCARD)] += character
 
     def correct_name(self, name: str, terms: list[Term]) -> str:
         """Return `name` with its OCR errors corrected. `terms` is the segmentation of `name`.
@@ -65,14 +67,30 @@ class NameCorrector:
             ):
                 yield candidate
         if is_unknown:
-            for dish in self._dishes_by_pattern.get(_replace_at(name, index, _WILDCARD), []):
-                # An unknown character where the dish has an ingredient may be another ingredient.
-                if not self._is_ingredient(dish[index]):
-                    yield dish
+            characters = self._find_completions(name, index)
+            # An unknown character where a dish has an ingredient may be another ingredient.
+            if not any(map(self._is_ingredient, characters)):
+                yield from (_replace_at(name, index, character) for character in characters)
+            if _repeats_food_ending(name, index, terms):
+                yield _replace_at(name, index, "")
+
+    def _find_completions(self, name: str, index: int) -> str:
+        """Return each character that, at `index`, completes a long food name inside `name`."""
+        pattern = _replace_at(name, index, _WILDCARD)
+        return "".join(
+            self._characters_by_pattern.get(pattern[start : start + length], "")
+            for length in _WILDCARD_NAME_LENGTHS
+            for start in range(max(0, index - length + 1), min(index, len(name) - length) + 1)
+        )
 
     def _is_ingredient(self, character: str) -> bool:
         term = self._index.values_by_term.get(character)
         return term is not None and (term.role in CONTENT_ROLES or term.role == "part")
+
+
+def is_homophone(name: str, other_name: str) -> bool:
+    """Return whether `name` and `other_name` have the same syllables, whatever their tones."""
+    return name == other_name or lazy_pinyin(name) == lazy_pinyin(other_name)
 
 
 def _is_strong_evidence(term: Term, is_unknown: bool) -> bool:
@@ -82,6 +100,15 @@ def _is_strong_evidence(term: Term, is_unknown: bool) -> bool:
     if is_unknown:
         return len(term.text) > 1 or term.role == "method"
     return len(term.text) >= _MIN_ORNAMENT_TERM_LENGTH
+
+
+def _repeats_food_ending(name: str, index: int, terms: list[Term]) -> bool:
+    """Return whether OCR read the last character of a food twice, as in 清炒秋葵葵."""
+    return (
+        index > 0
+        and name[index] == name[index - 1]
+        and _get_term_at(terms, index - 1).role in CONTENT_ROLES
+    )
 
 
 def _replace_at(text: str, index: int, character: str) -> str:

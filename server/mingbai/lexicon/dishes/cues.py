@@ -51,6 +51,10 @@ def cap_cues(cues: CueMap, maximum: Likelihood) -> CueMap:
     }
 
 
+def remove_cues(cues: CueMap, removed_cues: CueMap) -> CueMap:
+    return {tag: likelihood for tag, likelihood in cues.items() if tag not in removed_cues}
+
+
 def select_named_cues(cues: CueMap) -> CueMap:
     return {tag: likelihood for tag, likelihood in cues.items() if likelihood == "named"}
 

@@ -10,10 +10,16 @@ from mingbai.lexicon.loading import LexiconEntry
 
 FIELD_SEPARATOR = "|"
 
+# Variant and Japanese forms that menus print and that OpenCC leaves unchanged.
+_STANDARD_CHARACTERS = str.maketrans(
+    "蔴韮菓氷鼈羮煑麺鶏焼塩巻黒醤鉄糬肶",
+    "麻韭果冰鳖羹煮面鸡烧盐卷黑酱铁薯髀",
+)
+
 
 def normalize_name(text: str) -> str:
     """Return `text` in the form of the lexicon's keys."""
-    return normalize_chinese(text).lower()
+    return normalize_chinese(text).translate(_STANDARD_CHARACTERS).lower()
 
 
 class Line(LexiconEntry):
@@ -40,6 +46,7 @@ class ComponentGroup(LexiconEntry):
     cues: str = ""
     seasoning: str = ""
     denies: str = ""
+    omits: str = ""
     has_no_lard: bool = False
     entries: list[Line]
 

@@ -7,8 +7,10 @@ from functools import cache
 from mingbai.lexicon.dictionary import Dictionary, load_dictionary
 from mingbai.lexicon.dishes.attachment import attach_dependents
 from mingbai.lexicon.dishes.composition import compose_english
-from mingbai.lexicon.dishes.correction import NameCorrector
+from mingbai.lexicon.dishes.correction import NameCorrector, is_homophone
 from mingbai.lexicon.dishes.cues import (
+    CueMap,
+    cap_cues,
     convert_to_cue_list,
     merge_cues,
     select_named_cues,
@@ -17,6 +19,7 @@ from mingbai.lexicon.dishes.entries import normalize_name
 from mingbai.lexicon.dishes.inference import find_overlapping_cues, infer_cues, weaken_denied_cues
 from mingbai.lexicon.dishes.inflection import convert_to_title_case
 from mingbai.lexicon.dishes.notes import extract_quantities, split_notes
+from mingbai.lexicon.dishes.pinyin import convert_name_to_pinyin
 from mingbai.lexicon.dishes.recognition import is_understood, score_terms
 from mingbai.lexicon.dishes.sections import SectionTranslator
 from mingbai.lexicon.dishes.segmentation import segment_text
@@ -28,6 +31,7 @@ from mingbai.lexicon.dishes.statements import (
 )
 from mingbai.lexicon.dishes.terms import CONTENT_ROLES, Term
 from mingbai.lexicon.dishes.unknown_words import translate_unknown_words
+from mingbai.lexicon.dishes.variants import VariantIndex
 from mingbai.lexicon.dishes.vocabulary import Vocabulary, load_vocabulary
 from mingbai.schemas import Cue
 
@@ -43,7 +47,10 @@ class DishDescription:
     ingredients: list[str]
     cues: list[Cue]
     is_recognized: bool
-    # The name in simplified characters if an OCR error was corrected.
+    # Of the corrected name, without its item number and bracketed notes.
+    pinyin: str
+    # The name in simplified characters if an OCR error was corrected. A homophone is read as
+    # meant but not reported, since it is usually the menu's own spelling.
     corrected_name: str | None = None
 
 
@@ -54,6 +61,7 @@ class DishLexicon:
         self._dictionary = dictionary
         self._vocabulary = vocabulary
         self._corrector = NameCorrector(vocabulary)
+        self._variants = VariantIndex(vocabulary)
         self._section_translator = SectionTranslator(vocabulary.index)
 
     def describe_dish(self, name: str, description: str = "") -> DishDescription:
@@ -62,7 +70,7 @@ class DishLexicon:
         printed_name, notes = split_notes(text)
         printed_terms = self._segment_name(printed_name)
         corrected_name = self._corrector.correct_name(printed_name, printed_terms)
-        is_corrected = corrected_name != printed_name
+        is_misread = not is_homophone(corrected_name, printed_name)
 
         name_terms = self._read_name(corrected_name)
         terms_by_note = [self._read_name(note) for note in notes]
@@ -72,16 +80,18 @@ class DishLexicon:
         cue_maps = [
             infer_cues(name_terms),
             find_overlapping_cues(name_terms, self._vocabulary.index),
+            self._find_variant_cues(corrected_name),
             *(term.cues for term in all_terms),
         ]
-        if is_corrected:
+        if corrected_name != printed_name:
             cue_maps += [select_named_cues(term.cues) for term in attach_dependents(printed_terms)]
         return DishDescription(
             en=_compose_title(name_terms, terms_by_note),
             ingredients=_list_ingredients(all_terms),
             cues=convert_to_cue_list(weaken_denied_cues(merge_cues(cue_maps), all_terms)),
             is_recognized=is_understood(name_terms, note_terms),
-            corrected_name=text.replace(printed_name, corrected_name) if is_corrected else None,
+            pinyin=convert_name_to_pinyin(corrected_name, self._vocabulary.components),
+            corrected_name=text.replace(printed_name, corrected_name) if is_misread else None,
         )
 
     def score_dish_name(self, text: str) -> float:
@@ -123,6 +133,11 @@ class DishLexicon:
             name, quantities = extract_quantities(name)
         terms = translate_unknown_words(self._segment_name(name), self._dictionary)
         return _resolve_terms(terms) + [Term("", "size", quantity) for quantity in quantities]
+
+    def _find_variant_cues(self, name: str) -> CueMap:
+        """Return the cues of the named dish that the unlisted `name` is a variant of."""
+        dish = None if name in self._vocabulary.dishes else self._variants.find_dish(name)
+        return cap_cues(dish.cues, "usual") if dish else {}
 
     def _read_statement(self, text: str) -> list[Term]:
         terms: list[Term] = []

@@ -9,11 +9,12 @@ _TERM_COST = 10
 # Two terms of two characters beat one of three and one of one: 红烧 肉丸, not 红烧肉 丸.
 _SINGLE_CHARACTER_COST = 14
 _UNKNOWN_CHARACTER_COST = 30
-# Among words of one character a form is likeliest (皮蛋 汤, not 皮 蛋汤), then a suffix (鲈鱼 片).
+# Among words of one character a form is likeliest (皮蛋 汤, not 皮 蛋汤), then a method (鸡蛋 炒,
+# not 鸡 蛋炒) or a suffix (鲈鱼 片).
 _SINGLE_CHARACTER_COSTS_BY_ROLE = (
     dict.fromkeys(NOUN_ROLES, 13)
     | dict.fromkeys(FORM_ROLES, 11)
-    | {"part": 15, "cut": 15, "ornament": 16, "unknown": _UNKNOWN_CHARACTER_COST}
+    | {"method": 12, "part": 15, "cut": 15, "ornament": 16, "unknown": _UNKNOWN_CHARACTER_COST}
 )
 _ATTACHED_SUFFIX_COST = 12
 _HOST_ROLES = {"part": frozenset({"animal"}), "cut": CUTTABLE_ROLES | {"part"}}

@@ -56,6 +56,8 @@ class Term:
     seasoning_cues: CueMap = field(default_factory=dict)
     # What this says the dish lacks, as "vegetarian" does.
     denied_cues: CueMap = field(default_factory=dict)
+    # The seasoning of other terms that a dish cooked this way lacks, as a clear soup lacks soy.
+    omitted_cues: CueMap = field(default_factory=dict)
     ingredients: tuple[str, ...] = ()
     is_named_dish: bool = False
     # Set on a method that uses no wok fat, such as steaming or a cold dressing.

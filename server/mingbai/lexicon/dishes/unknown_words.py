@@ -6,12 +6,14 @@ from itertools import groupby
 
 from pypinyin import lazy_pinyin
 
+from mingbai.chinese import romanize_name
 from mingbai.lexicon.dictionary import Dictionary
 from mingbai.lexicon.dishes.cues import merge_cues
 from mingbai.lexicon.dishes.terms import NOUN_ROLES, UNLISTED_ROLES, Term
 
 _MAX_WORD_LENGTH = 4
 _MAX_SENSE_WORD_COUNT = 2
+_PLACE_PATTERN = re.compile(r"\b(?:county|district|level city)\b", re.IGNORECASE)
 # Unicode orders Han characters by radical, so each range is one or more radicals of foods.
 _FOOD_RADICAL_PATTERN = re.compile(
     "[木-欟牛-獽瓜-瓥禾-穳竹-糷羊-羼肉-臢艸-蘿虫-蠿豆-貜酉-釅隹-雧食-髗魚-龥]"
@@ -53,9 +55,11 @@ def _is_word(terms: list[Term], dictionary: Dictionary) -> bool:
 def _translate_word(terms: list[Term], dictionary: Dictionary) -> Term:
     """Return `terms` as one word that keeps their cues. It is unknown if it may be a food."""
     word = _join_text(terms)
+    cues = merge_cues(term.cues for term in terms)
+    if not cues and _PLACE_PATTERN.search(" ".join(dictionary.get_senses(word))):
+        return Term(word, "ornament", romanize_name(word))
     sense = dictionary.get_english(word) or ""
     is_usable = sense.isascii() and len(sense.split()) <= _MAX_SENSE_WORD_COUNT
-    cues = merge_cues(term.cues for term in terms)
     has_food = any(term.role in NOUN_ROLES for term in terms) or has_food_radical(word)
     english = sense if is_usable else ""
     return Term(word, "unknown" if has_food or cues else "ornament", english, cues=cues)

@@ -8,6 +8,7 @@ from mingbai.lexicon.dishes.cues import (
     cap_cues,
     merge_cues,
     parse_cues,
+    remove_cues,
     select_named_cues,
     split_marker,
 )
@@ -19,11 +20,14 @@ from mingbai.lexicon.loading import load_entries
 from mingbai.lexicon.term_index import TermIndex
 
 _READING_SEPARATOR = " / "
+# A recipe lists its soy sauce, so it does not inherit the chance of it from its components.
+_SOY_SAUCE_CUES = parse_cues("soy gluten")
 
 
 @dataclass(frozen=True)
 class Vocabulary:
     dishes: Mapping[str, Term]
+    components: TermIndex[Term]
     # Components and dishes. A name that is both is a component here, and a dish only on its own.
     index: TermIndex[Term]
 
@@ -42,7 +46,8 @@ def load_vocabulary() -> Vocabulary:
         for line in group.entries
         for term in _build_dishes(line, group, component_index)
     }
-    return Vocabulary(dishes, TermIndex(_build_english_words(components) | dishes | components))
+    index = TermIndex(_build_english_words(components) | dishes | components)
+    return Vocabulary(dishes, component_index, index)
 
 
 def _build_english_words(components: Mapping[str, Term]) -> dict[str, Term]:
@@ -69,6 +74,7 @@ def _build_components(line: Line, group: ComponentGroup) -> list[Term]:
         cues=parse_cues(f"{group.cues} {line.details}"),
         seasoning_cues=parse_cues(group.seasoning),
         denied_cues=parse_cues(group.denies),
+        omitted_cues=parse_cues(group.omits),
         ingredients=(ingredient,) if is_ingredient else (),
         has_no_lard=group.has_no_lard,
     )
@@ -89,7 +95,7 @@ def _build_dishes(line: Line, group: DishGroup, components: TermIndex[Term]) -> 
         cue_maps.append(cap_cues(component.cues, "usual"))
         ingredients += component.ingredients
         if group.role not in UNSEASONED_ROLES and component.role not in FORM_ROLES:
-            cue_maps.append(component.seasoning_cues)
+            cue_maps.append(remove_cues(component.seasoning_cues, _SOY_SAUCE_CUES))
     dish = Term(
         text="",
         role=group.role,
@@ -105,13 +111,19 @@ def _build_dishes(line: Line, group: DishGroup, components: TermIndex[Term]) -> 
 
 
 def _add_name_cues(recipe_cues: CueMap, name_terms: list[Term]) -> CueMap:
-    """Return `recipe_cues` with the cues of the methods and flavors in `name_terms`.
+    """Return `recipe_cues` with the named and usual cues of the methods and flavors in the name.
 
-    An ingredient in the name only raises a usual cue to named, since a name can be figurative:
-    驴打滚 has no donkey. One-character methods are too ambiguous to inherit from.
+    The recipe lists its own possible components, and one without soy sauce inherits only named
+    cues: 水煮蛋 has no chili oil. An ingredient in `name_terms` only raises a usual cue to named,
+    since a name can be figurative: 驴打滚 has no donkey. One-character methods are too ambiguous
+    to inherit from.
     """
-    inherited_cues = [
-        term.cues for term in name_terms if term.role in ("method", "flavor") and len(term.text) > 1
+    has_soy_sauce = all(recipe_cues.get(tag) == "usual" for tag in _SOY_SAUCE_CUES)
+    likelihoods = ("named", "usual") if has_soy_sauce else ("named",)
+    inherited_cues: list[CueMap] = [
+        {tag: likelihood for tag, likelihood in term.cues.items() if likelihood in likelihoods}
+        for term in name_terms
+        if term.role in ("method", "flavor") and len(term.text) > 1
     ]
     confirmed_cues: CueMap = {
         tag: likelihood

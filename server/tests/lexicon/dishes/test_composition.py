@@ -16,6 +16,10 @@ import pytest
         ("橙汁排骨", "Pork Ribs with Orange Juice"),
         ("牛排配薯条", "Steak with French Fries"),
         ("冻柠檬茶", "Iced Lemon Tea"),
+        ("萝卜烧肉", "Braised Pork with Radish"),
+        ("鸡蛋炒面筋", "Stir-fried Eggs with Wheat Gluten"),
+        ("仙草冻", "Grass Jelly"),
+        ("肥东咸鸭", "Feidong Cured Duck"),
         ("张记烧鹅", "Zhangji Roast Goose"),
     ],
 )

@@ -6,7 +6,9 @@ import pytest
     [
         ("腰果虫下仁", "腰果虾仁"),
         ("芜爆里脊", "芫爆里脊"),
-        ("麻婆豆府", "麻婆豆腐"),
+        ("麻婆亘腐", "麻婆豆腐"),
+        ("招牌蚂蚁卞树盖饭", "招牌蚂蚁上树盖饭"),
+        ("清炒秋葵葵", "清炒秋葵"),
         ("蚂蚁卞树(大份)", "蚂蚁上树(大份)"),
     ],
 )
@@ -26,3 +28,12 @@ def test_correction_adds_the_cue(get_cues):
 def test_correction_keeps_a_cue_that_the_text_names(lexicon, get_cues):
     assert lexicon.describe_dish("鱼尤鱼须").corrected_name == "鱿鱼须"
     assert get_cues("鱼尤鱼须")["fish"] == "named"
+
+
+def test_homophone_is_read_as_meant_and_keeps_its_spelling(lexicon):
+    assert lexicon.describe_dish("麻婆豆府") == lexicon.describe_dish("麻婆豆腐")
+
+
+@pytest.mark.parametrize(("name", "standard_name"), [("芝蔴糊", "芝麻糊"), ("鶏蛋麺", "鸡蛋面")])
+def test_variant_character_equals_the_standard_one(lexicon, name, standard_name):
+    assert lexicon.describe_dish(name) == lexicon.describe_dish(standard_name)

@@ -15,6 +15,10 @@ import pytest
         ("香菇肉片", "pork", "usual"),
         ("鱿鱼肉丝", "pork", "usual"),
         ("清炒芥兰", "pork", "possible"),
+        ("炒豆苗", "soy", "possible"),
+        ("炒牛肚", "soy", "usual"),
+        ("清汤羊肉拉面", "soy", "usual"),
+        ("青菜面", "pork", "possible"),
         ("猪红汤", "blood", "named"),
         ("Lobster沙拉", "shellfish", "named"),
     ],
@@ -36,10 +40,25 @@ def test_cue_has_its_likelihood(get_cues, name, tag, expected):
         ("鸡肉丝", "pork"),
         ("凉拌海带", "pork"),
         ("黄瓜汁", "soy"),
+        ("水煮蛋", "spicy"),
+        ("羊肉拉面", "pork"),
+        ("椒盐鱿鱼", "pork"),
     ],
 )
 def test_misleading_name_lacks_cue(get_cues, name, tag):
     assert tag not in get_cues(name)
+
+
+@pytest.mark.parametrize("name", ["清炒芥兰", "茶树菇乳鸽汤", "山药粥", "蒸南瓜"])
+def test_dish_without_soy_sauce_lacks_soy_and_gluten(get_cues, name):
+    assert not get_cues(name).keys() & {"soy", "gluten"}
+
+
+@pytest.mark.parametrize(
+    ("name", "tag"), [("干锅菜花", "pork"), ("菠菜果仁", "sesame"), ("招牌蛋花紫菜汤", "shellfish")]
+)
+def test_variant_of_a_named_dish_has_its_usual_cue(get_cues, name, tag):
+    assert get_cues(name)[tag] == "usual"
 
 
 def test_rival_segmentation_adds_a_possible_cue(get_cues):

@@ -4,9 +4,9 @@
   cues: "gluten ?egg"
   seasoning: "~soy ?meat ?sesame"
   entries:
-    - 面 面条 面食 寿面 | noodle(s)
-    - 汤面 | noodle soup | ~meat ?pork
-    - 拌面 捞面 干拌面 干面 干捞面 | tossed noodle(s) | ?peanut ?pork
+    - 面 面条 面食 寿面 碱面 碱水面 切面 手工面 | noodle(s)
+    - 汤面 热汤面 | noodle soup | ~meat ?pork
+    - 拌面 捞面 干拌面 干面 干捞面 干溜 | tossed noodle(s) | ?peanut ?pork
     - 炒面 | fried noodle(s) | ?shellfish ?pork
     - 焖面 | braised noodle(s) | ?pork
     - 烩面 | braised wide noodle(s) | ~meat
@@ -21,23 +21,23 @@
     - 方便面 泡面 公仔面 出前一丁 即食面 速食面 快熟面 | instant noodle(s)
     - 乌冬 乌冬面 乌龙面 | udon | ?fish
     - 荞麦面 荞面 饸饹 饸饹面 | buckwheat noodle(s)
-    - 面片 揪片 面叶 | noodle piece(s)
+    - 面片 揪片 面叶 拨鱼 拨鱼儿 抿节 | noodle piece(s)
     - 面疙瘩 疙瘩 麻食 | dough dumpling(s)
     - 炒饼 炒饼丝 | stir-fried pancake strips
 - role: staple
   seasoning: "~soy ?gluten ?meat"
   entries:
-    - 粉 米粉 米线 米丝 濑粉 | rice noodle(s) | ?pork ?peanut
-    - 汤粉 | rice noodle soup | ~meat ?pork ?peanut
+    - 粉 米粉 米线 米丝 濑粉 米缆 圆米粉 扁粉 切粉 榨粉 米粉丝 | rice noodle(s) | ?pork ?peanut
+    - 汤粉 汤河粉 汤米粉 汤米线 | rice noodle soup | ~meat ?pork ?peanut
     - 炒粉 炒米粉 炒米线 | fried rice noodle(s) | ?egg ?shellfish
     - 拌粉 捞粉 干拌粉 | tossed rice noodle(s) | ~peanut ?sesame ?pork
-    - 河粉 河 粿条 粄条 沙河粉 | flat rice noodle(s)
+    - 河粉 河 粿条 粄条 沙河粉 陈村粉 粿仔 贵刁 | flat rice noodle(s)
     - 炒河粉 炒河 炒粿条 | fried flat rice noodle(s) | ?egg ?shellfish
     - 土豆粉 | potato noodle(s) | ?sesame ?peanut
-    - 肠粉 拉肠 | rice noodle roll(s) | ?egg ?peanut ?sesame ?shellfish
+    - 肠粉 拉肠 布拉肠 布拉肠粉 | rice noodle roll(s) | ?egg ?peanut ?sesame ?shellfish
     - 饵丝 饵块 | Yunnan rice cake | ?pork
     - 炒饭 | fried rice | ~egg ?pork
-    - 盖饭 盖浇饭 盖码饭 烩饭 碟头饭 丼 丼饭 | _ over rice
+    - 盖饭 盖浇饭 盖码饭 烩饭 碟头饭 丼 丼饭 浇饭 盖交饭 扣饭 木桶饭 | _ over rice
     - 拌饭 | mixed rice | ?egg ?sesame
     - 煲仔饭 煲饭 砂锅饭 | clay pot rice | ?pork ?shellfish ?sesame
     - 焖饭 | braised rice
@@ -51,9 +51,9 @@
     - 蒸饺 | steamed dumpling(s)
     - 煎饺 | pan-fried dumpling(s)
     - 锅贴 | potsticker(s)
-    - 馄饨 云吞 扁食 扁肉 小馄饨 大馄饨 | wonton(s) | ~pork
+    - 馄饨 云吞 扁食 扁肉 小馄饨 大馄饨 包面 清汤馄饨 馄炖 混炖 | wonton(s) | ~pork
     - 抄手 | Sichuan wonton(s) | ~pork ?spicy
-    - 包子 蒸包 大包 | steamed bun(s)
+    - 包子 蒸包 大包 包点 大包子 发面包 | steamed bun(s)
     - 汤包 灌汤包 小笼 小笼包 | soup dumpling(s) | ~pork
     - 生煎 生煎包 煎包 水煎包 | pan-fried bun(s) | ~pork
     - 烧卖 烧麦 稍麦 | shumai | ~pork
@@ -62,27 +62,57 @@
 - role: staple
   entries:
     - 饭 | _ with rice
-    - 米饭 白饭 白米饭 | steamed rice
+    - 米饭 白饭 白米饭 大米饭 丝苗饭 丝苗白饭 香米饭 蒸饭 钵饭 钵子饭 干饭 | steamed rice
     - 饭团 | rice ball | ?soy ?sesame ?egg
-    - 粥 稀饭 | congee
     - 年糕 | rice cake(s)
     - 粽 粽子 | sticky rice dumpling | ?pork ?soy ?peanut
     - 粑 粑粑 粿 | rice cake | ?pork
-    - 包 | bun(s) | ~gluten ?pork ?dairy ?egg
-    - 馒头 馍 馍馍 | steamed bun(s) | ~gluten ?dairy
+    - 包 | bun(s) | ~gluten ?pork ?dairy ?egg ?sesame
+    - 馒头 馍 馍馍 蒸馍 馒 刀切馒头 小馒头 | steamed bun(s) | ~gluten ?dairy
     - 夹馍 夹饼 | flatbread sandwich | ~gluten ?soy ?pork
-    - 饼 大饼 烙饼 薄饼 烙馍 单饼 抓饼 饽饽 | pancake | ~gluten ?egg ?sesame ?pork
+    - 饼 大饼 烙饼 薄饼 烙馍 单饼 抓饼 饽饽 家常饼 筋饼 死面饼 发面饼 油馍 锅饼 饼子 | pancake | ~gluten ?egg ?sesame ?pork
     - 煎饼 | crepe | ~gluten ~egg ?soy ?sesame
-    - 烧饼 火烧 锅盔 | baked flatbread | ~gluten ~sesame ?pork
+    - 烧饼 火烧 锅盔 锅魁 麻饼 酥烧饼 | baked flatbread | ~gluten ~sesame ?pork
     - 卷饼 | wrap | ~gluten ?egg ?soy
     - 馕 烤馕 | naan | ~gluten ?sesame ?dairy
     - 寿司 手卷 军舰 | sushi | ?fish ?soy ?gluten ?egg ?sesame
+    - 刺身 鱼生 生鱼片 | sashimi | ~fish ?shellfish ?soy ?gluten
+    - 天妇罗 | tempura | ~gluten ~egg ?shellfish
+    - 薄撑 | Cantonese pancake | ~gluten ?egg ?peanut ?sesame ?shellfish
+    - 煎面 | pan-fried noodle(s) | gluten ~soy ?egg ?meat
+    - 擦擦 麦饭 | steamed floured vegetable(s) | ~gluten
+    - 团子 团 | rice dumpling(s) | ?pork ?sesame
+    - 米豆腐 | rice jelly | ?soy ?gluten
+    - 烫饭 | rice in soup | ?meat
+    - 意大利饭 | risotto | ~dairy ?alcohol
+    - 大油条 小油条 | fried dough stick(s) | gluten ?egg
+    - 炸饼 | fritter(s) | ~gluten ?egg
+    - 细卷 太卷 卷物 | sushi roll | ?fish ?egg ?soy ?gluten ?sesame ?shellfish
+- role: staple
+  omits: "soy gluten"
+  entries:
+    - 粥 稀饭 白稀饭 | congee
+- role: staple
+  cues: "gluten"
+  seasoning: "~soy ?meat"
+  entries:
+    - 炒面片 | fried noodle piece(s) | ?egg
+    - 烩面片 汤面片 | noodle pieces in soup
+    - 炒刀削 | fried knife-cut noodle(s) | ?egg ?pork
+    - 炒拉条 炒拉面 | fried hand-pulled noodle(s) | ?egg
+    - 烩饼 | pancake strips in broth | ?pork
+    - 焖饼 | braised pancake strips | ?pork
+    - 炒馍 炒馒头 | stir-fried steamed bun | ?egg
+    - 杂粮面 | multigrain noodle(s)
+    - 蝴蝶片 面鱼 面鱼儿 | dough piece(s)
+    - 擀面 二细 大宽 | hand-made noodle(s)
+    - 油面 | oil noodle(s) | ?egg
+    - 捞丁 | tossed instant noodle(s) | ?egg ?sesame
 - role: vessel
   seasoning: "?meat"
   entries:
-    - 汤 例汤 靓汤 炖汤 煲汤 老火汤 | soup | ?pork ?sesame
     - 羹 | thick soup | ?egg ?sesame ?pork
-    - 煲 钵 煲仔 锅物 | casserole | ~soy ~gluten ?shellfish ?alcohol
+    - 煲 钵 煲仔 锅物 煲煲 炖锅 钵子 钵钵 | casserole | ~soy ~gluten ?shellfish ?alcohol
     - 锅 锅仔 小锅 一锅 | pot | ?soy ?gluten
     - 火锅 暖锅 边炉 打边炉 | hot pot | ?soy ?gluten ?spicy
     - 锅底 汤底 底料 | hot pot base | ~meat ?soy ?gluten ?pork ?beef
@@ -93,7 +123,7 @@
 - role: vessel
   entries:
     - 套餐 套 餐 定食 组合 | _ set meal
-    - 拼盘 盘 大拼 大拼盘 冷拼 | platter
+    - 拼盘 盘 大拼 大拼盘 冷拼 什锦拼 攒盒 彩碟 围碟 | platter
     - 双拼 | two-item platter | ?pork ?soy ?gluten
     - 三拼 | three-item platter | ?pork ?soy ?gluten
     - 碗 | bowl
@@ -106,13 +136,41 @@
     - 早餐 | breakfast
     - 午餐 | lunch
     - 晚餐 | dinner
+    - 菜 菜肴 菜品 料理 美食 | dish
+    - 特饮 特调 | special drink | ?dairy ?alcohol
+    - 小品 小碟 前菜 冷盆 冷盘 | appetizer(s)
+    - 美点 茶点 西点 面点 | pastry(ies) | ~gluten ?egg ?dairy
+    - 盆 | basin | ?soy ?gluten ?meat
+    - 盏 | cup(s) | ?gluten
+    - 筒 | cone | ?gluten
+    - 碟 | plate
+    - 笼 | basket | ?gluten
+    - 篮 | basket
+    - 船 | boat
+    - 窝 | pot | ?meat ?soy ?gluten
+    - 大餐 全餐 简餐 分享餐 | _ meal
+    - 礼盒 | gift box
+    - 小碗菜 小份菜 | small dish
+    - 蒸菜 | steamed dish | ?soy ?gluten ?meat
+    - 炒菜 | stir-fry | ~soy ~gluten ?meat
+    - 炖菜 | stew | ~soy ~gluten ?meat
+    - 浇头 码子 | topping | ?soy ?gluten ?meat
+    - 配菜 | side dish
+    - 能量碗 轻食碗 | grain bowl | ?sesame ?egg ?soy
+    - 塔帕斯 | tapas | ?pork ?shellfish ?gluten
+- role: vessel
+  seasoning: "?meat"
+  omits: "soy gluten"
+  entries:
+    - 汤 例汤 汤水 汤品 | soup | ?pork ?sesame
+    - 靓汤 炖汤 煲汤 老火汤 炖盅 炖品 煨汤 | soup | ?pork
 - role: western
   entries:
     - 沙拉 色拉 沙律 | salad | ?egg ?dairy ?sesame
-    - 汉堡 堡 汉堡包 | burger | ~gluten ~egg ~meat ?dairy ?sesame ?soy
-    - 三明治 三文治 帕尼尼 | sandwich | ~gluten ?egg ?dairy
-    - 披萨 比萨 匹萨 批萨 | pizza | ~gluten ~dairy ?pork
-    - 意面 意大利面 意粉 意式面 | spaghetti | gluten ?dairy ?egg
+    - 汉堡 堡 汉堡包 中国汉堡 | burger | ~gluten ~egg ~meat ?dairy ?sesame ?soy
+    - 三明治 三文治 帕尼尼 三文志 潜艇堡 | sandwich | ~gluten ?egg ?dairy
+    - 披萨 比萨 匹萨 批萨 披萨饼 比萨饼 | pizza | ~gluten ~dairy ?pork
+    - 意面 意大利面 意粉 意式面 意大利粉 意式面条 天使面 | spaghetti | gluten ?dairy ?egg
     - 通心粉 通粉 | macaroni | ~gluten ?dairy
     - 千层面 | lasagna | gluten ~dairy ~beef ?egg
     - 焗饭 | baked rice | ~dairy ?egg ?gluten
@@ -124,18 +182,27 @@
     - t骨 t骨牛排 | T-bone steak | beef ?dairy
     - 热狗 | hot dog | ~gluten ~pork ?egg ?dairy
     - 塔可 | taco(s) | ?gluten ?dairy
-    - 薯条 炸薯条 | French fries | ?gluten
+    - 薯条 炸薯条 粗薯 粗薯条 波纹薯条 | French fries | ?gluten
     - 薯角 薯格 | potato wedge(s) | ?gluten
     - 薯饼 | hash brown(s) | ?gluten
     - 薯片 | potato chip(s) | ?gluten ?dairy
     - 炸鸡 | fried chicken | meat ~gluten ?egg ?dairy ?soy ?alcohol
     - 欧姆蛋 蛋卷 奄列 | omelet | egg ?dairy ?gluten
+    - 螺旋面 笔管面 斜管面 蝴蝶面 宽意面 | pasta | gluten ?dairy ?egg
+    - 佛卡夏 | focaccia | ~gluten
+    - 墨西哥卷 | burrito | ~gluten ?dairy
+    - 塔塔牛肉 | steak tartare | beef ~egg
+    - 奶油汤 奶油浓汤 忌廉汤 | cream soup | dairy ~gluten ?meat ?pork
+    - 焗面 焗意面 焗意粉 | baked pasta | gluten ~dairy ?egg
+    - 炖饭 | risotto | ~dairy ?alcohol ?meat
+    - 塔克 墨西哥塔可 | taco(s) | ?gluten ?dairy
+    - 佛卡恰 | focaccia | ~gluten
 - role: dessert
   cues: "~gluten ~egg ~dairy"
   entries:
     - 蛋糕 | cake | egg
     - 面包 餐包 欧包 软欧 | bread | gluten
-    - 吐司 土司 多士 | toast
+    - 吐司 土司 多士 方包 面包片 吐司片 | toast
     - 可颂 牛角包 羊角包 | croissant
     - 贝果 | bagel | ?sesame
     - 法棍 | baguette
@@ -161,7 +228,7 @@
     - 糕 糕点 | cake | ?gluten ?egg
     - 布丁 布甸 | pudding | ~dairy ~egg
     - 果冻 | jelly
-    - 冰淇淋 冰激凌 冰淇凌 雪糕 霜淇淋 冰糕 冰砖 | ice cream | ~dairy ?egg
+    - 冰淇淋 冰激凌 冰淇凌 雪糕 霜淇淋 冰糕 冰砖 冰其淋 冰琪淋 冰淇琳 | ice cream | ~dairy ?egg
     - 圣代 新地 | sundae | ~dairy ?peanut
     - 甜筒 | ice cream cone | ~dairy ~gluten
     - 刨冰 绵绵冰 雪花冰 锉冰 | shaved ice | ?dairy
@@ -176,6 +243,38 @@
     - 糊 | sweet paste
     - 膏 | jelly
     - 甜品 甜点 | dessert | ?dairy ?egg ?gluten
+    - 雪葩 雪芭 | sorbet
+    - 芭菲 | parfait | ~dairy ?gluten ?tree_nut
+    - 雪山 | ice cream mound | ~dairy
+    - 奶糕 奶砖 奶片 | milk cake | dairy
+    - 糖果 软糖 | candy | ?dairy ?meat
+    - 果盘 水果拼盘 | fruit platter
+    - 酪 | curd dessert | ~dairy
+    - 雪球 | snowball | ?dairy ?gluten
+    - 盒子蛋糕 杯子蛋糕 纸杯蛋糕 | cupcake | ~gluten egg ~dairy
+    - 蛋糕卷 | cake roll | ~gluten egg ~dairy
+    - 厚多士 | thick toast | ~gluten ~dairy ~egg
+    - 酥皮 | puff pastry | ~gluten ~dairy ?pork ?egg
+    - 糯米团 糯米球 | sticky rice ball(s) | ?peanut ?sesame
+    - 黑凉粉 | grass jelly
+    - 雪泥 | slush | ?dairy
+    - 冰酪 | frozen curd | ~dairy
+    - 蛋糕杯 | cake cup | egg ~gluten ~dairy
+    - 蛋仔 | egg waffle | egg ~gluten ~dairy
+    - 米布丁 米布 | rice pudding | ~dairy
+    - 炒冰 | fried ice | ?dairy
+    - 棒棒糖 | lollipop
+    - 酥条 酥卷 | pastry roll(s) | ~gluten ?egg ?dairy ?pork
+    - 西米捞 鲜果捞 酸奶捞 | dessert bowl | ~dairy
+    - 小方 | pudding square(s) | ~dairy ?meat
+    - 甜羹 | sweet thick soup | ?egg
+    - 蛋糕片 | cake slice | egg ~gluten ~dairy
+    - 雪花冰沙 | snow smoothie | ~dairy
+    - 冰淇淋球 雪糕球 | ice cream scoop(s) | ~dairy ?egg
+    - 圣代杯 | sundae cup | ~dairy ?peanut
+    - 能量棒 谷物棒 | cereal bar | ~gluten ?peanut ?tree_nut ?dairy
+    - 牛轧饼 | nougat cracker(s) | ~gluten ~dairy ~egg ?peanut
+    - 水果挞 | fruit tart | ~gluten ~egg ~dairy ?tree_nut
 - role: drink
   entries:
     - 茶 茗茶 茶饮 | tea
@@ -186,14 +285,14 @@
     - 花茶 | flower tea
     - 乌龙 乌龙茶 青茶 | oolong tea
     - 普洱 普洱茶 | pu-erh tea
-    - 龙井 龙井茶 | Longjing tea
+    - 龙井 龙井茶 雨前龙井 | Longjing tea
     - 铁观音 | Tieguanyin oolong tea
     - 大红袍 | Da Hong Pao oolong tea
     - 碧螺春 | Biluochun green tea
     - 毛尖 毛峰 | Maojian green tea
     - 金骏眉 | Jin Jun Mei black tea
     - 正山小种 | Lapsang souchong tea
-    - 四季春 | Four Seasons oolong tea
+    - 四季春 四季青 | Four Seasons oolong tea
     - 鸭屎香 单丛 单枞 | Dancong oolong tea
     - 伯爵 伯爵茶 | Earl Grey tea
     - 果茶 水果茶 | fruit tea
@@ -204,13 +303,13 @@
     - 奶青 | oolong milk tea | dairy
     - 奶 牛奶 鲜奶 牛乳 鲜乳 纯牛奶 鲜牛奶 厚乳 | milk | dairy
     - 羊奶 | goat milk | dairy
-    - 酸奶 优格 优酪乳 酸乳 | yogurt | dairy
+    - 酸奶 优格 优酪乳 酸乳 老酸奶 发酵乳 优酸乳 | yogurt | dairy
     - 乳酸菌 养乐多 益力多 多多 益菌多 | Yakult | dairy
     - 奶昔 | milkshake | dairy
-    - 豆浆 豆奶 豆乳 | soy milk | soy
+    - 豆浆 豆奶 豆乳 甜浆 原磨豆浆 | soy milk | soy
     - 椰奶 椰汁 | coconut milk drink | ?dairy
     - 椰子水 椰水 | coconut water
-    - 咖啡 啡 咖 | coffee | ?dairy
+    - 咖啡 啡 咖 珈琲 | coffee | ?dairy
     - 黑咖啡 黑咖 | black coffee
     - 美式咖啡 | Americano
     - 浓缩 浓缩咖啡 意式浓缩 | espresso
@@ -226,23 +325,78 @@
     - 果汁 | juice
     - 露 饮 饮料 饮品 | drink
     - 水 | water
-    - 矿泉水 | mineral water
+    - 矿泉水 矿物质水 | mineral water
     - 纯净水 | purified water
     - 开水 白开水 热水 | hot water
     - 苏打 苏打水 汽水 梳打 | soda
     - 气泡水 气泡 | sparkling water
     - 可乐 | cola
     - 雪碧 | Sprite
+    - 醋饮 果醋 苹果醋 | fruit vinegar drink
+    - 柠乐 | cola with lemon
+    - 柠茶 柠檬茶 | lemon tea
+    - 茶拿铁 | tea latte | ~dairy
+    - 奶咖 | milk coffee | dairy
+    - 冰咖 冰咖啡 | iced coffee | ?dairy
+    - 蓝柑 | blue curaçao | ?alcohol
+    - 酵素 | fermented fruit drink
+    - 苏打饮 气泡饮 泡泡 | sparkling drink
+    - 冰冰 碎碎冰 | slush | ?dairy
+    - 姜茶 | ginger tea
+    - 米露 米乳 | rice milk
+    - 沱茶 | compressed pu-erh tea
+    - 冷泡茶 | cold brew tea
+    - 果昔 | fruit smoothie | ?dairy
+    - 果奶 | fruit milk | dairy
+    - 奶盖茶 | milk foam tea | dairy
+    - 优酪 | yogurt drink | dairy
+    - 益生菌 | probiotic drink | ~dairy
+    - 椰椰 | coconut drink | ?dairy
+    - 冰萃 | iced brew
+    - 挂耳 | drip coffee
+    - 岩茶 | rock oolong tea
+    - 金萱 | Jinxuan oolong tea
+    - 焙茶 | roasted green tea
+    - 煎茶 | sencha
+    - 雀舌 | Queshe green tea
+    - 雪芽 春芽 云雾 | green tea
+    - 红玉 | Ruby black tea
+    - 纯茶 原叶茶 清茶 | plain tea
+    - 鲜果茶 | fresh fruit tea
+    - 轻乳 | light milk tea | dairy
+    - 牛奶咖啡 | coffee with milk | dairy
+    - 冰博克 厚牛乳 | concentrated milk | dairy
+    - 水牛奶 水牛乳 | buffalo milk | dairy
+    - 骆驼奶 驼奶 | camel milk | dairy
+    - 杏仁奶 巴旦木奶 | almond milk | tree_nut
+    - 花生奶 花生露 花生牛奶 | peanut milk | peanut ?dairy
+    - 核桃奶 | walnut milk | tree_nut ?dairy ?peanut
+    - 米汤 | rice broth
+    - 面汤 饺子汤 | noodle cooking water | gluten
+    - 米糊 | rice porridge drink
+    - 冰水 | ice water
+    - 果啤 | fruit beer | alcohol ~gluten
+    - 黄啤 | lager | alcohol ~gluten
+    - 药酒 泡酒 | infused liquor | alcohol
+    - 高粱酒 | sorghum liquor | alcohol
+    - 青稞酒 | barley liquor | alcohol ?gluten
+    - 浮乐朵 | float | ~dairy
+    - 植物茶 | botanical tea
+    - 冰奶 | iced milk drink | dairy
+    - 康普茶 红茶菌 | kombucha | ?alcohol
+    - 纯奶 | milk | dairy
+    - 沙示 | sarsaparilla
+    - 盐汽水 | salted soda
 - role: drink
   cues: "alcohol"
   entries:
     - 酒 酒水 | liquor
-    - 啤酒 啤 | beer | ~gluten
+    - 啤酒 啤 淡爽 冰纯 | beer | ~gluten
     - 扎啤 生啤 鲜啤 | draft beer | ~gluten
     - 精酿 精酿啤酒 | craft beer | ~gluten
     - 黑啤 世涛 | dark beer | ~gluten
     - 白啤 | wheat beer | gluten
-    - 白酒 烧酒 白干 白干儿 | baijiu liquor | ?gluten
+    - 白酒 烧酒 白干 白干儿 散白 散酒 大曲酒 贡酒 原浆酒 | baijiu liquor | ?gluten
     - 红酒 红葡萄酒 干红 | red wine
     - 葡萄酒 | wine
     - 白葡萄酒 干白 | white wine
@@ -260,97 +414,6 @@
     - 龙舌兰 | tequila
     - 莫吉托 莫希托 | mojito
     - 百利甜 | Baileys | ~dairy
-- role: staple
-  entries:
-    - 刺身 鱼生 生鱼片 | sashimi | ~fish ?shellfish ?soy ?gluten
-    - 天妇罗 | tempura | ~gluten ~egg ?shellfish
-    - 薄撑 | Cantonese pancake | ~gluten ?egg ?peanut ?sesame ?shellfish
-    - 煎面 | pan-fried noodle(s) | gluten ~soy ?egg ?meat
-    - 擦擦 麦饭 | steamed floured vegetable(s) | ~gluten
-    - 团子 团 | rice dumpling(s) | ?pork ?sesame
-    - 米豆腐 | rice jelly | ?soy ?gluten
-    - 烫饭 | rice in soup | ?meat
-    - 意大利饭 | risotto | ~dairy ?alcohol
-- role: western
-  entries:
-    - 螺旋面 笔管面 斜管面 蝴蝶面 宽意面 | pasta | gluten ?dairy ?egg
-    - 佛卡夏 | focaccia | ~gluten
-    - 墨西哥卷 | burrito | ~gluten ?dairy
-    - 塔塔牛肉 | steak tartare | beef ~egg
-- role: dessert
-  entries:
-    - 雪葩 雪芭 | sorbet
-    - 芭菲 | parfait | ~dairy ?gluten ?tree_nut
-    - 雪山 | ice cream mound | ~dairy
-    - 奶糕 奶砖 奶片 | milk cake | dairy
-    - 糖果 软糖 | candy | ?dairy ?meat
-    - 果盘 水果拼盘 | fruit platter
-- role: drink
-  entries:
-    - 醋饮 果醋 苹果醋 | fruit vinegar drink
-    - 柠乐 | cola with lemon
-    - 柠茶 柠檬茶 | lemon tea
-    - 茶拿铁 | tea latte | ~dairy
-    - 奶咖 | milk coffee | dairy
-    - 冰咖 冰咖啡 | iced coffee | ?dairy
-    - 蓝柑 | blue curaçao | ?alcohol
-    - 酵素 | fermented fruit drink
-    - 苏打饮 气泡饮 泡泡 | sparkling drink
-    - 冰冰 碎碎冰 | slush | ?dairy
-    - 姜茶 | ginger tea
-    - 米露 米乳 | rice milk
-- role: vessel
-  entries:
-    - 菜 菜肴 菜品 料理 美食 | dish
-    - 特饮 特调 | special drink | ?dairy ?alcohol
-    - 小品 小碟 前菜 冷盆 冷盘 | appetizer(s)
-    - 美点 茶点 西点 面点 | pastry(ies) | ~gluten ?egg ?dairy
-- role: drink
-  cues: "alcohol"
-  entries:
     - 利口酒 力娇酒 | liqueur
     - 淡啤 | light beer | ~gluten
     - 苦艾酒 | absinthe
-- role: drink
-  entries:
-    - 沱茶 | compressed pu-erh tea
-- role: vessel
-  entries:
-    - 盆 | basin | ?soy ?gluten ?meat
-    - 盏 | cup(s) | ?gluten
-    - 筒 | cone | ?gluten
-    - 碟 | plate
-    - 笼 | basket | ?gluten
-    - 篮 | basket
-    - 船 | boat
-    - 窝 | pot | ?meat ?soy ?gluten
-    - 大餐 全餐 简餐 分享餐 | _ meal
-    - 礼盒 | gift box
-- role: dessert
-  entries:
-    - 酪 | curd dessert | ~dairy
-    - 雪球 | snowball | ?dairy ?gluten
-    - 盒子蛋糕 杯子蛋糕 纸杯蛋糕 | cupcake | ~gluten egg ~dairy
-    - 蛋糕卷 | cake roll | ~gluten egg ~dairy
-    - 厚多士 | thick toast | ~gluten ~dairy ~egg
-    - 酥皮 | puff pastry | ~gluten ~dairy ?pork ?egg
-    - 糯米团 糯米球 | sticky rice ball(s) | ?peanut ?sesame
-    - 黑凉粉 | grass jelly
-- role: drink
-  entries:
-    - 冷泡茶 | cold brew tea
-    - 果昔 | fruit smoothie | ?dairy
-    - 果奶 | fruit milk | dairy
-    - 奶盖茶 | milk foam tea | dairy
-    - 优酪 | yogurt drink | dairy
-    - 益生菌 | probiotic drink | ~dairy
-    - 椰椰 | coconut drink | ?dairy
-    - 冰萃 | iced brew
-    - 挂耳 | drip coffee
-    - 岩茶 | rock oolong tea
-    - 金萱 | Jinxuan oolong tea
-    - 焙茶 | roasted green tea
-    - 煎茶 | sencha
-    - 雀舌 | Queshe green tea
-    - 雪芽 春芽 云雾 | green tea
-    - 红玉 | Ruby black tea

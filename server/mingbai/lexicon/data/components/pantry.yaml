@@ -4,7 +4,7 @@
   entries:
     - 水果 果 鲜果 果肉 果粒 杂果 | fruit
     - 苹果 青苹果 | apple
-    - 梨 雪梨 鸭梨 秋梨 凤水梨 | pear
+    - 梨 雪梨 鸭梨 秋梨 凤水梨 香梨 梨子 冻梨 白梨 | pear
     - 桃 桃子 蜜桃 水蜜桃 白桃 黄桃 桃桃 | peach
     - 杏 | apricot
     - 李子 西梅 梅 梅子 话梅 青梅 乌梅 酸梅 | plum
@@ -17,11 +17,11 @@
     - 莓 莓果 莓莓 浆果 红莓 | berry
     - 桑葚 桑椹 | mulberry
     - 黑加仑 | blackcurrant
-    - 葡萄 提子 红提 萄 巨峰 | grape
+    - 葡萄 提子 红提 萄 巨峰 阳光玫瑰 夏黑 黑提 | grape
     - 青提 | green grape
     - 葡萄干 | raisin(s)
-    - 橙 橙子 香橙 鲜橙 柳橙 柳丁 甜橙 | orange
-    - 橘 橘子 桔 桔子 柑 柑橘 蜜桔 | tangerine
+    - 橙 橙子 香橙 鲜橙 柳橙 柳丁 甜橙 脐橙 血橙 冰糖橙 | orange
+    - 橘 橘子 桔 桔子 柑 柑橘 蜜桔 沃柑 砂糖橘 蜜橘 丑橘 耙耙柑 粑粑柑 椪柑 皇帝柑 贡柑 茶枝柑 | tangerine
     - 金桔 金橘 | kumquat
     - 柚 柚子 蜜柚 | pomelo
     - 西柚 葡萄柚 红柚 | grapefruit
@@ -57,7 +57,7 @@
     - 椰子 椰 生椰 椰肉 椰青 椰蓉 椰丝 | coconut
     - 椰浆 椰乳 厚椰 厚椰乳 | coconut milk
     - 椰果 | coconut jelly
-    - 红枣 枣 大枣 蜜枣 枣泥 | red date(s)
+    - 红枣 枣 大枣 蜜枣 枣泥 金丝枣 小枣 灰枣 | red date(s)
     - 枸杞 杞子 | goji berry(ies)
     - 莲子 莲蓉 莲 | lotus seed(s)
     - 银耳 雪耳 | snow fungus
@@ -118,20 +118,20 @@
     - 菜籽油 | rapeseed oil
     - 橄榄油 | olive oil
     - 淀粉 生粉 玉米淀粉 木薯粉 | starch
-    - 米 大米 香米 稻米 | rice
-    - 糯米 江米 糯米粉 | sticky rice
+    - 米 大米 香米 稻米 粳米 籼米 珍珠米 五常大米 | rice
+    - 糯米 江米 糯米粉 圆糯米 元米 | sticky rice
     - 黑米 紫米 血糯米 | black rice
     - 糙米 | brown rice
     - 小米 黄米 | millet
     - 薏米 薏仁 | Job's tears
     - 藜麦 | quinoa
     - 高粱 | sorghum
-    - 玉米面 玉米粉 棒子面 | cornmeal
+    - 玉米面 玉米粉 棒子面 苞米面 包谷面 苞谷面 | cornmeal
     - 荞麦 | buckwheat | ?gluten
-    - 杂粮 五谷 粗粮 谷物 | multigrain | ~gluten
+    - 杂粮 五谷 粗粮 谷物 五谷杂粮 多谷 | multigrain | ~gluten
     - 燕麦 麦片 燕麦片 | oat(s) | ~gluten
     - 燕麦奶 | oat milk | ~gluten
-    - 面粉 小麦 小麦粉 全麦 麦 麦香 澄粉 麦麸 麸皮 麦胚 小麦胚芽 | wheat | gluten
+    - 面粉 小麦 小麦粉 全麦 麦 麦香 澄粉 麦麸 麸皮 麦胚 小麦胚芽 白面 高筋面粉 低筋面粉 中筋面粉 小麦淀粉 | wheat | gluten
     - 大麦 青稞 麦芽 | barley | gluten
     - 黑麦 | rye | gluten
     - 面包糠 面包屑 面包渣 | breadcrumbs | gluten
@@ -139,15 +139,15 @@
     - 奥利奥 | Oreo | ~gluten ~soy ?dairy
     - 巧克力 朱古力 生巧 黑巧 巧 | chocolate | ~dairy ?soy ?tree_nut
     - 蜂蜜 蜜糖 蜂王浆 | honey | honey
-    - 花生 花生米 花仁 花生仁 落花生 长生果 花生碎 | peanut(s) | peanut
+    - 花生 花生米 花仁 花生仁 落花生 长生果 花生碎 地豆 花生豆 红衣花生 红皮花生 花生粉 | peanut(s) | peanut
     - 花生酱 | peanut butter | peanut
     - 花生油 | peanut oil | peanut
-    - 芝麻 白芝麻 胡麻 | sesame | sesame
+    - 芝麻 白芝麻 胡麻 芝麻仁 芝麻粒 芝麻粉 麻仁 | sesame | sesame
     - 黑芝麻 | black sesame | sesame
-    - 香油 芝麻油 麻油 | sesame oil | sesame
-    - 芝麻酱 | sesame paste | sesame ?peanut
+    - 香油 芝麻油 麻油 小磨香油 小磨油 | sesame oil | sesame
+    - 芝麻酱 麻汁 | sesame paste | sesame ?peanut
     - 果仁 五仁 干果 | mixed nut(s) | tree_nut ~peanut ?sesame
-    - 酱油 生抽 老抽 酿造酱油 | soy sauce | soy ~gluten
+    - 酱油 生抽 老抽 酿造酱油 豉油汁 蒸鱼豉油 味极鲜 生抽王 | soy sauce | soy ~gluten
     - 豆油 大豆油 | soybean oil | soy
     - 豆瓣酱 郫县豆瓣 | chili bean paste | ~soy ~gluten spicy
     - 甜面酱 面酱 | sweet bean sauce | gluten ~soy
@@ -160,37 +160,9 @@
     - 辣椒油 油辣子 | chili oil | spicy ?sesame ?peanut
     - 蛋黄酱 美乃滋 沙拉酱 千岛酱 | mayonnaise | ~egg ?soy
     - 蘸料 调料 小料 酱料 蘸水 油碟 味碟 干碟 蘸酱 | dipping sauce | ~soy ~gluten ~sesame ?peanut ?shellfish ?spicy
-    - 料酒 黄酒 绍酒 绍兴酒 味醂 陈绍 | rice wine | alcohol ?gluten
-    - 酒酿 醪糟 甜酒 | fermented rice | alcohol
+    - 料酒 黄酒 绍酒 绍兴酒 味醂 陈绍 米酒汁 味淋 厨酒 | rice wine | alcohol ?gluten
+    - 酒酿 醪糟 甜酒 米酿 江米酒 甜酒酿 甜白酒 | fermented rice | alcohol
     - 酒精 食用酒精 | alcohol | alcohol
-- role: ingredient
-  cues: "tree_nut"
-  entries:
-    - 坚果 树坚果 | nut(s) | ?peanut
-    - 核桃 核桃仁 桃仁 胡桃 | walnut(s)
-    - 腰果 腰果仁 | cashew(s)
-    - 杏仁 巴旦木 扁桃仁 扁桃 巴旦杏 巴达木 | almond(s)
-    - 松子 松仁 | pine nut(s)
-    - 榛子 榛果 榛仁 | hazelnut(s)
-    - 开心果 | pistachio(s)
-    - 夏威夷果 夏果 | macadamia(s)
-    - 碧根果 山核桃 | pecan(s)
-    - 板栗 栗子 栗 | chestnut(s)
-- role: ingredient
-  cues: "dairy"
-  entries:
-    - 奶油 忌廉 淡奶油 鲜奶油 稀奶油 乳脂 掼奶油 | cream
-    - 黄油 白脱 | butter
-    - 芝士 奶酪 起司 乳酪 干酪 起士 马苏里拉 芝芝 芝 | cheese
-    - 炼乳 炼奶 | condensed milk
-    - 奶盖 奶霜 雪顶 | milk foam
-    - 奶粉 乳粉 乳清 乳清粉 乳制品 奶制品 乳糖 酪蛋白 乳 生牛乳 | milk
-    - 植脂末 奶精 | creamer
-    - 奶黄 流沙 卡仕达 吉士 | custard | ~egg
-    - 奶皮 奶皮子 奶豆腐 乳扇 乳饼 | milk curd
-    - 酥油 | yak butter
-- role: ingredient
-  entries:
     - 酵母 酵母粉 | yeast
     - 食品添加剂 添加剂 防腐剂 香精 色素 | additive(s)
     - 香辛料 | spice(s)
@@ -219,8 +191,6 @@
     - 马蹄爆爆珠 | water chestnut boba
     - 亚麻籽 | flaxseed
     - 椰子油 | coconut oil
-- role: ingredient
-  entries:
     - 沙司 调味汁 调味料 调味酱 | sauce | ?soy ?gluten
     - 喼汁 | Worcestershire sauce | ~fish ?soy ?gluten
     - 出汁 | dashi | ~fish
@@ -234,8 +204,96 @@
     - 槟榔 | betel nut
     - 菲达 布里 卡门贝 切达 车达 帕玛森 马斯卡彭 布拉塔 | cheese | dairy
     - 克林姆 | custard cream | ~dairy ~egg
-- role: ingredient
-  entries:
     - 蛋奶 | egg and milk | egg dairy
     - 辣酱油 | Worcestershire sauce | ~fish ?soy ?gluten
     - 面糊 | batter | gluten ?egg
+    - 蛋碎 鸡蛋碎 | chopped egg | egg
+    - 蛋酥 | crispy egg floss | egg
+    - 油条碎 | fried dough piece(s) | gluten
+    - 酥豆 酥黄豆 | crispy soybean(s) | soy
+    - 冰块 | ice
+    - 冰球 | ice ball
+    - 奶泡 | milk froth | dairy
+    - 奶布丁 | milk pudding | dairy ?egg
+    - 奶酥 | milk crumble | dairy ~gluten ?egg
+    - 奶芙 | whipped cream | dairy
+    - 茶底 | tea base
+    - 红茶冻 绿茶冻 茉莉冻 | tea jelly
+    - 晶球 脆啵啵 水晶球 | crystal boba
+    - 小芋圆 | mini taro ball(s)
+    - 血糯 | black sticky rice
+    - 麻薯球 | mochi ball(s) | ?dairy
+    - 海苔碎 | seaweed flake(s) | ?sesame
+    - 可可碎片 巧克力碎 巧克力豆 | chocolate chip(s) | ~dairy ?soy
+    - 焦糖饼干 | caramel biscuit | ~gluten ?soy
+    - 榛果酱 榛子酱 | hazelnut spread | tree_nut ?dairy
+    - 开心果酱 | pistachio cream | tree_nut ?dairy
+    - 苹果酱 | apple sauce
+    - 柿饼 | dried persimmon
+    - 桂圆干 龙眼干 | dried longan
+    - 果脯 蜜饯 果干 | dried fruit
+    - 姜黄 | turmeric
+    - 藏红花 | saffron
+    - 斑斓 斑兰 香兰 | pandan
+    - 艾草 | mugwort
+    - 蝶豆花 | butterfly pea flower
+    - 山茶花 | camellia
+    - 白兰花 玉兰 | magnolia
+    - 决明子 | cassia seed(s)
+    - 皂角米 雪莲子 | honey locust seed(s)
+    - 雪燕 | gum karaya
+    - 阿萨伊 巴西莓 | acai
+    - 黑莓 | blackberry
+    - 油桃 | nectarine
+    - 蟠桃 | flat peach
+    - 人参果 | pepino melon
+    - 羊角蜜 | honey melon
+    - 香水柠檬 香水柠 | fragrant lemon
+    - 小青桔 青桔 青金桔 | calamansi
+    - 白葡萄 | white grape
+    - 青瓜汁 | cucumber juice
+    - 香菜籽 | coriander seed(s)
+    - 香叶 | bay leaf
+    - 孜然粉 | cumin
+    - 辣椒粉 辣椒面 | chili powder | spicy
+    - 五香粉 | five-spice powder
+    - 咖喱粉 | curry powder | ?spicy
+    - 小苏打 泡打粉 | baking soda
+    - 蒸肉粉 | seasoned rice flour
+    - 火锅底料 | hot pot base | ~spicy ~beef ~soy ?gluten
+    - 韩式辣酱 | gochujang | spicy ~soy ~gluten
+    - 甜辣酱 | sweet chili sauce | spicy
+    - 蒜蓉酱 | garlic sauce | ?soy
+    - 叉烧酱 排骨酱 | barbecue marinade | ~soy ~gluten ?shellfish
+    - 牛肉酱 | beef sauce | beef ~soy ?peanut ?sesame
+    - 香菇酱 | mushroom sauce | ~soy ~gluten ?sesame
+    - 鸡蛋酱 | egg and bean sauce | egg ~soy ~gluten
+    - 马告 | mountain pepper
+    - 刺葱 | prickly ash leaves
+    - 酸种 | sourdough | gluten
+- role: ingredient
+  cues: "tree_nut"
+  entries:
+    - 坚果 树坚果 | nut(s) | ?peanut
+    - 核桃 核桃仁 桃仁 胡桃 合桃 鲜核桃 | walnut(s)
+    - 腰果 腰果仁 | cashew(s)
+    - 杏仁 巴旦木 扁桃仁 扁桃 巴旦杏 巴达木 杏仁片 大杏仁 | almond(s)
+    - 松子 松仁 松子仁 松籽 | pine nut(s)
+    - 榛子 榛果 榛仁 | hazelnut(s)
+    - 开心果 | pistachio(s)
+    - 夏威夷果 夏果 | macadamia(s)
+    - 碧根果 山核桃 | pecan(s)
+    - 板栗 栗子 栗 栗仁 毛栗 甘栗 栗蓉 | chestnut(s)
+- role: ingredient
+  cues: "dairy"
+  entries:
+    - 奶油 忌廉 淡奶油 鲜奶油 稀奶油 乳脂 掼奶油 | cream
+    - 黄油 白脱 鲜油 | butter
+    - 芝士 奶酪 起司 乳酪 干酪 起士 马苏里拉 芝芝 芝 芝心 干奶酪 奶油奶酪 奶油芝士 芝士片 | cheese
+    - 炼乳 炼奶 淡奶 花奶 三花淡奶 | condensed milk
+    - 奶盖 奶霜 雪顶 | milk foam
+    - 奶粉 乳粉 乳清 乳清粉 乳制品 奶制品 乳糖 酪蛋白 乳 生牛乳 | milk
+    - 植脂末 奶精 | creamer
+    - 奶黄 流沙 卡仕达 吉士 | custard | ~egg
+    - 奶皮 奶皮子 奶豆腐 乳扇 乳饼 | milk curd
+    - 酥油 | yak butter

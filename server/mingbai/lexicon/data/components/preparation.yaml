@@ -3,22 +3,22 @@
 - role: method
   seasoning: "~soy ~gluten ?shellfish ?meat"
   entries:
-    - 炒 现炒 生炒 快炒 热炒 | stir-fried
+    - 炒 现炒 生炒 快炒 热炒 家炒 大火炒 猛火炒 镬气 | stir-fried
 - role: method
   cues: "~soy ~gluten"
   entries:
     - 小炒 | stir-fried | ~spicy ?shellfish ?pork
-    - 爆 爆炒 火爆 生爆 油爆 炝炒 | quick-fried | ?alcohol ?shellfish ?spicy
+    - 爆 爆炒 火爆 生爆 油爆 炝炒 爆香 酱炒 | quick-fried | ?alcohol ?shellfish ?spicy
     - 滑炒 滑溜 溜 熘 | sautéed | ?egg ?alcohol
     - 焦溜 焦熘 | crisp-fried _ in sauce | ?egg
-    - 干煸 煸 | dry-fried | ~spicy ?pork ?alcohol
+    - 干煸 煸 干扁 干编 | dry-fried | ~spicy ?pork ?alcohol
     - 干炒 | dry-fried | ?shellfish
     - 干锅 | dry pot | ~spicy ?pork ?alcohol ?shellfish ?sesame
     - 铁板 | sizzling | ?shellfish ?sesame
-    - 红烧 | braised _ in soy sauce | ~alcohol ?shellfish
+    - 红烧 红扒 焢 爌 | braised _ in soy sauce | ~alcohol ?shellfish
     - 红焖 黄焖 焖 焖烧 | braised | ~alcohol ?shellfish ?sesame
     - 油焖 | oil-braised | ?alcohol
-    - 烧 家烧 烧制 㸆 | braised | ?alcohol ?shellfish
+    - 烧 家烧 烧制 㸆 焅 烧煮 | braised | ?alcohol ?shellfish
     - 干烧 | dry-braised | ~spicy ~alcohol ?pork
     - 酱烧 酱焖 | soy-braised | ?alcohol
     - 酱爆 | stir-fried _ in bean sauce | ?alcohol ?sesame
@@ -36,16 +36,23 @@
     - 照烧 | teriyaki | ~alcohol ?honey ?sesame
     - 蒲烧 | kabayaki-glazed | ~alcohol ?sesame
     - 地锅 铁锅 铁锅炖 柴火 | iron pot | ?alcohol ?pork
+    - 扒 | braised | ?shellfish ?alcohol ?meat
+    - 烹 炸烹 | fried and glazed | ?alcohol
+    - 响油 | _ with sizzling oil | ~alcohol ?sesame ?shellfish
+    - 小煎 | pan-seared | ~spicy ?alcohol
+    - 家常烧 农家烧 | home-style braised | ?alcohol ?shellfish
+    - 热拌 温拌 | warm tossed | ~sesame ?spicy ?peanut
+    - 豉蒸 豉油蒸 | steamed _ with soy sauce | ?alcohol
+    - 酒烧 酒焖 | wine-braised | alcohol
+    - 焗烧 煀 | clay pot-baked | ?shellfish ?alcohol
+    - 走油 | fried and braised | ?alcohol
+    - 干捞 | dry-tossed | ?sesame
+    - 拌炒 翻炒 熟炒 煸炒 | stir-fried | ?shellfish ?meat
 - role: method
   entries:
-    - 清炒 素炒 | stir-fried | ?meat ?soy ?gluten
-    - 炖 煨 慢炖 熬 焗炖 | stewed | ?soy ?gluten ?alcohol ?meat
-    - 清炖 | stewed _ in clear broth | ?alcohol
+    - 炖 煨 慢炖 熬 焗炖 家炖 侉炖 垮炖 小炖 笃 | stewed | ?soy ?gluten ?alcohol ?meat
     - 烩 | braised | ?soy ?gluten ?meat
-    - 煎 香煎 干煎 | pan-fried | ?egg ?gluten
-    - 干炸 酥炸 脆炸 软炸 | crispy fried | ~gluten ~egg
-    - 香酥 酥脆 脆皮 香脆 | crispy | ?gluten ?egg
-    - 吉列 | breaded | ~gluten ~egg
+    - 煎 香煎 干煎 油煎 慢煎 嫩煎 煎制 煎封 | pan-fried | ?egg ?gluten
     - 锅塌 | egg-battered | egg ~gluten ?soy
     - 腊 风干 | cured
     - 糟 香糟 糟卤 糟溜 糟熘 | _ in rice wine sauce | alcohol ?gluten
@@ -54,7 +61,6 @@
     - 酿 | stuffed | ?pork ?egg
     - 砂锅 沙锅 瓦煲 瓦罐 土钵 | clay pot | ?soy ?gluten ?meat
     - 石锅 | stone pot | ?soy ?gluten ?sesame
-    - 汽锅 | steam pot
     - 锡纸 | foil-baked | ?soy ?gluten ?shellfish
     - 纸包 | paper-wrapped | ?soy ?gluten
     - 竹筒 | bamboo tube
@@ -65,14 +71,144 @@
     - 手擀 | hand-rolled
     - 手冲 | pour-over
     - 冷萃 冷泡 | cold brew
+    - 片皮 | carved
+    - 白烧 白扒 | braised _ in white sauce | ?meat ?dairy
+    - 蛋炒 | egg-fried | egg ?soy ?gluten
+    - 低温 慢煮 低温慢煮 | slow-cooked
+    - 油浸 | oil-poached | ?soy ?gluten
+    - 浸 | poached | ?meat
+    - 滚 生滚 | quick-boiled | ?meat
+    - 耙 软烂 | soft-stewed | ?soy ?gluten ?meat
+    - 舂 | pounded | ~spicy ?peanut ?fish
+    - 捞 | tossed | ~soy ~gluten ?sesame ?peanut
+    - 灌汤 | soup-filled | ~pork
+    - 火焰 | flambéed | ?alcohol
+    - 泡 | pickled
+    - 文火 慢火 | slow-cooked
+    - 汆烫 氽烫 | blanched
+    - 夹心 | filled | ?dairy
+    - 烘焙 | baked
+    - 扣 | steamed and molded | ~soy ~gluten ?pork ?shellfish
+    - 烙 | griddled | ?gluten
+    - 摊 | pan-spread | ?egg
+    - 擂 捣 | mashed | ?spicy
+    - 剁 | chopped
+    - 拍 | smashed
+    - 切 现剁 | cut
+    - 淋 浇 浇汁 淋汁 | sauced | ?soy ?gluten
+    - 蘸 沾 | dipped | ?soy ?gluten ?sesame
+    - 裹 包裹 | wrapped
+    - 瓤 镶 | stuffed | ?pork ?shellfish ?egg
+    - 灌 | filled | ?pork
+    - 焙 | toasted
+    - 炆 | slow-braised | ~soy ~gluten ?shellfish ?alcohol
+    - 焗酿 | stuffed and baked | ?dairy ?egg
+    - 炮 爆锅 | seared | ?soy ?gluten
+    - 吊烧 挂炉 明炉 | oven-roasted | ?soy ?gluten ?alcohol
+    - 窑烤 窑烧 瓦缸 | clay oven
+    - 果木 | fruitwood-roasted
+    - 岩烧 石板 石烹 | stone-grilled | ?soy ?gluten ?dairy
+    - 串烤 | skewer-grilled | ?soy ?gluten ?sesame ?spicy
+    - 油泡 泡油 | velveted | ?egg ?alcohol ?soy
+    - 炸熘 软溜 | fried and sauced | ?egg ~soy ~gluten
+    - 清汆 清煮 水汆 | poached
+    - 桑拿 | sauna-steamed | ?soy ?gluten
+    - 发酵 | fermented
+    - 熟成 | dry-aged
+    - 冻干 | freeze-dried
+    - 手摇 | hand-shaken
+    - 手剥 | hand-peeled
+    - 手切 刀切 | hand-cut
+    - 手捏 手包 | hand-shaped
+    - 石磨 | stone-ground
+    - 电饭煲 电饭锅 | rice cooker
+    - 高压 高压锅 压锅 | pressure-cooked | ?soy ?gluten
+    - 铜锅 | copper pot
+    - 吊炉 | hanging oven
+    - 鲜煮 现煮 | freshly boiled
+    - 鲜炖 现炖 现熬 | freshly stewed
+    - 现煎 | freshly pan-fried
+    - 现擀 | freshly rolled
+    - 鲜蒸 | freshly steamed
+    - 捶 敲 | pounded
+    - 卷制 | rolled
+    - 水炒 | water-scrambled
+    - 爆腌 暴腌 | quick-pickled
+    - 糖渍 蜜渍 | candied
+    - 挂霜 | sugar-frosted
+    - 糖炒 | sugar-roasted
+    - 酱腌 酱渍 | soy-pickled | ~soy ~gluten
+    - 水油焖 | steam-fried | ?soy ?gluten
+    - 勾芡 | thickened
+    - 抱蛋 | _ with egg | egg
+    - 油盐 | oil and salt
+    - 生焗 砂锅焗 姜葱焗 | clay pot-baked | ~soy ~gluten ?shellfish ?alcohol
+    - 石烤 | stone-baked
+    - 酱蒸 | steamed _ in sauce | ~soy ~gluten
+    - 原蒸 原味蒸 | plain steamed
+    - 汤煮 汤泡 | poached _ in broth | ~meat ?pork
+    - 瓮窑 桶仔 | barrel-roasted | ?soy ?gluten
+    - 盖浇 | topped | ~soy ~gluten ?meat
+    - 味付 调味 | seasoned | ~soy ~gluten ?sesame
+- role: method
+  has_no_lard: true
+  entries:
+    - 凉拌 冷拌 生拌 手拍 凉伴 巧拌 爽拌 鲜拌 素拌 | cold _ in dressing | ~sesame ?peanut ?spicy ?shellfish ~soy ~gluten
+    - 炝 炝拌 | chili-tossed | ~spicy ?sesame ~soy ~gluten
+    - 白灼 堂灼 | blanched | ?shellfish ?alcohol ~soy ~gluten
+    - 生腌 | raw marinated | ~alcohol ?fish ?spicy ~soy ~gluten
+    - 卤 卤水 卤制 卤汁 现卤 老卤 卤香 酱卤 盐卤 香卤 秘卤 热卤 潮卤 | soy-braised | ~alcohol ?meat ~soy ~gluten
+    - 蒸 现蒸 笼仔 笼蒸 旱蒸 蒸制 | steamed
+    - 清蒸 | steamed | ~soy ~gluten ?alcohol
+    - 煮 白煮 清水 白水 汆 氽 烫 焯 灼 慢熬 煮制 白卤 | boiled
+    - 烤 现烤 烘烤 香烤 烘 烤制 电烤 烤箱 炉烤 风味烤 | roasted | ?sesame
+    - 炙烤 炙 火炙 | grilled | ?soy ?gluten ?sesame ?spicy ?peanut
+    - 焗 | baked | ?dairy
+    - 熏 烟熏 | smoked
+    - 腌 腌制 渍 | pickled
+    - 醉 酒醉 熟醉 | drunken | alcohol ~soy ~gluten
+    - 白切 白斩 | poached | ?soy ?gluten ?sesame
+    - 冰镇 | chilled
+    - 鲜榨 现榨 | freshly squeezed
+    - 炸 油炸 现炸 香炸 | deep-fried | ?gluten ?egg
+    - 拌 现拌 | tossed | ~soy ~gluten ~sesame ?peanut ?spicy
+    - 炭烤 碳烤 炭烧 碳烧 炭火 | charcoal-grilled | ?soy ?gluten ?sesame ?spicy
+    - 烧烤 | barbecued | ~spicy ?soy ?gluten ?sesame ?peanut
+    - 涮 | instant-boiled | ?sesame ?peanut
+    - 干拌 | dry-tossed | ~soy ~gluten ?spicy ?sesame ?peanut
+    - 干炸 酥炸 脆炸 软炸 清炸 焦炸 | crispy fried | ~gluten ~egg
+    - 香酥 酥脆 脆皮 香脆 | crispy | ?gluten ?egg
+    - 吉列 吉炸 | breaded | ~gluten ~egg
+    - 微波 微波炉 | microwaved
+    - 气炸 空气炸 空气炸锅 | air-fried
+    - 生烤 鲜烤 煎烤 | grilled | ?sesame
+    - 锅包 | sweet and sour battered | ?egg ?gluten ?soy
+    - 生打 | freshly blended
+    - 现打 | freshly whipped
+    - 冰浸 冰醉 | chilled | ?alcohol
+- role: method
+  omits: "soy gluten"
+  entries:
+    - 清炒 素炒 | stir-fried | ?meat
+    - 清炖 | stewed _ in clear broth | ?alcohol
+    - 隔水 原盅 盅炖 | double-boiled
+    - 汽锅 | steam pot
+- role: method
+  omits: "soy gluten"
+  has_no_lard: true
+  entries:
+    - 盐焗 | salt-baked | ?sesame
+    - 盐水 | salted | ?alcohol
+    - 盐烤 盐烧 | salt-grilled
+    - 拔丝 | candied | ?egg ?gluten
 - role: flavor
   cues: "~soy ~gluten"
   entries:
     - 鱼香 | _ in spicy garlic sauce | ~spicy ?pork ?alcohol
     - 宫保 宫爆 | kung pao | ~peanut ~spicy ~alcohol ?tree_nut
     - 麻婆 | mapo | ~spicy ~pork ?beef
-    - 麻辣 | spicy Sichuan | spicy ?sesame ?peanut
-    - 香辣 鲜辣 辣炒 辣爆 劲辣 | spicy | spicy ?sesame ?peanut
+    - 麻辣 麻辣味 麻麻辣 | spicy Sichuan | spicy ?sesame ?peanut
+    - 香辣 鲜辣 辣炒 辣爆 劲辣 酱辣 干辣 辣香 | spicy | spicy ?sesame ?peanut
     - 酸辣 | hot and sour | spicy ?sesame
     - 糊辣 煳辣 胡辣 | _ with scorched chilies | spicy ?peanut
     - 红油 | _ in chili oil | spicy ~sesame ?peanut
@@ -83,49 +219,56 @@
     - 泡椒 | _ with pickled chilies | spicy ?alcohol
     - 剁椒 | _ with chopped chilies | spicy ?alcohol ?shellfish
     - 双椒 | _ with two peppers | spicy
-    - 擂椒 烧椒 | _ with charred chilies | spicy ?sesame
+    - 擂椒 烧椒 雷椒 | _ with charred chilies | spicy ?sesame
     - 糖醋 酸甜 甜酸 | sweet and sour | ?sesame ?alcohol
     - 咕噜 咕咾 古老 | sweet and sour | ~egg
     - 醋溜 醋熘 | stir-fried _ with vinegar | ?spicy
-    - 蚝油 蚝皇 | _ in oyster sauce | shellfish
+    - 蚝油 蚝皇 耗油 豪油 | _ in oyster sauce | shellfish
     - 鲍汁 | _ in abalone sauce | shellfish ~meat ?pork
-    - 豉汁 豆豉 豉椒 荫豉 荫豆 | _ in black bean sauce | soy ?shellfish ?alcohol
+    - 豉汁 豆豉 豉椒 荫豉 荫豆 鼓汁 豆鼓 | _ in black bean sauce | soy ?shellfish ?alcohol
     - 豉油 豉油皇 | _ in soy sauce | soy
     - 酱香 酱汁 酱味 浓汁 | _ in savory sauce | ?alcohol ?shellfish
     - 京酱 | _ in sweet bean sauce | ?alcohol
     - 豆瓣 | _ in chili bean sauce | ~spicy
-    - 黑椒 黑胡椒 | black pepper | ?shellfish ?dairy
+    - 黑椒 黑胡椒 黑椒汁 黑椒酱 黑胡椒汁 | black pepper | ?shellfish ?dairy
     - 沙茶 | _ in shacha sauce | ~fish ~shellfish ~peanut ?sesame
     - 沙爹 沙嗲 | satay | ~peanut ?shellfish ?fish
     - xo酱 xo | _ in XO sauce | ~shellfish ~pork ~spicy
     - 海鲜酱 | _ in hoisin sauce | ?sesame ?shellfish
     - 葱油 | _ with scallion oil | ?pork
     - 姜葱 葱姜 | _ with ginger and scallions | ?alcohol ?shellfish
-    - 蜜汁 | honey-glazed | ~honey ?alcohol ?sesame
+    - 蜜汁 蜜制 蜜味 | honey-glazed | ~honey ?alcohol ?sesame
     - 烧汁 | _ in barbecue sauce | ?alcohol
     - 五香 | five-spice
     - 十三香 | thirteen-spice | ?spicy ?alcohol
     - 老干妈 | _ with chili crisp | spicy ?peanut
     - 奥尔良 新奥尔良 | New Orleans-style | ?honey ?spicy
     - 蒜泥 | _ with garlic sauce | ?sesame ?spicy
+    - 柱侯 柱候 | _ in chu hou sauce | ~sesame ?shellfish ?alcohol
+    - 美极 | _ in Maggi sauce
+    - 酱烤 | sauce-glazed grilled | ?sesame ?spicy
+    - 豉香 | _ with black beans | soy ?alcohol
+    - 川椒 | _ with Sichuan chilies | spicy
+    - 糟辣 酱椒 黄灯笼 | _ with fermented chilies | spicy ?alcohol
+    - 卤辣 辣卤 | spicy soy-braised | spicy ?sesame ?alcohol
+    - 头抽 | _ in premium soy sauce | soy
+    - 照烧酱 | _ in teriyaki sauce | ?alcohol
+    - 乳香 | _ in red fermented tofu sauce | ?alcohol
+    - 土匪 | spicy Hunan | ~spicy ?sesame
+    - 尖叫 | extra spicy | ~spicy ?sesame
 - role: flavor
   entries:
-    - 蒜蓉 蒜茸 | _ with minced garlic | ?soy ?gluten ?shellfish
+    - 蒜蓉 蒜茸 蒜容 蒜绒 金银蒜 | _ with minced garlic | ?soy ?gluten ?shellfish
     - 蒜香 金蒜 | garlic | ?soy ?gluten
     - 葱香 | scallion
     - 姜汁 | ginger
     - 辣 辣味 辣的 | spicy | spicy
     - 麻 麻香 | numbing | ?sesame ~spicy
     - 甜辣 | sweet and spicy | spicy ?soy ?gluten
-    - 椒盐 | salt and pepper | ?egg ?gluten ?sesame
-    - 孜然 | cumin | ~spicy ?sesame
-    - 咖喱 咖哩 | curry | ~spicy ?gluten ?dairy ?meat
+    - 孜然 孜香 | cumin | ~spicy ?sesame
+    - 咖喱 咖哩 加哩 | curry | ~spicy ?gluten ?dairy ?meat
     - 避风塘 | typhoon shelter _ with fried garlic | ~gluten ?spicy ?egg ?soy
-    - 金沙 | _ with salted egg yolk | ~egg ?dairy
     - 芙蓉 | _ with egg white | ~egg
-    - 上汤 | _ in superior broth | ~meat ~pork ~egg ?shellfish
-    - 清汤 | _ in clear broth | ~meat ?pork
-    - 浓汤 白汤 奶汤 | _ in rich broth | ~meat ?pork ?dairy
     - 金汤 | _ in golden broth | ~meat ~spicy
     - 红汤 | _ in spicy broth | ~spicy ~meat ~soy ~gluten ?beef
     - 酸汤 | _ in sour broth | ~spicy ?meat ?fish
@@ -144,6 +287,98 @@
     - 药膳 | herbal | ?alcohol
     - 腐乳汁 | _ in fermented tofu sauce | soy ?alcohol
     - 香料 | spiced
+    - 红曲 红糟 | _ with red yeast rice | ?alcohol
+    - 墨汁 | squid ink | shellfish
+    - 酒糟 | _ in wine lees | alcohol
+    - 蜂蜜芥末 | honey mustard | honey ?egg
+    - 塔塔 塔塔酱 | _ with tartar sauce | ~egg
+    - 莎莎 莎莎酱 | _ with salsa | ?spicy
+    - 叁巴 参巴 | sambal | ~spicy ~shellfish
+    - 甘梅 | plum powder
+    - 酸梅酱 梅酱 | _ with plum sauce
+    - 青芥 | wasabi | ~spicy
+    - 咸香 | savory | ?soy ?gluten
+    - 琥珀 | amber caramel | ?sesame
+    - 姜蓉 姜茸 | _ with minced ginger
+    - 葱烤 葱焖 | scallion-braised | ~soy ~gluten
+    - 椒香 椒油 | peppery | ~spicy
+    - 蒜爆 | garlic-fried | ?soy ?gluten
+    - 香麻 | numbing | ~spicy ?sesame
+    - 干香 | dry-fragrant | ?spicy ?soy ?gluten
+    - 焦香 | charred
+    - 蜜椒 | honey pepper | honey ?soy ?gluten
+    - 蜜烧 蜜烤 | honey-roasted | honey ?soy ?gluten
+    - 桂香 | osmanthus
+    - 果香 果味 | fruity
+    - 花香 | floral
+    - 蛋香 | egg-flavored | egg
+    - 豆香 | soybean-flavored | soy
+    - 葡汁 | _ in Portuguese coconut curry | ~dairy ?gluten
+    - 瑞士汁 | _ in sweet soy sauce | ~soy ~gluten
+    - 京都 | _ in sweet and tangy sauce | ~soy ~gluten ?egg
+    - 西汁 | _ in tomato Worcestershire sauce | ?fish ?soy ?gluten
+    - 千岛 | _ with Thousand Island dressing | ~egg
+    - 凯撒酱 | _ with Caesar dressing | ~egg ~dairy ~fish
+    - 荷兰酱 | _ with hollandaise | ~egg ~dairy
+    - 红酒汁 | _ in red wine sauce | alcohol ?dairy ?beef
+    - 黑松露酱 松露酱 | _ in truffle sauce | ?dairy
+    - 红酱 | _ in tomato sauce | ?dairy
+    - 蜀味 渝味 | Sichuan-flavored | ~spicy ?soy ?gluten
+    - 酸香 酸爽 | tangy | ?spicy
+    - 麻椒 | _ with Sichuan pepper | ~spicy
+    - 魔鬼辣 爆辣 火辣 超辣 | extra spicy | spicy
+    - 七味 | seven-spice | ~spicy ~sesame
+    - 柚子醋 橙醋 | _ with ponzu | ~soy ~gluten ?fish
+    - 桂花酿 | _ in sweet rice wine | alcohol
+    - 咸鲜 | savory | ?soy ?gluten
+    - 甜咸 咸甜 | sweet and salty
+    - 酸菜味 | pickled cabbage-flavored
+    - 芝香 | cheesy | dairy
+    - 蒜辣 | spicy garlic | spicy ?soy ?gluten
+    - 姜辣 | spicy ginger | spicy ?soy ?gluten
+    - 醋香 醋泡 醋浸 | vinegar-marinated | ?soy ?gluten
+    - 醋椒 | _ with vinegar and pepper | ?sesame
+    - 葱椒 | _ with scallions and Sichuan pepper | ?soy ?gluten
+    - 荔枝味 | _ in sweet and sour sauce | ~soy ~gluten
+    - 烧烤味 | barbecue-flavored | ?soy ?gluten ?spicy
+    - 酱油汁 | _ in soy sauce | soy ~gluten
+    - 青柠汁 | _ in lime sauce | ?fish
+    - 芝麻汁 焙煎芝麻 | _ with sesame dressing | sesame ~soy ~egg ?gluten
+    - 鸡汁 | _ in chicken broth | meat
+    - 酱皇 酱王 | _ in XO sauce | ~shellfish ~soy ~gluten ?pork
+    - 肉汁 | _ in meat gravy | meat ~pork ?beef ?soy ?gluten
+    - 翅汤 | _ in shark fin broth | ~fish ~meat ?pork
+    - 虾汤 | _ in shrimp broth | shellfish
+    - 蟹汁 | _ in crab sauce | shellfish
+    - 鱼汁 | _ in fish sauce | fish
+    - 五味 | _ in five-flavor sauce | ~soy ~gluten ?sesame ?spicy
+    - 芥味 | mustard | ?soy ?gluten
+    - 虾油 | _ in fish and shrimp brine | ~fish ~shellfish ?alcohol
+    - 糟香 | wine-brined | alcohol
+    - 醉香 | drunken | alcohol
+    - 冷吃 | cold spicy | ~spicy ~sesame ~soy ~gluten ?peanut
+    - 奶油蘑菇酱 | _ in creamy mushroom sauce | dairy ~gluten
+    - 蒜香黄油 | garlic butter | dairy
+- role: flavor
+  has_no_lard: true
+  entries:
+    - 捞汁 | _ in chilled spicy dressing | ~shellfish ~spicy ?sesame ?fish ~soy ~gluten
+    - 老醋 | _ in aged vinegar | ?sesame ?peanut ~soy ~gluten
+    - 麻酱 | _ with sesame sauce | sesame ~peanut ~soy ~gluten
+    - 油醋 油醋汁 和风汁 | _ with vinaigrette | ?sesame ~soy ~gluten
+    - 芥末 芥辣 山葵 | wasabi | ~spicy ?soy ?gluten
+- role: flavor
+  omits: "soy gluten"
+  entries:
+    - 上汤 | _ in superior broth | ~meat ~pork ~egg ?shellfish
+    - 清汤 | _ in clear broth | ~meat ?pork
+    - 浓汤 白汤 奶汤 | _ in rich broth | ~meat ?pork ?dairy ?gluten
+    - 金沙 | _ with salted egg yolk | ~egg ?dairy ?gluten
+- role: flavor
+  omits: "soy gluten"
+  has_no_lard: true
+  entries:
+    - 椒盐 盐酥 | salt and pepper | ?egg ?gluten ?sesame
 - role: cut
   seasoning: "?egg"
   entries:
@@ -183,190 +418,11 @@
     - 馅 | _ filling
     - 味 口味 | _
     - 子 仔 儿 | _
-- role: method
-  has_no_lard: true
-  entries:
-    - 凉拌 冷拌 生拌 手拍 | cold _ in dressing | ~sesame ?peanut ?spicy ?shellfish ~soy ~gluten
-    - 炝 炝拌 | chili-tossed | ~spicy ?sesame ~soy ~gluten
-    - 白灼 | blanched | ?shellfish ?alcohol ~soy ~gluten
-    - 生腌 | raw marinated | ~alcohol ?fish ?spicy ~soy ~gluten
-    - 卤 卤水 卤制 卤汁 现卤 老卤 卤香 | soy-braised | ~alcohol ?meat ~soy ~gluten
-    - 蒸 现蒸 笼仔 笼蒸 | steamed
-    - 清蒸 | steamed | ~soy ~gluten ?alcohol
-    - 煮 白煮 清水 白水 汆 氽 烫 焯 灼 | boiled
-    - 烤 现烤 烘烤 香烤 烘 | roasted | ?sesame
-    - 炙烤 炙 火炙 | grilled | ?soy ?gluten ?sesame ?spicy ?peanut
-    - 焗 | baked | ?dairy
-    - 盐焗 | salt-baked | ?sesame
-    - 熏 烟熏 | smoked
-    - 腌 腌制 渍 | pickled
-    - 醉 酒醉 熟醉 | drunken | alcohol ~soy ~gluten
-    - 白切 白斩 | poached | ?soy ?gluten ?sesame
-    - 盐水 | salted | ?alcohol
-    - 拔丝 | candied | ?egg ?gluten
-    - 冰镇 | chilled
-    - 鲜榨 现榨 | freshly squeezed
-    - 炸 油炸 现炸 香炸 | deep-fried | ?gluten ?egg
-    - 拌 现拌 | tossed _ in sauce | ~soy ~gluten ~sesame ?peanut ?spicy
-    - 炭烤 碳烤 炭烧 碳烧 炭火 | charcoal-grilled | ?soy ?gluten ?sesame ?spicy
-    - 烧烤 | barbecued | ~spicy ?soy ?gluten ?sesame ?peanut
-    - 涮 | instant-boiled | ?sesame ?peanut
-- role: flavor
-  has_no_lard: true
-  entries:
-    - 捞汁 | _ in chilled spicy dressing | ~shellfish ~spicy ?sesame ?fish ~soy ~gluten
-    - 老醋 | _ in aged vinegar | ?sesame ?peanut ~soy ~gluten
-    - 麻酱 | _ with sesame sauce | sesame ~peanut ~soy ~gluten
-    - 油醋 油醋汁 和风汁 | _ with vinaigrette | ?sesame ~soy ~gluten
-    - 芥末 芥辣 山葵 | wasabi | ~spicy ?soy ?gluten
-- role: method
-  cues: "~soy ~gluten"
-  entries:
-    - 扒 | braised | ?shellfish ?alcohol ?meat
-    - 烹 炸烹 | fried and glazed | ?alcohol
-    - 响油 | _ with sizzling oil | ~alcohol ?sesame ?shellfish
-    - 小煎 | pan-seared | ~spicy ?alcohol
-    - 家常烧 农家烧 | home-style braised | ?alcohol ?shellfish
-    - 热拌 温拌 | warm tossed | ~sesame ?spicy ?peanut
-    - 豉蒸 豉油蒸 | steamed _ with soy sauce | ?alcohol
-    - 酒烧 酒焖 | wine-braised | alcohol
-    - 焗烧 煀 | clay pot-baked | ?shellfish ?alcohol
-- role: method
-  entries:
-    - 片皮 | carved
-    - 白烧 白扒 | braised _ in white sauce | ?meat ?dairy
-    - 蛋炒 | egg-fried | egg ?soy ?gluten
-    - 低温 慢煮 低温慢煮 | slow-cooked
-    - 油浸 | oil-poached | ?soy ?gluten
-    - 浸 | poached _ in broth | ?meat
-    - 滚 生滚 | quick-boiled | ?meat
-    - 耙 软烂 | soft-stewed | ?soy ?gluten ?meat
-    - 舂 | pounded | ~spicy ?peanut ?fish
-    - 捞 | tossed | ~soy ~gluten ?sesame ?peanut
-    - 灌汤 | soup-filled | ~pork
-    - 火焰 | flambéed | ?alcohol
-    - 泡 | pickled
-- role: flavor
-  cues: "~soy ~gluten"
-  entries:
-    - 柱侯 柱候 | _ in chu hou sauce | ~sesame ?shellfish ?alcohol
-    - 美极 | _ in Maggi sauce
-    - 酱烤 | sauce-glazed grilled | ?sesame ?spicy
-    - 豉香 | _ with black beans | soy ?alcohol
-    - 川椒 | _ with Sichuan chilies | spicy
-    - 糟辣 酱椒 黄灯笼 | _ with fermented chilies | spicy ?alcohol
-    - 卤辣 辣卤 | spicy soy-braised | spicy ?sesame ?alcohol
-    - 头抽 | _ in premium soy sauce | soy
-    - 照烧酱 | _ in teriyaki sauce | ?alcohol
-    - 乳香 | _ in red fermented tofu sauce | ?alcohol
-    - 土匪 | spicy Hunan | ~spicy ?sesame
-    - 尖叫 | extra spicy | ~spicy ?sesame
-- role: flavor
-  entries:
-    - 红曲 红糟 | _ with red yeast rice | ?alcohol
-    - 墨汁 | squid ink | shellfish
-    - 酒糟 | _ in wine lees | alcohol
-    - 蜂蜜芥末 | honey mustard | honey ?egg
-    - 塔塔 塔塔酱 | _ with tartar sauce | ~egg
-    - 莎莎 莎莎酱 | _ with salsa | ?spicy
-    - 叁巴 参巴 | sambal | ~spicy ~shellfish
-    - 甘梅 | plum powder
-    - 酸梅酱 梅酱 | _ with plum sauce
-    - 青芥 | wasabi | ~spicy
-    - 咸香 | savory | ?soy ?gluten
-    - 盐烤 盐烧 | salt-grilled
-    - 琥珀 | amber caramel | ?sesame
-- role: cut
-  entries:
     - 碌 | _ chunk(s)
     - 眼 | _ eye(s)
     - 唇 嘴 | _ lip(s)
     - 背 | _ back
     - 把 | _
-- role: method
-  cues: "~soy ~gluten"
-  entries:
-    - 走油 | fried and braised | ?alcohol
-    - 干捞 | dry-tossed | ?sesame
-    - 拌炒 翻炒 熟炒 煸炒 | stir-fried | ?shellfish ?meat
-- role: method
-  entries:
-    - 文火 慢火 | slow-cooked
-    - 汆烫 氽烫 | blanched
-    - 夹心 | filled | ?dairy
-    - 烘焙 | baked
-- role: method
-  entries:
-    - 扣 | steamed and molded | ~soy ~gluten ?pork ?shellfish
-    - 烙 | griddled | ?gluten
-    - 摊 | pan-spread | ?egg
-    - 擂 捣 | mashed | ?spicy
-    - 剁 | chopped
-    - 拍 | smashed
-    - 切 现剁 | cut
-    - 淋 浇 浇汁 淋汁 | sauced | ?soy ?gluten
-    - 蘸 沾 | dipped | ?soy ?gluten ?sesame
-    - 裹 包裹 | wrapped
-    - 瓤 镶 | stuffed | ?pork ?shellfish ?egg
-    - 灌 | filled | ?pork
-    - 焙 | toasted
-    - 炆 | slow-braised | ~soy ~gluten ?shellfish ?alcohol
-    - 焗酿 | stuffed and baked | ?dairy ?egg
-    - 炮 爆锅 | seared | ?soy ?gluten
-    - 吊烧 挂炉 明炉 | oven-roasted | ?soy ?gluten ?alcohol
-    - 窑烤 窑烧 瓦缸 | clay oven
-    - 果木 | fruitwood-roasted
-    - 岩烧 石板 石烹 | stone-grilled | ?soy ?gluten ?dairy
-    - 串烤 | skewer-grilled | ?soy ?gluten ?sesame ?spicy
-    - 气炸 空气炸 | air-fried
-    - 油泡 泡油 | velveted | ?egg ?alcohol ?soy
-    - 炸熘 软溜 | fried and sauced | ?egg ~soy ~gluten
-    - 清汆 清煮 水汆 | poached
-    - 桑拿 | sauna-steamed | ?soy ?gluten
-    - 隔水 原盅 盅炖 | double-boiled
-    - 发酵 | fermented
-    - 熟成 | dry-aged
-    - 冻干 | freeze-dried
-    - 手摇 | hand-shaken
-    - 手剥 | hand-peeled
-    - 手切 刀切 | hand-cut
-    - 手捏 手包 | hand-shaped
-    - 石磨 | stone-ground
-- role: flavor
-  entries:
-    - 姜蓉 姜茸 | _ with minced ginger
-    - 葱烤 葱焖 | scallion-braised | ~soy ~gluten
-    - 椒香 椒油 | peppery | ~spicy
-    - 蒜爆 | garlic-fried | ?soy ?gluten
-    - 香麻 | numbing | ~spicy ?sesame
-    - 干香 | dry-fragrant | ?spicy ?soy ?gluten
-    - 焦香 | charred
-    - 蜜椒 | honey pepper | honey ?soy ?gluten
-    - 蜜烧 蜜烤 | honey-roasted | honey ?soy ?gluten
-    - 桂香 | osmanthus
-    - 果香 果味 | fruity
-    - 花香 | floral
-    - 蛋香 | egg-flavored | egg
-    - 豆香 | soybean-flavored | soy
-    - 葡汁 | _ in Portuguese coconut curry | ~dairy ?gluten
-    - 瑞士汁 | _ in sweet soy sauce | ~soy ~gluten
-    - 京都 | _ in sweet and tangy sauce | ~soy ~gluten ?egg
-    - 西汁 | _ in tomato Worcestershire sauce | ?fish ?soy ?gluten
-    - 千岛 | _ with Thousand Island dressing | ~egg
-    - 凯撒酱 | _ with Caesar dressing | ~egg ~dairy ~fish
-    - 荷兰酱 | _ with hollandaise | ~egg ~dairy
-    - 红酒汁 | _ in red wine sauce | alcohol ?dairy ?beef
-    - 黑松露酱 松露酱 | _ in truffle sauce | ?dairy
-    - 红酱 | _ in tomato sauce | ?dairy
-    - 蜀味 渝味 | Sichuan-flavored | ~spicy ?soy ?gluten
-    - 酸香 酸爽 | tangy | ?spicy
-    - 麻椒 | _ with Sichuan pepper | ~spicy
-    - 魔鬼辣 爆辣 火辣 超辣 | extra spicy | spicy
-    - 七味 | seven-spice | ~spicy ~sesame
-    - 柚子醋 橙醋 | _ with ponzu | ~soy ~gluten ?fish
-    - 桂花酿 | _ in sweet rice wine | alcohol
-- role: cut
-  entries:
     - 松 | minced _ | ?tree_nut ?peanut
     - 角 | _ wedge(s)
     - 脯 | _ jerky

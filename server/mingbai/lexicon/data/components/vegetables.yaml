@@ -8,21 +8,21 @@
     - 杂菜 杂蔬 什菜 | mixed vegetable(s)
     - 青菜 绿叶菜 | green vegetable(s)
     - 野菜 山野菜 | wild greens
-    - 白菜 大白菜 黄芽白 绍菜 | Chinese cabbage
-    - 小白菜 油菜 上海青 小油菜 青江菜 小青菜 小棠菜 鸡毛菜 奶白菜 瓢儿白 | bok choy
+    - 白菜 大白菜 黄芽白 绍菜 黄心菜 黄芽菜 津白 天津白 | Chinese cabbage
+    - 小白菜 油菜 上海青 小油菜 青江菜 小青菜 小棠菜 鸡毛菜 奶白菜 瓢儿白 油白菜 青梗菜 矮脚黄 苏州青 瓢菜 小唐菜 毛白菜 瓢儿菜 | bok choy
     - 娃娃菜 | baby cabbage
-    - 包菜 卷心菜 圆白菜 高丽菜 莲花白 莲白 甘蓝 包心菜 大头菜 椰菜 牛心菜 | cabbage
+    - 包菜 卷心菜 圆白菜 高丽菜 莲花白 莲白 甘蓝 包心菜 大头菜 椰菜 牛心菜 苞菜 洋白菜 疙瘩白 茴子白 连白 平包菜 | cabbage
     - 紫甘蓝 | red cabbage
-    - 羽衣甘蓝 | kale
-    - 菜心 菜苔 菜芯 菜胆 | choy sum
+    - 羽衣甘蓝 羽衣 | kale
+    - 菜心 菜苔 菜芯 菜胆 白菜苔 油菜苔 迟菜心 菜远 油菜心 | choy sum
     - 芥兰 芥蓝 | Chinese broccoli
     - 芥菜 盖菜 | mustard greens
-    - 菠菜 | spinach
+    - 菠菜 波菜 | spinach
     - 生菜 西生菜 罗马生菜 | lettuce
-    - 油麦菜 莜麦菜 麦菜 凤尾 a菜 | leaf lettuce
-    - 空心菜 通菜 蕹菜 通心菜 藤藤菜 | water spinach
-    - 苋菜 | amaranth greens
-    - 茼蒿 蒿子秆 蒿子杆 皇帝菜 | crown daisy
+    - 油麦菜 莜麦菜 麦菜 凤尾 a菜 油麦 油墨菜 | leaf lettuce
+    - 空心菜 通菜 蕹菜 通心菜 藤藤菜 应菜 瓮菜 竹叶菜 | water spinach
+    - 苋菜 米苋 汉菜 | amaranth greens
+    - 茼蒿 蒿子秆 蒿子杆 皇帝菜 蒿菜 蓬蒿菜 塘蒿 同蒿 | crown daisy
     - 芦蒿 藜蒿 | artemisia stem(s)
     - 荠菜 | shepherd's purse
     - 马兰头 | Indian aster greens
@@ -36,73 +36,73 @@
     - 折耳根 鱼腥草 | houttuynia root
     - 贡菜 | dried celtuce
     - 儿菜 | mustard bud(s)
-    - 草头 | clover greens
+    - 草头 秧草 金花菜 | clover greens
     - 红薯叶 地瓜叶 番薯叶 苕尖 | sweet potato leaves
-    - 豆苗 豌豆尖 豌豆苗 | pea shoot(s)
-    - 韭菜 韭 | Chinese chive(s)
+    - 豆苗 豌豆尖 豌豆苗 豌豆颠 豆尖 | pea shoot(s)
+    - 韭菜 韭 韭芽 九菜 | Chinese chive(s)
     - 韭黄 韭王 | yellow chive(s)
-    - 韭菜花 韭苔 | chive stem(s)
+    - 韭菜花 韭苔 韭菜苔 韭花 | chive stem(s)
     - 芹菜 西芹 香芹 水芹 芹 | celery
-    - 蒜苗 青蒜 | garlic sprout(s)
-    - 蒜苔 蒜薹 蒜台 蒜心 | garlic scape(s)
-    - 洋葱 圆葱 葱头 | onion(s)
+    - 蒜苗 青蒜 蒜叶 大蒜叶 蒜黄 | garlic sprout(s)
+    - 蒜苔 蒜薹 蒜台 蒜心 蒜毫 蒜芯 | garlic scape(s)
+    - 洋葱 圆葱 葱头 元葱 皮牙子 皮芽子 洋葱头 | onion(s)
     - 大葱 京葱 | leek(s)
-    - 西兰花 西蓝花 青花菜 绿菜花 | broccoli
-    - 花菜 菜花 花椰菜 椰菜花 松花菜 | cauliflower
+    - 西兰花 西蓝花 青花菜 绿菜花 西篮花 | broccoli
+    - 花菜 菜花 花椰菜 椰菜花 松花菜 白花菜 散花菜 有机菜花 | cauliflower
     - 黄花菜 金针菜 | daylily bud(s)
-    - 茄子 茄 矮瓜 | eggplant
-    - 番茄 西红柿 蕃茄 鲜茄 | tomato(es)
+    - 茄子 茄 矮瓜 茄瓜 落苏 紫茄 长茄 圆茄 | eggplant
+    - 番茄 西红柿 蕃茄 鲜茄 洋柿子 西红市 反茄 | tomato(es)
     - 圣女果 小番茄 | cherry tomato(es)
-    - 青椒 菜椒 圆椒 | green pepper(s)
+    - 青椒 菜椒 圆椒 柿子椒 大椒 青辣椒 薄皮椒 青交 | green pepper(s)
     - 彩椒 甜椒 灯笼椒 红椒 | bell pepper(s)
-    - 土豆 马铃薯 洋芋 薯仔 薯 小土豆 | potato(es)
-    - 红薯 地瓜 番薯 甘薯 山芋 蜜薯 | sweet potato
+    - 土豆 马铃薯 洋芋 薯仔 薯 小土豆 山药蛋 洋山芋 洋芋头 | potato(es)
+    - 红薯 地瓜 番薯 甘薯 山芋 蜜薯 红苕 白薯 苕 烟薯 | sweet potato
     - 紫薯 | purple sweet potato
-    - 芋头 芋 香芋 芋艿 芋儿 芋仔 | taro
-    - 山药 淮山 铁棍山药 | Chinese yam
-    - 莲藕 藕 莲菜 | lotus root
+    - 芋头 芋 香芋 芋艿 芋儿 芋仔 毛芋 芋子 芋奶 槟榔芋 | taro
+    - 山药 淮山 铁棍山药 怀山药 怀山 淮山药 | Chinese yam
+    - 莲藕 藕 莲菜 脆藕 粉藕 湖藕 | lotus root
     - 藕带 藕尖 | lotus stem(s)
-    - 萝卜 白萝卜 | radish
-    - 胡萝卜 红萝卜 甘笋 | carrot(s)
+    - 萝卜 白萝卜 罗卜 萝白 青萝卜 水萝卜 樱桃萝卜 | radish
+    - 胡萝卜 红萝卜 甘笋 胡罗卜 葫萝卜 | carrot(s)
     - 甜菜 甜菜根 红菜头 | beet(s)
-    - 笋 竹笋 春笋 冬笋 鲜笋 笋尖 笋子 罗汉笋 脆笋 | bamboo shoot(s)
+    - 笋 竹笋 春笋 冬笋 鲜笋 笋尖 笋子 罗汉笋 脆笋 毛笋 小笋 野笋 麻笋 手剥笋 马蹄笋 笋衣 | bamboo shoot(s)
     - 笋干 干笋 烟笋 | dried bamboo shoot(s)
-    - 莴笋 青笋 莴苣 | celtuce
+    - 莴笋 青笋 莴苣 窝笋 香莴笋 莴笋头 | celtuce
     - 芦笋 | asparagus
-    - 茭白 | water bamboo
+    - 茭白 茭笋 高笋 茭瓜 筊白笋 | water bamboo
     - 马蹄 荸荠 | water chestnut(s)
     - 菱角 | water caltrop(s)
     - 百合 | lily bulb(s)
     - 秋葵 | okra
     - 牛蒡 | burdock
-    - 黄瓜 青瓜 小黄瓜 | cucumber
+    - 黄瓜 青瓜 小黄瓜 胡瓜 乳瓜 乳黄瓜 | cucumber
     - 冬瓜 | winter melon
-    - 南瓜 金瓜 | pumpkin
+    - 南瓜 金瓜 倭瓜 番瓜 北瓜 | pumpkin
     - 苦瓜 凉瓜 | bitter melon
     - 丝瓜 胜瓜 | luffa
-    - 西葫芦 角瓜 小瓜 节瓜 | zucchini
+    - 西葫芦 角瓜 小瓜 节瓜 云南小瓜 翠玉瓜 笋瓜 毛瓜 | zucchini
     - 佛手瓜 | chayote
     - 瓜 | melon
-    - 玉米 粟米 苞米 玉米粒 甜玉米 包米 包谷 苞谷 粟 | corn
+    - 玉米 粟米 苞米 玉米粒 甜玉米 包米 包谷 苞谷 粟 棒子 糯玉米 玉米棒 苞米棒 大碴子 碴子 玉米碴 | corn
     - 玉米笋 | baby corn
-    - 四季豆 芸豆 刀豆 扁豆 豆角 | green bean(s)
-    - 豇豆 长豆角 江豆 | long bean(s)
+    - 四季豆 芸豆 刀豆 扁豆 豆角 架豆 菜豆 梅豆 棍豆 | green bean(s)
+    - 豇豆 长豆角 江豆 豆橛子 缸豆 带豆 | long bean(s)
     - 干豆角 干豇豆 | dried long bean(s)
     - 荷兰豆 | snow pea(s)
-    - 豌豆 青豆 甜豆 | pea(s)
-    - 蚕豆 胡豆 | fava bean(s)
+    - 豌豆 青豆 甜豆 蜜豆仁 青豆仁 甜豌豆 豌豆米 青元 | pea(s)
+    - 蚕豆 胡豆 罗汉豆 兰花豆 茴香豆 | fava bean(s)
     - 鹰嘴豆 | chickpea(s)
     - 豆 豆子 | bean(s) | ?soy
     - 豆芽 绿豆芽 银芽 豆芽菜 银牙 | bean sprout(s) | ?soy
     - 黄豆芽 | soybean sprout(s) | soy
-    - 毛豆 | edamame | soy
+    - 毛豆 毛豆米 毛豆仁 枝豆 豆米 青豆米 | edamame | soy
     - 海带 海带丝 海带结 昆布 海带苗 | kelp
     - 紫菜 海苔 海草 海藻 裙带菜 海白菜 苔菜 发菜 藻 苔条 | seaweed | ?sesame
-    - 魔芋 蒟蒻 魔芋丝 | konjac
-    - 蘑菇 菇 菌 菌菇 菌子 蘑 鲜菇 口蘑 白蘑菇 鲜蘑 蕈 松蘑 松菌 洋菇 | mushroom(s)
+    - 魔芋 蒟蒻 魔芋丝 魔芋豆腐 魔芋结 雪魔芋 | konjac
+    - 蘑菇 菇 菌 菌菇 菌子 蘑 鲜菇 口蘑 白蘑菇 鲜蘑 蕈 松蘑 松菌 洋菇 磨菇 白菇 茸菇 小蘑菇 褐菇 寒菌 枞菌 重阳菌 菌类 | mushroom(s)
     - 杂菌 什菌 杂菇 | mixed mushroom(s)
     - 野菌 山菌 野生菌 山珍 野山菌 | wild mushroom(s)
-    - 香菇 冬菇 花菇 北菇 | shiitake mushroom(s)
+    - 香菇 冬菇 花菇 北菇 香蕈 香信 | shiitake mushroom(s)
     - 金针菇 金菇 金针 | enoki mushroom(s)
     - 杏鲍菇 鲍鱼菇 | king oyster mushroom(s)
     - 平菇 秀珍菇 蚝菇 | oyster mushroom(s)
@@ -121,92 +121,26 @@
     - 松茸 | matsutake
     - 松露 黑松露 | truffle
     - 竹荪 竹笙 | bamboo fungus
-    - 木耳 黑木耳 云耳 | wood ear mushroom(s)
+    - 木耳 黑木耳 云耳 秋耳 小木耳 白背木耳 | wood ear mushroom(s)
     - 虫草花 虫草 | cordyceps
-    - 酸菜 | pickled cabbage
+    - 酸菜 渍菜 酸腌菜 老酸菜 | pickled cabbage
     - 泡菜 辣白菜 | kimchi | ~spicy ?fish ?shellfish
-    - 咸菜 腌菜 小菜 酱菜 | pickle(s)
+    - 咸菜 腌菜 小菜 酱菜 腌咸菜 什锦菜 八宝菜 大头咸菜 坛子菜 | pickle(s)
     - 榨菜 | pickled mustard stem
-    - 雪菜 雪里蕻 雪里红 | pickled mustard greens
+    - 雪菜 雪里蕻 雪里红 雪里翁 倒笃菜 | pickled mustard greens
     - 梅菜 梅干菜 霉干菜 干菜 芽菜 冬菜 盐菜 | preserved mustard greens
     - 外婆菜 | Hunan preserved vegetables | ~spicy ?pork
     - 榄菜 橄榄菜 | olive vegetable
     - 酸豆角 酸豇豆 | pickled long bean(s)
     - 酸笋 | pickled bamboo shoot(s)
-    - 萝卜干 菜脯 | dried radish
+    - 萝卜干 菜脯 萝卜脆 萝卜皮 | dried radish
     - 酸萝卜 | pickled radish
     - 酸黄瓜 | pickled cucumber
-    - 粉丝 冬粉 | glass noodle(s)
-    - 粉条 宽粉 红薯粉 苕粉 川粉 | sweet potato noodle(s)
+    - 粉丝 冬粉 龙口粉丝 线粉 | glass noodle(s)
+    - 粉条 宽粉 红薯粉 苕粉 川粉 红苕粉 地瓜粉 火锅粉 水晶粉 圆粉 | sweet potato noodle(s)
     - 粉皮 拉皮 苕皮 | starch sheet(s)
     - 蕨根粉 | fern root noodle(s)
     - 锅巴 | crispy rice
-- role: ingredient
-  cues: "spicy"
-  seasoning: "?soy ?gluten"
-  entries:
-    - 辣椒 椒 鲜椒 辣子 海椒 | chili pepper(s)
-    - 尖椒 杭椒 线椒 螺丝椒 二荆条 青尖椒 | hot green pepper(s)
-    - 小米椒 小米辣 朝天椒 | bird's eye chili(es)
-    - 干辣椒 干椒 | dried chili(es)
-    - 野山椒 山椒 | pickled wild chili(es)
-- role: ingredient
-  entries:
-    - 葱 小葱 香葱 葱花 青葱 | scallion(s)
-    - 姜 生姜 姜丝 老姜 | ginger
-    - 仔姜 子姜 嫩姜 | young ginger
-    - 蒜 大蒜 蒜头 蒜子 蒜片 | garlic
-    - 香菜 芫荽 芫茜 香荽 | cilantro
-    - 茴香 | fennel
-    - 紫苏 | perilla
-    - 薄荷 | mint
-    - 罗勒 九层塔 | basil
-    - 香茅 | lemongrass
-    - 迷迭香 | rosemary
-    - 荷叶 | lotus leaf
-- role: ingredient
-  cues: "soy"
-  seasoning: "?gluten"
-  entries:
-    - 豆腐 水豆腐 嫩豆腐 老豆腐 内酯豆腐 白豆腐 腐 | tofu
-    - 冻豆腐 | frozen tofu
-    - 油豆腐 豆泡 豆腐泡 豆卜 | tofu puff(s)
-    - 豆干 香干 豆腐干 干子 熏干 茶干 | dried tofu
-    - 豆皮 豆腐皮 油豆皮 腐皮 响铃卷 | tofu skin
-    - 千张 百叶 干豆腐 百页 百叶结 | tofu sheet(s)
-    - 干丝 豆腐丝 | shredded tofu
-    - 腐竹 支竹 枝竹 | tofu stick(s)
-    - 千页豆腐 千叶豆腐 | springy tofu | ?egg
-    - 豆花 | soft tofu
-    - 素鸡 | soy mock chicken
-    - 素鸭 素鹅 素烧鹅 | soy mock duck
-    - 素肉 植物肉 人造肉 素火腿 素牛肉 素虾 素鱼 素肠 | mock meat | ~gluten ?egg
-    - 黄豆 大豆 豆类 豆制品 大豆蛋白 大豆磷脂 | soybean(s)
-    - 黑豆 | black soybean(s)
-    - 纳豆 | natto
-- role: ingredient
-  cues: "gluten"
-  entries:
-    - 面筋 油面筋 烤麸 麸质 谷朊粉 | wheat gluten
-- role: protein
-  cues: "egg"
-  entries:
-    - 蛋 鸡蛋 土鸡蛋 蛋类 全蛋 蛋液 鸡子 蛋制品 玉子 | egg(s)
-    - 煎蛋 荷包蛋 太阳蛋 | fried egg
-    - 炒蛋 滑蛋 炒鸡蛋 | scrambled egg(s)
-    - 蒸蛋 水蛋 蛋羹 鸡蛋羹 蒸水蛋 炖蛋 | steamed egg | ?soy ?gluten ?sesame ?shellfish
-    - 溏心蛋 温泉蛋 流心蛋 | soft-boiled egg
-    - 卤蛋 铁蛋 | soy-braised egg | ~soy ~gluten
-    - 皮蛋 松花蛋 变蛋 | century egg
-    - 咸蛋 咸鸭蛋 | salted duck egg
-    - 鸭蛋 | duck egg(s)
-    - 鹅蛋 | goose egg(s)
-    - 鹌鹑蛋 | quail egg(s)
-    - 鸽蛋 鸽子蛋 | pigeon egg(s)
-    - 日本豆腐 玉子豆腐 鸡蛋豆腐 | egg tofu | ?soy
-- role: ingredient
-  seasoning: "?soy ?gluten"
-  entries:
     - 莼菜 | water shield
     - 蒲菜 | cattail shoot(s)
     - 南瓜藤 南瓜尖 南瓜苗 | pumpkin shoot(s)
@@ -250,9 +184,6 @@
     - 豆渣 | okara | soy
     - 五指毛桃 | hairy fig root
     - 沙参 玉竹 麦冬 土茯苓 鸡骨草 黄精 杜仲 甘草 药材 灵芝 胖大海 | Chinese herb(s)
-- role: ingredient
-  seasoning: "?soy ?gluten"
-  entries:
     - 心里美 | watermelon radish
     - 芋丝 | konjac noodle(s)
     - 臭干 臭干子 | stinky dried tofu | soy
@@ -260,17 +191,6 @@
     - 双笋 | asparagus and bamboo shoot(s)
     - 双菇 | two kinds of mushroom(s)
     - 双冬 | shiitake and bamboo shoot(s)
-- role: ingredient
-  cues: "egg"
-  entries:
-    - 蛋花 | egg drop
-    - 蛋黄 | egg yolk
-    - 蛋清 | egg white
-    - 咸蛋黄 | salted egg yolk
-    - 蛋丝 蛋皮 | shredded omelet
-- role: ingredient
-  seasoning: "?soy ?gluten"
-  entries:
     - 三丝 | three shredded ingredient(s) | ?pork ?egg
     - 三丁 | three diced ingredient(s) | ?pork ?peanut
     - 宝塔菜 | Romanesco broccoli
@@ -279,9 +199,6 @@
     - 菜头 青菜头 | mustard stem
     - 菜梗 菜帮 | vegetable stem(s)
     - 瓜条 | melon strip(s)
-- role: ingredient
-  seasoning: "?soy ?gluten"
-  entries:
     - 耳 | wood ear or pig ear | ?pork
     - 苔 | flowering stem(s)
     - 山苏 | bird's nest fern
@@ -309,3 +226,126 @@
     - 青红椒 红绿椒 三椒 | red and green pepper(s) | ?spicy
     - 美人椒 | red chili(es) | spicy
     - 墨西哥辣椒 | jalapeño(s) | spicy
+    - 萝卜缨 萝卜菜 萝卜苗 | radish greens
+    - 莴笋叶 莴笋尖 | celtuce leaves
+    - 菊花脑 菊叶 | chrysanthemum leaves
+    - 红凤菜 观音菜 | okinawa spinach
+    - 冬寒菜 冬苋菜 | mallow greens
+    - 牛皮菜 厚皮菜 君达菜 | chard
+    - 马齿苋 | purslane
+    - 蒲公英 婆婆丁 | dandelion greens
+    - 苦菜 苦苦菜 | sow thistle
+    - 榆钱 | elm seed(s)
+    - 刺老芽 刺嫩芽 | angelica tree shoot(s)
+    - 花椒芽 | Sichuan pepper shoot(s)
+    - 花生芽 花生苗 | peanut sprout(s) | peanut
+    - 黑豆苗 黑豆芽 | black soybean sprout(s) | soy
+    - 苜蓿 苜蓿芽 | alfalfa
+    - 海菜 海菜花 | sea lettuce
+    - 桔梗 | bellflower root
+    - 棒菜 棒棒菜 | mustard stem
+    - 豆薯 沙葛 | jicama
+    - 蛇瓜 蛇豆 | snake gourd
+    - 四棱豆 | winged bean(s)
+    - 金丝瓜 | spaghetti squash
+    - 白灵菇 | ferula mushroom(s)
+    - 黑皮鸡枞 | black termite mushroom(s)
+    - 元蘑 黄蘑 冻蘑 肉蘑 台蘑 | wild mushroom(s)
+    - 竹荪蛋 | bamboo fungus bud(s)
+    - 金耳 | golden fungus
+    - 红苕尖 红薯梗 红薯藤 | sweet potato stem(s)
+    - 芋荷 芋梗 | taro stem(s)
+    - 白辣椒 | pickled white chili(es) | spicy
+    - 鲊辣椒 鲊广椒 | fermented chili and cornmeal | spicy
+    - 剁辣椒 | chopped pickled chili(es) | spicy
+    - 泡姜 | pickled ginger
+    - 泡萝卜 | pickled radish
+    - 泡豇豆 | pickled long bean(s)
+    - 腊八蒜 | vinegar-pickled garlic
+    - 水豆豉 | wet fermented soybean(s) | soy ?spicy
+    - 霉豆腐 | fermented tofu | soy ?alcohol ?spicy
+    - 素肚 素肥肠 | wheat gluten tripe | gluten ?soy
+    - 素毛肚 | konjac tripe
+    - 豆饼 | bean cake(s) | ?soy
+    - 绿豆饼 | mung bean cake(s) | ?gluten
+    - 叶菜 绿叶蔬菜 叶子菜 | leafy greens
+    - 鲜蔬 田园蔬菜 青蔬 | fresh vegetable(s)
+    - 双花 | broccoli and cauliflower
+    - 双耳 | black and white fungus
+    - 双瓜 | two kinds of gourd
+    - 三菇 三菌 | three kinds of mushroom(s)
+    - 榄角 | preserved black olive(s)
+    - 荷芹 | snow pea(s) and celery
+    - 魔芋爽 | spicy konjac strip(s) | ~spicy ?sesame
+    - 海带芽 海带根 | young kelp
+- role: ingredient
+  cues: "spicy"
+  seasoning: "?soy ?gluten"
+  entries:
+    - 辣椒 椒 鲜椒 辣子 海椒 | chili pepper(s)
+    - 尖椒 杭椒 线椒 螺丝椒 二荆条 青尖椒 牛角椒 青线椒 樟树港辣椒 皱皮椒 虎皮椒 黄贡椒 贡椒 尖交 | hot green pepper(s)
+    - 小米椒 小米辣 朝天椒 | bird's eye chili(es)
+    - 干辣椒 干椒 | dried chili(es)
+    - 野山椒 山椒 | pickled wild chili(es)
+- role: ingredient
+  entries:
+    - 葱 小葱 香葱 葱花 青葱 葱白 葱段 火葱 | scallion(s)
+    - 姜 生姜 姜丝 老姜 姜片 姜末 | ginger
+    - 仔姜 子姜 嫩姜 | young ginger
+    - 蒜 大蒜 蒜头 蒜子 蒜片 独蒜 蒜米 蒜瓣 蒜末 | garlic
+    - 香菜 芫荽 芫茜 香荽 盐须 | cilantro
+    - 茴香 | fennel
+    - 紫苏 苏子叶 苏叶 | perilla
+    - 薄荷 | mint
+    - 罗勒 九层塔 | basil
+    - 香茅 | lemongrass
+    - 迷迭香 | rosemary
+    - 荷叶 | lotus leaf
+- role: ingredient
+  cues: "soy"
+  seasoning: "?gluten"
+  entries:
+    - 豆腐 水豆腐 嫩豆腐 老豆腐 内酯豆腐 白豆腐 腐 北豆腐 南豆腐 卤水豆腐 石膏豆腐 滑豆腐 黑豆腐 豆付 | tofu
+    - 冻豆腐 | frozen tofu
+    - 油豆腐 豆泡 豆腐泡 豆卜 豆果 豆腐果 油泡泡 豆腐卜 豆扑 | tofu puff(s)
+    - 豆干 香干 豆腐干 干子 熏干 茶干 白干子 卤干 酱干 豆腐干子 兰花干 厚干 腊干子 卤干子 攸县干子 方干 香干子 卤方干 豆干子 | dried tofu
+    - 豆皮 豆腐皮 油豆皮 腐皮 响铃卷 腐衣 豆油皮 豆衣 油皮 响铃 | tofu skin
+    - 千张 百叶 干豆腐 百页 百叶结 | tofu sheet(s)
+    - 干丝 豆腐丝 | shredded tofu
+    - 腐竹 支竹 枝竹 豆筋 豆棒 豆笋 付竹 | tofu stick(s)
+    - 千页豆腐 千叶豆腐 | springy tofu | ?egg
+    - 豆花 | soft tofu
+    - 素鸡 | soy mock chicken
+    - 素鸭 素鹅 素烧鹅 | soy mock duck
+    - 素肉 植物肉 人造肉 素火腿 素牛肉 素虾 素鱼 素肠 | mock meat | ~gluten ?egg
+    - 黄豆 大豆 豆类 豆制品 大豆蛋白 大豆磷脂 | soybean(s)
+    - 黑豆 | black soybean(s)
+    - 纳豆 | natto
+- role: ingredient
+  cues: "gluten"
+  entries:
+    - 面筋 油面筋 烤麸 麸质 谷朊粉 水面筋 面筋泡 面藕 | wheat gluten
+- role: ingredient
+  cues: "egg"
+  entries:
+    - 蛋花 | egg drop
+    - 蛋黄 | egg yolk
+    - 蛋清 | egg white
+    - 咸蛋黄 | salted egg yolk
+    - 蛋丝 蛋皮 | shredded omelet
+- role: protein
+  cues: "egg"
+  entries:
+    - 蛋 鸡蛋 土鸡蛋 蛋类 全蛋 蛋液 鸡子 蛋制品 玉子 柴鸡蛋 笨鸡蛋 草鸡蛋 鸡旦 鲜蛋 无菌蛋 实蛋 | egg(s)
+    - 煎蛋 荷包蛋 太阳蛋 煎鸡蛋 炸蛋 煎双蛋 窝蛋 | fried egg
+    - 炒蛋 滑蛋 炒鸡蛋 炒旦 | scrambled egg(s)
+    - 蒸蛋 水蛋 蛋羹 鸡蛋羹 蒸水蛋 炖蛋 蒸鸡蛋 水蒸蛋 炖鸡蛋 蒸蛋羹 | steamed egg | ?soy ?gluten ?sesame ?shellfish
+    - 溏心蛋 温泉蛋 流心蛋 | soft-boiled egg
+    - 卤蛋 铁蛋 卤鸡蛋 五香蛋 | soy-braised egg | ~soy ~gluten
+    - 皮蛋 松花蛋 变蛋 皮旦 | century egg
+    - 咸蛋 咸鸭蛋 | salted duck egg
+    - 鸭蛋 | duck egg(s)
+    - 鹅蛋 | goose egg(s)
+    - 鹌鹑蛋 安春蛋 鹌鹑旦 | quail egg(s)
+    - 鸽蛋 鸽子蛋 | pigeon egg(s)
+    - 日本豆腐 玉子豆腐 鸡蛋豆腐 | egg tofu | ?soy

@@ -58,6 +58,38 @@
     - 八宝 | eight-treasure | ?peanut ?tree_nut
     - 五彩 七彩 三色 多彩 | colorful
     - 双色 | two-color
+    - 三 | three
+    - 四 | four
+    - 五 | five
+    - 六 | six
+    - 七 | seven
+    - 九 | nine
+    - 海 | sea
+    - 山 | mountain
+    - 三味 | three-flavor
+    - 厚切 | thick-cut
+    - 现捞 | freshly braised | ~soy ~gluten
+    - 甜蜜 | sweet
+    - 暖 暖暖 | warm
+    - 大块 | chunky
+    - 嫩嫩 | tender
+    - 大片 大刀 | thick-sliced
+    - 小块 | small
+    - 薄皮 | thin-skinned
+    - 酥烂 软糯香 | tender
+    - 糯香 | sticky
+    - 无刺 去刺 | boneless
+    - 去皮 | skinless
+    - 开背 | butterflied
+    - 去壳 | shelled
+    - 全熟 | well-done
+    - 半熟 | half-cooked
+    - 溏心 | soft-centered
+    - 双黄 | double-yolk
+- role: adjective
+  denies: "pork beef fish shellfish"
+  entries:
+    - 素 纯素 全素 斋 素食 | vegetarian
 - role: modifier
   entries:
     - 招牌 | signature
@@ -71,7 +103,7 @@
     - 农家 乡村 农家乐 山村 乡里 | farmhouse
     - 田园 | garden
     - 手工 手作 纯手工 手做 | handmade
-    - 自制 自家制 | homemade
+    - 自制 自家制 自酿 | homemade
     - 现做 现包 现切 鲜切 | freshly made
     - 风味 | specialty
     - 原味 | original
@@ -197,61 +229,6 @@
     - 夏威夷 | Hawaiian
     - 凯撒 | Caesar | ~egg ~dairy ?fish ?gluten
     - 的 之 式 制 型 款 品 精 等 |
-- role: size
-  entries:
-    - 大份 大碗 大杯 大盘装 大号 | large
-    - 中份 中碗 中杯 | medium
-    - 小份 小碗 小杯 小号 | small
-    - 超大杯 特大 | extra large
-    - 半份 半只 | half
-    - 例 例牌 份 每份 单份 标准 | regular
-    - 位 每位 位上 | per person
-    - 只 个 每只 每个 件 | each
-    - 斤 每斤 | per 500 g
-    - 扎 壶 | pitcher
-    - 瓶 瓶装 | bottle
-    - 罐 听 罐装 听装 | can
-    - 杯 | cup
-    - 微辣 小辣 少辣 | mildly spicy | spicy
-    - 中辣 | medium spicy | spicy
-    - 特辣 重辣 变态辣 加辣 | extra spicy | spicy
-    - 无糖 | sugar-free
-    - 少糖 半糖 低糖 | less sugar
-    - 去冰 | no ice
-    - 少冰 | less ice
-    - 常温 | room temperature
-    - 时价 | market price
-    - 任选 自选 可选 | your choice
-    - 外卖 打包 外带 | takeout
-- role: connector
-  entries:
-    - 配 佐 伴 搭配 加 带 送 附 含 内含 含有 | with
-    - 和 与 及 以及 拼 + ＆ | and
-    - 或 或者 | or
-- role: negation
-  entries:
-    - 不含 不含有 未添加 不添加 不加 不放 不要 没有 无 免 走 | without
-- role: caution
-  entries:
-    - 可能含有 可能含 可能带有 可能存在 生产线 生产设备 同一设备 该设备 也加工 也生产 亦加工 还加工 不保证不含 不能保证不含 无法保证不含 不排除 微量 | may contain
-- role: nonfood
-  entries:
-    - 酒店 酒楼 酒家 酒吧 酒庄 | hotel
-    - 饭店 饭馆 餐厅 餐馆 菜馆 面馆 饭庄 茶楼 茶餐厅 食堂 小吃店 | restaurant
-    - 菜单 菜谱 菜牌 价目表 餐牌 | menu
-    - 表面 方面 里面 外面 上面 下面 前面 后面 对面 背面 正面 侧面 页面 全面 面积 地面 | side
-    - 包装 包括 包含 包间 包厢 红包 包邮 钱包 背包 | package
-    - 蛋白质 高蛋白 | protein
-    - 肉质 | texture
-    - 乳化剂 乳酸 | additive
-    - 电话 地址 热线 | contact
-    - 欢迎 光临 谢谢 | welcome
-    - 加工 加盟 加油 | service
-    - 水平 水分 | level
-    - 如果 结果 效果 | result
-    - 派送 派对 | delivery
-- role: modifier
-  entries:
     - 金牌 王牌 | gold medal
     - 老字号 百年 | time-honored
     - 祖传 | family recipe
@@ -356,35 +333,6 @@
     - 希腊 | Greek
     - 热带 | tropical
     - 王 皇 系列 类 风格 风 版 装 款式 做法 用 以 为 是 有 可 另 选 各 每 一份 一 起 |
-- role: ornament
-  entries:
-    - 张 李 刘 陈 杨 赵 吴 周 徐 孙 马 朱 胡 郭 何 林 罗 郑 梁 谢 宋 唐 许 韩 冯 邓 曹 彭 曾 肖 田 |
-    - 董 袁 潘 于 蒋 蔡 余 杜 程 苏 魏 吕 任 沈 姚 卢 崔 钟 谭 陆 汪 范 廖 贾 夏 韦 方 邹 孟 邱 尹 薛 |
-    - 雷 侯 史 陶 黎 贺 顾 毛 郝 邵 万 钱 严 武 戴 莫 孔 向 |
-    - 记 氏 家 府 阿 哥 姐 嫂 妈 婆 爷 叔 娘 妹 公 师 傅 乡 村 庄 坊 轩 阁 居 堂 苑 园 楼 城 都 州 街 |
-    - 巷 寨 门 |
-    - 东 南 西 北 江 湖 溪 泉 云 星 月 阳 光 春 秋 冬 雪 霜 雨 石 竹 木 古 |
-    - 福 禄 寿 喜 财 吉 祥 旺 发 富 贵 顺 安 乐 美 好 妙 奇 绝 神 仙 御 帝 尊 圣 秘 特 真 正 极 至 |
-    - 超 爽 劲 满 多 情 恋 爱 梦 缘 彩 银 锦 翠 碧 |
-    - 二 八 十 百 千 两 上 下 手 口 色 原 本 自 现 |
-- role: adjective
-  entries:
-    - 三 | three
-    - 四 | four
-    - 五 | five
-    - 六 | six
-    - 七 | seven
-    - 九 | nine
-    - 海 | sea
-    - 山 | mountain
-    - 三味 | three-flavor
-    - 厚切 | thick-cut
-    - 现捞 | freshly braised | ~soy ~gluten
-    - 甜蜜 | sweet
-    - 暖 暖暖 | warm
-    - 大块 | chunky
-- role: modifier
-  entries:
     - 秦味 秦 陕 关中 | Shaanxi-style
     - 鄂 楚味 | Hubei-style
     - 赣味 赣南 | Jiangxi-style
@@ -405,65 +353,12 @@
     - 私家 家传 | family recipe
     - 外婆家 阿嬷 | Grandma's
     - 一桶 满杯 | full cup
-- role: size
-  entries:
-    - 每两 | per 50 g
-    - 一道 | one course
-    - 热饮 | hot
-    - 冷饮 冻饮 | iced
-    - 加量 加大 | extra portion
-- role: connector
-  entries:
-    - / | or
-- role: ornament
-  entries:
-    - 天 火 巴 哒 啦 呀 嘟 萌 妞 胖 人 客 友 民 朝 汉 明 华 国 军 庆 兴 隆 盛 德 义 宏 鸿 永 恒 元 泰 |
-    - 运 开 馨 韵 雅 逸 悦 怡 润 艺 膳 宴 尚 臻 道 坛 缸 炉 灶 岭 峰 湾 岛 桥 塘 坝 沟 坡 屯 镇 县 市 |
-- role: modifier
-  entries:
     - 净 | plain
     - 陈年 | aged
     - 散养 放养 | free-range
     - 碱水 | alkaline
     - 麦辣 | crispy spicy | ~gluten spicy
-- role: nonfood
-  entries:
-    - 茶位 茶位费 餐位 餐位费 | cover charge
-    - 餐具 碗筷 | tableware
-    - 纸巾 餐巾纸 湿巾 | napkins
-    - 打包盒 餐盒 | takeout box
-    - 酒石酸 蛋氨酸 咖啡因 乳酸钠 乳酸钙 | additive
-    - 舌尖 味蕾 口感 入口 | taste
-- role: ornament
-  entries:
-    - 赖 康 施 文 洪 常 樊 葛 邢 齐 易 乔 伍 庞 颜 倪 聂 章 鲁 岳 翟 殷 詹 申 欧 耿 关 兰 焦 俞 左 甘 |
-    - 祝 宁 符 舒 阮 柯 纪 童 凌 毕 单 季 裴 霍 涂 成 谷 曲 冉 骆 蓝 路 游 辛 管 柴 蒙 喻 祁 蒲 房 滕 |
-    - 屈 饶 牟 尤 穆 司 卓 简 车 项 连 娄 窦 戚 景 党 费 卜 晏 席 卫 柏 宗 佟 闵 邬 边 姬 仇 隋 商 |
-    - 刁 沙 荣 巫 寇 桑 郎 甄 仲 虞 敖 佘 池 查 |
-    - 伯 姨 婶 弟 姑 侠 将 帅 君 霸 豪 雄 杰 英 俊 俏 娇 媚 靓 宫 殿 馆 铺 店 号 行 社 院 舍 屋 亭 台 |
-    - 寺 洲 洋 滩 潭 源 沧 浪 波 涛 流 漓 淮 渭 汾 沪 津 冀 晋 豫 赣 琼 陇 辽 |
-    - 幸 欢 笑 悠 闲 醇 惊 艳 绚 炫 酷 狂 疯 魔 幻 灵 妖 怪 诱 惑 迷 思 念 忆 想 望 愿 初 晨 夕 晚 夜 |
-    - 曦 晴 霞 虹 雾 烈 焰 炎 燃 暴 轰 赞 优 佳 良 顶 冠 首 第 独 唯 尽 享 赏 尝 食 吃 啖 馋 饱 丰 裕 |
-    - 盈 昌 祺 瑞 平 宜 意 知 足 诚 信 礼 智 勇 年 岁 代 世 时 日 节 今 昔 旧 传 承 创 作 造 匠 私 |
-    - 农 渔 牧 猎 樵 间 里 外 前 后 长 短 圆 高 低 深 浅 重 轻 密 飞 跑 跳 舞 翻 摇 抱 拥 遇 见 逢 会 |
-    - 聚 来 回 归 过 出 入 进 得 了 也 又 更 最 很 太 就 这 那 我 你 他 她 们 |
-- role: adjective
-  denies: "pork beef fish shellfish"
-  entries:
-    - 素 纯素 全素 斋 素食 | vegetarian
-- role: modifier
-  denies: "pork alcohol blood"
-  entries:
-    - 清真 | halal
-- role: size
-  denies: "spicy"
-  entries:
-    - 不辣 免辣 不要辣 不加辣 不放辣 无辣 | not spicy
-- role: modifier
-  entries:
     - 精美 精致 | fine
-- role: modifier
-  entries:
     - 翠玉 碧玉 碧绿 翠绿 | emerald
     - 白玉 | white jade
     - 金玉 金银 | gold and silver
@@ -584,3 +479,216 @@
     - 西贡 | Saigon
     - 巴黎 | Paris
     - 那不勒斯 | Neapolitan
+    - 简易 简单 快手 懒人 | simple
+    - 基础 普通 常规 | regular
+    - 减脂 低油 少油 | low-fat
+    - 高纤 | high-fiber
+    - 早茶 | morning tea
+    - 夜宵 宵夜 | late-night
+    - 学生 | student
+    - 工作 | working
+    - 老味 老味道 儿时 童年 | old-fashioned
+    - 农村 乡下 老家 老乡 | country-style
+    - 夜市 | night market
+    - 码头 船家 | dockside
+    - 满汉 | imperial banquet
+    - 川渝 | Sichuan-Chongqing
+    - 江浙 | Jiangsu-Zhejiang
+    - 江苏 苏北 | Jiangsu
+    - 河北 | Hebei
+    - 甘肃 | Gansu
+    - 吉林 | Jilin
+    - 辽宁 | Liaoning
+    - 朝鲜 朝鲜族 | Korean
+    - 缅甸 | Burmese
+    - 老挝 | Lao
+    - 马来西亚 | Malaysian
+    - 中东 | Middle Eastern
+    - 奥地利 | Austrian
+    - 荷兰 | Dutch
+    - 英国 | British
+    - 俄罗斯 | Russian
+    - 高钙 | high-calcium
+    - 一颗 一整颗 整颗 | whole
+    - 宝藏 | treasure
+    - 四季 | four seasons
+    - 初雪 | first snow
+    - 纤体 轻盈 轻体 | slimming
+    - 玻璃 | glass-skin
+    - 自助 | self-serve
+    - 迎宾 | welcome
+    - 宝岛 | Taiwan
+    - 三秦 | Shaanxi
+    - 衡水 | Hengshui
+    - 海陆 | surf and turf | ~shellfish ~meat ?pork ?beef
+    - 肉食 肉食天下 | meat lover's | meat ~pork ?beef
+    - 铁盘 | pan
+    - 开放 开放式 | open-faced
+    - 田园风光 | garden
+    - 蔬萃 | garden
+    - 统一 | Uni-President
+    - 康师傅 | Master Kong
+    - 蒙牛 | Mengniu
+    - 伊利 | Yili
+    - 光明 | Bright Dairy
+    - 银鹭 | Yinlu
+    - 雀巢 | Nestlé
+    - 红星 | Red Star
+    - 铂金 | platinum
+    - 星银 | silver
+    - 轻怡 | light
+    - 九珍 | nine-fruit
+    - 芝心卷边 | cheese-stuffed crust | dairy
+    - 早午餐 | brunch
+    - 完美 | perfect
+    - 无敌 | unbeatable
+    - 快乐 开心 | happy
+    - 幸福 | blissful
+    - 心动 甜心 | sweetheart
+    - 星空 | starry sky
+    - 落日 日落 晚霞 | sunset
+    - 日出 朝霞 | sunrise
+    - 海洋 | ocean
+    - 森林 | forest
+    - 花园 | garden
+    - 沙漠 | desert
+    - 火山 | volcano
+    - 冰山 | iceberg
+    - 彩虹 | rainbow
+    - 云朵 云顶 | cloud
+    - 月光 | moonlight
+    - 阳光 | sunshine
+    - 天使 | angel
+    - 恶魔 魔鬼 | devil
+    - 公主 | princess
+    - 王子 | prince
+    - 女王 皇后 | queen
+    - 国王 帝王 | king
+    - 骑士 | knight
+    - 美人 美颜 养颜 | beauty
+    - 少女 | girl's
+    - 将军 | general's
+    - 财神 | god of wealth
+    - 金榜 榜眼 | top-ranked
+    - 大吉 | lucky
+    - 满堂 | full house
+    - 长寿 | longevity
+    - 平安 | peace
+    - 丰收 | harvest
+    - 特大号 巨型 巨大 | giant
+    - 必点 必吃 | must-try
+    - 新派 | new-style
+    - 改良 | modern
+    - 融合 | fusion
+    - 老派 | old-style
+    - 乡情 乡味 | country-style
+    - 山珍海味 | land and sea | ?shellfish ?fish ?meat
+    - 山里 山间 林间 | mountain
+    - 溪水 泉水 山泉 | spring water
+    - 水库 | reservoir
+    - 湖边 江边 河边 | riverside
+    - 巷子 胡同 弄堂 | alley-style
+    - 侗家 | Dong-style
+    - 彝族 彝家 | Yi-style
+    - 白族 | Bai-style
+    - 回味 | lingering
+    - 过瘾 | satisfying
+    - 解馋 | moreish
+    - 下酒 | bar snack
+- role: modifier
+  denies: "pork alcohol blood"
+  entries:
+    - 清真 | halal
+- role: size
+  entries:
+    - 大份 大碗 大杯 大盘装 大号 | large
+    - 中份 中碗 中杯 | medium
+    - 小份 小碗 小杯 小号 | small
+    - 超大杯 特大 | extra large
+    - 半份 半只 | half
+    - 例 例牌 份 每份 单份 标准 | regular
+    - 位 每位 位上 | per person
+    - 只 个 每只 每个 件 | each
+    - 斤 每斤 | per 500 g
+    - 扎 壶 | pitcher
+    - 瓶 瓶装 | bottle
+    - 罐 听 罐装 听装 | can
+    - 杯 | cup
+    - 微辣 小辣 少辣 | mildly spicy | spicy
+    - 中辣 | medium spicy | spicy
+    - 特辣 重辣 变态辣 加辣 | extra spicy | spicy
+    - 无糖 | sugar-free
+    - 少糖 半糖 低糖 | less sugar
+    - 去冰 | no ice
+    - 少冰 | less ice
+    - 常温 | room temperature
+    - 时价 | market price
+    - 任选 自选 可选 | your choice
+    - 外卖 打包 外带 | takeout
+    - 每两 | per 50 g
+    - 一道 | one course
+    - 热饮 | hot
+    - 冷饮 冻饮 | iced
+    - 加量 加大 | extra portion
+- role: size
+  denies: "spicy"
+  entries:
+    - 不辣 免辣 不要辣 不加辣 不放辣 无辣 | not spicy
+- role: connector
+  entries:
+    - 配 佐 伴 搭配 加 带 送 附 含 内含 含有 | with
+    - 和 与 及 以及 拼 + ＆ | and
+    - 或 或者 | or
+    - / | or
+- role: negation
+  entries:
+    - 不含 不含有 未添加 不添加 不加 不放 不要 没有 无 免 走 | without
+- role: caution
+  entries:
+    - 可能含有 可能含 可能带有 可能存在 生产线 生产设备 同一设备 该设备 也加工 也生产 亦加工 还加工 不保证不含 不能保证不含 无法保证不含 不排除 微量 | may contain
+- role: nonfood
+  entries:
+    - 酒店 酒楼 酒家 酒吧 酒庄 | hotel
+    - 饭店 饭馆 餐厅 餐馆 菜馆 面馆 饭庄 茶楼 茶餐厅 食堂 小吃店 | restaurant
+    - 菜单 菜谱 菜牌 价目表 餐牌 | menu
+    - 表面 方面 里面 外面 上面 下面 前面 后面 对面 背面 正面 侧面 页面 全面 面积 地面 | side
+    - 包装 包括 包含 包间 包厢 红包 包邮 钱包 背包 | package
+    - 蛋白质 高蛋白 | protein
+    - 肉质 | texture
+    - 乳化剂 乳酸 | additive
+    - 电话 地址 热线 | contact
+    - 欢迎 光临 谢谢 | welcome
+    - 加工 加盟 加油 | service
+    - 水平 水分 | level
+    - 如果 结果 效果 | result
+    - 派送 派对 | delivery
+    - 茶位 茶位费 餐位 餐位费 | cover charge
+    - 餐具 碗筷 | tableware
+    - 纸巾 餐巾纸 湿巾 | napkins
+    - 打包盒 餐盒 | takeout box
+    - 酒石酸 蛋氨酸 咖啡因 乳酸钠 乳酸钙 | additive
+    - 舌尖 味蕾 口感 入口 | taste
+- role: ornament
+  entries:
+    - 张 李 刘 陈 杨 赵 吴 周 徐 孙 马 朱 胡 郭 何 林 罗 郑 梁 谢 宋 唐 许 韩 冯 邓 曹 彭 曾 肖 田 |
+    - 董 袁 潘 于 蒋 蔡 余 杜 程 苏 魏 吕 任 沈 姚 卢 崔 钟 谭 陆 汪 范 廖 贾 夏 韦 方 邹 孟 邱 尹 薛 |
+    - 雷 侯 史 陶 黎 贺 顾 毛 郝 邵 万 钱 严 武 戴 莫 孔 向 |
+    - 记 氏 家 府 阿 哥 姐 嫂 妈 婆 爷 叔 娘 妹 公 师 傅 乡 村 庄 坊 轩 阁 居 堂 苑 园 楼 城 都 州 街 |
+    - 巷 寨 门 |
+    - 东 南 西 北 江 湖 溪 泉 云 星 月 阳 光 春 秋 冬 雪 霜 雨 石 竹 木 古 |
+    - 福 禄 寿 喜 财 吉 祥 旺 发 富 贵 顺 安 乐 美 好 妙 奇 绝 神 仙 御 帝 尊 圣 秘 特 真 正 极 至 |
+    - 超 爽 劲 满 多 情 恋 爱 梦 缘 彩 银 锦 翠 碧 |
+    - 二 八 十 百 千 两 上 下 手 口 色 原 本 自 现 |
+    - 天 火 巴 哒 啦 呀 嘟 萌 妞 胖 人 客 友 民 朝 汉 明 华 国 军 庆 兴 隆 盛 德 义 宏 鸿 永 恒 元 泰 |
+    - 运 开 馨 韵 雅 逸 悦 怡 润 艺 膳 宴 尚 臻 道 坛 缸 炉 灶 岭 峰 湾 岛 桥 塘 坝 沟 坡 屯 镇 县 市 |
+    - 赖 康 施 文 洪 常 樊 葛 邢 齐 易 乔 伍 庞 颜 倪 聂 章 鲁 岳 翟 殷 詹 申 欧 耿 关 兰 焦 俞 左 甘 |
+    - 祝 宁 符 舒 阮 柯 纪 童 凌 毕 单 季 裴 霍 涂 成 谷 曲 冉 骆 蓝 路 游 辛 管 柴 蒙 喻 祁 蒲 房 滕 |
+    - 屈 饶 牟 尤 穆 司 卓 简 车 项 连 娄 窦 戚 景 党 费 卜 晏 席 卫 柏 宗 佟 闵 邬 边 姬 仇 隋 商 |
+    - 刁 沙 荣 巫 寇 桑 郎 甄 仲 虞 敖 佘 池 查 |
+    - 伯 姨 婶 弟 姑 侠 将 帅 君 霸 豪 雄 杰 英 俊 俏 娇 媚 靓 宫 殿 馆 铺 店 号 行 社 院 舍 屋 亭 台 |
+    - 寺 洲 洋 滩 潭 源 沧 浪 波 涛 流 漓 淮 渭 汾 沪 津 冀 晋 豫 赣 琼 陇 辽 |
+    - 幸 欢 笑 悠 闲 醇 惊 艳 绚 炫 酷 狂 疯 魔 幻 灵 妖 怪 诱 惑 迷 思 念 忆 想 望 愿 初 晨 夕 晚 夜 |
+    - 曦 晴 霞 虹 雾 烈 焰 炎 燃 暴 轰 赞 优 佳 良 顶 冠 首 第 独 唯 尽 享 赏 尝 食 吃 啖 馋 饱 丰 裕 |
+    - 盈 昌 祺 瑞 平 宜 意 知 足 诚 信 礼 智 勇 年 岁 代 世 时 日 节 今 昔 旧 传 承 创 作 造 匠 私 |
+    - 农 渔 牧 猎 樵 间 里 外 前 后 长 短 圆 高 低 深 浅 重 轻 密 飞 跑 跳 舞 翻 摇 抱 拥 遇 见 逢 会 |
+    - 聚 来 回 归 过 出 入 进 得 了 也 又 更 最 很 太 就 这 那 我 你 他 她 们 |

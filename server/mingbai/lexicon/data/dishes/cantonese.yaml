@@ -7,7 +7,7 @@
     - 文昌鸡 | Wenchang poached chicken | 鸡 姜 ?香油
     - 豉油鸡 油鸡 玫瑰豉油鸡 | soy sauce chicken | 鸡 料酒
     - 手撕鸡 | hand-shredded chicken | 鸡肉 芝麻 香菜 ?花生 ?辣椒油
-    - 葱油鸡 | chicken with scallion oil | 鸡 葱 料酒
+    - 葱油鸡 | chicken with scallion oil | 鸡 葱 料酒 ?猪油
     - 贵妃鸡 | chicken poached in seasoned broth | 鸡 虾米 料酒 ?猪骨
     - 太爷鸡 | tea-smoked chicken | 鸡 茶
     - 沙姜鸡 | chicken with sand ginger | 鸡 姜 ?花生油
@@ -18,9 +18,9 @@
     - 烧鹅 深井烧鹅 | roast goose | 鹅 五香 料酒 ?海鲜酱
     - 烧鸭 | Cantonese roast duck | 鸭 五香 料酒 ?海鲜酱
     - 琵琶鸭 | butterflied roast duck | 鸭 海鲜酱 芝麻酱
-    - 蜜汁叉烧 | honey-glazed char siu pork | 叉烧 蜂蜜
+    - 蜜汁叉烧 | honey-glazed char siu pork | 叉烧 蜂蜜 ?芝麻
     - 烤乳猪 | roast suckling pig | 乳猪 海鲜酱
-    - 红烧乳鸽 脆皮乳鸽 烧乳鸽 | crispy roast squab | 乳鸽 料酒
+    - 红烧乳鸽 脆皮乳鸽 烧乳鸽 | crispy roast squab | 乳鸽 料酒 ?蚝油
     - 卤水拼盘 | soy-braised meat platter | 鹅 猪耳 豆腐 蛋 料酒 ?毛肚 ?鱼露
     - 烧味拼盘 烧腊拼盘 | Cantonese roast meat platter | 叉烧 鸭 鸡
     - 咕噜肉 咕咾肉 古老肉 | sweet and sour pork | 猪肉 菠萝 青椒 蛋 料酒
@@ -34,9 +34,9 @@
     - 罗汉斋 罗汉菜 | Buddha's delight mixed vegetables | 香菇 木耳 腐竹 面筋 ?蚝油 ?香油
     - 琵琶豆腐 | fried tofu and shrimp patties | 豆腐 虾 蛋 ?火腿
     - 老少平安 | steamed tofu with minced fish | 豆腐 鱼 蛋
-    - 大马站煲 | roast pork and tofu with shrimp paste | 烧肉 豆腐 虾酱 韭菜
+    - 大马站煲 | roast pork and tofu with shrimp paste | 烧腩 豆腐 虾酱 韭菜
     - 豆豉鲮鱼油麦菜 | leaf lettuce with dace and black beans | 油麦菜 鲮鱼 豆豉
-    - 啫啫煲 | sizzling clay pot | 鸡肉 洋葱 蚝油 料酒 ?猪肉 ?花生酱
+    - 啫啫煲 | sizzling clay pot | 鸡肉 洋葱 蚝油 料酒 ?猪肉 ?花生酱 ?香油
     - 肉蟹煲 | crab casserole | 蟹 鸡爪 土豆 年糕 豆瓣酱 料酒
     - 鱼饭 | Chaoshan cold steamed fish | 鱼 豆酱
     - 捞鸡 | tossed chicken salad | 鸡肉 花生 芝麻 洋葱
@@ -50,28 +50,28 @@
 - role: dish
   entries:
     - 盐焗鸡 | salt-baked chicken | 鸡 盐 ?香油 ?花生油
-    - 猪肚鸡 | pork tripe and chicken soup | 猪肚 鸡 胡椒
-    - 椰子鸡 | coconut chicken hot pot | 鸡 椰子 马蹄
-    - 炸子鸡 脆皮鸡 | crispy-skin chicken | 鸡 麦芽糖
+    - 猪肚鸡 | pork tripe and chicken soup | 猪肚 鸡 胡椒 ?酱油
+    - 椰子鸡 | coconut chicken hot pot | 鸡 椰子 马蹄 ?酱油
+    - 炸子鸡 脆皮鸡 | crispy-skin chicken | 鸡 麦芽糖 ?酱油
     - 大良炒鲜奶 炒鲜奶 | stir-fried milk custard | 牛奶 蛋清 ?虾仁 ?火腿 ?松仁
     - 上汤娃娃菜 | baby cabbage in superior broth | 娃娃菜 皮蛋 火腿 ?虾米
     - 金银蛋 | salted and century eggs | 咸蛋 皮蛋 ?高汤
     - 三色蛋 | steamed three-egg custard | 蛋 皮蛋 咸蛋
-    - 普宁豆腐 | fried Puning tofu | 豆腐 韭菜
-    - 虾枣 | fried shrimp balls | 虾 肥肉 蛋 面粉
+    - 普宁豆腐 | fried Puning tofu | 豆腐 韭菜 ?酱油
+    - 虾枣 | fried shrimp balls | 虾 肥肉 蛋 面粉 ?酱油
 - role: staple
   entries:
-    - 虾饺 虾饺皇 水晶虾饺 | steamed shrimp dumplings | 虾 澄粉 笋 肥肉 ?香油
-    - 干蒸 干蒸烧卖 干蒸烧麦 | pork and shrimp shumai | 猪肉 虾 面粉 蛋 ?香油
+    - 虾饺 虾饺皇 水晶虾饺 | steamed shrimp dumplings | 虾 澄粉 笋 肥肉 ?香油 ?酱油
+    - 干蒸 干蒸烧卖 干蒸烧麦 | pork and shrimp shumai | 猪肉 虾 面粉 蛋 ?香油 ?酱油
     - 烧卖 烧麦 | shumai | 面粉 猪肉 糯米 酱油 ?虾 ?羊肉 ?蛋
-    - 粉果 潮州粉果 | Chaozhou steamed dumplings | 猪肉 花生 虾米 澄粉
+    - 粉果 潮州粉果 | Chaozhou steamed dumplings | 猪肉 花生 虾米 澄粉 ?酱油
     - 叉烧包 | char siu pork buns | 叉烧 面粉 蚝油 ?香油 ?牛奶
     - 叉烧酥 | char siu pork pastries | 叉烧 面粉 蛋 黄油 芝麻
     - 糯米鸡 珍珠鸡 | sticky rice with chicken in lotus leaf | 糯米 鸡肉 腊肠 香菇 酱油 ?虾米 ?咸蛋黄
     - 荷叶饭 | rice steamed in lotus leaf | 米饭 鸡肉 虾 蛋 酱油 ?叉烧
-    - 萝卜糕 | turnip cake | 萝卜 米 腊肠 虾米 ?澄粉
-    - 芋头糕 | taro cake | 芋头 米 腊肠 虾米
-    - 芋角 | fried taro dumplings | 芋头 猪肉 澄粉 ?虾米
+    - 萝卜糕 | turnip cake | 萝卜 米 腊肠 虾米 ?澄粉 ?酱油
+    - 芋头糕 | taro cake | 芋头 米 腊肠 虾米 ?酱油
+    - 芋角 | fried taro dumplings | 芋头 猪肉 澄粉 ?虾米 ?酱油
     - 咸水角 | fried sticky rice dumplings with pork | 糯米 猪肉 虾米 澄粉 酱油
     - 肠粉 | rice noodle rolls | 米 酱油 蛋 猪肉 ?虾米 ?花生油 ?芝麻
     - 斋肠 | plain rice noodle rolls | 米 酱油 ?花生油 ?芝麻
@@ -79,30 +79,30 @@
     - 炸两 | rice noodle rolls with fried dough | 米 面粉 酱油 ?芝麻
     - 红米肠 | red rice rolls with crispy shrimp | 米 虾 面粉 酱油 花生酱
     - 鸡仔饼 | savory-sweet pork cookies | 面粉 肥肉 花生 芝麻 腐乳 蛋
-    - 水粿 | steamed rice cups with radish | 米 菜脯 猪油
-    - 韭菜粿 | chive dumplings | 韭菜 淀粉 ?虾米 ?猪油
+    - 水粿 | steamed rice cups with radish | 米 菜脯 猪油 ?酱油
+    - 韭菜粿 | chive dumplings | 韭菜 淀粉 ?虾米 ?猪油 ?酱油
     - 干炒牛河 | stir-fried flat rice noodles with beef | 河粉 牛肉 豆芽 酱油 ?蚝油 ?蛋
     - 湿炒牛河 | flat rice noodles with beef in gravy | 河粉 牛肉 菜心 酱油 蚝油
     - 星洲炒米 星洲炒米粉 | Singapore fried rice noodles | 米粉 虾 叉烧 蛋 咖喱
-    - 云吞面 馄饨面 | wonton noodle soup | 面条 猪肉 虾 蛋 鱼干
+    - 云吞面 馄饨面 | wonton noodle soup | 面条 猪肉 虾 蛋 鱼干 ?酱油
     - 竹升面 | bamboo-pressed egg noodles | 面条 鸭蛋 高汤 ?虾籽 ?鱼干
     - 车仔面 | cart noodles with toppings | 面条 鱼蛋 猪皮 萝卜 ?牛腩 ?沙茶
-    - 餐蛋面 | instant noodles with luncheon meat and egg | 方便面 午餐肉 蛋
-    - 腌面 | Hakka tossed noodles | 面条 猪油 蒜 鱼露
-    - 艇仔粥 | sampan congee | 粥 鱼片 鱿鱼 花生 猪皮 蛋 面粉
-    - 及第粥 状元及第粥 | pork offal congee | 粥 猪肝 粉肠 丸子 ?花生
-    - 皮蛋瘦肉粥 | century egg and lean pork congee | 粥 皮蛋 瘦肉 ?香油
-    - 生滚粥 | freshly boiled congee | 粥 肉 ?鱼 ?蛋 ?牛肉
-    - 砂锅粥 | clay pot congee | 粥 虾 干贝 ?花生酱 ?猪肉
+    - 餐蛋面 | instant noodles with luncheon meat and egg | 方便面 午餐肉 蛋 ?酱油
+    - 腌面 | Hakka tossed noodles | 面条 猪油 蒜 鱼露 ?酱油
+    - 艇仔粥 | sampan congee | 粥 鱼片 鱿鱼 花生 猪皮 蛋 面粉 ?酱油
+    - 及第粥 状元及第粥 | pork offal congee | 粥 猪肝 粉肠 丸子 ?花生 ?酱油
+    - 皮蛋瘦肉粥 | century egg and lean pork congee | 粥 皮蛋 瘦肉 ?香油 ?酱油
+    - 生滚粥 | freshly boiled congee | 粥 肉 ?鱼 ?蛋 ?牛肉 ?酱油
+    - 砂锅粥 | clay pot congee | 粥 虾 干贝 ?花生酱 ?猪肉 ?酱油
     - 煲仔饭 | clay pot rice | 米饭 腊肠 酱油 ?蛋 ?蚝油 ?香油
     - 猪脚饭 隆江猪脚饭 | braised pork trotter rice | 米饭 猪脚 酱油 酸菜 卤蛋 料酒
     - 海南鸡饭 | Hainanese chicken rice | 鸡 米饭 姜 酱油 ?香油
     - 三宝饭 | rice with three roast meats | 米饭 叉烧 鸭 鸡 ?咸蛋
     - 四宝饭 | rice with three roast meats and egg | 米饭 叉烧 鸭 鸡 咸蛋
     - 黯然销魂饭 | char siu and fried egg rice | 米饭 叉烧 煎蛋
-    - 鸳鸯炒饭 | fried rice with two sauces | 米饭 虾 鸡肉 蛋 番茄 ?奶油
+    - 鸳鸯炒饭 | fried rice with two sauces | 米饭 虾 鸡肉 蛋 番茄 ?奶油 ?酱油
     - 福建炒饭 | fried rice with seafood gravy | 米饭 蛋 虾 鸡肉 干贝 酱油
     - 海南粉 | Hainan rice noodles | 米粉 牛肉干 猪肉 花生 芝麻 酱油
-    - 抱罗粉 | Baoluo rice noodle soup | 米粉 猪肉 牛肉干 花生
-    - 糟粕醋 | sour and spicy seafood soup | 海鲜 酒酿 辣椒 ?牛杂
+    - 抱罗粉 | Baoluo rice noodle soup | 米粉 猪肉 牛肉干 花生 ?酱油
+    - 糟粕醋 | sour and spicy seafood soup | 海鲜 酒酿 辣椒 ?牛杂 ?酱油
     - 粿汁 | rice sheets with braised pork | 米 卤肉 卤蛋 肥肠

@@ -160,8 +160,6 @@
     - 霞多丽 | Chardonnay | 白葡萄酒
     - 长相思 | Sauvignon Blanc | 白葡萄酒
     - 雷司令 | Riesling | 白葡萄酒
-- role: drink
-  entries:
     - 佳得乐 | Gatorade | 饮料
     - 汇源 | Huiyuan juice | 果汁
     - 酷儿 | Qoo juice drink | 果汁
@@ -201,3 +199,112 @@
     - 杰克丹尼 | Jack Daniel's whiskey | 威士忌
     - 野格 | Jägermeister | 酒
     - 獭祭 | Dassai sake | 清酒
+    - 布丁奶茶 | pudding milk tea | 红茶 牛奶 布丁
+    - 仙草奶茶 | grass jelly milk tea | 红茶 牛奶 仙草 ?花生
+    - 黑糖珍珠鲜奶 黑糖波波牛乳 黑糖珍珠牛奶 | brown sugar boba milk | 牛奶 珍珠 黑糖
+    - 芋泥波波奶茶 芋泥啵啵 | taro boba milk tea | 芋泥 珍珠 牛奶 茶
+    - 泰式奶茶 泰奶 | Thai milk tea | 红茶 炼乳
+    - 烤奶 | roasted milk tea | 红茶 牛奶 焦糖
+    - 奶茶大满贯 大满贯奶茶 全家福奶茶 | milk tea with all toppings | 红茶 牛奶 珍珠 布丁 红豆 ?花生 ?燕麦
+    - 豆乳玉麒麟 豆乳奶茶 | soy cream milk tea | 乌龙 豆浆 奶盖
+    - 芝士奶盖茶 芝士茗茶 | cheese foam tea | 茶 芝士 奶油
+    - 芝芝桃桃 | peach tea with cheese foam | 桃 茶 芝士
+    - 芝芝芒芒 | mango tea with cheese foam | 芒果 茶 芝士
+    - 蜜桃四季春 | peach oolong tea | 桃 乌龙
+    - 棒打鲜橙 | crushed orange tea | 橙 绿茶
+    - 冰鲜柠檬水 | iced lemonade | 柠檬 糖
+    - 手打柠檬茶 暴打柠檬茶 手捣柠檬茶 | hand-crushed lemon tea | 柠檬 红茶 糖
+    - 金桔柠檬 | kumquat lemonade | 金桔 柠檬 ?蜂蜜
+    - 蜂蜜柚子茶 | honey citron tea | 柚子 蜂蜜
+    - 摇摇奶昔 | shaken ice cream tea | 冰淇淋 茶
+    - 雪王大圣代 | large sundae | 冰淇淋 ?花生 ?奥利奥
+    - 茉莉奶绿 | jasmine green milk tea | 绿茶 茉莉 牛奶
+    - 桂花乌龙 | osmanthus oolong tea | 乌龙 桂花
+    - 白桃乌龙 | white peach oolong tea | 乌龙 桃
+    - 红糖姜茶 姜枣茶 | brown sugar ginger tea | 姜 红糖 红枣
+    - 姜丝可乐 可乐姜汤 | hot cola with ginger | 可乐 姜
+    - 竹蔗茅根水 茅根竹蔗水 马蹄水 | sugarcane and water chestnut drink | 甘蔗 马蹄
+    - 廿四味 二十四味 | bitter herbal tea | 药材
+    - 五花茶 | five-flower herbal tea | 菊花 金银花
+    - 夏桑菊 | mulberry leaf and chrysanthemum tea | 桑叶 菊花
+    - 薏米水 柠檬薏米水 | barley water | 薏米 ?大麦
+    - 秋梨膏 小吊梨 | sweet pear drink | 梨 冰糖 ?蜂蜜
+    - 三道茶 | Bai three-course tea | 茶 核桃 乳扇 蜂蜜 ?芝麻
+    - 罐罐茶 | pot-boiled tea | 茶 红枣 ?核桃 ?芝麻
+    - 姜盐豆子茶 芝麻豆子茶 | tea with ginger, soybeans and sesame | 茶 姜 黄豆 芝麻 ?花生
+    - 老鹰茶 | Sichuan hawk tea | 茶
+    - 苦丁茶 | bitter holly tea | 茶
+    - 安吉白茶 | Anji green tea | 绿茶
+    - 君山银针 | Junshan yellow tea | 茶
+    - 六堡茶 茯茶 茯砖茶 | fermented dark tea | 黑茶
+    - 肉桂茶 武夷肉桂 | Wuyi Rougui oolong tea | 乌龙
+    - 水仙茶 武夷水仙 | Wuyi Shuixian oolong tea | 乌龙
+    - 生普 | raw pu-erh tea | 普洱
+    - 熟普 | ripe pu-erh tea | 普洱
+    - 厚乳拿铁 | extra-rich milk latte | 咖啡 牛奶
+    - 丝绒拿铁 | velvet latte | 咖啡 牛奶
+    - 椰云拿铁 | coconut cloud latte | 咖啡 椰浆 牛奶
+    - 陨石拿铁 | brown sugar jelly latte | 咖啡 牛奶 黑糖 寒天
+    - 橙c美式 | orange Americano | 咖啡 橙
+    - 抹茶拿铁 | matcha latte | 抹茶 牛奶
+    - 焦糖玛奇朵 | caramel macchiato | 咖啡 牛奶 焦糖
+    - 榛果拿铁 | hazelnut latte | 咖啡 牛奶 榛果
+    - 维也纳咖啡 | Viennese coffee | 咖啡 奶油
+    - 越南咖啡 滴漏咖啡 | Vietnamese drip coffee | 咖啡 炼乳
+    - 可塔朵 短笛 | cortado | 咖啡 牛奶
+    - 瑰夏 | Geisha coffee | 黑咖啡
+    - 拉西 | lassi | 酸奶 ?芒果
+    - 热红酒 | mulled wine | 红酒 橙 肉桂
+    - 莫斯科骡子 | Moscow mule | 伏特加 姜 青柠
+    - 古典鸡尾酒 | old fashioned | 威士忌 糖
+    - 金菲士 | gin fizz | 金酒 柠檬 ?蛋清
+    - 螺丝起子 | screwdriver | 伏特加 橙
+    - 曼哈顿 | Manhattan | 威士忌
+    - 大吉利 得其利 | daiquiri | 朗姆 青柠
+    - 新加坡司令 | Singapore sling | 金酒 菠萝
+    - 教父 | Godfather cocktail | 威士忌 ?杏仁
+    - 蓝色夏威夷 | Blue Hawaii | 朗姆 菠萝 椰浆
+    - 含羞草 | mimosa | 香槟 橙
+    - 阿佩罗 | Aperol spritz | 香槟 橙
+    - 沙瓦 | shochu sour | 酒 苏打
+    - 梅见 | plum liqueur | 梅酒
+    - 黑皮诺 | Pinot Noir | 红酒
+    - 梅洛 | Merlot | 红酒
+    - 西拉 | Shiraz | 红酒
+    - 莫斯卡托 | Moscato | 白葡萄酒
+    - 冰酒 | ice wine | 葡萄酒
+    - 牛二 | Niulanshan erguotou liquor | 白酒
+    - 歪嘴郎 红花郎 青花郎 | Langjiu liquor | 白酒
+    - 今世缘 国缘 | King's Luck liquor | 白酒
+    - 迎驾贡 迎驾贡酒 | Yingjia liquor | 白酒
+    - 四特 四特酒 | Site liquor | 白酒
+    - 枝江 枝江大曲 | Zhijiang liquor | 白酒
+    - 毛铺 毛铺苦荞 | Maopu buckwheat liquor | 白酒
+    - 金六福 | Jinliufu liquor | 白酒
+    - 董酒 | Dongjiu liquor | 白酒
+    - 双沟 | Shuanggou liquor | 白酒
+    - 赖茅 | Laimao liquor | 白酒
+    - 五粮春 五粮醇 | Wuliangchun liquor | 白酒
+    - 金剑南 | Jinjiannan liquor | 白酒
+    - 沱牌 | Tuopai liquor | 白酒
+    - 丰谷 丰谷酒 | Fenggu liquor | 白酒
+    - 衡水老白干 | Hengshui Laobaigan liquor | 白酒
+    - 蓝色经典 | Blue Classic liquor | 白酒
+    - 古井原浆 年份原浆 | Gujing aged liquor | 白酒
+    - 玉冰烧 | Cantonese rice liquor aged with pork fat | 白酒 肥肉
+    - 九江双蒸 | Jiujiang rice liquor | 白酒 ?肥肉
+    - 桂林三花 三花酒 | Guilin rice liquor | 白酒
+    - 金威 | Kingway beer | 啤酒
+    - 重庆国宾 | Chongqing Guobin beer | 啤酒
+    - 青岛经典 | Tsingtao Classic beer | 啤酒
+    - 正广和 | Aquarius soda | 汽水
+    - 八王寺 | Bawangsi soda | 汽水
+    - 宏宝莱 | Hongbaolai soda | 汽水
+    - 特仑苏 金典 | premium milk | 牛奶
+    - 安慕希 | Ambrosial yogurt drink | 酸奶
+    - 可尔必思 | Calpis | 乳酸菌
+    - 卡瓦斯 | kvass | 麦芽 蜂蜜 ?酒精
+    - 可乐桶 | whisky and cola bucket | 威士忌 可乐
+    - b52 b52轰炸机 | B-52 shot | 百利甜 咖啡
+    - 深水炸弹 | beer with a liquor shot | 啤酒 伏特加
+    - 野格炸弹 | Jägerbomb | 利口酒 汽水

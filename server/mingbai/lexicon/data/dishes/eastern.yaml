@@ -19,7 +19,7 @@
     - 八宝辣酱 | diced meat and peanuts in chili bean sauce | 猪肉 花生 虾仁 豆干 豆瓣酱
     - 四喜烤麸 | braised wheat gluten with peanuts | 烤麸 花生 木耳 香菇 ?香油
     - 熏鱼 爆鱼 | sweet soy-glazed fried fish | 鱼 糖 黄酒
-    - 响油鳝糊 鳝糊 | eel shreds with sizzling oil | 鳝鱼 蒜 黄酒 香油 ?猪油
+    - 响油鳝糊 鳝糊 | eel shreds with sizzling oil | 鳝鱼 蒜 黄酒 香油 ?猪油 ?蚝油
     - 软兜长鱼 软兜 | stir-fried swamp eel | 鳝鱼 蒜 黄酒 ?猪油
     - 红烧划水 划水 | braised fish tail | 鱼 黄酒 ?猪油
     - 松鼠桂鱼 松鼠鳜鱼 松鼠鱼 | sweet and sour mandarin fish | 桂鱼 番茄酱 松仁 蛋 ?虾仁
@@ -50,36 +50,36 @@
     - 五香卷 鸡卷 | five-spice pork roll | 猪肉 豆皮 马蹄 ?鱼 ?蛋
     - 海蛎煎 蚵仔煎 蚝烙 蚝仔烙 | oyster omelet | 生蚝 蛋 淀粉 ?猪油 ?鱼露 ?花生
     - 土笋冻 | sea worm jelly | 海肠 醋 ?花生酱
-    - 盐酥鸡 | Taiwanese popcorn chicken | 鸡肉 罗勒 米酒 ?蛋
+    - 盐酥鸡 | Taiwanese popcorn chicken | 鸡肉 罗勒 米酒 ?蛋 ?香油
     - 苍蝇头 | minced pork with chive stems | 猪肉 韭菜花 豆豉 辣椒
     - 客家小炒 | Hakka stir-fried pork, squid and tofu | 五花肉 鱿鱼 豆干 芹菜
     - 麻油鸡 | sesame oil chicken | 鸡肉 麻油 米酒
     - 菜脯蛋 | dried radish omelet | 蛋 菜脯
     - 五更肠旺 | spicy pork intestine and duck blood | 肥肠 鸭血 豆瓣酱 酸菜
-    - 小炒皇 小炒王 | stir-fried chives with dried seafood | 韭菜花 鱿鱼 虾米 腰果 银鱼
+    - 小炒皇 小炒王 | stir-fried chives with dried seafood | 韭菜花 鱿鱼 虾米 腰果 银鱼 ?五花肉
     - 烫干丝 | blanched shredded tofu | 干丝 虾米 香油 ?花生
     - 面筋塞肉 | gluten puffs stuffed with pork | 面筋 猪肉 ?蛋
     - 百叶包 百叶包肉 千张包 | tofu sheet rolls with pork | 百叶 猪肉 ?虾米
 - role: dish
   entries:
     - 腌笃鲜 | salted and fresh pork soup with bamboo shoots | 咸肉 五花肉 笋 百叶结 黄酒
-    - 大煮干丝 煮干丝 | shredded tofu in chicken broth | 干丝 鸡肉 火腿 虾仁
+    - 大煮干丝 煮干丝 | shredded tofu in chicken broth | 干丝 鸡肉 火腿 虾仁 ?酱油
     - 文思豆腐 | fine-shredded tofu soup | 豆腐 火腿 鸡肉 香菇
-    - 平桥豆腐 | Pingqiao tofu soup | 豆腐 鸡肉 虾米 ?蛋 ?鱼 ?猪油
-    - 蟹黄豆腐 蟹粉豆腐 | tofu with crab roe sauce | 豆腐 蟹黄 咸蛋黄 ?火腿
-    - 肴肉 水晶肴肉 | jellied pork terrine | 肘子 皮冻
+    - 平桥豆腐 | Pingqiao tofu soup | 豆腐 鸡肉 虾米 ?蛋 ?鱼 ?猪油 ?酱油
+    - 蟹黄豆腐 蟹粉豆腐 | tofu with crab roe sauce | 豆腐 蟹黄 咸蛋黄 ?火腿 ?酱油
+    - 肴肉 水晶肴肉 | jellied pork terrine | 肘子 皮冻 ?酱油
     - 盐水鸭 | Nanjing salted duck | 鸭 花椒
     - 龙井虾仁 | shrimp with Longjing tea | 虾仁 龙井 蛋清 料酒
     - 水晶虾仁 清炒虾仁 | stir-fried shrimp | 虾仁 蛋清 料酒
     - 醉鸡 | drunken chicken | 鸡肉 黄酒
     - 扣三丝 | steamed ham, chicken and bamboo shreds | 火腿 鸡肉 笋
-    - 蜜汁火方 | honey-glazed ham | 火腿 蜂蜜 莲子 ?松仁
+    - 蜜汁火方 | honey-glazed ham | 火腿 蜂蜜 莲子 ?松仁 ?料酒
     - 刀板香 | steamed salted pork | 咸肉 笋
     - 霸王别姬 | soft-shell turtle and chicken stew | 甲鱼 鸡 火腿 料酒
     - 芙蓉鸡片 | chicken slices with egg white | 鸡肉 蛋清 ?火腿 ?猪油
-    - 蛋饺 | egg dumplings with pork | 蛋 猪肉 ?虾仁
-    - 马兰头香干 香干马兰头 | Indian aster greens with dried tofu | 马兰头 香干 香油
-    - 荷塘小炒 荷塘月色 | stir-fried lotus root and vegetables | 藕 荷兰豆 木耳 胡萝卜 ?蚝油
+    - 蛋饺 | egg dumplings with pork | 蛋 猪肉 ?虾仁 ?酱油
+    - 马兰头香干 香干马兰头 | Indian aster greens with dried tofu | 马兰头 香干 香油 ?酱油
+    - 荷塘小炒 荷塘月色 | stir-fried lotus root and vegetables | 藕 荷兰豆 木耳 胡萝卜 ?蚝油 ?猪油
     - 太湖三白 | Lake Tai whitefish, whitebait and shrimp | 白鱼 银鱼 虾 ?蛋
-    - 鱼面 | fish noodles | 鱼 淀粉 ?面粉
-    - 肉燕 太平燕 | Fuzhou pork-skin wontons | 猪肉 淀粉 ?虾米 ?蛋 ?鱼
+    - 鱼面 | fish noodles | 鱼 淀粉 ?面粉 ?酱油
+    - 肉燕 太平燕 | Fuzhou pork-skin wontons | 猪肉 淀粉 ?虾米 ?蛋 ?鱼 ?酱油

@@ -2,9 +2,9 @@
 # Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
 - role: dish
   entries:
-    - 番茄炒蛋 西红柿炒鸡蛋 西红柿炒蛋 番茄炒鸡蛋 | scrambled eggs with tomatoes | 番茄 蛋 葱
-    - 木须柿子 | scrambled eggs with tomatoes | 番茄 蛋
-    - 韭菜炒蛋 韭菜炒鸡蛋 | scrambled eggs with Chinese chives | 韭菜 蛋
+    - 番茄炒蛋 西红柿炒鸡蛋 西红柿炒蛋 番茄炒鸡蛋 | scrambled eggs with tomatoes | 番茄 蛋 葱 ?酱油
+    - 木须柿子 | scrambled eggs with tomatoes | 番茄 蛋 ?酱油
+    - 韭菜炒蛋 韭菜炒鸡蛋 | scrambled eggs with Chinese chives | 韭菜 蛋 ?酱油
     - 芙蓉蛋 | egg foo young | 蛋 豆芽 ?叉烧 ?虾
     - 茶叶蛋 茶蛋 | tea egg | 蛋 茶 酱油
     - 虎皮蛋 虎皮鸡蛋 | fried and braised eggs | 蛋 酱油
@@ -16,14 +16,14 @@
     - 水煮毛豆 盐水毛豆 | boiled edamame | 毛豆
     - 水煮青菜 烫青菜 | boiled greens | 青菜 ?猪油 ?蚝油
     - 花毛一体 花生毛豆 毛豆花生 | boiled peanuts and edamame | 花生 毛豆
-    - 酒鬼花生 | spicy fried peanuts | 花生 辣椒 ?白酒
+    - 酒鬼花生 | spicy fried peanuts | 花生 辣椒 ?白酒 ?酱油
     - 油炸花生米 炸花生米 | fried peanuts | 花生 ?白酒
-    - 糖拌西红柿 火山飘雪 凉拌西红柿 | sliced tomatoes with sugar | 番茄 糖
+    - 糖拌西红柿 火山飘雪 凉拌西红柿 凉拌番茄 糖拌番茄 | sliced tomatoes with sugar | 番茄 糖
     - 清炒时蔬 | stir-fried seasonal vegetables | 时蔬 蒜 ?鸡精 ?蚝油 ?猪油
-    - 素三鲜 | three-vegetable mix | 蔬菜 蛋 蘑菇 ?虾皮
+    - 素三鲜 | three-vegetable mix | 蔬菜 蛋 蘑菇 ?虾皮 ?猪油 ?酱油
     - 素什锦 | mixed vegetables with tofu | 蔬菜 腐竹 木耳 花生 面筋 ?香油
     - 西芹百合 | celery with lily bulbs | 西芹 百合 ?腰果 ?鸡精
-    - 玉米烙 | crispy corn pancake | 玉米 淀粉 糖 ?蛋 ?炼乳
+    - 玉米烙 | crispy corn pancake | 玉米 淀粉 糖 ?蛋 ?炼乳 ?面粉
     - 蓝莓山药 | Chinese yam with blueberry sauce | 山药 蓝莓 ?牛奶 ?蜂蜜
     - 土豆泥 | mashed potatoes | 土豆 ?牛奶 ?黄油 ?肉
 - role: dish
@@ -36,7 +36,7 @@
     - 茄子煲 | eggplant casserole | 茄子 猪肉 ?咸鱼 ?蚝油
     - 豆角茄子 茄子豆角 | stir-fried eggplant with green beans | 茄子 豆角 ?猪肉 ?蚝油 ?辣椒
     - 红烧豆腐 | braised tofu | 豆腐 ?猪肉 ?蚝油
-    - 铁板豆腐 | sizzling tofu | 豆腐 孜然 ?猪肉
+    - 铁板豆腐 | sizzling tofu | 豆腐 孜然 ?猪肉 ?蚝油
     - 锅塌豆腐 | egg-battered tofu | 豆腐 蛋 面粉 ?猪肉 ?虾籽
     - 醋溜白菜 | stir-fried cabbage with vinegar | 白菜 醋 干辣椒
     - 粉丝煲 | glass noodle casserole | 粉丝 猪肉 ?虾米
@@ -45,68 +45,31 @@
     - 孜然羊肉 | cumin lamb | 羊肉 孜然 洋葱 料酒
     - 牙签肉 | spicy meat on toothpicks | 肉 孜然 芝麻 ?牛肉 ?羊肉
     - 腰果鸡丁 | diced chicken with cashews | 鸡肉 腰果 ?蛋
-    - 酱爆鸡丁 | diced chicken in sweet bean sauce | 鸡肉 甜面酱 黄瓜 ?蛋 ?花生 ?核桃
+    - 酱爆鸡丁 | diced chicken in sweet bean sauce | 鸡肉 甜面酱 黄瓜 ?蛋 ?花生 ?核桃 ?香油
     - 油焖大虾 | braised prawns | 大虾 料酒
-    - 香辣蟹 | spicy crab | 蟹 豆瓣酱 料酒 ?花生
+    - 香辣蟹 | spicy crab | 蟹 豆瓣酱 料酒 ?花生 ?芝麻
     - 拍黄瓜 刀拍黄瓜 手拍黄瓜 凉拌黄瓜 | smashed cucumber salad | 黄瓜 蒜 香油 ?花生 ?辣椒油 ?蚝油
     - 蓑衣黄瓜 | spiral-cut cucumber salad | 黄瓜 醋 辣椒 ?芝麻
     - 皮蛋豆腐 皮蛋拌豆腐 | tofu with century egg | 豆腐 皮蛋 香油 ?花生 ?辣椒油 ?肉松
     - 老醋花生 | peanuts in aged vinegar | 花生 醋 ?香油
-    - 果仁菠菜 | spinach with peanuts | 菠菜 花生 芝麻 ?坚果
-    - 凉拌三丝 拌三丝 | three-shred salad | 粉丝 胡萝卜 海带 豆腐丝 香油 ?火腿 ?辣椒油
+    - 果仁菠菜 | spinach with peanuts | 菠菜 花生 芝麻 坚果
+    - 凉拌三丝 拌三丝 | three-shred salad | 粉丝 胡萝卜 海带 豆腐丝 香油 ?火腿 ?辣椒油 ?蚝油
     - 家常凉菜 东北凉菜 | home-style cold salad | 白菜 粉丝 干豆腐 香油 ?猪肉 ?花生
     - 素拼 | cold vegetable platter | 蔬菜 腐竹 花生 香油
     - 荤拼 | cold meat platter | 猪耳 牛肉 香油 ?花生
-    - 凉拌木耳 | wood ear mushroom salad | 木耳 醋 香油 辣椒 ?花生
+    - 凉拌木耳 | wood ear mushroom salad | 木耳 醋 香油 辣椒 ?花生 ?蚝油
     - 关东煮 | oden | 鱼丸 萝卜 蛋 豆腐 ?贡丸 ?虾丸
-- role: staple
-  entries:
-    - 酸辣汤 | hot and sour soup | 豆腐 蛋 木耳 酱油 香油 辣 ?猪肉 ?鸭血
-    - 蛋花汤 蛋汤 | egg drop soup | 蛋 ?香油 ?鸡精
-    - 紫菜蛋花汤 紫菜蛋汤 | seaweed and egg drop soup | 紫菜 蛋 虾皮 香油
-    - 番茄蛋汤 西红柿鸡蛋汤 番茄蛋花汤 西红柿蛋汤 | tomato and egg soup | 番茄 蛋 香油 ?鸡精
-    - 三鲜汤 | three-delicacy soup | 猪肉 蛋 蘑菇 ?虾 ?鱼丸 ?豆腐 ?香油
-    - 疙瘩汤 | dough drop soup | 面粉 番茄 蛋 香油 ?虾 ?酱油
-    - 胡辣汤 糊辣汤 | peppery beef and gluten soup | 牛肉 面筋 粉条 辣 香油 ?花生 ?豆皮
-    - 西湖牛肉羹 | West Lake beef soup | 牛肉 蛋清 豆腐 香菜 ?香油
-    - 宋嫂鱼羹 | Hangzhou thick fish soup | 鱼 蛋 火腿 醋 黄酒
-    - 莼菜汤 西湖莼菜汤 | water shield soup | 蔬菜 鸡肉 火腿
-    - 粟米羹 玉米羹 | sweet corn soup | 玉米 蛋 ?鸡肉
-    - 乌鱼蛋汤 | cuttlefish roe soup | 墨鱼 醋 高汤
-    - 鸭血粉丝汤 鸭血粉丝 | duck blood and glass noodle soup | 鸭血 粉丝 鸭 油豆腐
-    - 羊汤 羊肉汤 | lamb soup | 羊肉 香菜 ?羊杂 ?辣椒油
-    - 羊杂汤 羊杂碎汤 | lamb offal soup | 羊杂 香菜 ?羊血 ?辣椒油
-    - 淮南牛肉汤 | Huainan beef soup | 牛肉 粉丝 千张 辣椒油
-    - 水盆羊肉 | lamb soup with flatbread | 羊肉 粉丝 馍
-    - 丸子汤 | meatball soup | 丸子 青菜 蛋 ?香油
-    - 滑肉汤 滑肉 | slippery pork soup | 猪肉 淀粉 ?蛋
-    - 瓦罐汤 | clay jar soup | 猪肉 ?蛋 ?鸡
-    - 莲藕排骨汤 排骨藕汤 | pork rib and lotus root soup | 排骨 藕 ?花生
-    - 四神汤 | herbal pork intestine soup | 小肠 薏米 莲子 米酒
-    - 肉骨茶 | herbal pork rib soup | 排骨 蒜 酱油
-    - 三及第汤 | pork, liver and intestine soup | 瘦肉 猪肝 粉肠 ?酒酿
-    - 老火例汤 例汤 今日例汤 | soup of the day | 高汤 蔬菜 ?花生 ?蛋 ?干贝
-    - 碗仔翅 | imitation shark fin soup | 粉丝 猪肉 蛋 酱油 香油
-    - 罗宋汤 红菜汤 | borscht | 牛肉 番茄 包菜 土豆 ?黄油 ?面粉 ?红肠
-    - 味噌汤 味增汤 | miso soup | 味噌 豆腐 海带 柴鱼
-    - 大酱汤 | Korean soybean paste stew | 大酱 豆腐 西葫芦 辣 ?蛤蜊 ?牛肉 ?猪肉 ?鱼干
-    - 参鸡汤 | ginseng chicken soup | 鸡 人参 糯米 ?板栗
-    - 冬阴功汤 | tom yum soup | 虾 蘑菇 香茅 鱼露 辣椒
-    - 糁汤 撒汤 | peppery meat and egg soup | 鸡肉 蛋 麦 香油 ?牛肉
-- role: dish
-  recipe: "酱油"
-  entries:
     - 肉末茄子 肉沫茄子 | eggplant with minced pork | 茄子 猪肉 料酒 ?豆瓣酱 ?蚝油
     - 肉末蒸蛋 肉沫蒸蛋 | steamed egg with minced pork | 蛋 猪肉 ?香油 ?料酒
     - 肉末豆角 烂肉豇豆 | green beans with minced pork | 豆角 猪肉 ?辣椒
     - 榄菜四季豆 榄菜肉末四季豆 | green beans with olive vegetable and pork | 四季豆 榄菜 猪肉
-    - 干锅土豆片 干锅土豆 | dry pot potato slices | 土豆 五花肉 豆瓣酱
-    - 干锅千叶豆腐 干锅千页豆腐 | dry pot springy tofu | 千页豆腐 五花肉 辣椒
-    - 干锅茶树菇 | dry pot tea tree mushrooms | 茶树菇 腊肉 辣椒
+    - 干锅土豆片 干锅土豆 | dry pot potato slices | 土豆 五花肉 豆瓣酱 ?芝麻 ?蚝油
+    - 干锅千叶豆腐 干锅千页豆腐 | dry pot springy tofu | 千页豆腐 五花肉 辣椒 ?芝麻 ?蚝油
+    - 干锅茶树菇 | dry pot tea tree mushrooms | 茶树菇 腊肉 辣椒 ?芝麻 ?蚝油
     - 攸县香干 | stir-fried dried tofu with chilies | 香干 辣椒 五花肉
     - 炒三丝 素炒三丝 | stir-fried three shreds | 土豆 青椒 胡萝卜 ?猪肉
     - 炒三丁 | stir-fried three dices | 黄瓜 胡萝卜 猪肉 ?花生
-    - 农家小炒 | farmhouse stir-fry | 猪肉 尖椒 ?蛋 ?香干
+    - 农家小炒 | farmhouse stir-fry | 猪肉 尖椒 ?蛋 ?香干 ?蚝油
     - 外婆菜炒蛋 | scrambled eggs with preserved vegetables | 外婆菜 蛋
     - 酱香鸭 卤鸭 | soy-braised duck | 鸭 料酒
     - 周黑鸭 | sweet and spicy braised duck | 鸭 辣椒 料酒
@@ -114,7 +77,7 @@
     - 蒜香排骨 蒜香骨 | garlic pork ribs | 排骨 蒜 ?蛋 ?蚝油
     - 排骨年糕 | pork chop with rice cakes | 大排 年糕 面粉
     - 姜葱炒蟹 | stir-fried crab with ginger and scallions | 蟹 姜 葱 料酒 ?蚝油
-    - 捞汁小海鲜 | seafood in chilled spicy dressing | 蛤蜊 虾 鱿鱼 蚝油
+    - 捞汁小海鲜 | seafood in chilled spicy dressing | 蛤蜊 虾 鱿鱼 蚝油 ?芝麻 ?鱼露
     - 海鲜大咖 | steamed seafood platter | 蟹 虾 扇贝 生蚝 ?鱼
     - 黄金虾球 | golden fried shrimp balls | 虾仁 蛋 面包糠
     - 凤尾虾 | fantail shrimp | 虾 蛋 面包糠
@@ -136,18 +99,52 @@
     - 香菇滑鸡 | steamed chicken with shiitake mushrooms | 鸡肉 香菇 蚝油 料酒 ?香油
     - 荷包里脊 | pork in egg parcels | 猪肉 蛋
     - 抓炒鱼片 | sweet and sour fried fish slices | 鱼片 醋 蛋
-    - 芫爆散丹 | stir-fried lamb tripe with cilantro | 羊杂 香菜
+    - 芫爆散丹 | stir-fried lamb tripe with cilantro | 羊杂 香菜 ?香油
     - 羊蝎子火锅 | lamb spine hot pot | 羊蝎子 料酒 辣椒
-    - 铁锅炖大鹅 | iron pot goose stew | 鹅 土豆 黄豆酱 ?啤酒
+    - 铁锅炖大鹅 | iron pot goose stew | 鹅 土豆 黄豆酱 ?啤酒 ?猪油
     - 柴火鸡 | wood-fired chicken stew | 鸡 土豆 豆瓣酱 ?猪油
     - 辣子田螺 嗦螺 | spicy river snails | 田螺 辣椒 紫苏 料酒
     - 双椒兔 鲜锅兔 | rabbit with fresh chilies | 兔 辣椒 仔姜
     - 麻辣兔头 老妈兔头 | spicy rabbit head | 兔 辣椒 芝麻 花生
     - 二姐兔丁 | diced rabbit in chili sauce | 兔 花生 豆豉 辣椒油 芝麻
-    - 椒麻鱼 | fish in Sichuan pepper broth | 鱼 花椒 辣椒 蛋清
-    - 石锅豆腐 | stone pot tofu | 豆腐 辣椒 ?猪肉 ?蛋
+    - 椒麻鱼 | fish in Sichuan pepper broth | 鱼 花椒 辣椒 蛋清 ?芝麻
+    - 石锅豆腐 | stone pot tofu | 豆腐 辣椒 ?猪肉 ?蛋 ?香油
     - 口袋豆腐 | stuffed tofu pouches | 豆腐 猪肉 笋
     - 箱子豆腐 豆腐箱 | stuffed tofu boxes | 豆腐 猪肉 虾米
     - 一品豆腐 | braised tofu with meat and seafood | 豆腐 火腿 虾仁 干贝 ?蛋
     - 三鲜锅巴 | crispy rice with pork and seafood sauce | 锅巴 猪肉 虾仁 鱿鱼
     - 天下第一菜 | crispy rice with shrimp and tomato | 锅巴 虾仁 鸡肉 番茄
+- role: staple
+  entries:
+    - 酸辣汤 | hot and sour soup | 豆腐 蛋 木耳 酱油 香油 辣 ?猪肉 ?鸭血
+    - 蛋花汤 蛋汤 | egg drop soup | 蛋 ?香油 ?鸡精
+    - 紫菜蛋花汤 紫菜蛋汤 | seaweed and egg drop soup | 紫菜 蛋 虾皮 香油 ?酱油
+    - 番茄蛋汤 西红柿鸡蛋汤 番茄蛋花汤 西红柿蛋汤 | tomato and egg soup | 番茄 蛋 香油 ?鸡精
+    - 三鲜汤 | three-delicacy soup | 猪肉 蛋 蘑菇 ?虾 ?鱼丸 ?豆腐 ?香油 ?酱油
+    - 疙瘩汤 | dough drop soup | 面粉 番茄 蛋 香油 ?虾 ?酱油
+    - 胡辣汤 糊辣汤 | peppery beef and gluten soup | 牛肉 面筋 粉条 辣 香油 ?花生 ?豆皮
+    - 西湖牛肉羹 | West Lake beef soup | 牛肉 蛋清 豆腐 香菜 ?香油 ?酱油
+    - 宋嫂鱼羹 | Hangzhou thick fish soup | 鱼 蛋 火腿 醋 黄酒 ?酱油
+    - 莼菜汤 西湖莼菜汤 | water shield soup | 蔬菜 鸡肉 火腿
+    - 粟米羹 玉米羹 | sweet corn soup | 玉米 蛋 ?鸡肉
+    - 乌鱼蛋汤 | cuttlefish roe soup | 墨鱼 醋 高汤 ?酱油
+    - 鸭血粉丝汤 鸭血粉丝 | duck blood and glass noodle soup | 鸭血 粉丝 鸭 油豆腐 ?酱油
+    - 羊汤 羊肉汤 | lamb soup | 羊肉 香菜 ?羊杂 ?辣椒油
+    - 羊杂汤 羊杂碎汤 | lamb offal soup | 羊杂 香菜 ?羊血 ?辣椒油
+    - 淮南牛肉汤 | Huainan beef soup | 牛肉 粉丝 千张 辣椒油 ?酱油
+    - 水盆羊肉 | lamb soup with flatbread | 羊肉 粉丝 馍
+    - 丸子汤 | meatball soup | 丸子 青菜 蛋 ?香油 ?酱油
+    - 滑肉汤 滑肉 | slippery pork soup | 猪肉 淀粉 ?蛋 ?酱油
+    - 瓦罐汤 | clay jar soup | 猪肉 ?蛋 ?鸡 ?酱油
+    - 莲藕排骨汤 排骨藕汤 | pork rib and lotus root soup | 排骨 藕 ?花生
+    - 四神汤 | herbal pork intestine soup | 小肠 薏米 莲子 米酒
+    - 肉骨茶 | herbal pork rib soup | 排骨 蒜 酱油
+    - 三及第汤 | pork, liver and intestine soup | 瘦肉 猪肝 粉肠 ?酒酿
+    - 老火例汤 例汤 今日例汤 | soup of the day | 高汤 蔬菜 ?花生 ?蛋 ?干贝
+    - 碗仔翅 | imitation shark fin soup | 粉丝 猪肉 蛋 酱油 香油
+    - 罗宋汤 红菜汤 | borscht | 牛肉 番茄 包菜 土豆 ?黄油 ?面粉 ?红肠
+    - 味噌汤 味增汤 | miso soup | 味噌 豆腐 海带 柴鱼
+    - 大酱汤 | Korean soybean paste stew | 大酱 豆腐 西葫芦 辣 ?蛤蜊 ?牛肉 ?猪肉 ?鱼干
+    - 参鸡汤 | ginseng chicken soup | 鸡 人参 糯米 ?板栗
+    - 冬阴功汤 | tom yum soup | 虾 蘑菇 香茅 鱼露 辣椒 ?牛奶
+    - 糁汤 撒汤 | peppery meat and egg soup | 鸡肉 蛋 麦 香油 ?牛肉 ?酱油

@@ -2,24 +2,24 @@
 # Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
 - role: dish
   entries:
-    - 红油锅底 麻辣锅底 牛油锅底 红锅 九宫格 | spicy beef tallow hot pot base | 牛脂 辣椒 花椒 豆瓣酱 酒酿 ?猪骨
+    - 红油锅底 麻辣锅底 牛油锅底 红锅 九宫格 | spicy beef tallow hot pot base | 牛脂 辣椒 花椒 豆瓣酱 酒酿 ?猪骨 ?芝麻 ?花生
     - 清油锅底 | spicy vegetable oil hot pot base | 辣椒 花椒 豆瓣酱 ?高汤
     - 鸳鸯锅 鸳鸯锅底 鸳鸯火锅 | half spicy, half mild hot pot base | 牛脂 辣椒 高汤 豆瓣酱
     - 清汤锅 清汤锅底 白锅 | clear broth hot pot base | 高汤 红枣
-    - 菌汤锅 菌汤锅底 | mushroom broth hot pot base | 蘑菇 高汤
-    - 番茄锅 番茄锅底 | tomato hot pot base | 番茄 高汤
-    - 三鲜锅 三鲜锅底 | mild pork and seafood hot pot base | 高汤 虾米 蘑菇
+    - 菌汤锅 菌汤锅底 | mushroom broth hot pot base | 蘑菇 高汤 ?酱油
+    - 番茄锅 番茄锅底 | tomato hot pot base | 番茄 高汤 ?酱油
+    - 三鲜锅 三鲜锅底 | mild pork and seafood hot pot base | 高汤 虾米 蘑菇 ?酱油
     - 四宫格 | four-section hot pot base | 高汤 牛脂 辣椒 番茄 豆瓣酱
     - 重庆火锅 老火锅 | spicy Sichuan hot pot | 牛脂 辣椒 花椒 豆瓣酱 香油 ?猪骨
     - 部队锅 部队火锅 | Korean army stew | 午餐肉 香肠 泡菜 方便面 芝士 豆腐
     - 寿喜烧 寿喜锅 | sukiyaki | 肥牛 豆腐 蛋 酱油 料酒 ?柴鱼
     - 羊肉炉 | lamb hot pot | 羊肉 米酒 香油 腐乳
     - 焖锅 三汁焖锅 | simmer pot | 鸡翅 蔬菜 蚝油 甜面酱 ?鱼 ?虾 ?黄油
-    - 撒尿牛丸 | juicy beef balls | 牛肉 皮皮虾 ?猪肉
-    - 包心鱼丸 福州鱼丸 | fish balls stuffed with pork | 鱼 猪肉 ?蛋
-    - 燕饺 | pork-skin dumplings | 猪肉 ?鱼 ?面粉
-    - 鱼籽福袋 福袋 | fish roe pouches | 鱼籽 鱼 豆皮 ?蛋 ?虾
-    - 开花肠 | split mini sausages | 香肠
+    - 撒尿牛丸 | juicy beef balls | 牛肉 皮皮虾 ?猪肉 ?酱油
+    - 包心鱼丸 福州鱼丸 | fish balls stuffed with pork | 鱼 猪肉 ?蛋 ?酱油
+    - 燕饺 | pork-skin dumplings | 猪肉 ?鱼 ?面粉 ?酱油
+    - 鱼籽福袋 福袋 | fish roe pouches | 鱼籽 鱼 豆皮 ?蛋 ?虾 ?酱油
+    - 开花肠 | split mini sausages | 香肠 ?酱油
     - 天梯 天堂 | pork palate | 猪肉
     - 千层毛肚 | shredded beef tripe | 毛肚
     - 五花趾 三花趾 | beef heel shank | 牛腱
@@ -32,8 +32,8 @@
     - 沙茶酱 | shacha sauce | 沙茶
     - 韭花酱 | chive flower paste | 韭菜花
     - 糖蒜 | sweet pickled garlic | 蒜 糖 醋
-    - 烤韭菜 | grilled Chinese chives | 韭菜 孜然
+    - 烤韭菜 | grilled Chinese chives | 韭菜 孜然 ?酱油
     - 烤茄子 | grilled eggplant | 茄子 蒜 辣椒 ?肉 ?蚝油
-    - 烤生蚝 | grilled oysters with garlic | 生蚝 蒜 ?辣椒
-    - 烤脑花 | grilled pork brain | 脑花 辣椒 ?花生 ?芝麻
-    - 鸡米花 | popcorn chicken | 鸡肉 面粉 蛋 ?牛奶
+    - 烤生蚝 | grilled oysters with garlic | 生蚝 蒜 ?辣椒 ?酱油
+    - 烤脑花 | grilled pork brain | 脑花 辣椒 ?花生 ?芝麻 ?酱油
+    - 鸡米花 | popcorn chicken | 鸡肉 面粉 蛋 ?牛奶 ?酱油

@@ -25,7 +25,7 @@
     - 土豆沙拉 | potato salad | 土豆 蛋黄酱 ?火腿 ?牛奶
     - 水果沙拉 | fruit salad | 水果 蛋黄酱 ?酸奶
     - 奶油蘑菇汤 | cream of mushroom soup | 蘑菇 奶油 面粉 ?鸡精 ?培根
-    - 南瓜浓汤 | cream of pumpkin soup | 南瓜 奶油 ?面粉 ?鸡精
+    - 南瓜浓汤 | cream of pumpkin soup | 南瓜 奶油 ?面粉 ?鸡精 ?培根
     - 法式洋葱汤 | French onion soup | 洋葱 牛肉 芝士 面包 葡萄酒
     - 周打汤 蛤蜊浓汤 | clam chowder | 蛤蜊 奶油 面粉 培根
     - 肉酱意面 意大利肉酱面 肉酱意粉 | spaghetti Bolognese | 意面 牛肉 番茄 芝士 ?猪肉 ?红酒
@@ -51,7 +51,7 @@
     - 青木瓜沙拉 | green papaya salad | 木瓜 花生 鱼露 虾米 辣椒
     - 打抛猪 打抛猪肉 | Thai basil minced pork | 猪肉 罗勒 鱼露 蚝油 辣椒
     - 越南河粉 火车头河粉 | pho | 河粉 牛肉 鱼露 豆芽
-    - 越南春卷 | Vietnamese spring rolls | 米 虾 猪肉 鱼露 花生
+    - 越南春卷 | Vietnamese spring rolls | 米 虾 猪肉 鱼露 花生 ?面粉
     - 叻沙 | laksa | 米粉 虾 椰浆 鱼饼 辣椒 油豆腐 ?坚果
     - 椰浆饭 | nasi lemak | 米饭 椰浆 鱼干 花生 蛋 辣椒 虾酱
     - 印尼炒饭 | nasi goreng | 米饭 蛋 虾酱 鸡肉 酱油 ?花生

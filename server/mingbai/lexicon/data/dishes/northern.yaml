@@ -10,7 +10,7 @@
     - 醋溜木须 | stir-fried egg and meat with vinegar | 蛋 羊肉 醋 ?牛肉 ?猪肉 ?香油
     - 合菜 炒合菜 | stir-fried bean sprouts, chives and noodles | 豆芽 韭菜 粉丝 蛋 ?猪肉
     - 合菜戴帽 合菜盖帽 | stir-fried vegetables under an omelet | 豆芽 蛋 粉丝 猪肉
-    - 爆肚 | quick-boiled tripe with sesame sauce | 毛肚 芝麻酱 ?羊肉
+    - 爆肚 | quick-boiled tripe with sesame sauce | 毛肚 芝麻酱 ?羊肉 ?花生酱
     - 卤煮 卤煮火烧 | stewed pork offal with flatbread | 肥肠 猪杂 火烧 豆腐 腐乳
     - 炒肝 | pork liver and intestine stew | 猪肝 肥肠 蒜
     - 炸灌肠 灌肠 | fried starch slices with garlic | 淀粉 蒜 猪油
@@ -23,7 +23,7 @@
     - 葱烧海参 | braised sea cucumber with scallions | 海参 大葱 高汤 料酒 ?蚝油
     - 糖醋里脊 | sweet and sour pork tenderloin | 猪肉 蛋 面粉 番茄酱 料酒 ?芝麻
     - 糖醋排骨 糖醋小排 | sweet and sour pork ribs | 排骨 糖 醋 芝麻 料酒 ?蚝油
-    - 糖醋鲤鱼 | sweet and sour carp | 鲤鱼 面粉 醋 料酒 ?蛋
+    - 糖醋鲤鱼 | sweet and sour carp | 鲤鱼 面粉 醋 料酒 ?蛋 ?芝麻
     - 四喜丸子 | four braised pork meatballs | 猪肉 蛋 马蹄 料酒
     - 把子肉 | soy-braised pork belly slab | 五花肉 料酒
     - 坛子肉 坛肉 | crock-braised pork belly | 五花肉 料酒 ?蛋
@@ -77,17 +77,17 @@
     - 炸咯吱 咯吱盒 | fried mung bean crisps | 绿豆 ?面粉
     - 干炸丸子 | deep-fried pork meatballs | 猪肉 蛋 黄豆酱
     - 赛螃蟹 | scrambled egg imitating crab | 蛋 姜 醋 ?鱼 ?蟹 ?料酒
-    - 汆白肉 酸菜白肉 | pork belly with pickled cabbage | 五花肉 酸菜 粉丝 ?血肠
+    - 汆白肉 酸菜白肉 | pork belly with pickled cabbage | 五花肉 酸菜 粉丝 ?血肠 ?酱油
     - 手抓羊肉 手把肉 手扒肉 手抓肉 | boiled lamb on the bone | 羊肉 蒜
     - 烤全羊 | whole roast lamb | 羊 孜然 ?蛋 ?面粉
-    - 羊肉串 红柳烤肉 红柳大串 | lamb skewers | 羊肉 孜然 ?蛋
-    - 馕包肉 | braised lamb on naan | 羊肉 馕 辣椒
+    - 羊肉串 红柳烤肉 红柳大串 | lamb skewers | 羊肉 孜然 ?蛋 ?酱油
+    - 馕包肉 | braised lamb on naan | 羊肉 馕 辣椒 ?牛肉 ?酱油
     - 馕坑肉 | tandoor-roasted lamb | 羊肉 孜然 蛋 面粉
-    - 胡辣羊蹄 | spicy lamb trotters | 羊肉 辣椒
-    - 皮辣红 | onion, pepper and tomato salad | 洋葱 尖椒 番茄
+    - 胡辣羊蹄 | spicy lamb trotters | 羊肉 辣椒 ?酱油
+    - 皮辣红 | onion, pepper and tomato salad | 洋葱 尖椒 番茄 ?酱油
     - 松仁玉米 金玉满堂 | sweet corn with pine nuts | 玉米 松仁 胡萝卜 ?牛奶 ?虾仁
-    - 松仁小肚 | pork sausage with pine nuts | 猪肉 松仁 ?香油
-    - 茄盒 炸茄盒 | fried eggplant stuffed with pork | 茄子 猪肉 蛋 面粉
-    - 藕盒 藕夹 炸藕盒 | fried lotus root stuffed with pork | 藕 猪肉 蛋 面粉
+    - 松仁小肚 | pork sausage with pine nuts | 猪肉 松仁 ?香油 ?酱油
+    - 茄盒 炸茄盒 | fried eggplant stuffed with pork | 茄子 猪肉 蛋 面粉 ?酱油
+    - 藕盒 藕夹 炸藕盒 | fried lotus root stuffed with pork | 藕 猪肉 蛋 面粉 ?酱油
     - 素丸子 萝卜丸子 | fried vegetable balls | 萝卜 面粉 ?蛋 ?豆腐
-    - 小葱拌豆腐 | cold tofu with scallions | 豆腐 葱 香油
+    - 小葱拌豆腐 | cold tofu with scallions | 豆腐 葱 香油 ?酱油

@@ -14,7 +14,7 @@
     - 邮亭鲫鱼 | crucian carp in chili broth | 鲫鱼 泡椒 花生 ?芝麻
     - 大千干烧鱼 干烧鱼 | dry-braised fish with minced pork | 鱼 猪肉 豆瓣酱 料酒
     - 豆瓣鱼 | fish in chili bean sauce | 鱼 豆瓣酱 料酒
-    - 火爆肥肠 | quick-fried pork intestine | 肥肠 辣椒 料酒
+    - 火爆肥肠 | quick-fried pork intestine | 肥肠 辣椒 料酒 ?蚝油
     - 合川肉片 | battered pork in sweet and sour sauce | 猪肉 蛋 木耳 豆瓣酱
     - 江津肉片 | crisp pork slices in tangy sauce | 猪肉 蛋 木耳
     - 生爆盐煎肉 | quick-fried pork with garlic sprouts | 猪肉 蒜苗 豆瓣酱
@@ -29,18 +29,18 @@
     - 蹄花汤 | pork trotter soup | 猪蹄 白芸豆
     - 红油兔丁 | diced rabbit in chili oil | 兔 花生 辣椒油
     - 糯米排骨 | steamed pork ribs with sticky rice | 排骨 糯米 ?蚝油
-    - 土匪鸭 | spicy Hunan braised duck | 鸭 辣椒 啤酒
+    - 土匪鸭 | spicy Hunan braised duck | 鸭 辣椒 啤酒 ?芝麻
     - 血粑鸭 | duck with blood rice cakes | 鸭 鸭血 糯米 辣椒
     - 猪血丸子 | smoked tofu and pork blood cake | 豆腐 猪血 猪肉 辣椒
     - 霸王肘子 | braised whole pork knuckle | 肘子 料酒 ?辣椒
-    - 麻辣子鸡 | spicy fried spring chicken | 鸡肉 辣椒 花椒 ?蛋
+    - 麻辣子鸡 | spicy fried spring chicken | 鸡肉 辣椒 花椒 ?蛋 ?芝麻 ?花生
     - 发丝百叶 | finely shredded beef tripe | 牛百叶 笋 辣椒 香油
     - 组庵豆腐 | tofu braised in rich broth | 豆腐 鸡肉 猪肉 干贝 蛋
     - 紫苏煎黄瓜 | pan-fried cucumber with perilla | 黄瓜 紫苏 辣椒 ?猪油
     - 油渣青菜 | greens with pork cracklings | 青菜 油渣
     - 宁乡口味蛇 | Ningxiang spicy snake | 蛇 辣椒
     - 大片牛肉 | large slices of beef in chili sauce | 牛肉 辣椒 ?芝麻
-    - 荷包辣椒 | peppers stuffed with pork | 青椒 猪肉 ?蛋
+    - 荷包辣椒 | peppers stuffed with pork | 青椒 猪肉 ?蛋 ?辣椒
     - 四星望月 | steamed fish with four side dishes | 鱼 米 辣椒 ?猪肉 ?花生
     - 余干辣椒炒肉 | stir-fried pork with Yugan chilies | 猪肉 尖椒 豆豉
     - 黄陂三合 | fish balls, meatballs and meat cake | 鱼丸 猪肉 蛋
@@ -80,7 +80,7 @@
     - 爆炒双脆 | quick-fried jellyfish and kidney | 海蜇 腰花 醋
     - 酱油水 | seafood simmered in light soy broth | 鱼 菜脯 辣椒 ?鱿鱼
     - 醋肉 | fried vinegar-marinated pork | 猪肉 醋 ?蛋
-    - 白斩河田鸡 | poached Hetian chicken | 鸡 姜 米酒
+    - 白斩河田鸡 | poached Hetian chicken | 鸡 姜 米酒 ?香油
     - 红糟肉 | pork in red wine lees | 五花肉 红曲 黄酒
     - 三杯中卷 | three-cup squid | 鱿鱼 罗勒 香油 米酒
     - 凤梨虾球 | fried shrimp with pineapple and mayonnaise | 虾仁 凤梨 蛋黄酱
@@ -119,10 +119,10 @@
     - 腊排骨火锅 | cured pork rib hot pot | 腊肉 排骨 蔬菜
     - 大酥牛肉 | slow-braised beef | 牛肉 辣椒
     - 土火锅 什锦暖锅 | meat and vegetable hot pot | 五花肉 丸子 豆腐 粉条 ?蛋
-    - 温拌腰丝 | warm shredded pork kidney salad | 腰花 粉丝 香油
+    - 温拌腰丝 | warm shredded pork kidney salad | 腰花 粉丝 香油 ?花生 ?辣椒
     - 奶汤锅子鱼 | carp in milky broth | 鲤鱼 火腿 高汤
     - 紫阳蒸盆子 | steamed pork, chicken and lotus root | 猪蹄 鸡肉 藕 蛋 ?墨鱼
-    - 糟肉 | steamed pork with fermented tofu | 五花肉 腐乳
+    - 糟肉 | steamed pork with fermented tofu | 五花肉 腐乳 黄酒
     - 黄焖羊肉 | braised lamb with noodles | 羊肉 粉条 土豆
     - 面肺子 | lamb lung and rice sausage | 羊杂 面粉 辣椒油
     - 架子肉 | rack-roasted lamb | 羊肉 孜然 蛋
@@ -256,7 +256,6 @@
     - 椰汁糕 | coconut pudding | 椰浆 牛奶 明胶
     - 黄金糕 | honeycomb cake | 淀粉 蛋 椰浆 ?黄油
     - 沙翁 | sugared egg doughnut | 面粉 蛋 ?黄油
-    - 牛脷酥 | sweet fried dough | 面粉 ?猪油
     - 咸煎饼 | fried dough with fermented tofu | 面粉 南乳 芝麻
     - 芝麻卷 | black sesame rolls | 黑芝麻 米
     - 腐竹糖水 | sweet tofu skin soup | 腐竹 白果 蛋

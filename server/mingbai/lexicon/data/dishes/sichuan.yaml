@@ -3,7 +3,7 @@
 - role: dish
   recipe: "酱油"
   entries:
-    - 宫保鸡丁 宫爆鸡丁 | kung pao chicken | 鸡肉 花生 干辣椒 料酒 ?蛋 ?香油
+    - 宫保鸡丁 宫爆鸡丁 | kung pao chicken | 鸡肉 花生 干辣椒 料酒 ?蛋 ?香油 ?腰果
     - 宫保虾球 宫保虾仁 | kung pao shrimp | 虾仁 花生 干辣椒 ?腰果
     - 鱼香肉丝 | shredded pork in spicy garlic sauce | 猪肉 木耳 笋 豆瓣酱 料酒 ?蛋
     - 鱼香茄子 鱼香茄条 | eggplant in spicy garlic sauce | 茄子 猪肉 豆瓣酱
@@ -24,8 +24,8 @@
     - 泉水鸡 | spicy spring water chicken | 鸡肉 辣椒 蘑菇
     - 花椒鸡 | chicken with Sichuan pepper | 鸡肉 花椒 辣椒
     - 椒麻鸡 | chicken in Sichuan pepper sauce | 鸡肉 花椒 辣椒 大葱 ?芝麻
-    - 水煮肉片 水煮肉 | sliced pork in hot chili oil | 猪肉 豆芽 豆瓣酱 蛋清 料酒
-    - 水煮牛肉 | sliced beef in hot chili oil | 牛肉 豆芽 豆瓣酱 蛋清 料酒
+    - 水煮肉片 水煮肉 | sliced pork in hot chili oil | 猪肉 豆芽 豆瓣酱 蛋清 料酒 ?芝麻
+    - 水煮牛肉 | sliced beef in hot chili oil | 牛肉 豆芽 豆瓣酱 蛋清 料酒 ?芝麻
     - 水煮鱼 水煮鱼片 沸腾鱼 | fish fillets in hot chili oil | 鱼 豆芽 豆瓣酱 蛋清 料酒 ?芝麻
     - 毛血旺 | duck blood and tripe in chili broth | 鸭血 毛肚 午餐肉 豆芽 豆瓣酱 ?鳝鱼 ?鱿鱼 ?芝麻
     - 冒菜 | spicy poached vegetables and meat | 蔬菜 肉 豆皮 豆瓣酱 ?牛油 ?芝麻 ?花生 ?鱼丸
@@ -53,7 +53,7 @@
     - 干煸四季豆 干煸豆角 干煸芸豆 | dry-fried green beans | 四季豆 猪肉 干辣椒 ?虾米
     - 虎皮青椒 虎皮尖椒 | blistered green peppers | 尖椒 醋 ?猪肉 ?蚝油
     - 手撕包菜 手撕白菜 干锅包菜 | stir-fried hand-torn cabbage | 包菜 干辣椒 ?五花肉 ?蚝油 ?料酒
-    - 干锅花菜 大盆花菜 有机花菜 | dry pot cauliflower | 花菜 五花肉 辣椒 ?蚝油
+    - 干锅花菜 大盆花菜 有机花菜 | dry pot cauliflower | 花菜 五花肉 辣椒 ?蚝油 ?香油
     - 川北凉粉 伤心凉粉 凉粉 | cold starch jelly in chili sauce | 淀粉 辣椒油 花生 ?芝麻
     - 蘸水豆花 | soft tofu with chili dip | 豆花 辣椒油 ?芝麻 ?花生
     - 酸汤肥牛 金汤肥牛 | fatty beef in hot and sour broth | 肥牛 金针菇 泡椒 料酒
@@ -65,7 +65,7 @@
     - 双色鱼头 鸳鸯鱼头 | steamed fish head with red and green chilies | 鱼头 剁椒 料酒
     - 小炒肉 农家小炒肉 湖南小炒肉 | stir-fried pork with chili peppers | 五花肉 尖椒 豆豉 料酒
     - 辣椒炒肉 | stir-fried pork with chili peppers | 猪肉 尖椒 豆豉 ?蚝油
-    - 小炒黄牛肉 | stir-fried yellow beef with chilies | 牛肉 小米椒 香菜 蚝油
+    - 小炒黄牛肉 | stir-fried beef with chilies | 牛肉 小米椒 香菜 蚝油 ?猪油
     - 一碗香 农家一碗香 | stir-fried pork, egg and chili peppers | 猪肉 蛋 尖椒 ?蚝油
     - 毛氏红烧肉 | Chairman Mao's braised pork belly | 五花肉 辣椒 料酒
     - 东安鸡 东安子鸡 | Dong'an vinegar chicken | 鸡肉 醋 辣椒 ?香油
@@ -101,9 +101,9 @@
     - 开水白菜 | Chinese cabbage in clear chicken broth | 白菜 鸡肉 火腿 ?干贝 ?料酒
     - 鸡豆花 | chicken curd in clear broth | 鸡肉 蛋清 火腿
     - 甜烧白 | sweet pork belly with sticky rice | 五花肉 糯米 豆沙 ?芝麻 ?花生
-    - 小酥肉 | crispy fried pork strips | 猪肉 蛋 面粉 花椒 料酒
-    - 老妈蹄花 | stewed pork trotter with white beans | 猪蹄 芸豆 ?辣椒油
-    - 跷脚牛肉 翘脚牛肉 | Leshan beef and offal soup | 牛肉 牛杂 包菜 ?辣椒 ?花生
+    - 小酥肉 | crispy fried pork strips | 猪肉 蛋 面粉 花椒 料酒 ?酱油
+    - 老妈蹄花 | stewed pork trotter with white beans | 猪蹄 芸豆 ?辣椒油 ?酱油
+    - 跷脚牛肉 翘脚牛肉 | Leshan beef and offal soup | 牛肉 牛杂 包菜 ?辣椒 ?花生 ?酱油
     - 汽锅鸡 | steam pot chicken | 鸡肉 姜 ?火腿
-    - 泡椒凤爪 | chicken feet with pickled chilies | 凤爪 野山椒
+    - 泡椒凤爪 | chicken feet with pickled chilies | 凤爪 野山椒 ?酱油
     - 酸辣土豆丝 | hot and sour shredded potatoes | 土豆 辣椒 醋 ?酱油

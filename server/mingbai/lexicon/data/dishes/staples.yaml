@@ -45,7 +45,7 @@
     - 刀削面 | knife-cut noodles | 面条 猪肉 ?牛肉 ?蛋 ?香油
     - 剔尖 剔尖面 | Shanxi hand-flicked noodles | 面条 猪肉 ?蛋
     - 猫耳朵 | cat's ear pasta | 面粉 蔬菜 ?猪肉 ?虾仁 ?蛋
-    - 莜面栲栳栳 栲栳栳 莜面窝窝 莜面 | steamed oat noodle rolls | 燕麦 番茄 ?羊肉 ?蛋
+    - 莜面栲栳栳 栲栳栳 莜面窝窝 莜面 栲栳 | steamed oat noodle rolls | 燕麦 番茄 ?羊肉 ?蛋
     - 莜面鱼鱼 | hand-rolled oat noodles | 燕麦 蔬菜 ?羊肉
     - 烩面 | Henan wide noodles in lamb broth | 面条 羊肉 千张 海带 ?鹌鹑蛋 ?牛肉 ?香油
     - 焖面 豆角焖面 蒸面 蒸面条 蒸卤面 | braised noodles with green beans | 面条 豆角 猪肉 ?蚝油
@@ -92,7 +92,7 @@
     - 肉粽 咸肉粽 鲜肉粽 | sticky rice dumpling with pork | 糯米 五花肉 ?咸蛋黄 ?花生 ?虾米
     - 饺子 水饺 | boiled dumplings | 面粉 猪肉 白菜 ?蛋 ?虾 ?香油
     - 三鲜饺子 三鲜水饺 | pork, shrimp and egg dumplings | 面粉 猪肉 虾 蛋 韭菜 香油
-    - 素饺子 素水饺 素三鲜饺子 素三鲜水饺 | vegetable dumplings | 面粉 蔬菜 蛋 香油 ?虾皮
+    - 素饺子 素水饺 素三鲜饺子 素三鲜水饺 | vegetable dumplings | 面粉 蔬菜 蛋 香油 ?虾皮 ?猪油
     - 钟水饺 | pork dumplings in sweet chili oil | 面粉 猪肉 辣椒油 芝麻 ?蛋
     - 酸汤水饺 | dumplings in hot and sour soup | 面粉 猪肉 辣椒油 虾皮 芝麻 ?牛肉
     - 锅贴 | potstickers | 面粉 猪肉 香油 ?牛肉 ?蛋 ?虾
@@ -112,7 +112,7 @@
     - 韭菜盒子 韭菜合子 | chive and egg pockets | 面粉 韭菜 蛋 虾皮 香油
     - 肉夹馍 腊汁肉夹馍 | roujiamo braised pork sandwich | 馍 猪肉 料酒 ?牛肉
     - 菜夹馍 | vegetable flatbread sandwich | 馍 蔬菜 辣椒油 ?蛋
-    - 驴肉火烧 驴火 | donkey meat flatbread sandwich | 驴肉 面粉 ?青椒
+    - 驴肉火烧 驴火 | donkey meat flatbread sandwich | 驴肉 面粉 ?青椒 ?芝麻 ?猪油
     - 褡裢火烧 | long pan-fried pork dumplings | 面粉 猪肉 香油
     - 门钉肉饼 | pan-fried beef buns | 面粉 牛肉 香油
     - 香河肉饼 京东肉饼 | layered meat pancake | 面粉 猪肉 大葱 ?牛肉 ?香油
@@ -126,9 +126,9 @@
     - 春饼 | thin pancakes with fillings | 面粉 豆芽 蛋 猪肉
     - 润饼 | fresh spring roll | 面粉 蔬菜 猪肉 花生 蛋 ?虾
     - 春卷 炸春卷 | fried spring rolls | 面粉 包菜 猪肉 ?虾 ?蛋 ?香油
-    - 豆腐脑 老豆腐脑 | savory tofu pudding | 豆花 木耳 ?蛋 ?高汤 ?虾皮 ?香油 ?辣椒油
+    - 豆腐脑 老豆腐脑 | savory tofu pudding | 豆花 木耳 ?蛋 ?高汤 ?虾皮 ?香油 ?辣椒油 ?猪肉
     - 咸豆浆 | savory soy milk | 豆浆 虾皮 榨菜 面粉 ?香油
-    - 锅巴菜 嘎巴菜 | crepe strips in gravy | 绿豆 芝麻酱 腐乳
+    - 锅巴菜 嘎巴菜 | crepe strips in gravy | 绿豆 芝麻酱 腐乳 ?面粉
     - 大肠包小肠 | pork sausage in sticky rice sausage | 香肠 糯米 花生
     - 碗粿 | savory steamed rice pudding | 米 猪肉 咸蛋黄 虾米
     - 肉圆仔 彰化肉圆 | translucent pork dumpling | 淀粉 猪肉 笋
@@ -140,21 +140,21 @@
     - 蛋烘糕 | filled egg pancake | 面粉 蛋 ?奶油 ?肉松 ?花生 ?芝麻
 - role: staple
   entries:
-    - 兰州拉面 兰州牛肉面 兰州牛肉拉面 | Lanzhou hand-pulled beef noodles | 面条 牛肉 萝卜 辣椒油
-    - 牛肉面 | beef noodle soup | 面条 牛肉 ?豆瓣酱 ?芝麻
+    - 兰州拉面 兰州牛肉面 兰州牛肉拉面 | Lanzhou hand-pulled beef noodles | 面条 牛肉 萝卜 辣椒油 ?酱油
+    - 牛肉面 | beef noodle soup | 面条 牛肉 ?豆瓣酱 ?芝麻 ?酱油
     - 羊肉泡馍 | lamb soup with crumbled flatbread | 羊肉 馍 粉丝 ?牛肉
     - 泡馍 | soup with crumbled flatbread | 馍 羊肉 牛肉 粉丝
-    - 葫芦头 葫芦头泡馍 | pork intestine soup with flatbread | 肥肠 馍 粉丝
+    - 葫芦头 葫芦头泡馍 | pork intestine soup with flatbread | 肥肠 馍 粉丝 ?酱油
     - 手抓饭 抓饭 | lamb pilaf | 米饭 羊肉 胡萝卜 葡萄干
     - 烤包子 | baked lamb buns | 面粉 羊肉 洋葱 ?蛋 ?芝麻 ?牛肉
     - 薄皮包子 | thin-skinned lamb dumplings | 面粉 羊肉 洋葱
     - 糌粑 | roasted barley dough | 青稞 酥油
     - 蛋炒饭 鸡蛋炒饭 | egg fried rice | 米饭 蛋 葱 ?酱油 ?火腿
     - 蛋包饭 | omelet rice | 米饭 蛋 番茄酱 ?火腿 ?鸡肉 ?牛奶
-    - 菠萝饭 菠萝炒饭 | pineapple fried rice | 米饭 菠萝 蛋 虾仁 ?腰果 ?火腿 ?鱼露
+    - 菠萝饭 菠萝炒饭 | pineapple fried rice | 米饭 菠萝 蛋 虾仁 ?腰果 ?火腿 ?鱼露 ?酱油
     - 菜饭 咸饭 | rice with greens and salted pork | 米饭 青菜 咸肉 猪油
     - 竹筒饭 | rice cooked in bamboo | 糯米 ?腊肉 ?花生
-    - 紫菜包饭 | kimbap | 米饭 紫菜 蛋 火腿 香油 ?蟹棒
+    - 紫菜包饭 | kimbap | 米饭 紫菜 蛋 火腿 香油 ?蟹棒 ?酱油
     - 粢饭 粢饭团 | sticky rice roll with fried dough | 糯米 面粉 肉松 榨菜 ?蛋 ?芝麻
     - 粢饭糕 | fried rice cake | 糯米
     - 辣炒年糕 韩式炒年糕 | spicy Korean rice cakes | 年糕 辣椒酱 鱼饼 酱油 ?芝麻
@@ -178,14 +178,14 @@
     - 手抓饼 葱抓饼 | flaky pancake | 面粉 蛋 ?火腿 ?黄油 ?甜面酱
     - 千层饼 | layered flatbread | 面粉 芝麻 ?猪油
     - 鸡蛋饼 蛋饼 | egg pancake | 面粉 蛋 葱 ?火腿 ?牛奶
-    - 糊塌子 | zucchini and egg pancake | 西葫芦 蛋 面粉
+    - 糊塌子 | zucchini and egg pancake | 西葫芦 蛋 面粉 ?酱油
     - 荷叶饼 | folded steamed buns | 面粉 ?牛奶
     - 飞饼 印度飞饼 | roti | 面粉 黄油 ?蛋
     - 白吉馍 | plain flatbread | 面粉
     - 麻酱烧饼 糖火烧 | sesame paste flatbread | 面粉 芝麻酱
     - 蟹壳黄 | baked sesame pastry | 面粉 芝麻 猪油 葱
-    - 面茶 | millet porridge with sesame paste | 小米 芝麻酱
+    - 面茶 | millet porridge with sesame paste | 小米 芝麻酱 ?面粉
     - 油茶 | savory flour tea | 面粉 花生 芝麻 ?牛油 ?核桃 ?猪油
-    - 洋芋擦擦 | steamed grated potato | 土豆 面粉 辣椒 ?肉
+    - 洋芋擦擦 | steamed grated potato | 土豆 面粉 辣椒 ?肉 ?酱油
     - 烤红薯 烤地瓜 | roasted sweet potato | 红薯
     - 五谷丰登 杂粮拼盘 | steamed corn, yam and peanut platter | 玉米 红薯 山药 花生 南瓜

@@ -15,7 +15,7 @@
     - 茯苓饼 | poria wafer | 茯苓 面粉 蜂蜜 核桃 芝麻
     - 三不粘 三不沾 | sweet egg yolk custard | 蛋黄 糖 猪油
     - 雪衣豆沙 雪绵豆沙 | red bean paste in fried meringue | 豆沙 蛋清 面粉
-    - 拔丝地瓜 拔丝红薯 | candied sweet potato | 红薯 糖 ?芝麻
+    - 拔丝地瓜 拔丝红薯 | candied sweet potato | 红薯 糖 ?芝麻 ?蛋 ?面粉
     - 粘豆包 | sticky millet buns with red bean | 黄米 红豆
     - 甑糕 镜糕 | steamed sticky rice with dates | 糯米 红枣 ?芝麻 ?花生
     - 柿子饼 | fried persimmon cake | 柿子 面粉 ?核桃 ?芝麻 ?猪油
@@ -35,7 +35,7 @@
     - 马蹄糕 | water chestnut cake | 马蹄 糖
     - 钵仔糕 | steamed bowl pudding | 米 红豆 ?澄粉
     - 枣糕 | red date cake | 红枣 面粉 蛋 ?核桃 ?牛奶 ?芝麻
-    - 千层糕 千层油糕 | steamed layer cake | 面粉 猪油 ?蛋
+    - 千层糕 千层油糕 | steamed layer cake | 面粉 猪油 ?蛋 ?牛奶
     - 酒酿圆子 酒酿小圆子 醪糟汤圆 酒酿丸子 | rice balls in sweet fermented rice | 酒酿 糯米 ?蛋 ?芝麻
     - 牛奶鸡蛋醪糟 | fermented rice with milk and egg | 醪糟 牛奶 蛋 花生 芝麻
     - 赖汤圆 宁波汤圆 | black sesame rice balls | 糯米 黑芝麻 猪油 ?花生
@@ -67,18 +67,18 @@
     - 蛋黄酥 | salted egg yolk pastry | 面粉 咸蛋黄 豆沙 猪油 黄油 芝麻
     - 凤梨酥 | pineapple shortcake | 面粉 凤梨 黄油 蛋
     - 榴莲酥 | durian pastry | 面粉 榴莲 黄油 蛋 ?猪油 ?芝麻
-    - 桃酥 | crumbly walnut cookie | 面粉 核桃 蛋 猪油 ?芝麻
-    - 蝴蝶酥 | palmier | 面粉 黄油
-    - 荷花酥 | lotus-shaped pastry | 面粉 猪油 莲蓉 ?蛋
+    - 桃酥 | crumbly walnut cookie | 面粉 核桃 蛋 猪油 ?芝麻 ?黄油
+    - 蝴蝶酥 | palmier | 面粉 黄油 ?蛋
+    - 荷花酥 | lotus-shaped pastry | 面粉 猪油 莲蓉 ?蛋 ?黄油
     - 雪花酥 | marshmallow nougat crisp | 饼干 奶粉 坚果 花生 明胶
     - 牛轧糖 | nougat | 花生 奶粉 蛋清 ?杏仁
     - 龙须酥 龙须糖 | dragon's beard candy | 麦芽糖 花生 芝麻 ?黄豆 ?面粉
     - 牛舌饼 | salt and pepper pastry | 面粉 芝麻 猪油 ?花生
     - 鲜花饼 | rose pastry | 面粉 玫瑰 猪油 ?蜂蜜 ?花生
     - 太阳饼 | maltose pastry | 面粉 麦芽糖 猪油 牛奶
-    - 杏仁饼 | almond cookies | 绿豆 杏仁 猪油 ?花生
-    - 五仁月饼 | mixed nut mooncake | 面粉 五仁 芝麻 蛋 ?猪油
-    - 鲜肉月饼 | pork mooncake | 面粉 猪肉 猪油 酱油
+    - 杏仁饼 | almond cookies | 绿豆 杏仁 猪油 ?花生 ?面粉
+    - 五仁月饼 | mixed nut mooncake | 面粉 五仁 芝麻 蛋 ?猪油 ?奶粉
+    - 鲜肉月饼 | pork mooncake | 面粉 猪肉 猪油 酱油 ?蛋
     - 蛋散 | crisp egg twists in syrup | 面粉 蛋 麦芽糖 ?芝麻
     - 糖不甩 | sticky rice balls with peanuts | 糯米 花生 芝麻
     - 双皮奶 | double-skin milk pudding | 牛奶 蛋清
@@ -136,3 +136,101 @@
     - 香蕉船 | banana split | 香蕉 冰淇淋 ?花生
     - 麦旋风 | McFlurry | 冰淇淋 奥利奥
     - 木糠布丁 木糠杯 | serradura pudding | 奶油 饼干
+    - 苹果派 | apple pie | 面粉 苹果 黄油 ?蛋
+    - 红豆派 | red bean pie | 面粉 红豆 ?黄油 ?大豆
+    - 香芋派 | taro pie | 面粉 芋头 ?黄油 ?大豆
+    - 焦糖布丁 烤布蕾 布蕾 | crème brûlée | 蛋 奶油 焦糖
+    - 鸡蛋布丁 | egg custard pudding | 蛋 牛奶 ?明胶
+    - 芒果布丁 | mango pudding | 芒果 牛奶 明胶 ?蛋
+    - 芒果班戟 | mango pancake | 芒果 奶油 面粉 蛋
+    - 榴莲千层 | durian mille crepe cake | 榴莲 奶油 面粉 蛋
+    - 熔岩蛋糕 巧克力熔岩蛋糕 | molten chocolate cake | 巧克力 黄油 蛋 面粉
+    - 海绵蛋糕 鸡蛋糕 | sponge cake | 面粉 蛋 ?牛奶
+    - 古早蛋糕 古早味蛋糕 | castella sponge cake | 面粉 蛋 牛奶
+    - 蜂蜜蛋糕 | honey cake | 面粉 蛋 蜂蜜 ?牛奶 ?芝麻
+    - 胡萝卜蛋糕 | carrot cake | 面粉 蛋 胡萝卜 核桃 芝士
+    - 磅蛋糕 | pound cake | 面粉 蛋 黄油 ?坚果
+    - 半熟芝士 | half-baked cheesecake | 芝士 蛋 面粉
+    - 欧培拉 歌剧院蛋糕 | opera cake | 杏仁 蛋 黄油 咖啡 巧克力 面粉
+    - 蒙布朗 | Mont Blanc chestnut cake | 栗子 奶油 蛋 面粉 ?朗姆
+    - 闪电泡芙 | éclair | 面粉 蛋 奶油 巧克力
+    - 蛋白糖 蛋白霜 | meringue | 蛋清 糖
+    - 肉桂卷 | cinnamon roll | 面粉 黄油 肉桂 蛋 ?坚果
+    - 丹麦酥 | Danish pastry | 面粉 黄油 蛋 ?杏仁
+    - 海盐卷 盐面包 | salted butter roll | 面粉 黄油 ?蛋
+    - 肉松面包 肉松卷 | pork floss bread | 面包 肉松 蛋黄酱 ?芝麻
+    - 毛毛虫面包 | cream-filled long bun | 面包 奶油
+    - 手撕面包 | pull-apart butter bread | 面包 黄油 ?杏仁
+    - 豆乳盒子 | soy milk cream cake | 豆浆 奶油 蛋 面粉
+    - 奶枣 | milk-coated dates with almonds | 红枣 杏仁 奶粉 黄油 ?明胶
+    - 椰蓉球 | coconut balls | 椰蓉 蛋 黄油 面粉
+    - 椰丝小方 牛奶小方 椰蓉奶冻 | coconut milk squares | 牛奶 椰蓉 淀粉 ?明胶
+    - 烤牛奶 | baked milk custard | 牛奶 蛋 芝士
+    - 木瓜炖奶 木瓜牛奶 | papaya with milk | 木瓜 牛奶 ?蛋
+    - 木瓜雪蛤 木瓜炖雪蛤 | papaya with snow frog jelly | 木瓜 雪蛤 ?牛奶
+    - 桃胶炖奶 | peach gum in milk | 桃胶 牛奶
+    - 陈皮红豆沙 | red bean soup with tangerine peel | 红豆 陈皮
+    - 海带绿豆沙 | mung bean soup with kelp | 绿豆 海带
+    - 番薯糖水 | sweet potato ginger soup | 红薯 姜 红糖
+    - 核桃糊 核桃酪 | sweet walnut soup | 核桃 米 ?牛奶 ?花生
+    - 杏仁糊 | sweet almond soup | 杏仁 米 ?牛奶
+    - 花生糊 | sweet peanut soup | 花生 米 ?牛奶
+    - 芋圆烧仙草 仙草芋圆 | grass jelly with taro balls | 仙草 芋圆 花生 红豆 牛奶
+    - 红糖冰粉 手搓冰粉 | ice jelly with brown sugar | 寒天 红糖 花生 芝麻 山楂
+    - 芒果白雪黑糯米 白雪黑糯米 | black sticky rice in coconut cream | 黑米 椰浆 芒果 ?牛奶
+    - 椰汁西米露 | coconut sago | 西米 椰浆 ?牛奶
+    - 鸭母捻 | filled rice balls in sweet soup | 糯米 豆沙 芝麻 ?花生 ?猪油
+    - 糕烧番薯 糕烧双色 | candied sweet potato and taro | 红薯 芋头 糖 ?猪油 ?芝麻
+    - 拔丝苹果 | candied apple | 苹果 糖 面粉 ?蛋 ?芝麻
+    - 拔丝香蕉 | candied banana | 香蕉 糖 面粉 ?蛋 ?芝麻
+    - 拔丝山药 | candied Chinese yam | 山药 糖 ?芝麻 ?面粉
+    - 炸香蕉 脆皮香蕉 | banana fritters | 香蕉 面粉 蛋
+    - 炸冰淇淋 油炸冰淇淋 | fried ice cream | 冰淇淋 面包 蛋
+    - 炸元宵 炸汤圆 | fried sweet rice balls | 糯米 芝麻 ?花生 ?猪油 ?面包糠
+    - 黑芝麻汤圆 | black sesame rice balls | 糯米 黑芝麻 猪油 ?花生
+    - 蛋酒 蛋花米酒 酒酿蛋 醪糟蛋 | fermented rice soup with egg | 酒酿 蛋
+    - 红糖发糕 | brown sugar steamed cake | 面粉 红糖 红枣 ?蛋
+    - 红糖锅盔 | brown sugar flatbread | 面粉 红糖 芝麻
+    - 红糖麻花 | brown sugar dough twist | 面粉 红糖 芝麻 ?蛋
+    - 紫薯饼 红薯饼 地瓜饼 | sweet potato cakes | 红薯 糯米 ?芝麻 ?面粉
+    - 芋头饼 香芋饼 | taro cakes | 芋头 糯米 ?芝麻 ?面粉
+    - 香芋地瓜丸 | taro-filled sweet potato balls | 红薯 芋头 糯米 ?面粉
+    - 山药糕 枣泥山药糕 | yam and date cake | 山药 枣泥 ?牛奶
+    - 栗子糕 | chestnut cake | 板栗 糖
+    - 茯苓糕 | poria rice cake | 米 茯苓 糖
+    - 状元糕 | steamed rice cakelets | 米 芝麻 花生
+    - 芡实糕 | fox nut cake | 芡实 糯米 ?芝麻 ?核桃
+    - 薄荷糕 | mint rice cake | 糯米 薄荷
+    - 年糕团 | filled sticky rice roll | 糯米 芝麻 ?面粉 ?肉松
+    - 黄米凉糕 | cold millet cake | 黄米 红枣 ?酸奶
+    - 江米条 | fried sticky rice sticks | 糯米 糖 ?面粉 ?芝麻
+    - 排叉 | crispy fried dough ribbons | 面粉 芝麻 ?蛋
+    - 芝麻糖 麻糖 | sesame candy | 芝麻 麦芽糖 ?花生
+    - 酥糖 | crumbly sesame candy | 芝麻 面粉 麦芽糖 花生
+    - 姜糖 | ginger candy | 姜 糖 ?芝麻
+    - 猫耳酥 | cat's ear crisps | 面粉 糖 ?芝麻 ?蛋
+    - 绿豆酥 绿豆馅饼 | mung bean pastry | 面粉 绿豆 猪油 ?黄油 ?蛋
+    - 板栗饼 板栗酥 | chestnut pastry | 面粉 板栗 ?猪油 ?蛋 ?芝麻 ?黄油
+    - 腐乳饼 | fermented tofu pastry | 面粉 腐乳 肥肉 花生 芝麻 ?白酒
+    - 肉松饼 | pork floss pastry | 面粉 肉松 绿豆 蛋 ?黄油
+    - 云腿月饼 | Yunnan ham mooncake | 面粉 火腿 猪油 蜂蜜 ?蛋
+    - 冰皮月饼 | snow skin mooncake | 糯米 澄粉 牛奶 ?蛋
+    - 莲蓉月饼 蛋黄莲蓉月饼 | lotus paste mooncake | 面粉 莲蓉 咸蛋黄 花生油
+    - 天鹅酥 | swan-shaped pastry | 面粉 黄油 榴莲 蛋 ?猪油
+    - 萝卜丝酥 | flaky radish pastry | 面粉 萝卜 猪油 火腿 芝麻 ?蛋 ?黄油
+    - 雪影包 雪山包 | sweet-crusted baked bun | 面粉 黄油 蛋 ?叉烧 ?杏仁
+    - 猪猪包 | pig-shaped custard bun | 面粉 奶黄
+    - 蘑菇包 | mushroom-shaped bun | 面粉 ?蘑菇 ?奶黄 ?猪肉
+    - 黑金流沙包 | charcoal custard bun | 面粉 咸蛋黄 黄油
+    - 椰皇冻 椰子冻 | coconut pudding | 椰子 牛奶 明胶
+    - 酸奶碗 酸奶杯 | yogurt bowl | 酸奶 水果 麦片 坚果 ?蜂蜜
+    - 奶皮子酸奶 | yogurt with milk skin | 酸奶 奶皮 ?坚果
+    - 奶疙瘩 | dried milk curds | 奶酪
+    - 烤乳扇 | grilled milk curd | 乳扇 玫瑰
+    - 炒红果 | stewed hawthorn | 山楂 糖
+    - 糖雪球 | sugar-frosted hawthorn | 山楂 糖
+    - 烤梨 | roasted pear | 梨 冰糖 ?银耳
+    - 水果羹 | sweet fruit soup | 水果 糖 ?酒酿
+    - 酒酿羹 | sweet fermented rice soup | 酒酿 糯米 ?蛋
+    - 南瓜羹 | sweet pumpkin soup | 南瓜 糖 ?牛奶
+    - 牛奶燕麦 牛奶麦片 | oatmeal with milk | 牛奶 燕麦 ?坚果

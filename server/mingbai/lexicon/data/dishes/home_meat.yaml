@@ -1,0 +1,179 @@
+# Everyday meat, poultry and seafood dishes. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dish
+  recipe: "酱油 料酒"
+  entries:
+    - 鱼香鸡丝 | shredded chicken in spicy garlic sauce | 鸡肉 木耳 笋 豆瓣酱 ?蛋
+    - 青椒肉片 | sliced pork with green peppers | 猪肉 青椒
+    - 榨菜肉丝 | shredded pork with pickled mustard stem | 猪肉 榨菜
+    - 香干炒肉 | stir-fried pork with dried tofu | 猪肉 香干 ?辣椒 ?蚝油
+    - 芹菜炒肉 | stir-fried pork with celery | 猪肉 芹菜 ?香干
+    - 蒜苔炒肉 蒜薹炒肉 | stir-fried pork with garlic scapes | 猪肉 蒜苔
+    - 木耳炒肉 | stir-fried pork with wood ear mushrooms | 猪肉 木耳 ?蛋 ?蚝油
+    - 滑溜里脊 滑熘里脊 | sautéed pork tenderloin | 猪肉 蛋清 黄瓜 木耳
+    - 软炸里脊 干炸里脊 | deep-fried pork tenderloin | 猪肉 蛋 面粉
+    - 咸菜炒肉 | stir-fried pork with pickles | 猪肉 咸菜
+    - 酱肉丝 | shredded pork in sweet bean sauce | 猪肉 甜面酱 大葱 ?蛋
+    - 炒肉拉皮 | starch sheets with stir-fried pork | 拉皮 猪肉 黄瓜 芝麻酱
+    - 红烧排骨 | braised pork ribs in soy sauce | 排骨 冰糖 ?蚝油
+    - 话梅排骨 话梅小排 | pork ribs with preserved plums | 排骨 话梅 冰糖 ?芝麻
+    - 椒盐排骨 椒盐排条 | salt and pepper pork ribs | 排骨 蛋 ?面粉 ?芝麻
+    - 粉蒸排骨 | steamed pork ribs with rice flour | 排骨 米 豆瓣酱 ?腐乳
+    - 土豆烧排骨 土豆炖排骨 | braised pork ribs with potatoes | 排骨 土豆 ?蚝油
+    - 排骨炖豆角 | stewed pork ribs with green beans | 排骨 豆角 土豆
+    - 冰梅排骨 梅子排骨 | pork ribs in plum sauce | 排骨 梅子
+    - 南乳排骨 腐乳排骨 | pork ribs in fermented tofu sauce | 排骨 南乳
+    - 红烧猪蹄 红烧猪手 | braised pork trotters in soy sauce | 猪蹄 冰糖 ?花生 ?黄豆 ?蚝油
+    - 黄豆焖猪蹄 黄豆猪蹄 黄豆炖猪蹄 | braised pork trotters with soybeans | 猪蹄 黄豆
+    - 烤猪蹄 | grilled pork trotters | 猪蹄 孜然 芝麻 ?花生
+    - 冰糖肘子 | pork knuckle braised with rock sugar | 肘子 冰糖
+    - 腐乳肉 南乳肉 乳腐肉 | pork belly in fermented tofu sauce | 五花肉 腐乳
+    - 百叶结烧肉 | braised pork belly with tofu knots | 五花肉 百叶结
+    - 笋干烧肉 | braised pork belly with dried bamboo shoots | 五花肉 笋干
+    - 虎皮扣肉 走油肉 | fried and steamed pork belly | 五花肉 ?梅菜
+    - 酥肉扣碗 蒸酥肉 | steamed battered pork | 猪肉 蛋 面粉
+    - 红烧丸子 红烧肉丸 红烧肉圆 | braised pork meatballs in soy sauce | 猪肉 蛋 ?面粉 ?蚝油
+    - 南煎丸子 | pan-fried and braised pork patties | 猪肉 蛋 ?香油
+    - 糖醋丸子 | sweet and sour meatballs | 猪肉 蛋 醋 ?芝麻
+    - 肉饼蒸蛋 | steamed pork patty with egg | 猪肉 蛋 ?香油
+    - 咸鱼蒸肉饼 | steamed pork patty with salted fish | 猪肉 咸鱼
+    - 青椒酿肉 辣椒酿肉 酿青椒 酿辣椒 | peppers stuffed with pork | 青椒 猪肉 ?蛋 ?蚝油 ?辣椒
+    - 苦瓜酿肉 酿苦瓜 | bitter melon stuffed with pork | 苦瓜 猪肉 ?蛋 ?蚝油
+    - 香菇酿肉 酿香菇 | shiitake mushrooms stuffed with pork | 香菇 猪肉 ?蛋 ?蚝油
+    - 油豆腐塞肉 油豆腐酿肉 | tofu puffs stuffed with pork | 油豆腐 猪肉 ?蛋
+    - 酿茄子 | stuffed eggplant | 茄子 猪肉 ?鱼 ?蛋
+    - 白菜卷 翡翠白菜卷 | cabbage rolls with pork | 白菜 猪肉 ?蛋 ?蚝油
+    - 如意卷 蛋皮肉卷 | egg rolls with minced pork | 蛋 猪肉
+    - 肉末粉丝 肉末粉条 肉沫粉条 | glass noodles with minced pork | 粉丝 猪肉 ?豆瓣酱
+    - 肉末豆腐 肉沫豆腐 | tofu with minced pork | 豆腐 猪肉 ?豆瓣酱 ?蚝油
+    - 酸豆角肉末 酸豆角炒肉末 肉末酸豆角 | pickled long beans with minced pork | 酸豆角 猪肉 辣椒
+    - 碎米肉丁 | diced pork with crushed peanuts | 猪肉 花生 泡椒
+    - 宫保肉丁 | kung pao pork | 猪肉 花生 干辣椒 ?腰果
+    - 爆炒腰花 火爆腰花 | quick-fried pork kidney | 腰花 木耳 泡椒 ?香油 ?蚝油
+    - 爆炒猪肝 土匪猪肝 | quick-fried pork liver with chilies | 猪肝 辣椒 ?蚝油 ?香油
+    - 溜肥肠 熘肥肠 | sautéed pork intestines | 肥肠 青椒
+    - 干煸肥肠 | dry-fried pork intestines | 肥肠 干辣椒 ?芝麻 ?花生
+    - 红油耳丝 红油猪耳 | pig ears in chili oil | 猪耳 辣椒油 芝麻 ?花生
+    - 卤猪蹄 酱猪蹄 酱猪手 | soy-braised pork trotters | 猪蹄 五香
+    - 脆皮五花肉 脆皮烧肉 | crispy roast pork belly | 五花肉 五香
+    - 糖醋咕噜肉 菠萝咕噜肉 菠萝咕咾肉 | sweet and sour pork with pineapple | 猪肉 菠萝 青椒 蛋 ?芝麻
+    - 商芝肉 | steamed pork belly with fern shoots | 五花肉 蕨菜 蛋
+    - 腊味蒸饭 | steamed rice with cured meats | 腊肠 腊肉 米饭
+    - 红烧牛腩 | braised beef brisket in soy sauce | 牛腩 胡萝卜 ?豆瓣酱 ?蚝油
+    - 萝卜牛腩 萝卜炖牛腩 萝卜焖牛腩 | stewed beef brisket with radish | 牛腩 萝卜 ?柱侯
+    - 萝卜牛杂 | beef offal with radish | 牛杂 萝卜 柱侯
+    - 黑椒牛柳 | black pepper beef tenderloin | 牛柳 青椒 洋葱 蚝油 ?黄油
+    - 杭椒牛柳 尖椒牛柳 | beef tenderloin with green chilies | 牛柳 杭椒 蚝油
+    - 蚝油牛肉 | beef in oyster sauce | 牛肉 蚝油 ?蛋
+    - 铁板牛肉 | sizzling beef | 牛肉 洋葱 蚝油 ?蛋 ?黄油 ?香油
+    - 滑蛋牛肉 | beef with scrambled eggs | 牛肉 蛋 ?香油 ?蚝油
+    - 干煸牛肉丝 | dry-fried shredded beef | 牛肉 芹菜 豆瓣酱 ?芝麻
+    - 孜然牛肉 | cumin beef | 牛肉 孜然 洋葱 ?芝麻
+    - 香菜牛肉 香菜拌牛肉 | beef with cilantro | 牛肉 香菜 小米椒 ?香油 ?花生 ?蚝油
+    - 凉拌牛肉 | cold beef in chili dressing | 牛腱 香菜 辣椒油 芝麻 ?花生 ?蚝油
+    - 卤牛肉 五香牛肉 | five-spice braised beef | 牛腱 五香
+    - 牙签牛肉 | spicy beef on toothpicks | 牛肉 孜然 芝麻
+    - 粉蒸牛肉 | steamed beef with rice flour | 牛肉 米 豆瓣酱
+    - 金针肥牛 金针菇肥牛 | sliced beef with enoki mushrooms | 肥牛 金针菇 ?蚝油 ?辣椒
+    - 沙茶牛肉 | beef in shacha sauce | 牛肉 沙茶 芥兰
+    - 红烧羊肉 | braised lamb in soy sauce | 羊肉 胡萝卜 ?蚝油
+    - 支竹羊腩煲 枝竹羊腩煲 | lamb and tofu stick casserole | 羊腩 腐竹 马蹄 腐乳 柱侯
+    - 烤羊排 | roast lamb chops | 羊排 孜然 ?芝麻
+    - 烤羊腿 | roast leg of lamb | 羊腿 孜然 ?芝麻
+    - 红烧鸡块 红烧鸡 | braised chicken in soy sauce | 鸡肉 ?土豆 ?蚝油
+    - 板栗烧鸡 栗子鸡 板栗鸡 | braised chicken with chestnuts | 鸡肉 板栗 ?蚝油
+    - 香菇炖鸡 | stewed chicken with shiitake mushrooms | 鸡肉 香菇
+    - 小煎鸡 | pan-seared chicken with chilies | 鸡肉 泡椒 莴笋
+    - 碎米鸡丁 | diced chicken with crushed peanuts | 鸡肉 花生 泡椒 ?蛋
+    - 沙姜焗鸡 | baked chicken with sand ginger | 鸡肉 沙姜 ?蚝油 ?花生油
+    - 姜葱鸡 姜葱焗鸡 | chicken with ginger and scallions | 鸡肉 姜 葱 ?蚝油
+    - 啤酒鸡 | beer-braised chicken | 鸡肉 啤酒
+    - 花雕鸡 | chicken in Huadiao wine | 鸡肉 黄酒 ?蚝油
+    - 荷叶鸡 荷叶蒸鸡 | chicken steamed in lotus leaf | 鸡肉 荷叶 香菇 ?蚝油 ?香油
+    - 豉油鸡翅 瑞士鸡翼 | chicken wings in sweet soy sauce | 鸡翅 冰糖
+    - 照烧鸡腿 照烧鸡 照烧鸡排 | teriyaki chicken | 鸡腿 蜂蜜 ?芝麻
+    - 奥尔良烤翅 奥尔良鸡翅 新奥尔良烤翅 | New Orleans-style roast wings | 鸡翅 辣椒 ?蜂蜜
+    - 蒜香鸡翅 | garlic chicken wings | 鸡翅 蒜 ?蚝油 ?蛋
+    - 鸡翅包饭 | chicken wing stuffed with rice | 鸡翅 糯米 ?火腿 ?芝麻
+    - 香酥鸡 | crispy fried chicken | 鸡 面粉 ?蛋
+    - 熏鸡 沟帮子熏鸡 | smoked chicken | 鸡 ?香油
+    - 藤椒鸡 | chicken with green Sichuan pepper | 鸡肉 花椒 小米椒 ?芝麻
+    - 凉拌鸡丝 麻辣鸡丝 | shredded chicken salad | 鸡肉 黄瓜 辣椒油 芝麻 ?花生 ?蚝油
+    - 红油鸡块 凉拌鸡 | cold chicken in chili oil | 鸡肉 辣椒油 芝麻 花生 ?蚝油
+    - 柠檬凤爪 柠檬鸡爪 无骨鸡爪 无骨凤爪 | boneless chicken feet with lemon | 凤爪 柠檬 小米椒 ?芝麻 ?蚝油
+    - 鸡爪煲 | chicken feet casserole | 凤爪 土豆 年糕 豆瓣酱 ?蚝油
+    - 酸辣鸡杂 | hot and sour chicken giblets | 鸡杂 泡椒 酸豆角
+    - 香酥鸭 | crispy duck | 鸭 五香 ?蛋
+    - 子姜鸭 仔姜鸭 | duck with young ginger | 鸭 仔姜 辣椒
+    - 陈皮鸭 | duck with dried tangerine peel | 鸭 陈皮 ?蚝油
+    - 芋头鸭 荔芋鸭 | braised duck with taro | 鸭 芋头 ?南乳
+    - 麻辣鸭脖 香辣鸭脖 | spicy duck neck | 鸭 辣椒 花椒 ?芝麻 ?花生
+    - 碌鹅 | pan-braised goose | 鹅 柱侯 蚝油
+    - 卤鹅 卤水鹅 | soy-braised goose | 鹅 五香 ?鱼露
+    - 干锅牛蛙 | dry pot bullfrog | 牛蛙 辣椒 豆瓣酱 ?芝麻 ?蚝油 ?五花肉
+    - 泡椒牛蛙 | bullfrog with pickled chilies | 牛蛙 泡椒 ?蛋
+    - 红烧鱼 | braised fish in soy sauce | 鱼 姜 葱 ?猪油 ?蚝油
+    - 红烧带鱼块 | braised ribbonfish chunks in soy sauce | 带鱼 ?面粉 ?蚝油
+    - 糖醋鱼 | sweet and sour fish | 鱼 醋 面粉 ?蛋 ?芝麻
+    - 清蒸鲈鱼 | steamed sea bass | 鲈鱼 姜 葱
+    - 清蒸鱼 | steamed fish | 鱼 姜 葱
+    - 葱油鱼 | fish with scallion oil | 鱼 葱 姜 ?猪油
+    - 开屏鱼 孔雀开屏鱼 | steamed fish in a peacock fan | 鱼 剁椒
+    - 葱烧鲫鱼 葱烤鲫鱼 | braised crucian carp with scallions | 鲫鱼 葱
+    - 酥鱼 酥鲫鱼 | slow-braised soft-bone fish | 鲫鱼 醋 ?香油
+    - 五柳鱼 | fish with sweet and sour shredded pickles | 鱼 醋 咸菜
+    - 纸包鱼 | paper-wrapped fish | 鱼 豆瓣酱 蒜 ?花生 ?芝麻 ?蚝油
+    - 铁锅炖鱼 | iron pot fish stew | 鱼 豆腐 黄豆酱 ?五花肉
+    - 麻辣鱼 | spicy Sichuan fish | 鱼 豆瓣酱 花椒 ?蛋 ?芝麻 ?花生
+    - 藤椒鱼 | fish with green Sichuan pepper | 鱼 花椒 尖椒 蛋清
+    - 家烧黄鱼 | home-style braised yellow croaker | 黄鱼 ?年糕 ?猪油
+    - 砂锅鱼头 鱼头煲 | fish head casserole | 鱼头 豆腐 ?五花肉 ?蚝油
+    - 酱焖鱼 酱焖杂鱼 | fish braised in soybean paste | 鱼 黄豆酱 ?猪油
+    - 大蒜烧鳝鱼 蒜烧鳝段 | braised eel with garlic | 鳝鱼 蒜 ?五花肉
+    - 盘龙鳝 | coiled eel with chilies | 鳝鱼 干辣椒 ?芝麻
+    - 泥鳅钻豆腐 | loach cooked in tofu | 泥鳅 豆腐
+    - 香辣虾 | spicy shrimp | 虾 干辣椒 豆瓣酱 ?芝麻 ?花生
+    - 干锅虾 | dry pot shrimp | 虾 土豆 豆瓣酱 芝麻 ?花生 ?五花肉
+    - 茄汁大虾 茄汁虾 | prawns in tomato sauce | 大虾 番茄酱
+    - 蒜蓉粉丝虾 蒜蓉开背虾 蒜蓉粉丝蒸虾 | steamed shrimp with garlic and glass noodles | 虾 粉丝 蒜 ?蚝油
+    - 白灼虾 白灼基围虾 | blanched shrimp | 虾 姜
+    - 麻辣小龙虾 | spicy crayfish | 小龙虾 辣椒 花椒 啤酒 豆瓣酱 ?芝麻 ?花生
+    - 蒜蓉小龙虾 | garlic crayfish | 小龙虾 蒜 啤酒 ?黄油 ?蚝油
+    - 十三香小龙虾 十三香龙虾 | thirteen-spice crayfish | 小龙虾 辣椒 啤酒
+    - 辣炒花蛤 辣炒蛤蜊 爆炒花甲 炒花甲 | spicy stir-fried clams | 蛤蜊 辣椒 ?蚝油
+    - 铁板鱿鱼 | sizzling squid | 鱿鱼 洋葱 孜然 ?芝麻
+    - 鲍鱼红烧肉 | braised pork belly with abalone | 五花肉 鲍鱼
+    - 咖喱蟹 咖喱炒蟹 | curry crab | 蟹 咖喱 椰浆 蛋 ?黄油 ?鱼露
+    - 面拖蟹 | flour-coated crab | 蟹 面粉 ?毛豆 ?蛋
+- role: dish
+  entries:
+    - 咖喱鸡 咖喱鸡块 咖喱鸡肉 | chicken curry | 鸡肉 土豆 胡萝卜 咖喱 ?椰浆 ?料酒 ?酱油
+    - 咖喱牛腩 咖喱牛肉 | beef curry | 牛腩 土豆 咖喱 ?椰浆 ?料酒 ?酱油
+    - 红酒炖牛肉 红酒烩牛肉 | beef stewed in red wine | 牛肉 红酒 胡萝卜 黄油 面粉 ?培根
+    - 清炖羊肉 | lamb stewed in clear broth | 羊肉 萝卜 姜 ?料酒
+    - 白水羊头 | boiled lamb head | 羊肉 花椒
+    - 清炖狮子头 | pork meatball in clear broth | 猪肉 马蹄 蛋 料酒 ?蟹粉 ?酱油
+    - 汆丸子 氽丸子 | poached meatballs | 猪肉 蛋 冬瓜 料酒 ?香油 ?酱油
+    - 水晶肘子 | jellied pork knuckle | 肘子 皮冻 料酒 ?酱油
+    - 盐水虾 | salted boiled shrimp | 虾 姜 料酒
+    - 椒盐虾 | salt and pepper shrimp | 虾 花椒 料酒 ?蛋 ?面粉
+    - 滑蛋虾仁 虾仁滑蛋 虾仁炒蛋 | scrambled eggs with shrimp | 虾仁 蛋 料酒 ?牛奶
+    - 芥末虾球 | wasabi shrimp balls | 虾仁 芥末 蛋黄酱 ?面粉 ?炼乳
+    - 黄油虾 黄油煎虾 | butter shrimp | 虾 黄油 蒜 ?白葡萄酒 ?酱油
+    - 芝士焗虾 | baked shrimp with cheese | 虾 芝士 黄油 ?面粉
+    - 清蒸大闸蟹 清蒸螃蟹 | steamed crab | 蟹 姜 醋 ?黄酒 ?酱油
+    - 干炸带鱼 香煎带鱼 | fried ribbonfish | 带鱼 面粉 料酒 ?蛋 ?酱油
+    - 干炸小黄鱼 香酥小黄鱼 | fried small yellow croaker | 黄鱼 面粉 蛋 料酒
+    - 雪菜黄鱼 雪菜大汤黄鱼 | yellow croaker with pickled greens | 黄鱼 雪菜 笋 料酒 ?猪油
+    - 苔条黄鱼 苔菜拖黄鱼 | yellow croaker in seaweed batter | 黄鱼 苔菜 面粉 料酒 ?蛋
+    - 银鱼炒蛋 银鱼煎蛋 | whitebait omelet | 银鱼 蛋 ?料酒
+    - 蛤蜊蒸蛋 蛤蜊炖蛋 | steamed egg with clams | 蛤蜊 蛋 酱油 ?香油 ?料酒
+    - 酒蒸蛤蜊 | clams steamed in sake | 蛤蜊 清酒 黄油 ?酱油
+    - 香煎鸡胸 香煎鸡胸肉 | pan-fried chicken breast | 鸡胸 胡椒 ?酱油 ?料酒
+    - 香煎三文鱼 | pan-fried salmon | 三文鱼 柠檬 ?黄油 ?酱油
+    - 香煎鳕鱼 | pan-fried cod | 鳕鱼 柠檬 ?黄油 ?面粉 ?酱油 ?蛋
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 烧肉 | crispy roast pork belly | 烧腩 五香 ?料酒
+    - 烧肉饭 | crispy roast pork with rice | 烧腩 米饭 青菜

@@ -1,0 +1,145 @@
+# Everyday vegetable, tofu, egg and cold dishes. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 鱼香豆腐 | tofu in spicy garlic sauce | 豆腐 木耳 豆瓣酱 ?猪肉
+    - 鱼香鸡蛋 鱼香烘蛋 | eggs in spicy garlic sauce | 蛋 木耳 豆瓣酱 ?猪肉
+    - 宫保豆腐 | kung pao tofu | 豆腐 花生 干辣椒 ?腰果
+    - 麻辣豆腐 | spicy Sichuan tofu | 豆腐 豆瓣酱 花椒 ?猪肉 ?牛肉 ?香油 ?花生
+    - 葱烧豆腐 葱煎豆腐 | braised tofu with scallions | 豆腐 葱 ?蚝油 ?蛋
+    - 香煎豆腐 | pan-fried tofu | 豆腐 葱 ?蛋 ?辣椒 ?芝麻
+    - 脆皮豆腐 | crispy tofu | 豆腐 淀粉 ?蛋 ?芝麻 ?辣椒
+    - 客家豆腐 东江豆腐 | Hakka stuffed tofu | 豆腐 猪肉 蚝油 ?咸鱼
+    - 鸡刨豆腐 | scrambled tofu with egg | 豆腐 蛋 葱
+    - 豆腐抱蛋 抱蛋豆腐 | tofu with egg | 豆腐 蛋 ?蚝油
+    - 白菜炖豆腐 白菜豆腐 | stewed cabbage and tofu | 白菜 豆腐 ?五花肉 ?虾皮
+    - 雪菜豆腐 雪里蕻炖豆腐 | tofu with pickled mustard greens | 豆腐 雪菜 ?猪肉
+    - 三鲜豆腐 | tofu with shrimp, pork and mushrooms | 豆腐 虾仁 猪肉 蘑菇 ?蛋
+    - 砂锅豆腐 豆腐煲 | clay pot tofu | 豆腐 白菜 香菇 ?猪肉 ?虾米 ?蚝油
+    - 铁板日本豆腐 红烧日本豆腐 | egg tofu in brown sauce | 日本豆腐 青椒 ?猪肉 ?蚝油 ?芝麻
+    - 芹菜香干 芹菜炒香干 香芹豆干 | stir-fried celery with dried tofu | 芹菜 香干 ?猪肉
+    - 韭菜香干 韭菜炒香干 | stir-fried chives with dried tofu | 韭菜 香干 ?辣椒 ?猪油
+    - 青菜面筋 香菇面筋 | wheat gluten with greens and mushrooms | 面筋 青菜 香菇 ?蚝油
+    - 红烧素鸡 | braised soy mock chicken | 素鸡 ?高汤 ?蚝油
+    - 卤豆干 卤香干 卤豆腐 | soy-braised tofu | 豆干 五香 ?高汤 ?料酒
+    - 酸辣白菜 | hot and sour cabbage | 白菜 醋 干辣椒
+    - 白菜粉丝 白菜炖粉条 | cabbage with glass noodles | 白菜 粉丝 ?猪肉 ?蛋 ?蚝油
+    - 炝炒圆白菜 炝炒莲白 炝莲白 | quick-fried cabbage with chilies | 包菜 干辣椒 ?猪油
+    - 蒜蓉娃娃菜 蒜蓉粉丝娃娃菜 | baby cabbage with garlic and glass noodles | 娃娃菜 蒜 粉丝 ?蚝油
+    - 干锅娃娃菜 | dry pot baby cabbage | 娃娃菜 五花肉 辣椒 ?蚝油
+    - 香菇青菜 香菇油菜 | bok choy with shiitake mushrooms | 青菜 香菇 ?蚝油 ?猪油
+    - 白灼菜心 | blanched choy sum | 菜心 蒜 ?蚝油
+    - 白灼芥兰 白灼芥蓝 | blanched Chinese broccoli | 芥兰 蒜 ?蚝油
+    - 白灼秋葵 | blanched okra | 秋葵 蒜 ?蚝油 ?芥末
+    - 红烧土豆 | braised potatoes in soy sauce | 土豆 葱 ?蚝油 ?猪肉
+    - 孜然土豆 孜然小土豆 | cumin potatoes | 土豆 孜然 芝麻
+    - 土豆炖豆角 豆角炖土豆 | stewed green beans and potatoes | 豆角 土豆 ?五花肉
+    - 茄子炖土豆 | stewed eggplant and potatoes | 茄子 土豆 黄豆酱 ?猪肉
+    - 酱茄子 酱烧茄子 酱焖茄子 | eggplant in soybean paste | 茄子 黄豆酱 ?猪肉
+    - 蒜泥茄子 凉拌茄子 手撕茄子 | steamed eggplant with garlic sauce | 茄子 蒜 香油 ?辣椒 ?芝麻酱 ?蚝油
+    - 擂椒茄子 烧椒茄子 | mashed eggplant with charred chilies | 茄子 尖椒 ?皮蛋 ?猪油 ?香油
+    - 咸鱼茄子煲 咸鱼茄子 | eggplant and salted fish casserole | 茄子 咸鱼 猪肉 ?蚝油
+    - 红烧冬瓜 | braised winter melon in soy sauce | 冬瓜 ?蚝油 ?猪肉
+    - 红烧萝卜 | braised radish in soy sauce | 萝卜 ?猪油 ?蚝油
+    - 酸辣藕丁 酸辣藕片 | hot and sour lotus root | 藕 辣椒 醋 ?香油
+    - 酸辣藕带 | hot and sour lotus stems | 藕带 辣椒 醋
+    - 干煸花菜 干煸菜花 | dry-fried cauliflower | 花菜 干辣椒 五花肉
+    - 干煸杏鲍菇 | dry-fried king oyster mushrooms | 杏鲍菇 干辣椒 ?芝麻 ?蚝油 ?猪油
+    - 蒜蓉金针菇 锡纸金针菇 | enoki mushrooms with garlic | 金针菇 蒜 ?蚝油 ?辣椒
+    - 醋溜豆芽 | stir-fried bean sprouts with vinegar | 豆芽 醋 干辣椒
+    - 雪菜毛豆 | edamame with pickled mustard greens | 毛豆 雪菜 ?猪肉
+    - 油焖茭白 | braised water bamboo | 茭白 糖 ?香油
+    - 烧二冬 炒双冬 | braised shiitake and bamboo shoots | 香菇 冬笋 ?蚝油 ?香油
+    - 栗子白菜 | cabbage with chestnuts | 白菜 板栗 ?高汤
+    - 糖醋荷包蛋 | sweet and sour fried eggs | 蛋 醋 ?芝麻
+    - 辣椒炒蛋 青椒炒蛋 青椒炒鸡蛋 尖椒炒蛋 尖椒鸡蛋 | scrambled eggs with green peppers | 蛋 尖椒
+    - 酱炒蛋 大酱炒鸡蛋 | scrambled eggs with soybean paste | 蛋 黄豆酱 葱
+    - 溏心卤蛋 | soy-marinated soft-boiled egg | 蛋 ?料酒
+    - 神仙蛋 | egg stuffed with pork | 蛋 猪肉
+    - 凉拌海带丝 凉拌海带 | kelp salad | 海带 蒜 香油 ?辣椒油 ?蚝油
+    - 凉拌腐竹 | tofu stick salad | 腐竹 黄瓜 香油 ?花生 ?辣椒油 ?蚝油
+    - 凉拌豆皮 凉拌豆腐皮 凉拌干豆腐 凉拌豆腐丝 | tofu skin salad | 豆皮 香菜 香油 ?辣椒油 ?花生 ?蚝油
+    - 凉拌豆腐 | cold tofu in dressing | 豆腐 葱 香油 ?辣椒油 ?蚝油
+    - 凉拌藕片 凉拌莲藕 | lotus root salad | 藕 醋 香油 ?辣椒 ?蚝油 ?花生
+    - 凉拌莴笋 凉拌莴笋丝 | celtuce salad | 莴笋 蒜 香油 ?辣椒 ?花生
+    - 凉拌金针菇 | enoki mushroom salad | 金针菇 黄瓜 香油 ?辣椒 ?蚝油 ?花生
+    - 凉拌菠菜 | spinach salad | 菠菜 蒜 香油 ?花生 ?粉丝 ?蚝油 ?辣椒
+    - 凉拌土豆丝 | shredded potato salad | 土豆 醋 香油 ?辣椒油
+    - 凉拌苦菊 | endive salad | 苦菊 醋 花生 ?香油
+    - 凉拌毛豆 | edamame in chili dressing | 毛豆 蒜 辣椒 香油 ?蚝油
+    - 凉拌折耳根 | houttuynia root salad | 折耳根 辣椒油 ?花生 ?芝麻
+    - 凉拌粉丝 凉拌粉皮 | cold glass noodle salad | 粉丝 黄瓜 香油 ?辣椒油 ?花生 ?蚝油
+    - 酸辣蕨根粉 | hot and sour fern root noodles | 蕨根粉 辣椒油 醋 花生 芝麻
+    - 凉拌海蜇 老醋蜇头 老醋海蜇 | jellyfish in aged vinegar | 海蜇 黄瓜 醋 香油 ?花生
+    - 凉拌鱼皮 | fish skin salad | 鱼皮 花生 芝麻 香菜 ?蚝油 ?辣椒
+    - 姜汁皮蛋 姜汁松花蛋 凉拌皮蛋 | century eggs in ginger dressing | 皮蛋 姜 醋 香油 ?蚝油 ?花生 ?辣椒
+    - 烧椒皮蛋 青椒皮蛋 | century eggs with charred chilies | 皮蛋 尖椒 ?香油
+    - 麻酱油麦菜 麻酱凤尾 | leaf lettuce with sesame sauce | 油麦菜 芝麻酱 花生酱
+    - 麻酱豆角 麻汁豆角 | long beans with sesame sauce | 豇豆 芝麻酱 蒜 ?花生酱
+    - 芹菜花生米 芹菜拌花生 | celery and peanut salad | 芹菜 花生 胡萝卜 香油
+    - 五香花生 卤花生 | five-spice peanuts | 花生 五香 ?料酒
+    - 酱萝卜 | soy-pickled radish | 萝卜 糖 醋
+    - 酱黄瓜 | soy-pickled cucumber | 黄瓜 糖 ?辣椒 ?白酒
+    - 响油黄瓜 | cucumber with sizzling oil | 黄瓜 蒜 辣椒 ?芝麻
+    - 黄瓜蘸酱 | cucumber with soybean dip | 黄瓜 黄豆酱 ?蛋
+    - 东北大凉菜 大凉菜 | Northeastern mixed salad | 白菜 拉皮 干豆腐 黄瓜 香油 ?猪肉 ?花生
+    - 什锦凉菜 凉菜拼盘 素什锦凉菜 | assorted cold vegetables | 蔬菜 腐竹 花生 香油
+    - 洋葱拌木耳 | wood ear mushroom and onion salad | 木耳 洋葱 醋 香油 ?芥末
+    - 香椿拌豆腐 香椿豆腐 | tofu with Chinese toon | 豆腐 香椿 香油
+    - 香菇菜心 | choy sum with shiitake mushrooms | 菜心 香菇 ?蚝油 ?猪油
+    - 包菜粉丝 包菜炒粉丝 | stir-fried cabbage with glass noodles | 包菜 粉丝 蛋 ?猪肉 ?蚝油
+    - 菜肉包 菜肉包子 | steamed pork and vegetable buns | 面粉 猪肉 青菜 ?香油
+- role: dish
+  entries:
+    - 苦瓜炒蛋 苦瓜煎蛋 凉瓜煎蛋 | bitter melon with eggs | 苦瓜 蛋 ?酱油
+    - 黄瓜炒蛋 黄瓜炒鸡蛋 | scrambled eggs with cucumber | 黄瓜 蛋 ?酱油
+    - 丝瓜炒蛋 丝瓜炒鸡蛋 | scrambled eggs with luffa | 丝瓜 蛋 ?猪油
+    - 香椿炒蛋 香椿炒鸡蛋 | scrambled eggs with Chinese toon | 香椿 蛋
+    - 洋葱炒蛋 洋葱炒鸡蛋 | scrambled eggs with onions | 洋葱 蛋 ?酱油
+    - 西葫芦炒蛋 西葫芦炒鸡蛋 | scrambled eggs with zucchini | 西葫芦 蛋 ?酱油
+    - 木耳炒蛋 木耳炒鸡蛋 | scrambled eggs with wood ear mushrooms | 木耳 蛋 ?酱油
+    - 大葱炒蛋 大葱炒鸡蛋 葱花炒蛋 | scrambled eggs with scallions | 葱 蛋 ?酱油
+    - 摊黄菜 摊鸡蛋 溜黄菜 | plain omelet | 蛋 葱 ?猪油
+    - 涨蛋 烘蛋 | thick puffed omelet | 蛋 葱 ?猪油 ?虾米
+    - 北非蛋 | shakshuka | 蛋 番茄 彩椒 洋葱 ?芝士
+    - 苏格兰蛋 | Scotch egg | 蛋 猪肉 面包糠
+    - 美式炒蛋 | American scrambled eggs | 蛋 牛奶 黄油
+    - 水波蛋 | poached egg | 蛋
+    - 蛋黄焗南瓜 咸蛋黄焗南瓜 金沙南瓜 | pumpkin with salted egg yolk | 南瓜 咸蛋黄 ?面粉 ?黄油
+    - 金沙玉米 咸蛋黄玉米 | corn with salted egg yolk | 玉米 咸蛋黄 ?黄油 ?面粉
+    - 椒盐玉米 | salt and pepper corn | 玉米 淀粉 ?蛋 ?芝麻 ?面粉
+    - 芝士玉米 芝士焗玉米 | baked corn with cheese | 玉米 芝士 黄油 ?蛋黄酱
+    - 芝士焗红薯 | baked sweet potato with cheese | 红薯 芝士 黄油 蛋
+    - 椒盐蘑菇 炸蘑菇 干炸蘑菇 | deep-fried mushrooms | 平菇 面粉 蛋
+    - 青椒土豆丝 尖椒土豆丝 | shredded potatoes with green peppers | 土豆 青椒 ?酱油 ?辣椒
+    - 醋溜土豆丝 | shredded potatoes with vinegar | 土豆 醋 干辣椒 ?酱油
+    - 山药炒木耳 木耳山药 | stir-fried yam with wood ear mushrooms | 山药 木耳 ?鸡精 ?蚝油
+    - 西芹腰果 腰果西芹 | celery with cashews | 西芹 腰果 ?鸡精
+    - 海米冬瓜 开洋冬瓜 | winter melon with dried shrimp | 冬瓜 海米 ?料酒 ?高汤
+    - 上汤豆苗 | pea shoots in superior broth | 皮蛋 火腿 高汤 ?虾米 豆苗
+    - 葱油蚕豆 | fava beans with scallion oil | 蚕豆 葱 ?猪油 ?酱油
+    - 葱油芋艿 | taro with scallion oil | 芋头 葱 ?猪油 ?酱油
+    - 番茄菜花 西红柿炒菜花 | cauliflower with tomatoes | 花菜 番茄 ?酱油
+    - 蒸南瓜 清蒸南瓜 | steamed pumpkin | 南瓜
+    - 百合南瓜 红枣南瓜 | sweet steamed pumpkin | 南瓜 百合 红枣 ?蜂蜜
+    - 蒸红薯 | steamed sweet potato | 红薯
+    - 水煮玉米 煮玉米 蒸玉米 | corn on the cob | 玉米
+    - 桂花山药 | Chinese yam with osmanthus syrup | 山药 桂花 ?蜂蜜
+    - 橙汁冬瓜 | winter melon in orange juice | 冬瓜 橙 糖
+    - 话梅芸豆 | kidney beans with preserved plums | 白芸豆 话梅 糖
+    - 话梅小番茄 梅渍小番茄 | cherry tomatoes with preserved plums | 圣女果 话梅 ?蜂蜜
+    - 冰镇秋葵 | chilled okra | 秋葵 酱油 芥末
+    - 冰镇苦瓜 | chilled bitter melon | 苦瓜 ?蜂蜜
+    - 四川泡菜 跳水泡菜 洗澡泡菜 | Sichuan pickles | 萝卜 包菜 辣椒 ?白酒
+    - 糖醋萝卜 糖醋心里美 | sweet and sour radish | 萝卜 糖 醋 ?芝麻
+    - 糟毛豆 | edamame in rice wine brine | 毛豆 黄酒
+    - 糖醋藕片 | sweet and sour lotus root | 藕 糖 醋 ?酱油 ?芝麻
+    - 苔菜花生 苔条花生 | peanuts with seaweed | 花生 苔菜
+    - 挂霜花生 糖霜花生 | sugar-frosted peanuts | 花生 糖
+    - 怪味花生 怪味豆 | spicy sweet coated peanuts and beans | 花生 蚕豆 辣椒 面粉 ?芝麻 ?酱油
+    - 土豆饼 土豆丝饼 | potato pancake | 土豆 面粉 ?蛋
+    - 蔬菜饼 | vegetable pancake | 蔬菜 面粉 蛋
+    - 豆腐丸子 豆腐圆子 | tofu balls | 豆腐 蛋 ?猪肉 ?面粉
+    - 藕丸子 藕圆 | lotus root balls | 藕 面粉 ?猪肉 ?蛋 ?酱油
+    - 糯米圆子 | fried sticky rice balls | 糯米 ?猪肉 ?面粉 ?蛋 ?酱油

@@ -1,0 +1,144 @@
+# Everyday noodle, rice and dumpling dishes. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: staple
+  recipe: "酱油"
+  entries:
+    - 红烧牛肉面 | braised beef noodle soup | 面条 牛腩 豆瓣酱 料酒 ?蚝油
+    - 酸菜牛肉面 老坛酸菜牛肉面 | beef noodle soup with pickled cabbage | 面条 牛肉 酸菜 ?辣椒
+    - 牛杂面 | beef offal noodle soup | 面条 牛杂 ?辣椒油
+    - 牛腩面 | beef brisket noodle soup | 面条 牛腩 ?柱侯 ?蛋
+    - 肥肠面 | pork intestine noodle soup | 面条 肥肠 辣椒油 料酒
+    - 排骨面 | pork rib noodle soup | 面条 排骨 料酒
+    - 大排面 | pork chop noodle soup | 面条 大排 料酒
+    - 爆鱼面 熏鱼面 | noodle soup with fried fish | 面条 鱼 高汤 料酒
+    - 鳝丝面 爆鳝面 | eel noodle soup | 面条 鳝鱼 料酒 ?猪油
+    - 黄鱼面 | yellow croaker noodle soup | 面条 黄鱼 雪菜 料酒 ?猪油
+    - 蟹黄面 蟹粉面 蟹黄拌面 | noodles with crab roe | 面条 蟹黄 猪油 黄酒
+    - 腰花面 | pork kidney noodles | 面条 腰花 料酒
+    - 猪肝面 | pork liver noodle soup | 面条 猪肝 料酒
+    - 肉丝面 | shredded pork noodle soup | 面条 猪肉 青菜
+    - 榨菜肉丝面 | noodle soup with pork and pickled mustard | 面条 猪肉 榨菜
+    - 三鲜面 | noodle soup with meat and seafood | 面条 猪肉 虾 蛋 ?鱼丸
+    - 海鲜面 | seafood noodle soup | 面条 虾 蛤蜊 ?鱼 ?蛋 ?猪油
+    - 鸡汤面 | chicken noodle soup | 面条 鸡肉 青菜
+    - 番茄鸡蛋打卤面 西红柿打卤面 | noodles with tomato and egg gravy | 面条 番茄 蛋 ?香油
+    - 茄子打卤面 茄丁面 | noodles with eggplant gravy | 面条 茄子 猪肉
+    - 酸汤面 酸汤挂面 | noodles in sour broth | 面条 醋 辣椒油 芝麻 ?虾皮 ?猪油
+    - 酸辣面 | hot and sour noodle soup | 面条 醋 辣椒油 ?花生 ?猪肉 ?芝麻
+    - 麻辣小面 素小面 | spicy Chongqing noodles | 面条 辣椒油 花生 芝麻 猪油
+    - 红油面皮 | wide noodles in chili oil | 面粉 辣椒油 芝麻 ?花生
+    - 葱油面线 麻油面线 | thin noodles in sesame oil | 面线 香油 ?米酒 ?蛋 ?猪油
+    - 猪油拌面 | noodles tossed in lard | 面条 猪油 葱
+    - 花生酱拌面 | noodles with peanut sauce | 面条 花生酱 ?猪油 ?芝麻
+    - 冷馄饨 | cold wontons with peanut sauce | 面粉 猪肉 花生酱 芝麻酱 ?蛋
+    - 上海冷面 | Shanghai cold noodles with peanut sauce | 面条 花生酱 醋 ?芝麻酱 ?蛋
+    - 上海炒面 上海粗炒 | Shanghai fried thick noodles | 面条 猪肉 青菜 ?蚝油
+    - 豉油皇炒面 | soy sauce fried noodles | 面条 豆芽 韭黄 蛋 ?芝麻 ?蚝油
+    - 干烧伊面 | braised e-fu noodles | 伊面 蘑菇 韭黄 蚝油
+    - 虾子捞面 虾籽捞面 | noodles with shrimp roe | 面条 虾籽 蛋 蚝油 ?猪油
+    - 炒方便面 炒泡面 炒公仔面 | fried instant noodles | 方便面 蛋 火腿肠 青菜
+    - 日式炒面 | yakisoba | 面条 猪肉 包菜 木鱼花 ?蚝油 ?蛋
+    - 炒乌冬 | fried udon | 乌冬 包菜 猪肉 木鱼花 ?虾
+    - 味噌拉面 | miso ramen | 面条 味噌 叉烧 蛋 ?芝麻
+    - 酱油拉面 | soy sauce ramen | 面条 叉烧 蛋 高汤 ?柴鱼
+    - 地狱拉面 | extra spicy ramen | 面条 猪骨 叉烧 辣椒 蛋 ?芝麻
+    - 荞麦冷面 冷荞麦面 | cold soba noodles | 荞麦面 柴鱼 料酒 ?芝麻
+    - 韩式炸酱面 | Korean black bean noodles | 面条 猪肉 洋葱 黄豆酱
+    - 牛肉板面 | wide noodles in spicy beef broth | 面条 牛肉 牛脂 辣椒 ?卤蛋
+    - 羊肉烩面 | wide noodles in lamb broth | 面条 羊肉 千张 海带 ?鹌鹑蛋 ?香油
+    - 过油肉拌面 | hand-pulled noodles with stir-fried meat | 面条 牛肉 青椒 番茄 ?羊肉 ?猪肉 ?蛋
+    - 大盘鸡拌面 | hand-pulled noodles with chicken and potato stew | 面条 鸡肉 土豆 辣椒 ?啤酒
+    - 干煸炒面 | dry-fried hand-pulled noodles | 面条 牛肉 干辣椒 ?芝麻
+    - 牛肉炒拉条 | fried hand-pulled noodles with beef | 面条 牛肉 青椒
+    - 驴肉黄面 | yellow noodles with donkey meat | 面条 驴肉 蘑菇
+    - 蒜蘸面 | noodles with garlic dip | 面条 蒜 辣椒油
+    - 户县软面 | soft noodles with pork topping | 面条 猪肉 辣椒油 ?蛋
+    - 饸饹面 | pressed noodles in spicy broth | 面条 羊肉 辣椒油 ?猪肉
+    - 抿尖 擦尖 | pressed short noodles | 面条 番茄 蛋 ?猪肉
+    - 蓬莱小面 | noodles in fish gravy | 面条 鱼 蛋 ?蛤蜊
+    - 海肠捞饭 | rice with sea worms and chives | 米饭 海肠 韭菜 五花肉 蚝油
+    - 鲍汁捞饭 鲍鱼捞饭 | rice with abalone sauce | 米饭 鲍鱼 鲍汁
+    - 东台鱼汤面 | noodles in milky eel broth | 面条 鳝鱼 猪油
+    - 糊汤面 | noodles in thick broth | 面条 青菜 ?猪肉 ?花生
+    - 挞挞面 | wide hand-slapped noodles | 面条 猪肉 ?辣椒油 ?鱿鱼
+    - 奶汤面 | noodles in milky pork broth | 面条 猪骨 鸡肉
+    - 脆绍面 脆哨面 | noodles with crispy pork | 面条 猪肉 辣椒油 花生 ?蛋
+    - 水城羊肉粉 | Guizhou lamb rice noodles | 米粉 羊肉 酸菜 辣椒油
+    - 花溪牛肉粉 | Guizhou beef rice noodles | 米粉 牛肉 酸菜 辣椒
+    - 常德牛肉粉 | Hunan spicy beef rice noodles | 米粉 牛肉 辣椒 ?猪油
+    - 长沙米粉 肉丝粉 | rice noodles with shredded pork | 米粉 猪肉 猪油
+    - 牛腩粉 | beef brisket rice noodles | 米粉 牛腩 ?花生 ?柱侯
+    - 猪脚粉 | pork trotter rice noodles | 米粉 猪脚 ?花生
+    - 叉烧粉 | char siu rice noodles | 米粉 叉烧 ?花生
+    - 烧鹅濑 烧鹅濑粉 | roast goose rice noodles | 米粉 鹅 高汤
+    - 鱼蛋粉 | fish ball rice noodles | 河粉 鱼蛋 高汤 ?鱼干
+    - 粿条汤 | flat rice noodle soup | 粿条 猪肉 高汤 ?鱼丸 ?牛肉 ?沙茶
+    - 酸粉 | sour rice noodles | 米粉 醋 花生 叉烧 ?辣椒
+    - 绵阳米粉 | Mianyang thin rice noodles | 米粉 牛肉 辣椒油 高汤 ?肥肠
+    - 砂锅米线 | clay pot rice noodles | 米线 高汤 鹌鹑蛋 豆皮 火腿肠 ?辣椒油 ?芝麻
+    - 凉米线 | cold rice noodles | 米线 花生 辣椒油 芝麻 ?猪肉
+    - 焖肉米线 | rice noodles with braised pork | 米线 猪肉 酸菜 辣椒油
+    - 罐罐米线 | crock rice noodles | 米线 猪肉 酸菜 辣椒油 ?鹌鹑蛋
+    - 砂锅土豆粉 | clay pot potato noodles | 土豆粉 鹌鹑蛋 豆皮 高汤 辣椒油 ?芝麻酱
+    - 麻酱凉皮 | cold wheat noodles with sesame sauce | 面粉 面筋 黄瓜 芝麻酱 花生酱 辣椒油
+    - 秦镇米皮 | cold rice noodles in chili oil | 米 豆芽 辣椒油 ?芝麻
+    - 裹凉皮 | rolled cold noodles | 面粉 黄瓜 花生 芝麻酱 辣椒油
+    - 厦门炒米粉 厦门炒米 | Xiamen fried rice noodles | 米粉 猪肉 虾 包菜 ?蛋
+    - 三丝炒米粉 | fried rice noodles with pork and vegetables | 米粉 猪肉 包菜 蛋 ?虾
+    - 炒粉干 | fried thin rice noodles | 米粉 蛋 猪肉 包菜 ?虾米 ?料酒
+    - 炒年糕 | stir-fried rice cakes | 年糕 白菜 猪肉 ?蛋
+    - 汤年糕 年糕汤 | rice cake soup | 年糕 青菜 猪肉 ?虾米
+    - 炒饵块 炒饵丝 | stir-fried Yunnan rice cake | 饵块 火腿 酸菜 ?蛋
+    - 腊味煲仔饭 腊味饭 | clay pot rice with cured meats | 米饭 腊肠 腊肉 青菜 ?蛋 ?香油
+    - 排骨煲仔饭 | clay pot rice with pork ribs | 米饭 排骨 豆豉 ?蚝油
+    - 黄鳝饭 | clay pot rice with eel | 米饭 鳝鱼 姜 ?猪油 ?料酒
+    - 腊味糯米饭 生炒糯米饭 | sticky rice with cured meats | 糯米 腊肠 虾米 香菇 ?花生 ?蛋
+    - 咸鱼鸡粒炒饭 | salted fish and chicken fried rice | 米饭 咸鱼 鸡肉 蛋
+    - 瑶柱蛋白炒饭 | dried scallop and egg white fried rice | 米饭 干贝 蛋清
+    - 老干妈炒饭 | chili crisp fried rice | 米饭 蛋 老干妈 ?火腿肠
+    - 泡菜炒饭 | kimchi fried rice | 米饭 泡菜 蛋 香油 ?五花肉
+    - 海鲜炒饭 | seafood fried rice | 米饭 虾 鱿鱼 蛋 ?鱼
+    - 碎金饭 黄金炒饭 金包银 | golden egg fried rice | 米饭 蛋 葱 ?火腿
+    - 叉烧饭 | char siu pork with rice | 米饭 叉烧 青菜
+    - 烧鸭饭 | roast duck with rice | 米饭 鸭 青菜 ?料酒
+    - 烧鹅饭 | roast goose with rice | 米饭 鹅 青菜 ?料酒
+    - 烧腊饭 烧味饭 | Cantonese roast meats with rice | 米饭 叉烧 鸭 青菜
+    - 鸡腿饭 | chicken leg with rice | 米饭 鸡腿 青菜 ?卤蛋 ?料酒
+    - 鸭腿饭 | duck leg with rice | 米饭 鸭 青菜 ?卤蛋 ?料酒
+    - 排骨饭 | pork ribs with rice | 米饭 排骨 青菜 ?卤蛋 ?料酒
+    - 烤肉饭 烤肉拌饭 | grilled meat over rice | 米饭 鸡肉 蔬菜 沙拉酱 ?猪肉 ?芝麻
+    - 脆皮鸡饭 | crispy chicken over rice | 米饭 鸡肉 面粉 沙拉酱
+    - 肥牛饭 | sliced beef over rice | 米饭 肥牛 洋葱 料酒 ?蛋 ?芝麻
+    - 照烧鸡腿饭 照烧鸡排饭 | teriyaki chicken over rice | 米饭 鸡腿 料酒 ?蜂蜜 ?芝麻
+    - 猪排饭 猪扒饭 | pork cutlet with rice | 米饭 猪排 蛋 面包糠
+    - 胜丼 猪排丼 | katsudon pork cutlet bowl | 米饭 猪排 蛋 面包糠 柴鱼 料酒
+    - 天丼 | tempura rice bowl | 米饭 虾 面粉 蛋 柴鱼 料酒
+    - 海鲜丼 | sashimi rice bowl | 米饭 三文鱼 虾 鱼籽 ?蛋
+    - 茶泡饭 | rice in tea broth | 米饭 茶 紫菜 柴鱼 芝麻
+    - 滑蛋饭 | soft scrambled egg over rice | 米饭 蛋 ?牛奶 ?虾仁 ?牛肉
+    - 铁板饭 | sizzling rice plate | 米饭 玉米 黄油 肉 ?牛肉 ?蛋 ?芝麻 ?蚝油
+    - 洋芋饭 土豆焖饭 洋芋焖饭 | rice braised with potatoes | 米饭 土豆 腊肉
+    - 社饭 | rice with cured pork and mugwort | 糯米 腊肉 艾草 ?花生 ?豆干
+    - 孔干饭 箜饭 | rice steamed over vegetables | 米饭 土豆 豆角 猪油
+    - 甏肉干饭 | braised pork belly with rice | 米饭 五花肉 ?卤蛋 ?料酒
+    - 鸭肉饭 | shredded duck over rice | 米饭 鸭 ?猪油
+    - 糯米饭 | savory sticky rice | 糯米 ?腊肠 ?花生 ?虾米
+    - 猪肉白菜饺子 白菜猪肉饺子 猪肉白菜水饺 白菜猪肉水饺 | pork and cabbage dumplings | 面粉 猪肉 白菜 香油 ?蛋 ?蚝油 ?料酒
+    - 猪肉大葱饺子 猪肉大葱水饺 | pork and scallion dumplings | 面粉 猪肉 葱 香油 ?蛋 ?蚝油 ?料酒
+    - 韭菜鸡蛋饺子 韭菜鸡蛋水饺 | chive and egg dumplings | 面粉 韭菜 蛋 香油 ?虾皮
+    - 红油水饺 | dumplings in chili oil | 面粉 猪肉 辣椒油 芝麻 ?花生
+    - 抱蛋煎饺 | pan-fried dumplings in omelet | 面粉 猪肉 蛋 芝麻
+    - 冰花煎饺 | pan-fried dumplings with a crisp skirt | 面粉 猪肉 香油 ?蛋 ?虾
+    - 荠菜馄饨 菜肉馄饨 菜肉大馄饨 | pork and greens wontons | 面粉 猪肉 荠菜 ?蛋 ?虾皮 ?香油
+    - 鲜虾云吞 鲜虾馄饨 虾仁馄饨 | shrimp wontons | 面粉 虾 猪肉 蛋 ?香油 ?鱼干
+    - 炸云吞 炸馄饨 | deep-fried wontons | 面粉 猪肉 蛋 ?虾
+    - 糯米烧卖 糯米烧麦 | sticky rice shumai | 面粉 糯米 猪肉 香菇
+    - 纸皮烧卖 纸皮烧麦 | thin-skinned sticky rice shumai | 面粉 糯米 猪肉 ?咸蛋黄 ?芝士
+    - 酱肉包 | steamed buns with soy-braised pork | 面粉 猪肉 甜面酱 ?香油
+    - 芽菜包 梅干菜包 梅菜肉包 | steamed buns with pork and preserved greens | 面粉 猪肉 梅菜
+    - 粉丝包 粉条包 | steamed buns with glass noodles | 面粉 粉丝 ?猪肉 ?辣椒 ?蛋
+    - 豆腐包 | steamed buns with tofu | 面粉 豆腐 ?辣椒 ?猪油
+    - 香菇青菜包 香菇菜包 | steamed buns with greens and mushrooms | 面粉 青菜 香菇 香油 ?猪油
+    - 牛肉包 牛肉包子 | steamed beef buns | 面粉 牛肉 葱 ?香油
+    - 牛肉锅贴 | beef potstickers | 面粉 牛肉 葱 ?香油
+    - 牛肉馅饼 | beef-stuffed pancake | 面粉 牛肉 葱 ?香油 ?蛋

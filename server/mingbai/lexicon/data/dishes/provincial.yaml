@@ -1,0 +1,234 @@
+# Restaurant dishes of the provinces. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 鲜椒兔 | rabbit with fresh chilies | 兔 小米椒 仔姜 料酒
+    - 手撕兔 手撕烤兔 | hand-shredded spicy rabbit | 兔 辣椒 芝麻 ?花生
+    - 干锅兔 | dry pot rabbit | 兔 辣椒 豆瓣酱 芝麻 料酒 ?花生 ?五花肉 ?蚝油
+    - 干锅鸡 | dry pot chicken | 鸡肉 辣椒 豆瓣酱 料酒 ?芝麻 ?花生 ?五花肉 ?蚝油
+    - 干锅肥肠 | dry pot pork intestines | 肥肠 辣椒 洋葱 料酒 ?芝麻 ?蚝油
+    - 干锅鸭头 | dry pot duck heads | 鸭 辣椒 芝麻 料酒 ?花生 ?五花肉 ?蚝油
+    - 干锅鱼杂 | dry pot fish roe and maw | 鱼杂 辣椒 紫苏 料酒 ?猪油 ?芝麻 ?蚝油
+    - 干锅手撕鸡 | dry pot shredded chicken | 鸡肉 辣椒 料酒 ?芝麻 ?五花肉 ?蚝油
+    - 沸腾虾 | shrimp in sizzling chili oil | 虾 豆芽 干辣椒 ?芝麻
+    - 水煮腰片 | pork kidney in chili oil | 腰花 豆瓣酱 料酒 ?芝麻 ?蛋
+    - 水煮毛肚 | beef tripe in chili oil | 毛肚 豆芽 豆瓣酱 ?芝麻
+    - 豆花牛肉 豆花牛柳 | spicy beef with soft tofu | 牛肉 豆花 豆瓣酱 ?花生 ?蛋
+    - 石锅牛蛙 | stone pot bullfrog | 牛蛙 辣椒 料酒 ?芝麻
+    - 烧椒牛肉 | beef with charred chilies | 牛肉 尖椒 ?香油
+    - 麻辣牛肉 | spicy Sichuan beef | 牛肉 辣椒油 芝麻 ?花生
+    - 晾衣白肉 晾杆白肉 | hanging pork slices with garlic sauce | 五花肉 黄瓜 蒜 辣椒油 ?芝麻
+    - 连山回锅肉 | large-slice twice-cooked pork | 五花肉 蒜苗 豆瓣酱 料酒
+    - 夹沙肉 | pork belly with sweet bean paste | 五花肉 豆沙 糯米 ?芝麻 ?花生
+    - 白油豆腐 | tofu in light sauce | 豆腐 猪油 ?猪肉
+    - 白油肝片 | stir-fried pork liver | 猪肝 木耳 泡椒 料酒
+    - 烂肉粉丝 烂肉粉条 | glass noodles with minced pork | 粉丝 猪肉 豆瓣酱
+    - 藿香鲫鱼 藿香鱼 | fish with Korean mint | 鲫鱼 泡椒 豆瓣酱 料酒
+    - 葱椒鸡 | chicken with scallion and Sichuan pepper | 鸡肉 葱 花椒 ?香油
+    - 姜汁热窝鸡 | chicken in hot ginger sauce | 鸡肉 姜 醋 ?豆瓣酱
+    - 竹笋烧牛肉 笋子烧牛肉 | braised beef with bamboo shoots | 牛肉 笋 豆瓣酱 料酒
+    - 鳝段粉丝 | eel with glass noodles | 鳝鱼 粉丝 豆瓣酱 ?猪油
+    - 米凉粉 | rice jelly in chili sauce | 米 豆豉 辣椒油 ?花生
+    - 旋子凉粉 | shaved bean jelly in chili oil | 淀粉 辣椒油 ?花生 ?芝麻
+    - 冷串串 冷锅串串 | skewers in chili broth | 肉 蔬菜 辣椒油 芝麻 ?牛肉 ?花生
+    - 火锅鸡 | spicy chicken hot pot | 鸡肉 豆瓣酱 芝麻酱 料酒 ?牛脂
+    - 片片鱼 | sliced fish hot pot | 鱼 豆瓣酱 蛋清 ?牛脂
+    - 梭边鱼火锅 | spicy catfish hot pot | 鲶鱼 酸菜 豆瓣酱 ?猪油
+    - 湘西外婆菜 | Hunan preserved vegetables with pork | 外婆菜 猪肉 辣椒
+    - 小炒拆骨肉 | stir-fried pork off the bone | 猪肉 尖椒 ?蚝油
+    - 小炒鸡 | stir-fried chicken with chilies | 鸡肉 辣椒 料酒 ?蚝油 ?猪油
+    - 小炒河虾 韭菜炒河虾 | river shrimp with chives | 河虾 韭菜 ?辣椒 ?料酒 ?猪油
+    - 萝卜干炒腊肉 | cured pork with dried radish | 腊肉 萝卜干 辣椒
+    - 烟笋腊肉 烟笋炒腊肉 | cured pork with smoked bamboo shoots | 腊肉 烟笋 辣椒
+    - 白辣椒炒肉 | pork with pickled white chilies | 猪肉 白辣椒
+    - 酸萝卜炒肚丝 酸辣肚丝 | tripe with pickled radish | 猪肚 酸萝卜 辣椒 料酒 ?香油
+    - 茶油鸡 茶油土鸡 | chicken in camellia oil | 鸡肉 姜 辣椒 料酒
+    - 黄焖甲鱼 红烧甲鱼 | braised soft-shell turtle | 甲鱼 五花肉 蒜 料酒 ?蚝油
+    - 紫苏鱼 水煮活鱼 | fish poached with perilla | 鱼 紫苏 尖椒 猪油 料酒
+    - 皮蛋擂辣椒 | century egg with mashed chilies | 皮蛋 尖椒 ?香油
+    - 荷包蛋炒肉 辣椒炒荷包蛋 | fried eggs with chilies | 蛋 尖椒 猪肉
+    - 大碗花菜 | cauliflower with pork and chilies | 花菜 五花肉 辣椒
+    - 大碗长豆角 | long beans with chilies | 豇豆 辣椒 五花肉
+    - 米粉蒸肉 | steamed pork with rice flour | 五花肉 米 料酒 ?腐乳
+    - 清蒸武昌鱼 | steamed Wuchang bream | 武昌鱼 姜 葱 料酒 ?火腿 ?猪油
+    - 潜江油焖大虾 | spicy braised crayfish | 小龙虾 辣椒 啤酒 豆瓣酱
+    - 腊肉炒菜苔 菜苔炒腊肉 | cured pork with purple choy sum | 腊肉 红菜苔
+    - 荆州鱼糕 | steamed fish and pork cake | 鱼 肥肉 蛋
+    - 三鲜锅仔 | meat and seafood pot | 丸子 鱼丸 虾 蛋 白菜
+    - 宁都三杯鸡 | Jiangxi three-cup chicken | 鸡肉 米酒 猪油
+    - 鄱湖鱼头 | steamed fish head with chilies | 鱼头 剁椒 料酒
+    - 井冈烟笋 | smoked bamboo shoots with pork | 烟笋 五花肉 辣椒
+    - 黄山双石 | stone frog with rock lichen | 蛙 石耳 火腿
+    - 杨梅丸子 | sweet and sour meatballs | 猪肉 蛋 杨梅 ?面包糠
+    - 中和汤 | diced tofu and shrimp soup | 豆腐 虾米 猪肉 笋
+    - 地锅鱼 | iron pot fish with flatbread | 鱼 饼 辣椒 料酒
+    - 杂鱼锅贴 | fish stew with flatbread | 鱼 面粉 辣椒 料酒
+    - 蒲菜涨蛋 | cattail shoot omelet | 蛋 蒲菜 ?虾米
+    - 钦工肉圆 | Huai'an pork meatballs | 猪肉 蛋
+    - 蟹粉狮子头 | pork meatball with crab roe | 猪肉 蟹粉 蛋 料酒
+    - 碧螺虾仁 | shrimp with green tea | 虾仁 绿茶 蛋清 料酒
+    - 清炒蟹粉 | stir-fried crab meat and roe | 蟹粉 姜 猪油 黄酒
+    - 酱汁肉 | red-braised pork in sweet sauce | 五花肉 红曲 黄酒
+    - 蜜汁豆干 | honey-glazed dried tofu | 豆干 糖 ?蜂蜜 ?芝麻
+    - 烂糊肉丝 | stewed cabbage with shredded pork | 白菜 猪肉 料酒
+    - 红烧𫚔鱼 | braised catfish in soy sauce | 鮰鱼 笋 黄酒 猪油
+    - 青鱼秃肺 | braised carp liver | 青鱼 笋 黄酒 猪油
+    - 酱爆猪肝 | pork liver in sweet bean sauce | 猪肝 甜面酱 黄酒 ?香油
+    - 酱爆螺蛳 酱爆螺丝 | river snails in bean sauce | 螺蛳 黄豆酱 黄酒 ?辣椒
+    - 糟三样 糟货拼盘 | meats and edamame in rice wine brine | 鸡肉 猪肚 毛豆 黄酒 ?虾
+    - 南乳空心菜 | water spinach with fermented tofu | 空心菜 腐乳
+    - 杭三鲜 | Hangzhou pork, fish ball and shrimp stew | 丸子 鱼丸 虾 肉皮 ?蛋
+    - 八宝豆腐 | tofu with chicken, ham and nuts | 豆腐 鸡肉 火腿 虾仁 松仁 ?蛋
+    - 茶香鸡 | tea-scented chicken | 鸡 茶 料酒
+    - 绍三鲜 | Shaoxing meatball, fish ball and shrimp soup | 丸子 鱼丸 虾 肉皮 蛋
+    - 蒸双臭 | steamed stinky tofu and amaranth stems | 豆腐 苋菜 ?辣椒
+    - 冰糖甲鱼 | soft-shell turtle with rock sugar | 甲鱼 冰糖 黄酒 猪油
+    - 腐皮包黄鱼 | yellow croaker in tofu skin | 黄鱼 豆皮 蛋 料酒
+    - 墨鱼大烤 目鱼大烤 | braised cuttlefish | 墨鱼 腐乳 黄酒
+    - 沙蒜豆面 | sea anemone with sweet potato noodles | 海鲜 粉条 猪肉 黄酒
+    - 三头一掌 | spicy rabbit, duck and fish heads with duck feet | 兔 鸭 鱼头 辣椒
+    - 淡糟香螺片 | sea snail in red wine lees | 海螺 红曲 黄酒
+    - 红𫊻米糕 | crab on sticky rice | 蟹 糯米 猪肉 虾米 香油
+    - 八宝红鲟饭 | crab on eight-treasure rice | 蟹 糯米 火腿 虾米 花生
+    - 煎蟹 | pan-fried crab | 蟹 姜 米酒 ?香油
+    - 白苦瓜咸蛋 咸蛋苦瓜 | bitter melon with salted egg | 苦瓜 咸蛋
+    - 姜丝大肠 | pork intestines with ginger | 大肠 姜 醋 米酒
+    - 瓜仔肉 | steamed pork with pickled cucumber | 猪肉 酱瓜 ?蛋
+    - 三杯杏鲍菇 | three-cup king oyster mushrooms | 杏鲍菇 罗勒 香油 米酒
+    - 烧酒鸡 | chicken in rice wine broth | 鸡肉 米酒 药材
+    - 药炖排骨 | pork ribs in herbal broth | 排骨 药材 米酒
+    - 咸酥鸡 | Taiwanese popcorn chicken | 鸡肉 罗勒 米酒 ?蛋
+    - 卤味拼盘 | soy-braised platter | 猪耳 豆干 卤蛋 海带 料酒 ?牛肉 ?鸭
+    - 算盘子 | taro gnocchi with pork | 芋头 猪肉 虾米 香菇 ?鱿鱼
+    - 客家咸鸡 | Hakka salted chicken | 鸡 盐 ?花生油
+    - 梅菜蒸肉饼 | steamed pork patty with preserved greens | 猪肉 梅菜 ?蚝油
+    - 啫啫鸡 啫啫鸡煲 | sizzling clay pot chicken | 鸡肉 干葱 柱侯 蚝油 料酒 ?花生酱
+    - 啫啫生菜 | sizzling clay pot lettuce | 生菜 虾酱 蒜 ?油渣 ?香油 ?花生酱
+    - 虾酱通菜 | water spinach with shrimp paste | 通菜 虾酱
+    - 大豆芽炒肉松 | soybean sprouts with minced pork | 黄豆芽 猪肉 ?蚝油
+    - 节瓜粉丝煲 | gourd and glass noodle casserole | 节瓜 粉丝 虾米 ?猪肉
+    - 咸鱼鸡粒豆腐煲 | tofu casserole with salted fish and chicken | 豆腐 咸鱼 鸡肉 ?蚝油
+    - 火腩豆腐煲 | roast pork and tofu casserole | 烧腩 豆腐 香菇 蚝油
+    - 鲍汁鹅掌 鲍汁扣鹅掌 | goose feet in abalone sauce | 鹅掌 鲍汁 香菇
+    - 煎焗鱼嘴 | pan-baked fish lips | 鱼嘴 姜 葱 料酒 ?蛋 ?蚝油
+    - 拆鱼羹 | shredded fish soup | 鱼 木耳 丝瓜 ?蛋 ?花生 ?猪油
+    - 冰烧三层肉 | crispy roast pork belly | 五花肉 五香
+    - 金钱鸡 | roast pork and chicken liver coins | 肥肉 鸡肉 猪肉 白酒 ?蜂蜜
+    - 沙拉骨 沙律骨 | pork ribs with mayonnaise | 排骨 蛋黄酱
+    - 菠萝鸡 | sweet and sour chicken with pineapple | 鸡肉 菠萝 ?蛋
+    - 蚝油鲜菇 | mushrooms in oyster sauce | 蘑菇 蚝油
+    - 鼎湖上素 | Buddhist mushroom platter | 香菇 银耳 竹荪 笋 ?香油
+    - 冻蟹 潮式冻蟹 | chilled crab | 蟹 醋
+    - 生腌虾 | raw marinated shrimp | 虾 蒜 辣椒 白酒 ?鱼露
+    - 生腌蟹 | raw marinated crab | 蟹 蒜 辣椒 白酒 ?鱼露
+    - 卤水鹅肝 | soy-braised goose liver | 鹅肝 五香 料酒 ?鱼露
+    - 打冷 | Chaoshan cold platter | 鹅 鱼 墨鱼 豆腐 ?花生 ?蛋 ?猪肉
+    - 春菜煲 | spring greens and pork rib casserole | 春菜 排骨 豆酱
+    - 酸嘢 | pickled fruit and vegetables | 水果 萝卜 辣椒
+    - 荔浦扣肉 | steamed pork belly with taro | 五花肉 芋头 腐乳 料酒
+    - 螺蛳鸭脚煲 鸭脚煲 | duck feet and river snail casserole | 鸭掌 螺蛳 酸笋 腐竹 辣椒 猪骨 ?鹌鹑蛋
+    - 糟辣鱼 | fish with fermented chilies | 鱼 剁椒 料酒
+    - 糟辣脆皮鱼 | crispy fish with fermented chilies | 鱼 剁椒 面粉 蛋
+    - 折耳根炒腊肉 | cured pork with houttuynia root | 腊肉 折耳根 辣椒
+    - 豆米火锅 | bean stew hot pot | 芸豆 五花肉 ?辣椒
+    - 牛瘪 牛瘪火锅 | beef hot pot with cud broth | 牛肉 牛杂 辣椒
+    - 辣子鸡火锅 | spicy chicken hot pot | 鸡肉 辣椒 料酒
+    - 野生菌火锅 | wild mushroom hot pot | 野菌 鸡肉 ?火腿
+    - 香茅草烤鱼 | grilled fish with lemongrass | 鱼 香茅 辣椒 ?猪油
+    - 大理酸辣鱼 | Dali hot and sour fish | 鱼 木瓜 辣椒 土豆 ?豆腐
+    - 薄荷牛肉 | beef with mint | 牛肉 薄荷 辣椒
+    - 牛干巴 | Yunnan dried beef | 牛肉干 干辣椒
+    - 水腌菜炒肉 | pork with pickled greens | 猪肉 酸菜 辣椒
+    - 茉莉花炒蛋 | scrambled eggs with jasmine buds | 蛋 茉莉
+    - 生皮 | raw pork with chili dip | 猪肉 辣椒 醋
+    - 山东炒鸡 沂蒙炒鸡 | Shandong stir-fried chicken | 鸡肉 尖椒 甜面酱 料酒
+    - 爆炒肝尖 | quick-fried pork liver | 猪肝 青椒 料酒 ?蚝油
+    - 油爆海螺 | quick-fried sea snail | 海螺 葱 料酒
+    - 肉末海参 | sea cucumber with minced pork | 海参 猪肉 料酒 ?蚝油
+    - 大虾烧白菜 | prawns braised with cabbage | 大虾 白菜 料酒
+    - 风味鸡架 炸鸡架 熏鸡架 | seasoned chicken frame | 鸡架 孜然 芝麻 ?花生
+    - 酸菜炖排骨 酸菜炖大骨 | pork ribs stewed with pickled cabbage | 排骨 酸菜 ?粉条
+    - 酸菜血肠 | blood sausage with pickled cabbage | 血肠 酸菜 五花肉
+    - 鲶鱼炖茄子 | catfish stewed with eggplant | 鲶鱼 茄子 黄豆酱 ?五花肉
+    - 排骨炖玉米 | pork ribs stewed with corn | 排骨 玉米
+    - 焦烧肉条 烧肉条 | crisp-fried pork strips in sauce | 猪肉 蛋 淀粉
+    - 锅塌里脊 | egg-battered pork tenderloin | 猪肉 蛋 面粉 料酒
+    - 熏酱拼盘 | smoked and braised meat platter | 猪耳 猪蹄 鸡肉 香肠 ?豆干
+    - 雪衣鱼条 | fish strips in egg white batter | 鱼 蛋清 面粉
+    - 黑白菜 | cabbage with wood ear mushrooms | 白菜 木耳 ?猪肉
+    - 爆两样 | quick-fried liver and meat | 肉 猪肝 料酒 ?羊肉 ?牛肉
+    - 烧羊肉 | braised and fried lamb | 羊肉 黄豆酱
+    - 扒牛肉条 | braised sliced beef | 牛肉 ?香油
+    - 红焖羊蝎子 | braised lamb spine | 羊蝎子 辣椒 料酒
+    - 砂锅吊子 | clay pot pork offal | 猪杂 料酒
+    - 炸烹虾段 | fried prawns in glaze | 大虾 醋 料酒
+    - 芥末鸭掌 | duck feet with mustard | 鸭掌 芥末 ?香油
+    - 盐水鸭肝 | salted duck liver | 鸭 料酒
+    - 火燎鸭心 | flame-seared duck hearts | 鸭 白酒 ?香油
+    - 定襄蒸肉 | steamed pork and potato loaf | 猪肉 土豆 面粉
+    - 平遥牛肉 | Pingyao cured beef | 牛肉
+    - 黄芪煨羊肉 | lamb stewed with astragalus | 羊肉 黄芪
+    - 东乡手抓 | boiled lamb on the bone | 羊肉 蒜
+    - 羊羔肉 爆炒羊羔肉 | stir-fried young lamb | 羊肉 粉条 辣椒
+    - 大盘肚 | spicy tripe with potatoes | 牛肚 辣椒 土豆 ?羊肉
+    - 馕炒肉 | stir-fried lamb with naan | 羊肉 馕 辣椒 ?牛肉
+    - 烩羊杂 | lamb offal stew | 羊杂 辣椒油 ?粉条
+    - 风干牛肉 | air-dried beef | 牛肉
+    - 烤鱼豆腐 | grilled fish tofu | 鱼豆腐 孜然 ?芝麻
+    - 烤鸡 | roast chicken | 鸡 ?蜂蜜 ?料酒
+    - 菜卷 烤菜卷 豆皮菜卷 | tofu skin rolls with greens | 豆皮 香菜 孜然 ?芝麻
+    - 大葱蘸酱 | leeks with soybean dip | 大葱 黄豆酱 ?蛋
+    - 家常拌菜 拌菜 | mixed vegetable salad | 蔬菜 干豆腐 香油 ?花生 ?辣椒油
+    - 一锅鲜 | mixed seafood and meat pot | 虾 蛤蜊 鱼 ?猪肉 ?蛋
+    - 鸿运当头 | steamed fish head with red chilies | 鱼头 剁椒 ?猪肉
+    - 酸菜粉 | pickled cabbage with glass noodles | 酸菜 粉条 猪肉
+    - 鲨鱼烟 | smoked shark | 鲨鱼 芥末
+    - 鸭赏 | cured smoked duck | 鸭 蒜苗 ?香油 ?米酒
+    - 糕渣 | fried chicken broth custard | 鸡肉 虾 猪肉 淀粉 ?蛋
+    - 卜肉 | battered pork strips | 猪肉 面粉 蛋 ?芝麻
+    - 西鲁肉 | stewed cabbage with pork and crispy egg | 白菜 猪肉 蛋 虾米 ?鱼干
+    - 卤白菜 白菜卤 | Taiwanese braised cabbage | 白菜 虾米 猪皮 鱼干 ?蛋
+    - 五味章鱼 | octopus in five-flavor sauce | 章鱼 番茄酱 蒜 香油 ?辣椒
+    - 炝虎尾 | eel tails in hot dressing | 鳝鱼 蒜 香油 黄酒
+    - 冷奴 | chilled tofu | 豆腐 木鱼花 葱
+    - 扬出豆腐 | fried tofu in dashi | 豆腐 柴鱼 料酒
+    - 土瓶蒸 | seafood and mushroom broth in a teapot | 蘑菇 虾 鸡肉 柴鱼 ?清酒
+    - 芥末章鱼 | raw octopus with wasabi | 章鱼 芥末 ?清酒
+    - 中华海草 | seaweed salad | 海草 芝麻
+    - 生拌牛肉 | Korean beef tartare | 牛肉 蛋黄 梨 香油 ?松仁
+    - 韩式杂菜 炒杂菜 | japchae glass noodles | 粉条 蔬菜 香油 ?牛肉 ?蛋
+    - 胡尔炖 胡尔达克 | Uyghur lamb and potato stew | 羊肉 土豆 胡萝卜
+    - 辣皮子滚肉 | meat with dried red peppers | 羊肉 干辣椒 ?牛肉
+    - 米肠子 | lamb sausage with rice | 羊杂 米
+    - 涮牛肚 | beef tripe skewers with sesame sauce | 牛肚 芝麻酱 辣椒油 ?花生酱
+- role: dessert
+  entries:
+    - 酥黄菜 | candied egg puffs | 蛋 淀粉 糖 ?芝麻
+    - 粘火勺 粘火烧 | sticky rice cake with red bean | 糯米 豆沙
+    - 奶油多 | toast with butter and condensed milk | 吐司 黄油 炼乳
+    - 美点双辉 | two kinds of pastry | 面粉 蛋 黄油 ?芝麻 ?花生 ?猪油
+- role: staple
+  entries:
+    - 酸汤子 | fermented corn noodles | 玉米面 ?蛋 ?黄豆酱
+    - 大碴子粥 | corn and bean porridge | 玉米 芸豆
+- role: staple
+  recipe: "酱油"
+  entries:
+    - 切仔面 | Taiwanese noodles in pork broth | 面条 猪肉 油葱 豆芽
+    - 油葱粿 | steamed rice cake with shallots | 米 油葱 猪肉
+    - 芋粿巧 | taro rice cake | 芋头 糯米 虾米 ?猪肉
+    - 草仔粿 | herbal rice dumpling | 糯米 艾草 萝卜干 猪肉 虾米
+    - 鼎边锉 | rice flake soup | 米 猪肉 虾米 ?鱿鱼 ?鱼
+    - 老鸹撒 | dough drop soup with meat | 面粉 蔬菜 蛋 ?猪肉 ?甲鱼
+    - 黑愣愣 | steamed potato balls | 土豆 番茄 ?面粉 ?芝麻
+    - 洋芋叉叉 | steamed floured potato shreds | 土豆 面粉 辣椒
+    - 肉蛋双飞 | beef noodle soup with extra beef and egg | 面条 牛肉 蛋 辣椒油
+    - 麻花油茶 | savory flour porridge with dough twists | 面粉 芝麻 花生 ?杏仁 ?牛油
+- role: drink
+  entries:
+    - 华田 | Ovaltine | 麦芽 牛奶 可可 ?蛋
+    - 茶走 | milk tea with condensed milk | 红茶 炼乳
+    - 滚水蛋 | egg in hot water | 蛋 糖
+    - 气泡美式 | sparkling Americano | 黑咖啡 气泡水
+    - 雪顶咖啡 | coffee float | 咖啡 冰淇淋

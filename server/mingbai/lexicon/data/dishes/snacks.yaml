@@ -1,0 +1,163 @@
+# Breakfasts, street food and fast food. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: staple
+  recipe: "酱油"
+  entries:
+    - 梅干菜饼 梅菜扣肉饼 梅干菜锅盔 | flatbread with pork and preserved greens | 面粉 猪肉 梅干菜 ?芝麻
+    - 肉烧饼 肉火烧 | baked flatbread with pork | 面粉 猪肉 葱 芝麻
+    - 里脊肉饼 里脊夹饼 | flatbread with grilled tenderloin | 面粉 鸡肉 蛋 生菜 甜面酱 ?猪肉
+    - 肉蛋堡 鸡蛋汉堡 | griddled egg and pork cake | 面粉 蛋 猪肉 ?辣椒酱
+    - 卤肉卷 | braised pork wrap | 面粉 猪肉 生菜 ?蛋
+    - 大饼卷肉 | pancake rolled with meat | 面粉 猪肉 葱 甜面酱 ?牛肉
+    - 煎饼卷大葱 | crepe with leek and bean paste | 杂粮 大葱 甜面酱 ?蛋
+    - 大饼鸡蛋 大饼夹一切 | pancake with egg and fillings | 面粉 蛋 甜面酱 ?火腿肠 ?芝麻
+    - 韭菜饼 | chive pancake | 面粉 韭菜 蛋 ?虾皮
+    - 菜盒子 菜角 | fried vegetable turnover | 面粉 韭菜 粉条 蛋 ?虾皮
+    - 油炸糕 菜糕 | fried millet cake | 黄米 ?豆沙 ?面粉
+    - 米饺 三河米饺 | fried rice-flour dumplings | 米 猪肉 豆干 ?虾
+    - 油端子 油粑粑 灯盏糕 | fried rice and radish fritter | 米 萝卜 ?猪肉 ?黄豆 ?面粉 ?蛋
+    - 鸡蛋肠粉 | rice noodle rolls with egg | 米 蛋 ?花生油 ?猪肉
+    - 牛肉肠粉 | rice noodle rolls with beef | 米 牛肉 ?花生油 ?蛋
+    - 鲜虾肠粉 | rice noodle rolls with shrimp | 米 虾 ?花生油 ?蛋
+    - 叉烧肠粉 叉烧肠 | rice noodle rolls with char siu pork | 米 叉烧 ?花生油
+    - 潮汕肠粉 | Chaoshan rice noodle rolls | 米 蛋 猪肉 菜脯 ?生蚝 ?虾 ?花生酱
+    - 韭菜饺 | steamed chive dumplings | 澄粉 韭菜 猪肉 虾
+    - 鱼翅饺 灌汤饺 | soup-filled seafood dumpling | 面粉 猪肉 虾 干贝 ?蛋 鱼翅
+    - 鸡球大包 | big steamed bun with chicken | 面粉 鸡肉 猪肉 蛋 香菇
+    - 腊肠卷 | Chinese sausage bun | 面粉 腊肠
+    - 糯米卷 | sticky rice roll | 面粉 糯米 腊肠 虾米 ?花生
+    - 红桃粿 | peach-shaped sticky rice dumpling | 糯米 花生 虾米 香菇 猪肉
+    - 菜头粿 | fried radish cake | 萝卜 米 ?花生 ?虾米 ?猪肉
+    - 无米粿 | clear vegetable dumplings | 淀粉 韭菜 ?虾米 ?猪油
+    - 芋饺 芋子包 | taro-skin dumplings | 芋头 猪肉 笋 ?虾米
+    - 艾粑 艾饺 清明粿 | mugwort rice dumplings | 糯米 艾草 猪肉 笋 ?豆干 ?花生 ?芝麻
+    - 包心粿 粉粿 | clear pork dumplings | 淀粉 猪肉 虾米 ?花生
+    - 烤饵块 | grilled rice cake wrap | 饵块 花生酱 芝麻酱 ?火腿肠
+    - 洋芋粑 洋芋粑粑 | potato cake | 土豆 辣椒 ?面粉
+    - 豆腐圆 | fried tofu balls | 豆腐 折耳根 辣椒
+    - 锅巴土豆 锅巴洋芋 | crispy potatoes with chili | 土豆 辣椒 孜然 ?芝麻 ?花生
+    - 铁板烧 | teppanyaki | 蔬菜 肉 ?牛肉 ?虾 ?黄油 ?蛋 ?芝麻
+    - 炸串串 | fried skewers | 蔬菜 肉 辣椒 面粉 芝麻 ?鱼丸 ?花生
+    - 烤豆腐 烤豆干 | grilled tofu | 豆腐 辣椒 孜然 ?芝麻 ?花生
+    - 烤鸡翅 烤翅 | grilled chicken wings | 鸡翅 ?蜂蜜 ?芝麻 ?料酒 ?辣椒
+    - 烤鱿鱼 | grilled squid | 鱿鱼 孜然 芝麻
+    - 烤扇贝 | grilled scallops | 扇贝 蒜 粉丝 ?蚝油
+    - 锡纸花甲 | foil-baked clams | 蛤蜊 蒜 粉丝 辣椒 ?蚝油
+    - 卤藕 | soy-braised lotus root | 藕 五香 ?高汤 ?辣椒
+- role: staple
+  entries:
+    - 豆浆油条 | soy milk with fried dough sticks | 豆浆 面粉 ?蛋
+    - 大饼油条 烧饼油条 | flatbread with a fried dough stick | 面粉 芝麻 ?猪油 ?蛋
+    - 油酥烧饼 油酥饼 油酥火烧 | flaky baked flatbread | 面粉 芝麻 ?猪油
+    - 吊炉烧饼 缸炉烧饼 | oven-baked sesame flatbread | 面粉 芝麻
+    - 芝麻大饼 | sesame flatbread | 面粉 芝麻 葱
+    - 麻酱花卷 麻酱糖饼 麻酱饼 | sesame paste bread | 面粉 芝麻酱 红糖 ?花生酱
+    - 椒盐花卷 葱花卷 葱油花卷 | steamed scallion roll | 面粉 葱 ?猪油 ?芝麻
+    - 红糖馒头 | brown sugar steamed bun | 面粉 红糖 ?红枣
+    - 奶香馒头 牛奶馒头 | milk steamed bun | 面粉 牛奶
+    - 玉米馒头 | corn steamed bun | 面粉 玉米面 ?牛奶
+    - 杂粮馒头 全麦馒头 | whole grain steamed bun | 面粉 杂粮
+    - 炸馒头 炸馒头片 煎馒头片 | fried steamed bun slices | 面粉 ?蛋 ?炼乳
+    - 烤馒头 烤馍 | grilled steamed bun | 面粉 ?孜然 ?炼乳
+    - 锅贴饼 死面卷子 | pot-side bread | 面粉 ?玉米面
+    - 石子馍 石头饼 | pebble-baked flatbread | 面粉 ?芝麻 ?蛋 ?猪油
+    - 油香 | Hui fried bread | 面粉 ?蛋 ?牛奶
+    - 油塔子 | layered steamed bun | 面粉 羊油
+    - 金丝饼 盘丝饼 一窝丝 | shredded crisp pancake | 面粉 糖 ?香油 ?猪油
+    - 菜团子 | cornmeal vegetable bun | 玉米面 白菜 ?猪肉 ?虾皮 ?蛋 ?面粉 ?酱油
+    - 光饼 继光饼 | Fujian sesame bread | 面粉 芝麻 ?猪肉
+    - 喜洲粑粑 破酥粑粑 | flaky Yunnan flatbread | 面粉 猪油 ?猪肉 ?豆沙
+    - 丽江粑粑 | Lijiang flatbread | 面粉 猪油 火腿 ?芝麻
+    - 青稞饼 | barley flatbread | 青稞 面粉 ?酥油
+    - 苞谷粑 玉米粑 | steamed corn cake | 玉米 糖 ?面粉
+    - 米粑 米发糕 | steamed rice cake | 米 糖 ?酒酿
+    - 五色糯米饭 | five-color sticky rice | 糯米
+    - 二米饭 | rice with millet | 米 小米
+    - 杂粮饭 五谷饭 | multigrain rice | 米 杂粮
+    - 泡菜饼 | kimchi pancake | 面粉 泡菜 蛋 ?酱油
+    - 海鲜饼 海鲜葱饼 | Korean seafood pancake | 面粉 鱿鱼 虾 蛋 葱 ?鱼 ?酱油
+    - 芝士年糕 | rice cakes with cheese | 年糕 芝士 ?辣椒酱
+    - 鱼饼串 鱼饼汤 | fish cake skewers in broth | 鱼饼 面粉 酱油 ?虾
+    - 三角饭团 | onigiri rice ball | 米饭 紫菜 ?金枪鱼 ?蛋黄酱 ?酱油 ?芝麻
+    - 稻荷寿司 豆皮寿司 | inari sushi | 米饭 油豆腐 酱油 ?芝麻 ?柴鱼
+- role: western
+  entries:
+    - 劲脆鸡腿堡 脆鸡堡 炸鸡汉堡 | crispy chicken burger | 面包 鸡腿 面粉 生菜 蛋黄酱 芝麻
+    - 板烧鸡腿堡 烤鸡腿堡 奥尔良鸡腿堡 新奥尔良烤鸡腿堡 | grilled chicken burger | 面包 鸡腿 生菜 蛋黄酱 酱油 ?芝麻 ?辣椒 ?蜂蜜
+    - 麦辣鸡腿堡 辣堡 | spicy chicken burger | 面包 鸡腿 辣椒 生菜 蛋黄酱 芝麻
+    - 田园脆鸡堡 田园鸡腿堡 | chicken patty burger | 面包 鸡肉 蔬菜 蛋黄酱 ?芝麻 ?大豆
+    - 双层吉士汉堡 双吉 | double cheeseburger | 面包 牛肉 芝士 酸黄瓜 ?芝麻
+    - 鳕鱼堡 深海鳕鱼堡 | fish fillet burger | 面包 鳕鱼 蛋黄酱 ?芝士 ?芝麻
+    - 虾堡 鲜虾堡 | shrimp burger | 面包 虾 蛋黄酱 ?鱼 ?芝麻
+    - 猪柳蛋堡 猪柳蛋麦满分 | sausage and egg muffin | 面包 猪肉 蛋 芝士
+    - 麦满分 | breakfast muffin | 面包 蛋 芝士 ?猪肉 ?鸡肉
+    - 墨西哥鸡肉卷 | Mexican chicken wrap | 面粉 鸡肉 生菜 番茄 辣椒 蛋黄酱 ?芝士
+    - 香辣鸡翅 麦辣鸡翅 辣翅 | spicy fried chicken wings | 鸡翅 面粉 辣椒 ?蛋 ?牛奶 ?酱油
+    - 黄金鸡块 炸鸡块 | chicken nuggets | 鸡肉 面粉 ?蛋 ?牛奶 ?大豆
+    - 劲爆鸡米花 | popcorn chicken | 鸡肉 面粉 辣椒 ?蛋 ?牛奶 ?大豆
+    - 炸鸡排 大鸡排 香酥鸡排 | fried chicken cutlet | 鸡肉 面粉 蛋 ?酱油 ?料酒
+    - 爆浆鸡排 芝士鸡排 | cheese-filled chicken cutlet | 鸡肉 芝士 面包糠 蛋 ?酱油
+    - 无骨鸡柳 炸鸡柳 | fried chicken strips | 鸡肉 面包糠 ?蛋 ?酱油
+    - 脆皮手枪腿 | crispy fried chicken leg | 鸡腿 面粉 ?蛋 ?酱油
+    - 蜜汁手扒鸡 手扒鸡 | whole roast chicken | 鸡 蜂蜜 ?酱油 ?芝麻 ?料酒
+    - 水牛城鸡翅 布法罗鸡翅 | Buffalo wings | 鸡翅 辣椒酱 黄油 ?面粉
+    - 芝士条 芝士棒 芝士球 | fried cheese sticks | 芝士 面包糠 蛋
+    - 芝士薯条 | cheese fries | 土豆 芝士 ?培根 ?面粉
+    - 肉酱薯条 | fries with meat sauce | 土豆 肉酱 芝士 ?面粉
+    - 甘梅地瓜 地瓜条 红薯条 | sweet potato fries | 红薯 ?面粉
+    - 旋风薯塔 薯塔 | spiral potato on a stick | 土豆 ?面粉 ?辣椒
+    - 玉米热狗 芝士热狗棒 | corn dog | 香肠 面粉 蛋 芝士
+    - 蒜香面包 蒜蓉面包 蒜香法棍 | garlic bread | 面粉 黄油 蒜 ?芝士 ?蛋
+    - 火腿芝士三明治 | ham and cheese sandwich | 面包 火腿 芝士
+    - 金枪鱼三明治 吞拿鱼三明治 | tuna sandwich | 面包 金枪鱼 蛋黄酱
+    - 蛋治 鸡蛋三明治 | egg sandwich | 面包 蛋 ?蛋黄酱
+    - 腿蛋治 | ham and egg sandwich | 面包 火腿 蛋
+    - 蛋牛治 | corned beef and egg sandwich | 面包 牛肉 蛋
+    - 奶油猪 奶油猪仔包 | toasted bun with butter and condensed milk | 面包 黄油 炼乳
+    - 火腿通粉 | macaroni soup with ham | 通心粉 火腿 高汤
+    - 焗猪扒饭 | baked pork chop rice | 米饭 猪扒 番茄 芝士 蛋 面粉
+    - 番茄肉酱面 肉酱面 | spaghetti with meat sauce | 意面 牛肉 番茄 ?猪肉 ?芝士 ?红酒
+    - 黑椒牛柳意面 | spaghetti with black pepper beef | 意面 牛肉 洋葱 酱油 ?黄油 ?蚝油
+    - 海鲜意面 | seafood spaghetti | 意面 虾 鱿鱼 青口 ?奶油 ?白葡萄酒 ?鱼
+    - 蒜香意面 | spaghetti with garlic and olive oil | 意面 蒜 橄榄油 ?芝士 ?培根
+    - 意式饺子 意大利饺 | ravioli | 面粉 蛋 芝士 ?猪肉 ?牛肉 ?坚果
+    - 土豆团子 | gnocchi | 土豆 面粉 蛋 芝士
+    - 意式肉丸 | Italian meatballs | 牛肉 猪肉 番茄 面包糠 蛋 芝士
+    - 瑞典肉丸 | Swedish meatballs | 牛肉 猪肉 奶油 面包糠 蛋
+    - 榴莲披萨 | durian pizza | 面粉 榴莲 芝士 ?蛋
+    - 腊肠披萨 意式腊肠披萨 | pepperoni pizza | 面粉 萨拉米 芝士 番茄
+    - 四季披萨 | four seasons pizza | 面粉 芝士 火腿 蘑菇 橄榄
+    - 卡普里沙拉 | Caprese salad | 番茄 芝士 罗勒 ?松仁
+    - 田园沙拉 蔬菜沙拉 | garden salad | 生菜 番茄 黄瓜 ?沙拉酱 ?芝麻 ?坚果
+    - 鸡胸肉沙拉 | chicken breast salad | 鸡胸 生菜 番茄 ?蛋 ?芝麻 ?酱油
+    - 卷心菜沙拉 | coleslaw | 包菜 胡萝卜 蛋黄酱 ?牛奶
+    - 玉米浓汤 | cream of corn soup | 玉米 奶油 面粉 ?火腿 ?蛋
+    - 酥皮汤 酥皮浓汤 | cream soup under puff pastry | 面粉 黄油 奶油 蘑菇 蛋 ?鸡肉 ?培根
+    - 意式蔬菜汤 | minestrone | 蔬菜 番茄 意面 ?培根 ?芝士
+    - 龙虾汤 龙虾浓汤 | lobster bisque | 龙虾 奶油 白兰地 ?面粉 ?鱼 ?鸡精
+    - 普罗旺斯炖菜 | ratatouille | 茄子 西葫芦 番茄 彩椒
+    - 奶油炖菜 | cream stew | 鸡肉 土豆 胡萝卜 奶油 面粉
+    - 罐焖牛肉 罐牛 | Russian beef stew in a crock | 牛肉 土豆 番茄 黄油 ?面粉 ?红酒
+    - 油封鸭 油封鸭腿 | duck confit | 鸭 蒜 ?黄油
+    - 烤肋排 烤猪肋排 | barbecued pork ribs | 排骨 烧烤酱 ?蜂蜜
+    - 香肠拼盘 德式香肠 | German sausages | 香肠 酸菜 ?牛肉
+    - 牧羊人派 | shepherd's pie | 羊肉 土豆 黄油 ?牛肉 ?面粉
+    - 法式咸派 乳蛋饼 | quiche | 面粉 蛋 奶油 芝士 培根
+    - 芝士火锅 | cheese fondue | 芝士 白葡萄酒 面包
+    - 墨西哥薄饼 芝士馅饼 | quesadilla | 面粉 芝士 ?鸡肉 ?牛肉
+    - 法拉费 炸豆丸子 | falafel | 鹰嘴豆 芝麻酱 ?面粉
+    - 土耳其烤肉 | doner kebab | 鸡肉 面粉 生菜 ?牛肉 ?羊肉 ?酸奶 ?芝麻
+    - 黄油鸡 黄油咖喱鸡 | butter chicken | 鸡肉 黄油 奶油 番茄 腰果 辣椒
+    - 玛莎拉鸡 | chicken masala | 鸡肉 酸奶 番茄 辣椒 ?腰果
+    - 绿咖喱 青咖喱 | Thai green curry | 椰浆 鸡肉 鱼露 虾酱 辣椒 ?面粉 ?牛奶
+    - 红咖喱 | Thai red curry | 椰浆 鸡肉 鱼露 虾酱 辣椒 ?花生 ?牛奶
+    - 沙爹串 沙嗲串 | satay skewers | 鸡肉 花生酱 酱油 ?牛肉 ?虾酱 ?猪肉 ?鱼露
+    - 越南法包 越式法包 | banh mi | 面粉 猪肉 猪肝 蛋黄酱 鱼露
+    - 甘蔗虾 | shrimp paste on sugarcane | 虾滑 甘蔗 鱼露
+    - 泰式柠檬鱼 青柠蒸鱼 | Thai steamed fish with lime | 鱼 青柠 鱼露 辣椒
+    - 加多加多 | gado-gado salad | 蔬菜 花生酱 蛋 豆腐 ?虾酱
+    - 仁当牛肉 巴东牛肉 | beef rendang | 牛肉 椰浆 辣椒 ?坚果
+    - 炒粿角 | fried rice cake cubes | 米 蛋 菜脯 酱油 ?虾 ?猪油
+    - 黑胡椒蟹 | black pepper crab | 蟹 胡椒 黄油 蚝油
+    - 辣椒蟹 | chili crab | 蟹 辣椒酱 蛋 番茄 ?花生
+    - 麦片虾 | cereal prawns | 虾 麦片 黄油 蛋

@@ -1,0 +1,104 @@
+# Soups and congee. Model-written.
+# Format: `names | English | components`, where ? marks a possible one. See docs/lexicon.md.
+- role: staple
+  entries:
+    - 冬瓜排骨汤 排骨冬瓜汤 | pork rib and winter melon soup | 排骨 冬瓜 ?料酒 ?虾米
+    - 玉米排骨汤 排骨玉米汤 | pork rib and corn soup | 排骨 玉米 胡萝卜 ?料酒
+    - 山药排骨汤 | pork rib and yam soup | 排骨 山药 ?料酒
+    - 萝卜排骨汤 | pork rib and radish soup | 排骨 萝卜 ?料酒
+    - 海带排骨汤 | pork rib and kelp soup | 排骨 海带 ?料酒 ?黄豆
+    - 苦瓜排骨汤 | pork rib and bitter melon soup | 排骨 苦瓜 黄豆 ?料酒
+    - 黄豆猪蹄汤 黄豆猪脚汤 | pork trotter and soybean soup | 猪蹄 黄豆 料酒 ?花生
+    - 榨菜肉丝汤 | shredded pork and pickled mustard soup | 猪肉 榨菜 ?蛋 ?香油 ?料酒 ?酱油
+    - 冬瓜丸子汤 | meatball and winter melon soup | 猪肉 冬瓜 蛋 ?香油 ?料酒 ?酱油
+    - 肉饼汤 | pork patty soup | 猪肉 ?蛋 ?酱油
+    - 生汆丸子汤 | poached meatball soup | 猪肉 蛋 青菜 料酒 ?香油 ?酱油
+    - 猪肝汤 菠菜猪肝汤 | pork liver soup | 猪肝 菠菜 料酒 ?香油 ?酱油
+    - 猪杂汤 | pork offal soup | 猪杂 青菜 ?料酒
+    - 肚肺汤 心肺汤 | pork tripe and lung soup | 猪肚 猪肺 料酒
+    - 胡椒猪肚汤 | peppery pork tripe soup | 猪肚 胡椒 ?白果 ?料酒
+    - 菜干猪肺汤 | pork lung and dried bok choy soup | 猪肺 菜干 南北杏
+    - 西洋菜汤 | watercress and pork soup | 西洋菜 猪骨 ?南北杏
+    - 霸王花汤 | night-blooming cereus and pork soup | 霸王花 猪骨 南北杏
+    - 五指毛桃汤 | hairy fig root and pork soup | 五指毛桃 猪骨 ?鸡
+    - 花生鸡脚汤 眉豆鸡脚汤 | chicken feet and peanut soup | 鸡脚 花生 眉豆 猪骨
+    - 酥肉汤 | crispy pork soup | 酥肉 青菜 ?料酒 ?酱油
+    - 圆子汤 | pork meatball soup | 猪肉 蛋 青菜 ?酱油
+    - 酸菜粉丝汤 | pickled cabbage and glass noodle soup | 酸菜 粉丝 ?猪肉 ?酱油
+    - 老母鸡汤 老鸡汤 土鸡汤 清炖鸡汤 | slow-simmered chicken soup | 鸡 姜 ?料酒
+    - 乌鸡汤 | black chicken soup | 乌鸡 红枣 枸杞 ?料酒
+    - 花胶鸡 花胶鸡汤 | chicken and fish maw soup | 鸡 花胶 ?火腿 ?干贝
+    - 竹荪鸡汤 | chicken and bamboo fungus soup | 鸡 竹荪 ?料酒 ?火腿
+    - 老鸭汤 酸萝卜老鸭汤 | duck soup with pickled radish | 鸭 酸萝卜 ?料酒
+    - 老鸭煲 笋干老鸭煲 | duck casserole with ham and bamboo shoots | 鸭 笋干 火腿 料酒
+    - 鸭架汤 | duck bone soup | 鸭 白菜 ?豆腐
+    - 老鸭粉丝汤 | duck and glass noodle soup | 鸭 粉丝 鸭血 油豆腐 ?酱油
+    - 鸡鸭血汤 | chicken and duck blood soup | 鸭血 鸡杂 ?香油
+    - 牛肉粉丝汤 | beef and glass noodle soup | 牛肉 粉丝 香菜 ?千张 ?辣椒油 ?酱油
+    - 咖喱牛肉汤 | curry beef soup | 牛肉 咖喱 粉丝
+    - 牛尾汤 | oxtail soup | 牛尾 番茄 胡萝卜 ?黄油
+    - 清汤腩 | beef brisket in clear broth | 牛腩 萝卜
+    - 当归羊肉汤 | lamb and angelica soup | 羊肉 当归 姜 料酒
+    - 单县羊汤 | milky lamb soup | 羊肉 羊杂 香菜
+    - 粉汤 | mung bean jelly soup | 粉条 羊肉 蔬菜 ?牛肉 ?酱油
+    - 鲫鱼豆腐汤 | crucian carp and tofu soup | 鲫鱼 豆腐 料酒 ?猪油
+    - 鱼头豆腐汤 | fish head and tofu soup | 鱼头 豆腐 料酒 ?猪油
+    - 鲫鱼汤 奶汤鲫鱼 | milky crucian carp soup | 鲫鱼 姜 料酒 ?猪油 ?牛奶
+    - 鱼丸汤 | fish ball soup | 鱼丸 紫菜 ?香油
+    - 蛤蜊汤 花蛤汤 | clam soup | 蛤蜊 姜 ?料酒 ?豆腐
+    - 海鲜汤 | seafood soup | 虾 蛤蜊 鱿鱼 ?鱼 ?蛋 ?料酒
+    - 冬瓜盅 | winter melon soup bowl | 冬瓜 鸡肉 火腿 虾仁 干贝 ?蟹肉
+    - 鱼肚羹 | fish maw soup | 鱼肚 蛋 高汤 ?蟹肉 ?酱油
+    - 鸡蓉玉米羹 鸡茸粟米羹 | chicken and sweet corn soup | 鸡肉 玉米 蛋
+    - 荠菜豆腐羹 | shepherd's purse and tofu soup | 荠菜 豆腐 ?蛋 ?猪肉 ?香油
+    - 三丝羹 三丝汤 | three-shred soup | 猪肉 笋 香菇 ?蛋 ?火腿 ?酱油
+    - 肉羹 肉羹汤 | thick pork soup | 猪肉 笋 鱼滑 酱油 ?柴鱼 ?蛋
+    - 鱿鱼羹 花枝羹 | thick squid soup | 鱿鱼 笋 柴鱼 酱油 ?沙茶
+    - 酸辣肚丝汤 肚丝汤 | hot and sour tripe soup | 猪肚 蛋 醋 酱油 香油
+    - 青菜豆腐汤 白菜豆腐汤 | tofu and greens soup | 青菜 豆腐 ?香油 ?猪油
+    - 丝瓜蛋汤 丝瓜鸡蛋汤 | luffa and egg soup | 丝瓜 蛋 ?香油 ?猪油
+    - 黄瓜皮蛋汤 | cucumber and century egg soup | 黄瓜 皮蛋 ?香油 ?猪油
+    - 煎蛋汤 番茄煎蛋汤 | fried egg soup | 蛋 番茄 青菜 ?猪油
+    - 紫菜汤 | seaweed soup | 紫菜 虾皮 ?蛋 ?香油 ?酱油
+    - 冬瓜汤 | winter melon soup | 冬瓜 ?虾皮 ?高汤 ?香油
+    - 菌菇汤 菌汤 杂菌汤 | mixed mushroom soup | 蘑菇 ?高汤 ?蛋
+    - 海带汤 韩式海带汤 | seaweed and beef soup | 海带 香油 酱油 ?牛肉 ?蛤蜊
+    - 泡菜汤 泡菜锅 | kimchi stew | 泡菜 五花肉 豆腐 酱油 ?香油
+    - 嫩豆腐汤 韩式豆腐汤 | Korean soft tofu stew | 豆腐 蛋 蛤蜊 辣椒 酱油 ?猪肉 ?香油
+    - 雪浓汤 | Korean ox bone soup | 牛骨 牛肉 ?面条
+    - 油豆腐粉丝汤 油豆腐线粉汤 | tofu puff and glass noodle soup | 油豆腐 粉丝 高汤 ?酱油
+    - 双档 单档 | stuffed gluten and tofu roll soup | 面筋 百叶 猪肉
+    - 珍珠汤 | dough pearl soup | 面粉 蛋 番茄 ?香油 ?酱油
+    - 面片汤 | noodle piece soup | 面粉 番茄 蛋 ?香油 ?酱油
+    - 拌汤 | dough crumb soup | 面粉 番茄 蛋 ?香油 ?酱油
+    - 辣汤 | peppery chicken and gluten soup | 鸡肉 面筋 蛋 胡椒 香油 ?鳝鱼 辣 ?酱油
+    - 不翻汤 | sour peppery soup with mung bean pancake | 绿豆 粉条 高汤 ?虾皮 ?猪血 ?酱油
+    - 豆腐汤 | tofu soup | 豆腐 ?高汤 ?香油 ?蛋 ?酱油
+    - 驴肉汤 | donkey meat soup | 驴肉 葱
+    - 瘦肉粥 | lean pork congee | 粥 瘦肉 ?香油 ?酱油
+    - 青菜粥 蔬菜粥 | vegetable congee | 粥 青菜 ?香油 ?猪油
+    - 菜泡饭 | rice in vegetable soup | 米饭 青菜 ?咸肉 ?虾米
+    - 香菇鸡肉粥 香菇滑鸡粥 | chicken and mushroom congee | 粥 鸡肉 香菇 ?香油 ?酱油
+    - 鱼片粥 | fish congee | 粥 鱼片 姜 ?香油 ?花生 ?酱油
+    - 海鲜粥 | seafood congee | 粥 虾 蟹 干贝 ?鱼 ?花生酱 ?香油
+    - 虾蟹粥 | shrimp and crab congee | 粥 虾 蟹 ?花生酱
+    - 窝蛋牛肉粥 | beef congee with egg | 粥 牛肉 蛋 ?酱油
+    - 柴鱼花生粥 | dried fish and peanut congee | 粥 鱼干 花生 猪骨
+    - 咸骨粥 菜干咸骨粥 | salted pork bone congee | 粥 猪骨 菜干 ?花生
+    - 猪杂粥 | pork offal congee | 粥 猪杂 姜
+    - 蚝仔粥 | baby oyster congee | 粥 蚝仔 猪肉 ?鱼露
+    - 南瓜粥 南瓜小米粥 小米南瓜粥 | pumpkin porridge | 南瓜 小米
+    - 红薯粥 地瓜粥 红薯稀饭 | sweet potato congee | 红薯 米
+    - 绿豆粥 绿豆稀饭 | mung bean congee | 绿豆 米
+    - 红豆粥 赤豆粥 | red bean congee | 红豆 米
+    - 黑米粥 紫米粥 | black rice congee | 黑米 ?花生 ?红枣
+    - 杂粮粥 五谷粥 | multigrain congee | 杂粮 红豆 ?花生
+    - 燕麦粥 | oatmeal | 燕麦 ?牛奶
+    - 糖粥 | sweet congee with red bean paste | 糯米 豆沙 桂花
+    - 豆沫 | savory millet and bean porridge | 小米 黄豆 花生 粉条 芝麻
+- role: western
+  entries:
+    - 土豆浓汤 | cream of potato soup | 土豆 奶油 ?面粉 ?培根
+    - 蘑菇浓汤 | cream of mushroom soup | 蘑菇 奶油 面粉 ?鸡精 ?培根
+    - 海鲜浓汤 | seafood chowder | 虾 蛤蜊 奶油 面粉 ?鱼 ?培根
+    - 番茄浓汤 | tomato soup | 番茄 奶油 ?面粉 ?鸡精
