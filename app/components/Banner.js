@@ -1,9 +1,13 @@
+import { useWindowDimensions } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Info } from './icons';
 import { Touchable } from './Touchable';
+
+// Below this width, the action wraps under the text.
+const MIN_TEXT_WIDTH = 112;
 
 /** A standing note, or with `isAlert` a message that the screen reader announces. */
 export function Banner({
@@ -14,6 +18,7 @@ export function Banner({
   action,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(isAlert && text);
   return (
     <XStack
@@ -33,7 +38,7 @@ export function Banner({
           fontWeight="500"
           color={`$${tone}`}
           flexGrow={1}
-          flexBasis={150}
+          flexBasis={MIN_TEXT_WIDTH * fontScale}
           paddingVertical={10}
         >
           {text}

@@ -10,7 +10,7 @@ import { ScreenFooter } from './ScreenFrame';
 export function OrderFooter({ order, actionTitle, onPress }) {
   const { t } = useTranslation();
   return (
-    <ScreenFooter borderTopWidth={1} borderColor="$divider">
+    <ScreenFooter>
       <XStack flexWrap="wrap" alignItems="center" gap="$sm">
         <YStack flexGrow={100} flexBasis={130}>
           <XStack flexWrap="wrap" alignItems="baseline" columnGap={6}>

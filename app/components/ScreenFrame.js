@@ -32,7 +32,7 @@ export function ScreenBody({ children, reachesBottom = false, ...props }) {
 }
 
 /** Actions pinned above the home indicator. */
-export function ScreenFooter(props) {
+export function ScreenFooter({ backgroundColor = '$card', ...props }) {
   const insets = useSafeAreaInsets();
   return (
     <YStack
@@ -40,7 +40,9 @@ export function ScreenFooter(props) {
       paddingHorizontal="$md"
       paddingTop="$ms"
       paddingBottom={Math.max(insets.bottom, spaceScale.ms)}
-      backgroundColor="$card"
+      borderTopWidth={backgroundColor === '$card' ? 1 : 0}
+      borderColor="$divider"
+      backgroundColor={backgroundColor}
       {...props}
     />
   );

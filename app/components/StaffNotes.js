@@ -2,11 +2,13 @@ import { Panel } from './Panel';
 import { PhraseText } from './PhraseText';
 
 // Who is allergic and how severely stand out from the instructions that follow them.
-const ALLERGY_EMPHASES = [
-  { size: 40, color: '$danger' },
-  { size: 28, color: '$danger' },
-];
-const NOTE_SIZE = 24;
+const EMPHASIZED_NOTE_COUNT = 2;
+const MAX_HEADLINE_LENGTH = 16;
+
+function selectAllergyStyle(note, index) {
+  if (index >= EMPHASIZED_NOTE_COUNT) return null;
+  return { color: '$danger', size: index === 0 && note.zh.length <= MAX_HEADLINE_LENGTH ? 40 : 28 };
+}
 
 /** Notes for staff in a tinted block. `isAllergy` is for the notes of composeAllergyNotes. */
 export function StaffNotes({ notes, isAllergy = false, isEnglishShown }) {
@@ -17,9 +19,9 @@ export function StaffNotes({ notes, isAllergy = false, isEnglishShown }) {
         <PhraseText
           key={note.en}
           phrase={note}
-          size={NOTE_SIZE}
+          size={24}
           isEnglishShown={isEnglishShown}
-          {...(isAllergy && ALLERGY_EMPHASES[index])}
+          {...(isAllergy && selectAllergyStyle(note, index))}
         />
       ))}
     </Panel>

@@ -1,6 +1,7 @@
 import { View, YStack } from 'tamagui';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
@@ -14,6 +15,8 @@ export function StateMessage({
   children,
   ...props
 }) {
+  const isCompact = useIsCompact();
+  const circleSize = isCompact ? 60 : 96;
   useAnnouncement(isAlert && title);
   return (
     <YStack
@@ -21,10 +24,10 @@ export function StateMessage({
       alignItems="center"
       justifyContent="center"
       gap="$sm"
-      padding="$md"
+      padding={isCompact ? 0 : '$md'}
       {...props}
     >
-      <View padding="$ms" marginBottom="$sm">
+      <View padding={circleSize / 8} marginBottom={isCompact ? 0 : '$sm'} position="relative">
         <View
           position="absolute"
           inset={0}
@@ -32,9 +35,9 @@ export function StateMessage({
           backgroundColor={`$${tone}`}
           opacity={0.1}
         />
-        <IconCircle icon={icon} tone={tone} size={96} iconSize={44} />
+        <IconCircle icon={icon} tone={tone} size={circleSize} />
       </View>
-      <AppText role="heading" variant="title" textAlign="center">
+      <AppText role="heading" variant={isCompact ? 'heading' : 'title'} textAlign="center">
         {title}
       </AppText>
       <AppText color="$textSecondary" textAlign="center">

@@ -24,6 +24,8 @@ export function ToastHost() {
       alignItems="center"
       paddingLeft="$md"
       borderRadius="$banner"
+      borderWidth={1}
+      borderColor="$controlBorder"
       backgroundColor="$nightControl"
     >
       <AppText role="alert" variant="caption" color="$onNight" flex={1} paddingVertical="$ms">

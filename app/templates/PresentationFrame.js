@@ -86,7 +86,7 @@ export function PresentationFrame({ spokenText, isChinese = true, answerSet, ren
       <ScreenBody paddingTop="$xs" gap="$md">
         {renderBody(isEnglishShown)}
       </ScreenBody>
-      <ScreenFooter borderTopWidth={1} borderColor="$divider">
+      <ScreenFooter>
         {answerSet && <StaffAnswers answers={STAFF_ANSWERS[answerSet]} />}
         <PlayButton isWide text={spokenText} isChinese={isChinese} />
       </ScreenFooter>

@@ -20,7 +20,7 @@ import { hasChinese } from '../../utils/text';
 function BackTranslation({ review }) {
   const { t } = useTranslation();
   return (
-    <Panel gap="$sm">
+    <Panel gap="$xs" padding="$ms" backgroundColor="$page">
       <Badge
         tone="warning"
         icon={Languages}
@@ -62,6 +62,7 @@ export function CardEditorScreen({ navigation, route }) {
             maxLength={MAX_TEXT_LENGTH}
             multiline
           />
+          {review?.backTranslation !== undefined && <BackTranslation review={review} />}
           <TextField
             control={control}
             name="zh"
@@ -73,7 +74,7 @@ export function CardEditorScreen({ navigation, route }) {
             multiline
           />
         </Panel>
-        {review?.backTranslation !== undefined && <BackTranslation review={review} />}
+
         <Panel gap="$sm">
           <SegmentedField
             control={control}

@@ -9,10 +9,12 @@ import { BrandMark } from '../../components/BrandMark';
 import { IconButton } from '../../components/IconButton';
 import { Settings, Siren } from '../../components/icons';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   return (
     <YStack paddingHorizontal="$md" paddingTop="$xs" paddingBottom="$sm" backgroundColor="$card">
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" marginRight={-8}>
@@ -37,9 +39,11 @@ export function HomeHeader() {
           />
         </XStack>
       </XStack>
-      <AppText role="heading" variant="display" marginTop="$sm" maxFontSizeMultiplier={1.3}>
-        {t('home.headline')}
-      </AppText>
+      {!isCompact && (
+        <AppText role="heading" variant="display" marginTop="$sm">
+          {t('home.headline')}
+        </AppText>
+      )}
       <Touchable
         onPress={() => navigation.navigate('Paywall')}
         alignSelf="flex-start"

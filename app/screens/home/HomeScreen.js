@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack, YStack } from 'tamagui';
 
@@ -17,7 +18,22 @@ import { formatDayAndTime } from '../../utils/dates';
 import { HomeHeader } from './HomeHeader';
 import { ScanHero } from './ScanHero';
 
-const TILE_LAYOUT = { trailing: null, flexGrow: 1, flexBasis: 164, paddingRight: '$sm' };
+const MIN_TILE_WIDTH = 136;
+
+function Tile(props) {
+  const { fontScale, width } = useWindowDimensions();
+  const narrowStyle = width < 375 && { paddingLeft: '$sm', gap: 6 };
+  return (
+    <RowCard
+      trailing={null}
+      flexGrow={1}
+      flexBasis={MIN_TILE_WIDTH * fontScale}
+      paddingRight={0}
+      {...narrowStyle}
+      {...props}
+    />
+  );
+}
 
 function AllergyCardRow({ onPress }) {
   const { t } = useTranslation();
@@ -60,16 +76,14 @@ export function HomeScreen({ navigation }) {
             onPress={() => navigation.navigate('Speak')}
           />
           <XStack flexWrap="wrap" gap="$ms">
-            <RowCard
-              {...TILE_LAYOUT}
+            <Tile
               icon={WalletCards}
               tone="warning"
               title={t('cards.title')}
               subtitle={t('home.cardsHint')}
               onPress={() => navigation.navigate('Cards')}
             />
-            <RowCard
-              {...TILE_LAYOUT}
+            <Tile
               icon={Bookmark}
               tone="secondary"
               title={t('saved.title')}

@@ -13,6 +13,7 @@ import { LanguageField } from '../../components/LanguageField';
 import { PillButton } from '../../components/PillButton';
 import { ScreenBody, ScreenFooter, ScreenFrame } from '../../components/ScreenFrame';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePreferencesForm } from '../../hooks/usePreferencesForm';
 import { updateSettings } from '../../stores/settingsStore';
 import { CardsIllustration, ScanIllustration, SpeakIllustration } from './Illustrations';
@@ -27,13 +28,14 @@ const SETUP_INDEX = PANELS.length;
 function IntroPanel({ panel: { key, Illustration, hasDisclaimer } }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompact();
   useAnnouncement(t(`onboarding.${key}.title`));
   return (
     <YStack flexGrow={1} justifyContent="center" gap="$ms" paddingHorizontal="$sm">
-      <View height={height * (height < 700 ? 0.27 : 0.35)} marginBottom="$sm">
+      <View height={height * (isCompact ? 0.27 : 0.35)} marginBottom="$sm">
         <Illustration />
       </View>
-      <AppText role="heading" variant="display" textAlign="center">
+      <AppText role="heading" variant={isCompact ? 'title' : 'display'} textAlign="center">
         {t(`onboarding.${key}.title`)}
       </AppText>
       <AppText color="$textSecondary" textAlign="center">

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { AppText, Caption, SectionTitle } from '../../components/AppText';
@@ -34,10 +35,11 @@ import { formatItemPrice, formatUnitPrice, getItemName } from '../../utils/menuT
 
 function OrderLine({ scanId, line }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <YStack padding="$md" paddingVertical="$ms" gap="$xs">
       <XStack flexWrap="wrap" justifyContent="flex-end" columnGap="$sm">
-        <YStack flexGrow={1} flexBasis={140} gap={2}>
+        <YStack flexGrow={1} flexBasis={140 * fontScale} gap={2}>
           <AppText variant="label">{getItemName(line)}</AppText>
           <ChineseText size={14}>{composeOrderLine(line).name}</ChineseText>
           <Caption>{formatItemPrice(line, t)}</Caption>

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 
 import { AppText, Caption, SectionTitle } from '../../components/AppText';
@@ -16,6 +17,9 @@ import { listOrderItems } from '../../models/order';
 import { formatIngredients } from '../../utils/menuText';
 import { ItemPrice, OrderItemRow } from './OrderItemRow';
 
+// Below this width, the price and the stepper wrap under the name.
+const MIN_NAME_WIDTH = 108;
+
 export function DishNumber({ dish }) {
   const unflaggedVariant = dish.isRecognized ? 'primary' : 'neutral';
   return (
@@ -28,6 +32,7 @@ export function DishNumber({ dish }) {
 
 function DishContent({ scanId, dish, onOpen }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const items = listOrderItems(dish);
   const hasVariants = dish.variants.length > 0;
   return (
@@ -37,7 +42,7 @@ function DishContent({ scanId, dish, onOpen }) {
           onPress={() => onOpen(dish)}
           accessibilityProps={{ accessibilityHint: t('dish.openHint') }}
           flexGrow={1}
-          flexBasis={150}
+          flexBasis={MIN_NAME_WIDTH * fontScale}
           gap={2}
         >
           <AppText variant="label">{dish.en}</AppText>
@@ -49,7 +54,7 @@ function DishContent({ scanId, dish, onOpen }) {
           )}
         </Touchable>
         {!hasVariants && (
-          <YStack alignItems="flex-end" maxWidth={120}>
+          <YStack alignItems="flex-end" maxWidth={112 * fontScale}>
             <ItemPrice item={items[0]} />
             {!dish.isSoldOut && <QuantityStepper scanId={scanId} item={items[0]} />}
           </YStack>

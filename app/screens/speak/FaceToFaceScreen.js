@@ -58,6 +58,7 @@ export function FaceToFaceScreen({ navigation }) {
   const conversation = useConversation();
   const hold = useHoldToSpeak({ onClip: conversation.sendClip, onNotice: conversation.setNotice });
   const phrase = utterance && getUtterancePhrase(utterance);
+  const isShortPhrase = phrase?.zh.length <= SHORT_PHRASE_LENGTH;
   const glossDirection = utterance?.method === 'gloss' ? utterance.direction : null;
   usePresentation();
 
@@ -75,11 +76,7 @@ export function FaceToFaceScreen({ navigation }) {
         {glossDirection === 'toZh' && (
           <Badge tone="warning" text={t('speak.wordByWordInChinese')} />
         )}
-        <ChineseText
-          size={phrase && phrase.zh.length <= SHORT_PHRASE_LENGTH ? 40 : 26}
-          isBold
-          textAlign="center"
-        >
+        <ChineseText size={isShortPhrase ? 40 : 26} isBold textAlign="center">
           {phrase?.zh ?? t('speak.faceToFaceInChinese')}
         </ChineseText>
       </SpeakerHalf>
@@ -107,7 +104,7 @@ export function FaceToFaceScreen({ navigation }) {
           <SpeakNotice conversation={conversation} />
         </YStack>
         {glossDirection && <Badge tone="warning" text={t('common.wordByWord')} />}
-        <AppText variant={phrase ? 'display' : 'heading'} textAlign="center">
+        <AppText variant={isShortPhrase ? 'display' : 'heading'} textAlign="center">
           {phrase?.en ?? t('speak.faceToFaceHint')}
         </AppText>
       </SpeakerHalf>

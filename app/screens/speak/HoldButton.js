@@ -5,6 +5,7 @@ import { YStack } from 'tamagui';
 
 import { AppText } from '../../components/AppText';
 import { Mic, X } from '../../components/icons';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { PRESSED_SCALE } from '../../theme/metrics';
 
 const CANCEL_DISTANCE = 90;
@@ -14,6 +15,7 @@ const MAX_TEXT_SCALE = 1.3;
 /** Hold to record, slide away to cancel. A screen reader's activation starts and then stops. */
 export function HoldButton({ direction, hold, isDisabled }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const pressOriginRef = useRef(null);
   // 'idle', 'pressed' or 'cancelling'.
   const [touchState, setTouchState] = useState('idle');
@@ -65,7 +67,7 @@ export function HoldButton({ direction, hold, isDisabled }) {
       }
       onResponderRelease={() => endTouch(touchState === 'cancelling')}
       onResponderTerminate={() => endTouch(true)}
-      style={{ flexGrow: 1, flexBasis: 0, minHeight: 108, userSelect: 'none' }}
+      style={{ flexGrow: 1, flexBasis: 0, minHeight: isCompact ? 92 : 108, userSelect: 'none' }}
     >
       <YStack
         flexGrow={1}
@@ -82,7 +84,7 @@ export function HoldButton({ direction, hold, isDisabled }) {
       >
         <Icon size={26} color="$onSolid" />
         <AppText
-          variant="label"
+          variant={isCompact ? 'captionStrong' : 'label'}
           color="$onSolid"
           textAlign="center"
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
