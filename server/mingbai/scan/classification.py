@@ -3,7 +3,7 @@
 import re
 
 from mingbai.lexicon.app_screens import find_screen
-from mingbai.lexicon.app_terms import extract_han, load_app_lexicon
+from mingbai.lexicon.app_terms import MAIN_IMPORTANCE, AppTerm, extract_han, load_app_lexicon
 from mingbai.lexicon.dishes import load_dish_lexicon
 from mingbai.scan.landmark.interpreter import is_landmark_plaque
 from mingbai.scan.page import Page
@@ -24,9 +24,9 @@ MIN_PRICE_COUNT = 2
 MIN_PRICED_DISH_COUNT = 2
 MIN_PRICED_DISH_SHARE = 0.15
 
-# Each control that only apps have adds 1 to the score.
-MIN_APP_SCORE = 4
-STATUS_BAR_SCORE = 3
+# Each control or wording that only apps have adds 1 to the score, and so does a main action.
+MIN_APP_SCORE = 3
+STATUS_BAR_SCORE = 2
 PHONE_SHAPE_SCORE = 1
 KNOWN_SCREEN_SCORE = 1
 MIN_PHONE_ASPECT_RATIO = 1.7
@@ -35,6 +35,9 @@ MIN_ORDERING_CONTROL_COUNT = 2
 # On a longer page, a weak or generic payment message is incidental.
 MAX_MESSAGE_SCREEN_LINE_COUNT = 25
 
+_APP_WORDING_PATTERN = re.compile(
+    "请输入|请选择|请填写|点击|订单|《.{0,8}(?:协议|政策)》|[Pp]assword"
+)
 _PRICE_PATTERN = re.compile(
     r"[¥$]\s*\d|\d\s*[元块]|\d/[\u3400-\u9fff]|(?:^|[\u3400-\u9fff\s.])\d{1,3}(?:\.\d\d?)?$|时价"
 )
@@ -48,38 +51,50 @@ _PAYMENT_TOPIC_PATTERN = re.compile(
     re.IGNORECASE,
 )
 _PAID_TAGS = ("已支付", "已付款")
-# A notice of what a counter accepts uses the words of a payment error.
-_PREMISES_PATTERN = re.compile("本(?:店|站|机|馆|窗口|餐厅|酒店|景区|停车场)")
+# A notice at a counter or a machine uses the words of a payment error.
+_PREMISES_PATTERN = re.compile(
+    "本(?:店|站|机|馆|窗口|餐厅|酒店|景区|停车场)|请到|欢迎使用|自助银行"
+)
 
 
 def classify_kind(page: Page) -> ScanKind:
     texts = [line.normalized_text.strip() for line in page.lines]
-    control_count = _count_app_controls(page)
-    is_app = control_count + _score_screen_frame(page, texts) >= MIN_APP_SCORE
+    controls = _find_app_controls(page)
+    control_score = _score_controls(controls, texts)
+    is_app = control_score + _score_screen_frame(page, texts) >= MIN_APP_SCORE
     if not is_app and any(map(_FOOD_LABEL_PATTERN.search, texts)):
         return "sign"
     has_payment_topic = _PAYMENT_TOPIC_PATTERN.search("\n".join(texts).replace(" ", ""))
     evidence = find_evidence(page) if has_payment_topic else []
-    is_ordering_screen = is_app and control_count >= MIN_ORDERING_CONTROL_COUNT
+    is_ordering_screen = is_app and len(controls) >= MIN_ORDERING_CONTROL_COUNT
     if not is_ordering_screen and _is_menu(texts):
         is_receipt = any(item.message.is_completion for item in evidence)
         return "payment" if is_receipt else "menu"
     if _is_payment_result(evidence, texts, is_app):
         return "payment"
-    if (is_app or control_count > 0) and _is_payment_step(page, evidence, texts):
+    if (is_app or control_score > 0) and _is_payment_step(page, evidence, texts):
         return "payment"
     if is_app:
         return "app"
     return "landmark" if is_landmark_plaque(page) else "sign"
 
 
-def _count_app_controls(page: Page) -> int:
+def _find_app_controls(page: Page) -> list[AppTerm]:
+    """Return the distinct buttons and tabs of `page` that signs and menus do not print."""
     lexicon = load_app_lexicon()
     parts = (part for line in page.lines for part in split_controls(line))
     terms = {lexicon.read_terms(part.normalized_text).exact_term for part in parts}
-    return sum(
-        term.role in ("button", "tab") and not term.is_also_printed for term in terms if term
-    )
+    return [
+        term
+        for term in terms
+        if term and term.role in ("button", "tab") and not term.is_also_printed
+    ]
+
+
+def _score_controls(controls: list[AppTerm], texts: list[str]) -> int:
+    has_main_action = any(term.importance == MAIN_IMPORTANCE for term in controls)
+    wording_count = len(set(_APP_WORDING_PATTERN.findall("\n".join(texts))))
+    return len(controls) + has_main_action + wording_count
 
 
 def _score_screen_frame(page: Page, texts: list[str]) -> int:

@@ -43,6 +43,8 @@ def test_payment_footnote_does_not_change_a_menu():
         ["兰州牛肉面"],
         ["本店暂不支持信用卡"],
         ["停车收费", "请在15分钟内支付"],
+        ["门诊缴费|报告查询", "当日挂号|缴费"],
+        ["余额不足请到客服中心充值"],
     ],
     ids=[
         "ingredient list",
@@ -54,6 +56,8 @@ def test_payment_footnote_does_not_change_a_menu():
         "storefront",
         "accepted cards",
         "parking fee",
+        "hospital directory",
+        "fare gate notice",
     ],
 )
 def test_printed_notice_is_a_sign(rows):
@@ -100,6 +104,14 @@ def test_cropped_screen_with_many_controls_is_an_app():
 )
 def test_payment_screen_is_a_payment(rows):
     assert classify_kind(build_screen(*rows)) == "payment"
+
+
+def test_cropped_order_form_is_an_app():
+    assert classify_kind(build_photo("填写订单", "请输入姓名", "提交订单")) == "app"
+
+
+def test_checkout_on_a_web_page_is_a_payment():
+    assert classify_kind(build_photo("订单号：20240302", "请使用微信扫一扫完成支付")) == "payment"
 
 
 def test_paid_receipt_with_dishes_is_a_payment():

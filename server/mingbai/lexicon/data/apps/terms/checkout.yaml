@@ -18,7 +18,7 @@
     - {zh: 同意协议并支付|同意协议并付款, en: agree to the terms and pay, explanation: Accepts the terms and pays. Check for a subscription., warning: pays}
     - {zh: 开通并支付|同意协议并开通|立即开通|确认开通|去开通|确认协议并开通|开通, en: activate now, explanation: Signs you up for the service described., warning: subscribes}
     - {zh: 确认买单|立即买单|优惠买单, en: pay the bill, explanation: Pays the amount that you entered., warning: pays}
-    - {zh: 立即缴费|确认缴费|去缴费|缴费, en: pay the fee, explanation: Pays the amount shown., warning: pays}
+    - {zh: 立即缴费|确认缴费|去缴费|缴费, en: pay the fee, explanation: Pays the amount shown., warning: pays, is_also_printed: true}
     - {zh: 确认转账|立即转账, en: confirm transfer, explanation: Sends the money., warning: pays}
     - {zh: 确认充值, en: confirm top-up, explanation: Adds this amount to the account., warning: pays}
     - {zh: 确认购买|确定购买, en: confirm purchase, explanation: Places the order., warning: orders}
@@ -50,7 +50,7 @@
     - {zh: 凑单|去凑单, en: add more to reach the discount, explanation: Suggests extra items.}
     - {zh: 修改地址, en: change address, explanation: Changes where the order goes.}
     - {zh: 修改申请, en: edit the request, explanation: Changes your refund request.}
-    - {zh: 电子发票, en: e-invoice (fapiao), explanation: Requests an official receipt.}
+    - {zh: 电子发票, en: e-invoice (fapiao), explanation: Requests an official receipt., is_also_printed: true}
     - {zh: 退换货|退款/退货|退货/售后, en: returns and exchanges, explanation: Starts a return or a refund.}
     - {zh: 打赏骑手|打赏, en: tip, explanation: Sends an optional tip., warning: pays}
     - {zh: 使用优惠券|选择优惠券, en: choose a coupon, explanation: Applies a discount to this order.}
@@ -81,7 +81,7 @@
     - {zh: 问大家, en: buyers' questions, explanation: Questions that earlier buyers answered.}
     - {zh: 我的拼团|拼团, en: group buys, explanation: Deals that need several buyers.}
     - {zh: 我的砍价|砍价, en: price-cut deals, explanation: A promotion that asks friends to help.}
-    - {zh: 兑换中心, en: redemption center, explanation: Exchanges points or codes.}
+    - {zh: 兑换中心, en: redemption center, explanation: Exchanges points or codes., is_also_printed: true}
     - {zh: 提交评价|发表评价, en: submit review, explanation: Publishes your review.}
 
 - role: field

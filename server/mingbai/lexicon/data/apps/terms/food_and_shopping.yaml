@@ -48,18 +48,18 @@
     - {zh: 附近美食, en: food nearby, explanation: Finds restaurants around you.}
     - {zh: 到店, en: in store, explanation: Deals and orders for when you go there yourself.}
     - {zh: 查看菜单, en: view menu, explanation: Opens the list of dishes.}
-    - {zh: 堂食点单, en: order to dine in, explanation: Opens the menu for eating here.}
+    - {zh: 堂食点单, en: order to dine in, explanation: Opens the menu for eating here., is_also_printed: true}
     - {zh: 取消排队|取消取号, en: leave the queue, explanation: Gives up your number.}
     - {zh: 提前点菜|提前点餐, en: order ahead, explanation: Lets you choose dishes while you wait.}
     - {zh: 再来一份, en: one more, explanation: Adds another portion.}
-    - {zh: 预约订座, en: reserve a table, explanation: Books a table for later.}
+    - {zh: 预约订座, en: reserve a table, explanation: Books a table for later., is_also_printed: true}
     - {zh: 门店信息|门店详情, en: store information, explanation: Shows the address and hours.}
-    - {zh: 连接WIFI|WIFI连接|一键连WiFi, en: connect to Wi-Fi, explanation: Joins the shop's network.}
+    - {zh: 连接WIFI|WIFI连接|一键连WiFi, en: connect to Wi-Fi, explanation: Joins the shop's network., is_also_printed: true}
     - {zh: 美食团购, en: restaurant deals, explanation: Lists prepaid meal deals.}
     - {zh: 搜索菜品|搜索商品|搜索商家|搜索商家或商品, en: search items or shops, explanation: Type or paste a Chinese name.}
     - {zh: 联系店家|联系门店, en: contact the shop, explanation: Calls or messages the shop.}
     - {zh: 更换门店, en: change store, explanation: Chooses another branch.}
-    - {zh: 扫码入座, en: scan your table's code, explanation: Links the order to your table.}
+    - {zh: 扫码入座, en: scan your table's code, explanation: Links the order to your table., is_also_printed: true}
     - {zh: 加入订单, en: add to order, explanation: Adds this item.}
     - {zh: 食品安全档案|商家资质, en: business licenses, explanation: Shows the shop's permits.}
 
@@ -97,8 +97,8 @@
     - {zh: 美团优选, en: Meituan groceries, explanation: Next-day grocery pickup.}
     - {zh: 商超便利|果蔬生鲜, en: supermarkets and groceries, explanation: Lists shops that deliver groceries.}
     - {zh: 医药健康, en: pharmacy and health, explanation: Lists pharmacies that deliver.}
-    - {zh: 甜品饮品|饮品甜点, en: desserts and drinks, explanation: Lists sweets and drinks.}
-    - {zh: 快餐便当|快餐简餐, en: fast food and boxed meals, explanation: Lists quick meals.}
+    - {zh: 甜品饮品|饮品甜点, en: desserts and drinks, explanation: Lists sweets and drinks., is_also_printed: true}
+    - {zh: 快餐便当|快餐简餐, en: fast food and boxed meals, explanation: Lists quick meals., is_also_printed: true}
     - {zh: 地方菜系|地方菜, en: regional cuisine, explanation: Lists restaurants by region.}
 
 - role: field
@@ -257,7 +257,7 @@
     - {zh: 待收货, en: awaiting delivery, explanation: Orders that are on the way.}
     - {zh: 热菜, en: hot dishes, explanation: Cooked dishes to share., is_also_printed: true}
     - {zh: 凉菜, en: cold dishes, explanation: Starters served cold., is_also_printed: true}
-    - {zh: 取餐, en: pickup, explanation: Shows your order number.}
+    - {zh: 取餐, en: pickup, explanation: Shows your order number., is_also_printed: true}
 
 - role: tab
   importance: 1
@@ -271,15 +271,15 @@
     - {zh: 饮品|饮料|酒水, en: drinks, explanation: The drinks list., is_also_printed: true}
     - {zh: 甜品, en: desserts, explanation: Sweet dishes., is_also_printed: true}
     - {zh: 必选品|必点, en: required or must-try items, explanation: You may need to add one before you can order., is_also_printed: true}
-    - {zh: 必选汤底|必选锅底, en: soup base (required), explanation: You must choose one.}
-    - {zh: 汤类|汤品|汤羹, en: soups, explanation: Lists the soups.}
-    - {zh: 荤菜|肉类, en: meat dishes, explanation: Lists dishes with meat.}
-    - {zh: 素菜|时蔬, en: vegetable dishes, explanation: They can still contain meat or lard.}
-    - {zh: 特色小炒|小炒, en: stir-fries, explanation: Lists the stir-fried dishes.}
-    - {zh: 酒水饮料, en: drinks, explanation: "Lists drinks, including alcohol."}
-    - {zh: 今日特价, en: today's specials, explanation: Lists discounted dishes.}
-    - {zh: 今日推荐|厨师推荐|本店特色|本店招牌, en: house specials (recommended), explanation: Lists what the shop recommends.}
-    - {zh: 热销排行, en: best sellers, explanation: Lists the most ordered items.}
+    - {zh: 必选汤底|必选锅底, en: soup base (required), explanation: You must choose one., is_also_printed: true}
+    - {zh: 汤类|汤品|汤羹, en: soups, explanation: Lists the soups., is_also_printed: true}
+    - {zh: 荤菜|肉类, en: meat dishes, explanation: Lists dishes with meat., is_also_printed: true}
+    - {zh: 素菜|时蔬, en: vegetable dishes, explanation: They can still contain meat or lard., is_also_printed: true}
+    - {zh: 特色小炒|小炒, en: stir-fries, explanation: Lists the stir-fried dishes., is_also_printed: true}
+    - {zh: 酒水饮料, en: drinks, explanation: "Lists drinks, including alcohol.", is_also_printed: true}
+    - {zh: 今日特价, en: today's specials, explanation: Lists discounted dishes., is_also_printed: true}
+    - {zh: 今日推荐|厨师推荐|本店特色|本店招牌, en: house specials (recommended), explanation: Lists what the shop recommends., is_also_printed: true}
+    - {zh: 热销排行, en: best sellers, explanation: Lists the most ordered items., is_also_printed: true}
 
 - role: option
   importance: 1

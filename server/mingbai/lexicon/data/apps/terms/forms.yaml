@@ -6,7 +6,7 @@
   terms:
     - {zh: 立即预约|预约|去预约|我要预约|马上预约, en: reserve now, explanation: Starts a reservation. Have each visitor's passport ready.}
     - {zh: 提交预约|确认预约, en: confirm reservation, explanation: Sends your reservation with the details shown., warning: shares_identity}
-    - {zh: 门票预约|参观预约|预约参观|个人预约|散客预约, en: reserve a visit, explanation: Books entry for individual visitors.}
+    - {zh: 门票预约|参观预约|预约参观|个人预约|散客预约, en: reserve a visit, explanation: Books entry for individual visitors., is_also_printed: true}
     - {zh: 购票|立即购票|在线购票|购买门票|门票预订, en: buy tickets, explanation: Opens the dates and ticket types., is_also_printed: true}
     - {zh: 添加游客|添加观众|添加参观人|新增游客|添加出行人|新增出行人, en: add a visitor, explanation: Enter each person's name and passport number.}
     - {zh: 实名认证|去认证|立即认证|身份认证|身份验证|去实名, en: verify your identity (real name), explanation: Asks for your passport details and often a photo., warning: shares_identity}
@@ -15,12 +15,12 @@
     - {zh: 确认挂号|立即挂号, en: confirm the appointment, explanation: "Books the doctor, usually for a fee.", warning: orders}
     - {zh: 确认选座, en: confirm seats, explanation: Holds these seats for payment., warning: orders}
     - {zh: 一键上网|立即上网|连接网络, en: connect to the internet, explanation: Signs you in to the Wi-Fi.}
-    - {zh: 存包|存件|我要寄存|立即寄存, en: store a bag, explanation: Opens a locker for a fee., warning: starts_rental}
-    - {zh: 取包|取件|我要取件, en: collect, explanation: Opens your locker.}
+    - {zh: 存包|存件|我要寄存|立即寄存, en: store a bag, explanation: Opens a locker for a fee., warning: starts_rental, is_also_printed: true}
+    - {zh: 取包|取件|我要取件, en: collect, explanation: Opens your locker., is_also_printed: true}
     - {zh: 开柜|打开柜门, en: open the locker, explanation: Unlocks the door.}
     - {zh: 结束寄存, en: end the rental, explanation: Opens the locker and stops the charges.}
     - {zh: 添加同行人|新增同行人, en: add a companion, explanation: Adds another visitor's details., warning: shares_identity}
-    - {zh: 预约入口|预约登记, en: make a reservation, explanation: Opens the booking form.}
+    - {zh: 预约入口|预约登记, en: make a reservation, explanation: Opens the booking form., is_also_printed: true}
 
 - role: button
   importance: 2
@@ -36,15 +36,15 @@
     - {zh: 中途开门|临时开柜, en: open without ending, explanation: Opens the locker and keeps it yours.}
     - {zh: 亲子预约, en: family reservation, explanation: Books adults with children.}
     - {zh: 展览预约|特展预约, en: exhibition reservation, explanation: Books a special exhibition. You also need entry.}
-    - {zh: 讲解预约, en: guided tour reservation, explanation: Books a guide.}
+    - {zh: 讲解预约, en: guided tour reservation, explanation: Books a guide., is_also_printed: true}
     - {zh: 活动预约, en: event reservation, explanation: Books a talk or a workshop.}
-    - {zh: 参观指南|游览指南|游玩攻略, en: visitor guide, explanation: "Shows hours, rules and directions."}
-    - {zh: 地图导览|导览|景区导览|导览图, en: guide map, explanation: Opens a map of the site.}
-    - {zh: 交通路线|交通指南, en: how to get there, explanation: Shows directions to the site.}
-    - {zh: 门诊缴费, en: pay outpatient fees, explanation: Pays for tests or medicine.}
-    - {zh: 报告查询|检查报告, en: test results, explanation: Shows your medical reports.}
-    - {zh: 当日挂号, en: same-day appointment, explanation: Books a doctor for today.}
-    - {zh: 在线问诊, en: online consultation, explanation: Chats with a doctor.}
+    - {zh: 参观指南|游览指南|游玩攻略, en: visitor guide, explanation: "Shows hours, rules and directions.", is_also_printed: true}
+    - {zh: 地图导览|导览|景区导览|导览图, en: guide map, explanation: Opens a map of the site., is_also_printed: true}
+    - {zh: 交通路线|交通指南, en: how to get there, explanation: Shows directions to the site., is_also_printed: true}
+    - {zh: 门诊缴费, en: pay outpatient fees, explanation: Pays for tests or medicine., is_also_printed: true}
+    - {zh: 报告查询|检查报告, en: test results, explanation: Shows your medical reports., is_also_printed: true}
+    - {zh: 当日挂号, en: same-day appointment, explanation: Books a doctor for today., is_also_printed: true}
+    - {zh: 在线问诊, en: online consultation, explanation: Chats with a doctor., is_also_printed: true}
     - {zh: 添加就诊人, en: add a patient, explanation: Enter the patient's passport details., warning: shares_identity}
     - {zh: 选择影院, en: choose a movie theater, explanation: Lists theaters near you.}
     - {zh: 护照取号上网, en: get online with a passport, explanation: Get a code from a kiosk or the desk.}
@@ -197,6 +197,6 @@
 - role: tab
   importance: 1
   terms:
-    - {zh: 正在热映|热映, en: now showing, explanation: Lists current movies.}
-    - {zh: 即将上映|待映, en: coming soon, explanation: Lists future movies.}
-    - {zh: 文创|文创商店, en: gift shop, explanation: Sells souvenirs.}
+    - {zh: 正在热映|热映, en: now showing, explanation: Lists current movies., is_also_printed: true}
+    - {zh: 即将上映|待映, en: coming soon, explanation: Lists future movies., is_also_printed: true}
+    - {zh: 文创|文创商店, en: gift shop, explanation: Sells souvenirs., is_also_printed: true}

@@ -120,8 +120,8 @@
     - {zh: 不感兴趣, en: not interested, explanation: Hides this suggestion.}
     - {zh: 语音搜索, en: voice search, explanation: "Searches for what you say, usually in Chinese only."}
     - {zh: 清除历史|清空历史|清除历史记录|清空历史记录, en: clear history, explanation: Removes your past searches., warning: deletes}
-    - {zh: 概览|概况, en: overview, explanation: Shows the main facts.}
-    - {zh: 资讯|热门资讯|新闻, en: news, explanation: Shows articles.}
+    - {zh: 概览|概况, en: overview, explanation: Shows the main facts., is_also_printed: true}
+    - {zh: 资讯|热门资讯|新闻, en: news, explanation: Shows articles., is_also_printed: true}
     - {zh: 常用功能|更多工具, en: more tools, explanation: Shortcuts to other features.}
     - {zh: 收藏夹管理|取消收藏, en: remove from favorites, explanation: Takes it off your saved list.}
     - {zh: 取消关注|不再关注, en: unfollow, explanation: Stops messages from this account.}
@@ -135,7 +135,7 @@
     - {zh: 我的关注, en: following, explanation: Lists the accounts that you follow.}
     - {zh: 我的粉丝|粉丝数, en: followers, explanation: Lists the people who follow you.}
     - {zh: 系统消息|系统通知, en: system messages, explanation: Notices from the app.}
-    - {zh: 活动中心, en: promotions, explanation: Lists current offers.}
+    - {zh: 活动中心, en: promotions, explanation: Lists current offers., is_also_printed: true}
     - {zh: 多选, en: select several, explanation: Lets you pick more than one item.}
     - {zh: 引用, en: quote, explanation: Replies to this message.}
     - {zh: 浮窗, en: floating window, explanation: Keeps this page open at the edge of the screen.}

@@ -29,7 +29,7 @@
     - {zh: 专注模式|勿扰模式, en: do not disturb, explanation: Silences notifications.}
     - {zh: 屏幕使用时间, en: screen time, explanation: Shows and limits your phone use.}
     - {zh: 辅助功能|无障碍, en: accessibility, explanation: "Settings for sight, hearing and touch."}
-    - {zh: 电池, en: battery, explanation: Shows the charge and power saving.}
+    - {zh: 电池, en: battery, explanation: Shows the charge and power saving., is_also_printed: true}
     - {zh: 存储空间, en: storage, explanation: Shows the free space.}
     - {zh: 应用管理|应用设置, en: app settings, explanation: Manages the installed apps.}
     - {zh: 日期与时间|日期和时间, en: date and time, explanation: Sets the clock and the time zone.}

@@ -30,7 +30,7 @@
     - {zh: 常用联系人|常用旅客|常用信息, en: saved travelers, explanation: People whose details you entered before.}
     - {zh: 订返程|预订返程|购买返程, en: book the return trip, explanation: Searches for tickets back.}
     - {zh: 历史行程|历史订单, en: past trips and orders, explanation: What you booked before.}
-    - {zh: 二维码检票|扫码检票, en: QR code for the gate, explanation: "With a passport, use the staffed gate."}
+    - {zh: 二维码检票|扫码检票, en: QR code for the gate, explanation: "With a passport, use the staffed gate.", is_also_printed: true}
     - {zh: 行程信息提示, en: trip information sheet, explanation: A reminder of your trip. It is not a ticket.}
     - {zh: 购乘意险|乘意险, en: buy accident insurance, explanation: Optional insurance for the trip., warning: adds_cost}
     - {zh: 显示票价|显示余票, en: show fares or seats left, explanation: Switches what the list shows.}

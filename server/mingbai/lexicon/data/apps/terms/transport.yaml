@@ -81,18 +81,18 @@
     - {zh: 车辆故障, en: report a broken bike, explanation: Reports a fault so that you are not charged.}
     - {zh: 找停车点|查看还车点|附近停车点, en: find a parking spot, explanation: Shows where you may end the ride.}
     - {zh: 关锁后仍在计费|关锁未结费, en: still charging after locking, explanation: Reports a ride that did not end.}
-    - {zh: 按线路购票, en: buy by line and station, explanation: "Pick your line, then your station."}
-    - {zh: 按票价购票, en: buy by fare, explanation: Pick a fare if you know it.}
+    - {zh: 按线路购票, en: buy by line and station, explanation: "Pick your line, then your station.", is_also_printed: true}
+    - {zh: 按票价购票, en: buy by fare, explanation: Pick a fare if you know it., is_also_printed: true}
     - {zh: 线路查询|路线查询, en: route search, explanation: Finds a line or a route.}
     - {zh: 高德打车, en: Amap taxi, explanation: Books a car from several companies.}
     - {zh: 确认到达, en: confirm arrival, explanation: Ends the ride.}
     - {zh: 设为起点|从这里出发|从这出发, en: set as the starting point, explanation: Plans a route from this place.}
     - {zh: 设为终点, en: set as the destination, explanation: Plans a route to this place.}
     - {zh: 站点查询, en: search stops, explanation: Finds a bus stop or a station.}
-    - {zh: 换乘查询, en: route and transfer search, explanation: Plans a trip by bus or metro.}
-    - {zh: 附近站点|附近车站, en: nearby stops, explanation: Lists the stops near you.}
-    - {zh: 公交线路, en: bus routes, explanation: Lists bus lines.}
-    - {zh: 出口信息, en: exit information, explanation: Lists the station's exits.}
+    - {zh: 换乘查询, en: route and transfer search, explanation: Plans a trip by bus or metro., is_also_printed: true}
+    - {zh: 附近站点|附近车站, en: nearby stops, explanation: Lists the stops near you., is_also_printed: true}
+    - {zh: 公交线路, en: bus routes, explanation: Lists bus lines., is_also_printed: true}
+    - {zh: 出口信息, en: exit information, explanation: Lists the station's exits., is_also_printed: true}
     - {zh: 重新规划, en: reroute, explanation: Finds a new route.}
     - {zh: 开不了锁|无法开锁, en: cannot unlock, explanation: Reports a bike that stays locked.}
 
@@ -125,7 +125,7 @@
     - {zh: 偏好设置|出行偏好, en: preferences, explanation: Sets how routes or cars are chosen.}
     - {zh: 车主|车主服务, en: for drivers, explanation: Services for car owners.}
     - {zh: 城际拼车, en: intercity shared ride, explanation: Books a shared car to another city.}
-    - {zh: 送货|货运|搬家, en: deliveries and moving, explanation: Books a van.}
+    - {zh: 送货|货运|搬家, en: deliveries and moving, explanation: Books a van., is_also_printed: true}
     - {zh: 评价司机, en: rate the driver, explanation: Opens the rating form.}
     - {zh: 司机招募|成为司机|车主招募, en: become a driver, explanation: "For drivers, not passengers."}
     - {zh: 测距, en: measure distance, explanation: Measures between points on the map.}

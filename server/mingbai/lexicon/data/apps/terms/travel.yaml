@@ -25,7 +25,7 @@
     - {zh: 设施政策|设施/政策|设施详情, en: facilities and policies, explanation: Says whether foreign guests are accepted.}
     - {zh: 低价提醒|降价提醒, en: price alert, explanation: Tells you when the fare drops.}
     - {zh: 行程规划|行程助手, en: trip planner, explanation: Plans a route for you.}
-    - {zh: 外币兑换, en: currency exchange, explanation: Reserves foreign cash.}
+    - {zh: 外币兑换, en: currency exchange, explanation: Reserves foreign cash., is_also_printed: true}
     - {zh: 续住, en: extend your stay, explanation: Adds nights to your booking., warning: adds_cost}
     - {zh: 联系房东, en: contact the host, explanation: Messages the owner.}
 

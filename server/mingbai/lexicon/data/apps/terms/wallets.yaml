@@ -8,8 +8,8 @@
     - {zh: 收付款, en: pay or receive money, explanation: Shows your payment code for a cashier to scan., warning: shows_code}
     - {zh: 付款码|付钱|向商家付款|向商家付钱|付钱码, en: payment code (pay a merchant), explanation: Shows your code for a cashier to scan., warning: shows_code, is_also_printed: true}
     - {zh: 点击可查看付款码数字|点击查看付款码数字|查看付款码数字|查看数字, en: show the payment code number, explanation: Reveals the digits of your own payment code., warning: shows_code}
-    - {zh: 我的付款码|出示付款码|请出示付款码|向商家出示付款码, en: my payment code, explanation: The code that a cashier scans to charge you., warning: shows_code}
-    - {zh: 扫码支付|扫码付款|扫一扫付款|扫描二维码支付|扫二维码付款, en: scan the QR code to pay, explanation: Scan this code with your wallet app.}
+    - {zh: 我的付款码|出示付款码|请出示付款码|向商家出示付款码, en: my payment code, explanation: The code that a cashier scans to charge you., warning: shows_code, is_also_printed: true}
+    - {zh: 扫码支付|扫码付款|扫一扫付款|扫描二维码支付|扫二维码付款, en: scan the QR code to pay, explanation: Scan this code with your wallet app., is_also_printed: true}
     - {zh: 同意协议并领卡|立即领卡|领取乘车码|开通乘车码|立即开通乘车码, en: agree and activate the ride code, explanation: Sets up the code for this city. Fares are then charged by themselves., warning: auto_debits}
     - {zh: 同意协议并下一步|同意协议并绑卡|同意协议并添加|同意协议并验证, en: agree and continue, explanation: Links the card to your wallet., warning: shares_card}
 
@@ -53,15 +53,15 @@
     - {zh: 查看支持的银行, en: see supported banks, explanation: Lists the cards that can be added.}
     - {zh: 自助补登|补登, en: fix a missed scan, explanation: Records an entry or exit that the gate missed.}
     - {zh: 切换卡片, en: switch card, explanation: Chooses another city's ride code.}
-    - {zh: 出示, en: show, explanation: Shows your code or ticket.}
+    - {zh: 出示, en: show, explanation: Shows your code or ticket., is_also_printed: true}
     - {zh: 好友辅助验证|辅助验证, en: verification by a friend, explanation: An existing user has to scan your code.}
     - {zh: 开始验证, en: start verification, explanation: Begins the security check.}
     - {zh: 火车票机票, en: train and flight tickets, explanation: Opens travel booking.}
     - {zh: 订单与卡包, en: orders and cards, explanation: "Lists your orders, coupons and membership cards."}
     - {zh: 识别图中二维码|识别二维码, en: scan the QR code in this image, explanation: Opens what the code links to.}
-    - {zh: 接听, en: answer, explanation: Takes the call.}
+    - {zh: 接听, en: answer, explanation: Takes the call., is_also_printed: true}
     - {zh: 挂断, en: hang up, explanation: Ends the call.}
-    - {zh: 静音, en: mute, explanation: Turns your microphone off.}
+    - {zh: 静音, en: mute, explanation: Turns your microphone off., is_also_printed: true}
     - {zh: 免提|扬声器, en: speakerphone, explanation: Plays the call aloud.}
     - {zh: 余额充值, en: top up balance, explanation: Adds money to this account.}
 
