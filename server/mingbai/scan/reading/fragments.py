@@ -10,7 +10,7 @@ from mingbai.chinese import has_han
 from mingbai.inference.ocr.region import count_regions_within
 from mingbai.inference.ocr.sessions import RgbImage
 from mingbai.scan.reading.frame import Bounds, Frame, ReadingIndex, enclose_bounds
-from mingbai.scan.reading.plausibility import PairLexicon, count_han
+from mingbai.scan.reading.plausibility import PairLexicon, has_vertical_layout
 from mingbai.scan.reading.readings import Reading, RegionReader
 
 # In multiples of the height of a box.
@@ -44,7 +44,7 @@ def join_fragments(
     chains = [chain for chain in _find_chains(bounds, frame) if len(chain) > 1]
     regions = [frame.build_region(enclose_bounds(map(bounds.__getitem__, each))) for each in chains]
     regions = regions[: count_regions_within(regions, MAX_CELL_COUNT)]
-    is_vertical_page = _is_mostly_vertical(readings)
+    is_vertical_page = has_vertical_layout(readings)
     result = list(readings)
     for chain, joined in zip(chains, reader.read_regions(image, regions), strict=False):
         gain = lexicon.score_reading(joined) - sum(map(lexicon.score_reading, chain))
@@ -58,11 +58,6 @@ def join_fragments(
         if gain > min_gain and _keeps_numbers(chain, joined):
             result = [reading for reading in result if reading not in chain] + [joined]
     return result
-
-
-def _is_mostly_vertical(readings: Sequence[Reading]) -> bool:
-    vertical_count = sum(count_han(each.text) for each in readings if each.is_vertical)
-    return 2 * vertical_count > sum(count_han(each.text) for each in readings)
 
 
 def _keeps_numbers(pieces: Sequence[Reading], joined: Reading) -> bool:

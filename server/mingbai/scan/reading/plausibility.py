@@ -1,7 +1,7 @@
 """How much a text reads as Chinese, to judge between readings of the same pixels."""
 
 import re
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from functools import cache
 from itertools import pairwise
 
@@ -9,6 +9,10 @@ from mingbai.chinese import HAN_PATTERN, normalize_chinese
 from mingbai.lexicon.dictionary import load_dictionary
 from mingbai.lexicon.dishes.vocabulary import load_vocabulary
 from mingbai.scan.reading.readings import MIN_LINE_CONFIDENCE, Reading
+
+# Low, because much of a vertical board can be detected as rows at first.
+MIN_VERTICAL_SHARE = 0.2
+MIN_VERTICAL_CHARACTER_COUNT = 6
 
 _PRICE_PAIR_PATTERN = re.compile(r"\d元|¥\d")
 
@@ -46,6 +50,12 @@ class PairLexicon:
 
 def count_han(text: str) -> int:
     return len(HAN_PATTERN.findall(text))
+
+
+def has_vertical_layout(readings: Sequence[Reading]) -> bool:
+    vertical_count = sum(count_han(each.text) for each in readings if each.is_vertical)
+    total_count = sum(count_han(each.text) for each in readings)
+    return vertical_count >= max(MIN_VERTICAL_SHARE * total_count, MIN_VERTICAL_CHARACTER_COUNT)
 
 
 @cache

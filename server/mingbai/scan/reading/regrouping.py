@@ -15,7 +15,7 @@ import numpy as np
 from mingbai.inference.ocr.sessions import RgbImage
 from mingbai.scan.reading.frame import Bounds, Frame, ReadingIndex, enclose_bounds
 from mingbai.scan.reading.ink import find_bands, find_ink, find_spans
-from mingbai.scan.reading.plausibility import PairLexicon, count_han
+from mingbai.scan.reading.plausibility import PairLexicon, count_han, has_vertical_layout
 from mingbai.scan.reading.readings import Reading, RegionReader
 
 # Blocks are analyzed at the scale that gives a line of text this thickness in pixels.
@@ -59,32 +59,38 @@ class Regrouper:
     def regroup_readings(self, readings: Sequence[Reading]) -> list[Reading]:
         bounds = {reading: self._frame.project_region(reading.region) for reading in readings}
         typical_thickness = statistics.median([each.region.thickness for each in readings] or [0])
+        is_vertical_page = has_vertical_layout(readings)
         crossing = {
             reading: box
             for reading, box in bounds.items()
-            if self._may_cross_rows(reading, typical_thickness)
+            if self._may_cross_rows(reading, typical_thickness, is_vertical_page)
         }
         for block in _find_blocks(crossing):
             # The rows of an earlier block may have replaced some of this one.
             remaining = [reading for reading in block if reading in bounds]
-            if remaining and self._is_doubtful(remaining):
+            if remaining and self._is_doubtful(remaining, is_vertical_page):
                 self._regroup_block(remaining, bounds)
         return list(bounds)
 
-    def _may_cross_rows(self, reading: Reading, typical_thickness: float) -> bool:
+    def _may_cross_rows(
+        self, reading: Reading, typical_thickness: float, is_vertical_page: bool
+    ) -> bool:
         region = reading.region
         if self._frame.is_transposed:
             character_count = len(reading.text.replace(" ", ""))
             is_han = count_han(reading.text) >= MIN_HAN_SHARE * character_count
-            return is_han and not region.is_column
+            # A vertical board is often detected as a mix of rows and pieces of columns.
+            return is_han and (is_vertical_page or not region.is_column)
         # A thick, unreadable region is usually several rows that were detected as one.
         is_thick = region.height > MAX_SIZE_RATIO * typical_thickness
         return region.is_column or (is_thick and reading.confidence < MIN_READABLE_CONFIDENCE)
 
-    def _is_doubtful(self, block: Sequence[Reading]) -> bool:
+    def _is_doubtful(self, block: Sequence[Reading], is_vertical_page: bool) -> bool:
         """Return whether to try `block` as rows. Columns are rare, so they need evidence first."""
         if not self._frame.is_transposed:
             return True
+        if is_vertical_page:
+            return len(block) > 1
         han_count = sum(count_han(reading.text) for reading in block)
         pair_count = sum(self._lexicon.count_known_pairs(reading.text) for reading in block)
         if pair_count >= MAX_DOUBTFUL_PAIR_SHARE * han_count:
