@@ -3,7 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 
-from mingbai.chinese import convert_to_pinyin, has_han
+from mingbai.chinese import has_han
 from mingbai.lexicon.dishes import DishLexicon, load_dish_lexicon
 from mingbai.lexicon.dishes.inflection import convert_to_title_case
 from mingbai.scan.context import ScanContext
@@ -117,13 +117,12 @@ def _build_dish(item: Item, number: int, section: _Section, lexicon: DishLexicon
     zh = apply_correction(name.printed, description.corrected_name, item.name.confidence)
     pricing = resolve_pricing(item.prices, name.unit, name.sizes)
     conditions = " ".join(part.text for part in (item.name, *item.badges, *item.descriptions))
-    pinyin = convert_to_pinyin(description.corrected_name or zh)
     return Dish(
         id=f"dish-{number}",
         label_number=number,
         zh=zh,
-        pinyin=pinyin,
-        en=description.en if description.en and not has_han(description.en) else pinyin,
+        pinyin=description.pinyin,
+        en=description.en if description.en and not has_han(description.en) else description.pinyin,
         section=section.en,
         ingredients=description.ingredients,
         cues=_add_section_cues(description.cues, section),

@@ -22,6 +22,7 @@ from mingbai.scan.menu.segments import (
 
 # A pair with a lower score is doubtful, and its dish gets no price.
 MIN_PAIR_SCORE = 0.25
+MIN_CERTAIN_SCORE = 0.8
 ROLE_COSTS = {
     "name": 0.0,
     "fee": 0.0,
@@ -95,6 +96,8 @@ def _find_pairs(
         text: cost + DESCRIPTION_COST * (text in owners) for text, cost in costs.items()
     }
     row_pairs = align_rows(detail_costs, owners, prices)
+    if _is_complete(row_pairs, prices, owners):
+        return row_pairs
     right, left, below, above = (
         [replace(pair, name=owners[pair.name]) if pair.name in owners else pair for pair in pairs]
         for pairs in (
@@ -117,6 +120,12 @@ def _find_pairs(
         and not pair.price.is_labeled_price
         and is_same_row(pair.name, pair.price)
     ]
+
+
+def _is_complete(pairs: list[Pair], prices: list[Segment], owners: dict[Segment, Segment]) -> bool:
+    """Return whether each price has a name of its own, so that no other arrangement can win."""
+    names = {p.name for p in pairs if p.score > MIN_CERTAIN_SCORE and p.name not in owners}
+    return len(names) == len(prices)
 
 
 def _find_vertical_pairs(costs: dict[Segment, float], prices: list[Segment]) -> list[Pair]:

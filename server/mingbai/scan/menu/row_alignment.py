@@ -150,9 +150,8 @@ def _is_lone_offset(pairs: list[Pair], index: int) -> bool:
     return all(abs(other.offset - pairs[index].offset) > MAX_OFFSET_CHANGE for other in neighbors)
 
 
-def _is_between(other: Segment, name: Segment, price: Segment) -> bool:
-    if not (name.right < other.center_x and other.right < price.left + price.font_size / 2):
-        return False
+def _is_on_line(other: Segment, name: Segment, price: Segment) -> bool:
+    """Return whether `other`, whose x range is between them, is on the line joining the pair."""
     fraction = (other.center_x - name.center_x) / (price.center_x - name.center_x)
     row_y = name.center_y + fraction * (price.center_y - name.center_y)
     return abs(other.center_y - row_y) < MAX_INTERVENING_OFFSET * max(
@@ -165,6 +164,7 @@ def _find_candidates(
 ) -> list[Pair]:
     band = index.find_in_band(price, SEARCH_DISTANCE, SEARCH_DISTANCE)
     neighbors = [other for other in band if other.right < price.center_x + price.font_size / 4]
+    obstacles = [other for other in neighbors if other.right < price.left + price.font_size / 2]
     candidates = []
     for name in neighbors:
         if name.prices:
@@ -177,7 +177,7 @@ def _find_candidates(
         score = 1 - name_cost - GAP_COST * gap - OFFSET_COST * (offset / tolerance) ** 2
         if offset > MAX_OFFSET or score < MIN_CANDIDATE_SCORE:
             continue
-        between = [other for other in neighbors if _is_between(other, name, price)]
+        between = [o for o in obstacles if o.center_x > name.right and _is_on_line(o, name, price)]
         score -= INTERVENING_NAME_COST * len(between)
         if score >= MIN_CANDIDATE_SCORE and not any(other.prices for other in between):
             candidates.append(Pair(name, price, score))
@@ -194,8 +194,9 @@ def _compute_transition_cost(upper: Pair, lower: Pair) -> float:
 def _extend_path(pair: Pair, predecessors: list[_Path], pair_bonus: float) -> _Path:
     score = pair.score + pair_bonus
     best = _Path(score, pair, None)
+    max_center_y = pair.name.center_y - MIN_ROW_DISTANCE * pair.name.font_size
     for path in predecessors:
-        if path.pair.name.center_y < pair.name.center_y - MIN_ROW_DISTANCE * pair.name.font_size:
+        if path.total + score > best.total and path.pair.name.center_y < max_center_y:
             total = path.total + score - _compute_transition_cost(path.pair, pair)
             if total > best.total:
                 best = _Path(total, pair, path)
@@ -209,7 +210,7 @@ def _find_best_path(
     best: list[_Path] = []
     for candidates in candidates_by_price:
         recent = [path for paths in paths_by_price[-LOOKBACK_COUNT:] for path in paths]
-        paths = [_extend_path(pair, recent + best, pair_bonus) for pair in candidates]
+        paths = [_extend_path(pair, best + recent, pair_bonus) for pair in candidates]
         paths_by_price.append(paths)
         best = sorted(best + paths, key=lambda path: path.total)[-1:]
     pairs = []

@@ -100,8 +100,9 @@ class SegmentIndex:
     """Segments sorted by y, so that a neighbor query reads a few rows and not the page."""
 
     def __init__(self, segments: Iterable[Segment]) -> None:
-        self.segments = sorted(segments, key=lambda segment: segment.center_y)
+        self.segments = sorted(segments, key=attrgetter("center_y"))
         self._centers = [segment.center_y for segment in self.segments]
+        self._rows: dict[Segment, list[Segment]] = {}
 
     def find_in_band(self, segment: Segment, above: float, below: float) -> list[Segment]:
         """Return the others from `above` font sizes over `segment` to `below` under it."""
@@ -110,20 +111,19 @@ class SegmentIndex:
         return [other for other in self.segments[start:end] if other is not segment]
 
     def find_in_row(self, segment: Segment) -> list[Segment]:
-        others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
-        return [other for other in others if is_same_row(segment, other)]
+        """Return the others in the row of `segment`, from left to right."""
+        if segment not in self._rows:
+            others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
+            row = [other for other in others if is_same_row(segment, other)]
+            self._rows[segment] = sorted(row, key=attrgetter("left"))
+        return self._rows[segment]
 
     def find_next_in_row(self, segment: Segment) -> Segment | None:
-        others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
-        following = [other for other in others if other.left > segment.center_x]
-        following.sort(key=attrgetter("left"))
-        return next((other for other in following if is_same_row(segment, other)), None)
+        return next((o for o in self.find_in_row(segment) if o.left > segment.center_x), None)
 
     def find_previous_in_row(self, segment: Segment) -> Segment | None:
-        others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
-        preceding = [other for other in others if other.right < segment.center_x]
-        preceding.sort(key=attrgetter("right"), reverse=True)
-        return next((other for other in preceding if is_same_row(segment, other)), None)
+        row = reversed(self.find_in_row(segment))
+        return next((other for other in row if other.right < segment.center_x), None)
 
     def find_above(self, segment: Segment, max_distance: float) -> Segment | None:
         """Return the nearest segment over `segment` whose x range overlaps it."""

@@ -86,8 +86,9 @@ def spread_uniform_prices(items: list[Item]) -> None:
     lists = {name: names for names in split_into_lists(list(by_name)) for name in names}
     for source in sources:
         names = lists[source.name]
-        row = sorted(index.find_in_row(source.name), key=lambda name: -name.left)
-        row = [name for name in row if name.left < source.name.left]
+        row = [name for name in index.find_in_row(source.name) if name.left < source.name.left][
+            ::-1
+        ]
         position = names.index(source.name)
         runs = [row] if row else [names[:position][::-1], names[position + 1 :]]
         for run in runs:

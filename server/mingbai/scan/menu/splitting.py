@@ -2,11 +2,10 @@
 
 import re
 import statistics
-import unicodedata
-from dataclasses import dataclass
 from itertools import pairwise
 
-from mingbai.chinese import HAN_PATTERN, has_han, normalize_chinese
+from mingbai.chinese import HAN_PATTERN, has_han
+from mingbai.scan.menu.characters import Characters, read_characters
 from mingbai.scan.menu.prices import Price, find_prices, is_in_brackets
 from mingbai.scan.menu.segments import Segment
 from mingbai.scan.menu.vocabulary import SIZES, WORDS, build_alternation
@@ -18,17 +17,7 @@ BOX_HEIGHT_PER_PITCH = 1.35
 MIN_NAME_GAP_IN_PITCHES = 1.9
 # In font sizes. Character centers are too coarse for a smaller gap to be real.
 MIN_NAME_GAP = 1.35
-MAX_DIGIT_PITCH = 1.3
 
-# Circled item numbers, and dash leaders that were read as 一.
-_ORNAMENT_PATTERN = re.compile("[①-⑳❶-❿]|一{2,}")
-# What OCR reads for a decimal point, a 0 and a 1 in a number.
-_MISREAD_DIGIT_PATTERNS = {
-    ".": re.compile(r"(?<=\d)(?:[、·。,，](?=5(?!\d))|[、·。](?=[05]0(?!\d))|[:：](?=[05]0元))"),
-    "0": re.compile(r"(?<=\d)[oO](?![a-zA-Z])"),
-    "1": re.compile(r"(?<![a-zA-Z\d])[lI](?=\d(?!\d))"),
-}
-_SPACED_DIGITS_PATTERN = re.compile(r"(?<!\d)(?<!\d\.)\d(?: \d){1,2}(?!\.?\d)")
 _ITEM_NUMBER_PATTERN = re.compile(
     r"\W*(?:[a-z]?\d{1,3}[.、)]|(?:[a-z]|no\.?|top) ?\d{1,3}|0\d+)\s*(?=[\u3400-\u9fff])"
 )
@@ -43,19 +32,9 @@ _HEADING_COLON_PATTERN = re.compile(
 _LATIN_PHRASE_PATTERN = re.compile(r"(?<![a-z(\d])[a-z][a-z'&,. -]{2,}[a-z](?![a-z)\u3400-\u9fff])")
 
 
-@dataclass(frozen=True)
-class _Characters:
-    """A line with one printed character, one normalized character and one center per index."""
-
-    line: TextLine
-    printed: str
-    text: str
-    centers: list[float]
-
-
 def split_line(line: TextLine) -> list[Segment]:
     """Return the segments of `line` in reading order."""
-    characters = _read_characters(line)
+    characters = read_characters(line)
     item_number = _ITEM_NUMBER_PATTERN.match(characters.text)
     start = item_number.end() if item_number else 0
     segments = []
@@ -64,34 +43,6 @@ def split_line(line: TextLine) -> list[Segment]:
         segments.append(_build_segment(characters, price_start, price_end, prices))
         start = price_end
     return segments + _split_text(characters, start, len(characters.text))
-
-
-def _estimate_centers(line: TextLine) -> list[float]:
-    start, length = (line.top, line.height) if line.is_vertical else (line.left, line.width)
-    step = length / max(len(line.text), 1)
-    return [start + step * (index + 0.5) for index in range(len(line.text))]
-
-
-def _read_characters(line: TextLine) -> _Characters:
-    source = _ORNAMENT_PATTERN.sub(lambda match: " " * len(match[0]), line.text)
-    for replacement, pattern in _MISREAD_DIGIT_PATTERNS.items():
-        source = pattern.sub(replacement, source)
-    centers = line.character_centers or _estimate_centers(line)
-    pairs = [
-        (character, center)
-        for original, center in zip(source, centers, strict=True)
-        for character in unicodedata.normalize("NFKC", original)
-    ]
-    for match in reversed(list(_SPACED_DIGITS_PATTERN.finditer("".join(c for c, _ in pairs)))):
-        digits = pairs[match.start() : match.end() : 2]
-        if all(
-            right - left < MAX_DIGIT_PITCH * line.font_size
-            for (_, left), (_, right) in pairwise(digits)
-        ):
-            pairs[match.start() : match.end()] = digits
-    printed = "".join(character for character, _ in pairs)
-    text = "".join(character.lower()[0] for character in normalize_chinese(printed))
-    return _Characters(line, printed, text, [center for _, center in pairs])
 
 
 def _find_price_lists(text: str, offset: int) -> list[tuple[int, int, tuple[Price, ...]]]:
@@ -106,7 +57,7 @@ def _find_price_lists(text: str, offset: int) -> list[tuple[int, int, tuple[Pric
     return lists
 
 
-def _find_name_gaps(characters: _Characters, start: int, end: int) -> list[int]:
+def _find_name_gaps(characters: Characters, start: int, end: int) -> list[int]:
     """Return the indexes from `start` to `end` at which a wide gap or a space starts a name."""
     indexes = [match.start() for match in HAN_PATTERN.finditer(characters.text, start, end)]
     steps = [characters.centers[b] - characters.centers[a] for a, b in pairwise(indexes)]
@@ -127,7 +78,7 @@ def _find_name_gaps(characters: _Characters, start: int, end: int) -> list[int]:
     ]
 
 
-def _split_text(characters: _Characters, start: int, end: int) -> list[Segment]:
+def _split_text(characters: Characters, start: int, end: int) -> list[Segment]:
     if start >= end:
         return []
     text = characters.text
@@ -154,7 +105,7 @@ def _is_meaningful(text: str) -> bool:
     )
 
 
-def _estimate_font_size(characters: _Characters, start: int, end: int) -> float:
+def _estimate_font_size(characters: Characters, start: int, end: int) -> float:
     """Return the box height, limited by the character pitch, which tilt does not inflate."""
     font_size = characters.line.font_size
     if end - start >= 3 and len(HAN_PATTERN.findall(characters.text, start, end)) == end - start:
@@ -164,7 +115,7 @@ def _estimate_font_size(characters: _Characters, start: int, end: int) -> float:
 
 
 def _build_segment(
-    characters: _Characters, start: int, end: int, prices: tuple[Price, ...]
+    characters: Characters, start: int, end: int, prices: tuple[Price, ...]
 ) -> Segment:
     line = characters.line
     font_size = _estimate_font_size(characters, start, end)

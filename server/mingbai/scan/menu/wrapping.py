@@ -33,12 +33,13 @@ def _is_one_block(first: Segment, second: Segment, page: Neighborhood) -> bool:
     step = compute_line_step(first, second)
     if step > MAX_LINE_STEP * first.font_size or not is_aligned(first, second):
         return False
-    above, below = page.find_line_above(first), page.find_line_below(second)
-    is_separate = all(
-        step < MAX_STEP_RATIO * compute_line_step(upper, lower)
-        for upper, lower in ((above, first), (second, below))
-        if not (lower and lower.prices)
-    )
     prices = {page.find_row_price(first), page.find_row_price(second)} - {None}
     has_one_price = len(prices) == 1 if prices else page.has_price_below(second)
-    return is_separate and has_one_price and is_similar_size(first.font_size, second.font_size)
+    if not has_one_price or not is_similar_size(first.font_size, second.font_size):
+        return False
+    neighbors = ((page.find_line_above(first), first), (second, page.find_line_below(second)))
+    return all(
+        step < MAX_STEP_RATIO * compute_line_step(upper, lower)
+        for upper, lower in neighbors
+        if not (lower and lower.prices)
+    )
