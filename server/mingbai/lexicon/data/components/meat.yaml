@@ -4,7 +4,7 @@
   cues: "pork"
   seasoning: "?soy ?gluten ?alcohol"
   entries:
-    - 猪 猪肉 大肉 豚 豚肉 | pork
+    - 猪 猪肉 大肉 豚 豚肉 藏香猪 香猪 | pork
     - 黑猪 黑猪肉 黑毛猪 黑豚 | black pork
     - 土猪 土猪肉 | farm pork
     - 乳猪 | suckling pig
@@ -76,7 +76,7 @@
     - 猪杂 猪什 下水 | pork offal
     - 肉皮 猪皮 皮肚 | pork rind
     - 皮冻 肉皮冻 猪皮冻 | pork aspic
-    - 叉烧 叉烧肉 叉 | char siu pork | ~soy ~gluten ~alcohol ?honey ?shellfish
+    - 叉烧 叉烧肉 叉 花叉 肥叉 瘦叉 | char siu pork | ~soy ~gluten ~alcohol ?honey ?shellfish
     - 烧腩 烧腩仔 | crispy roast pork
     - 扣肉 | steamed pork belly | ~soy ~gluten ~alcohol
     - 白肉 | sliced boiled pork
@@ -367,7 +367,7 @@
   entries:
     - 肉串 | _ skewer(s) / meat skewer(s) | ?pork ?beef
     - 翅 翼 翅膀 | _ wing(s) / chicken wing(s)
-    - 腿 | _ leg(s) / leg meat | ?pork
+    - 腿 髀 | _ leg(s) / leg meat | ?pork
     - 爪 脚 掌 | _ feet / feet | ?pork
     - 胗 肫 肾 | _ gizzard(s) / gizzard(s)
     - 脖 脖子 颈 | _ neck / neck

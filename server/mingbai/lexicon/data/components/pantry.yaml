@@ -297,3 +297,6 @@
     - 奶黄 流沙 卡仕达 吉士 | custard | ~egg
     - 奶皮 奶皮子 奶豆腐 乳扇 乳饼 | milk curd
     - 酥油 | yak butter
+- role: ingredient
+  entries:
+    - 杏汁 | almond cream | tree_nut

@@ -16,7 +16,7 @@
     - 干锅 | dry pot | ~spicy ?pork ?alcohol ?shellfish ?sesame
     - 铁板 | sizzling | ?shellfish ?sesame
     - 红烧 红扒 焢 爌 | braised _ in soy sauce | ~alcohol ?shellfish
-    - 红焖 黄焖 焖 焖烧 | braised | ~alcohol ?shellfish ?sesame
+    - 红焖 黄焖 焖 焖烧 家焖 | braised | ~alcohol ?shellfish ?sesame
     - 油焖 | oil-braised | ?alcohol
     - 烧 家烧 烧制 㸆 焅 烧煮 | braised | ?alcohol ?shellfish
     - 干烧 | dry-braised | ~spicy ~alcohol ?pork
@@ -66,7 +66,7 @@
     - 竹筒 | bamboo tube
     - 木桶 | wooden bucket
     - 虎皮 | blistered | ~soy ~gluten
-    - 现磨 | freshly ground
+    - 现磨 生磨 | freshly ground
     - 手打 | hand-pounded
     - 手擀 | hand-rolled
     - 手冲 | pour-over
@@ -85,7 +85,7 @@
     - 火焰 | flambéed | ?alcohol
     - 泡 | pickled
     - 文火 慢火 | slow-cooked
-    - 汆烫 氽烫 | blanched
+    - 汆烫 | blanched
     - 夹心 | filled | ?dairy
     - 烘焙 | baked
     - 扣 | steamed and molded | ~soy ~gluten ?pork ?shellfish
@@ -160,7 +160,7 @@
     - 卤 卤水 卤制 卤汁 现卤 老卤 卤香 酱卤 盐卤 香卤 秘卤 热卤 潮卤 | soy-braised | ~alcohol ?meat ~soy ~gluten
     - 蒸 现蒸 笼仔 笼蒸 旱蒸 蒸制 | steamed
     - 清蒸 | steamed | ~soy ~gluten ?alcohol
-    - 煮 白煮 清水 白水 汆 氽 烫 焯 灼 慢熬 煮制 白卤 | boiled
+    - 煮 白煮 清水 白水 汆 烫 焯 灼 慢熬 煮制 白卤 | boiled
     - 烤 现烤 烘烤 香烤 烘 烤制 电烤 烤箱 炉烤 风味烤 | roasted | ?sesame
     - 炙烤 炙 火炙 | grilled | ?soy ?gluten ?sesame ?spicy ?peanut
     - 焗 | baked | ?dairy
@@ -170,7 +170,7 @@
     - 白切 白斩 | poached | ?soy ?gluten ?sesame
     - 冰镇 | chilled
     - 鲜榨 现榨 | freshly squeezed
-    - 炸 油炸 现炸 香炸 | deep-fried | ?gluten ?egg
+    - 炸 油炸 现炸 香炸 油氽 | deep-fried | ?gluten ?egg
     - 拌 现拌 | tossed | ~soy ~gluten ~sesame ?peanut ?spicy
     - 炭烤 碳烤 炭烧 碳烧 炭火 | charcoal-grilled | ?soy ?gluten ?sesame ?spicy
     - 烧烤 | barbecued | ~spicy ?soy ?gluten ?sesame ?peanut

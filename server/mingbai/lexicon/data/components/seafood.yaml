@@ -27,7 +27,7 @@
     - 石斑 石斑鱼 斑鱼 龙趸 老虎斑 青斑 斑 | grouper
     - 东星斑 | coral trout
     - 多宝鱼 大菱鲆 | turbot
-    - 比目鱼 鲽鱼 偏口鱼 | flounder
+    - 比目鱼 鲽鱼 偏口鱼 偏口 | flounder
     - 龙利鱼 | sole
     - 巴沙鱼 | basa fish
     - 鳕鱼 银鳕鱼 鳕 银雪鱼 | cod
@@ -45,7 +45,7 @@
     - 鲥鱼 | shad
     - 虱目鱼 | milkfish
     - 九肚鱼 豆腐鱼 龙头鱼 | Bombay duck fish
-    - 耗儿鱼 剥皮鱼 马面鱼 | filefish
+    - 耗儿鱼 剥皮鱼 马面鱼 剥皮牛 扒皮鱼 | filefish
     - 笋壳鱼 | marble goby
     - 河豚 | pufferfish
     - 鳗鱼 鳗 河鳗 海鳗 白鳝 星鳗 风鳗 鳗鲡 | eel
@@ -90,14 +90,14 @@
   cues: "shellfish"
   seasoning: "?soy ?gluten ?alcohol"
   entries:
-    - 虾 鲜虾 虾子 海虾 活虾 白虾 青虾 海老 虾虾 小虾 草虾 麻虾 沙虾 白米虾 | shrimp
+    - 虾 鲜虾 虾子 海虾 活虾 白虾 青虾 海老 虾虾 小虾 草虾 麻虾 沙虾 白米虾 蛎虾 | shrimp
     - 大虾 明虾 对虾 基围虾 九节虾 竹节虾 中虾 斑节虾 南美虾 白对虾 | prawn(s)
     - 虎虾 黑虎虾 老虎虾 | tiger prawn(s)
     - 河虾 小河虾 | river shrimp
     - 甜虾 北极虾 | sweet shrimp
     - 龙虾 大龙虾 澳龙 波龙 波士顿龙虾 小青龙 伊势虾 | lobster
     - 小龙虾 龙虾仔 | crayfish
-    - 皮皮虾 濑尿虾 虾蛄 虾爬子 琵琶虾 富贵虾 虾姑 赖尿虾 | mantis shrimp
+    - 皮皮虾 濑尿虾 虾蛄 虾爬子 琵琶虾 富贵虾 虾姑 赖尿虾 虾虎 虾耙子 | mantis shrimp
     - 蟹 螃蟹 海蟹 河蟹 花蟹 蟳 红蟹 石蟹 飞蟹 白蟹 江蟹 湖蟹 奄仔蟹 | crab
     - 大闸蟹 毛蟹 六月黄 | hairy crab
     - 梭子蟹 | swimming crab
@@ -109,9 +109,9 @@
     - 墨鱼 乌贼 花枝 目鱼 墨斗鱼 | cuttlefish
     - 章鱼 八爪鱼 八带 望潮 八爪 小章鱼 | octopus
     - 鲍鱼 鲍 鲜鲍 鲍仔 鲍鱼仔 大连鲍 九孔 | abalone
-    - 扇贝 带子 元贝 鲜贝 夏夷贝 日月贝 帆立贝 | scallop(s)
+    - 扇贝 带子 元贝 鲜贝 夏夷贝 日月贝 帆立贝 珍珠贝 | scallop(s)
     - 生蚝 蚝 牡蛎 海蛎 海蛎子 蚵仔 蚵 蚝仔 蛎黄 蛎 蛎子 蛎蝗 乳山蚝 蚝肉 | oyster(s)
-    - 蛤蜊 花甲 花蛤 蛤 蚬 蚬子 文蛤 白蛤 白贝 蛤仔 嘎啦 蛤蛎 蚬仔 蛤肉 花蚬子 花盖 蛤喇 海蛤 海白 芒果螺 花夹 | clam(s)
+    - 蛤蜊 花甲 花蛤 蛤 蚬 蚬子 文蛤 白蛤 白贝 蛤仔 嘎啦 蛤蛎 蚬仔 蛤肉 花蚬子 花盖 蛤喇 海蛤 海白 芒果螺 花夹 天鹅蛋 芒果贝 毛蛤蜊 紫石房蛤 沙蛤 | clam(s)
     - 蛏子 蛏 圣子 竹蛏 圣子皇 | razor clam(s)
     - 青口 青口贝 贻贝 淡菜 海虹 | mussel(s)
     - 北极贝 | surf clam(s)
@@ -132,7 +132,7 @@
     - 泥螺 | mud snail(s)
     - 钉螺 辣螺 东风螺 | sea snail(s)
     - 沙白 黄蚬 黄蚬子 油蛤 | clam(s)
-    - 海兔 笔管 笔管鱼 | baby squid
+    - 海兔 笔管 笔管鱼 比管 笔管鱿 | baby squid
 - role: protein
   cues: "fish"
   seasoning: "?soy ?gluten ?alcohol"
@@ -216,3 +216,25 @@
     - 虾籽 | shrimp roe
     - 干贝 瑶柱 江珧柱 贝柱 | dried scallop
     - 虾酱 虾膏 马拉盏 | fermented shrimp paste
+- role: animal
+  cues: "shellfish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 海怪 虾怪 | hermit crab
+    - 佛手螺 藤壶 狗爪螺 | barnacle(s)
+    - 海豆芽 | lamp shell(s)
+- role: protein
+  cues: "?shellfish ?fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 海星 | starfish
+    - 海葵 沙蒜 | sea anemone
+    - 海蜈蚣 | ragworm(s)
+- role: animal
+  cues: "fish"
+  seasoning: "?soy ?gluten ?alcohol"
+  entries:
+    - 黑头鱼 石九公 | rockfish
+    - 泥猛 | rabbitfish
+    - 狗母鱼 | lizardfish
+    - 红友鱼 | mangrove snapper

@@ -127,7 +127,7 @@
     - 泡菜 辣白菜 | kimchi | ~spicy ?fish ?shellfish
     - 咸菜 腌菜 小菜 酱菜 腌咸菜 什锦菜 八宝菜 大头咸菜 坛子菜 | pickle(s)
     - 榨菜 | pickled mustard stem
-    - 雪菜 雪里蕻 雪里红 雪里翁 倒笃菜 | pickled mustard greens
+    - 雪菜 雪里蕻 雪里红 雪里翁 倒笃菜 倒笃 | pickled mustard greens
     - 梅菜 梅干菜 霉干菜 干菜 芽菜 冬菜 盐菜 | preserved mustard greens
     - 外婆菜 | Hunan preserved vegetables | ~spicy ?pork
     - 榄菜 橄榄菜 | olive vegetable
@@ -349,3 +349,9 @@
     - 鹌鹑蛋 安春蛋 鹌鹑旦 | quail egg(s)
     - 鸽蛋 鸽子蛋 | pigeon egg(s)
     - 日本豆腐 玉子豆腐 鸡蛋豆腐 | egg tofu | ?soy
+- role: ingredient
+  seasoning: "?soy ?gluten"
+  entries:
+    - 树花 | tree lichen
+    - 芭蕉花 | banana blossom
+    - 雪豆 | white bean(s)

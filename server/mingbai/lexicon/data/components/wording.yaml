@@ -692,3 +692,13 @@
     - 盈 昌 祺 瑞 平 宜 意 知 足 诚 信 礼 智 勇 年 岁 代 世 时 日 节 今 昔 旧 传 承 创 作 造 匠 私 |
     - 农 渔 牧 猎 樵 间 里 外 前 后 长 短 圆 高 低 深 浅 重 轻 密 飞 跑 跳 舞 翻 摇 抱 拥 遇 见 逢 会 |
     - 聚 来 回 归 过 出 入 进 得 了 也 又 更 最 很 太 就 这 那 我 你 他 她 们 |
+- role: adjective
+  entries:
+    - 蜂巢 | honeycomb
+- role: modifier
+  entries:
+    - 老板娘 | owner's
+- role: size
+  entries:
+    - 上庄 | upper quarter
+    - 下庄 | lower quarter

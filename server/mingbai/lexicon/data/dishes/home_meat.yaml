@@ -153,7 +153,7 @@
     - 清炖羊肉 | lamb stewed in clear broth | 羊肉 萝卜 姜 ?料酒
     - 白水羊头 | boiled lamb head | 羊肉 花椒
     - 清炖狮子头 | pork meatball in clear broth | 猪肉 马蹄 蛋 料酒 ?蟹粉 ?酱油
-    - 汆丸子 氽丸子 | poached meatballs | 猪肉 蛋 冬瓜 料酒 ?香油 ?酱油
+    - 汆丸子 | poached meatballs | 猪肉 蛋 冬瓜 料酒 ?香油 ?酱油
     - 水晶肘子 | jellied pork knuckle | 肘子 皮冻 料酒 ?酱油
     - 盐水虾 | salted boiled shrimp | 虾 姜 料酒
     - 椒盐虾 | salt and pepper shrimp | 虾 花椒 料酒 ?蛋 ?面粉

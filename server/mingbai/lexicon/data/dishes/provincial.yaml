@@ -232,3 +232,14 @@
     - 滚水蛋 | egg in hot water | 蛋 糖
     - 气泡美式 | sparkling Americano | 黑咖啡 气泡水
     - 雪顶咖啡 | coffee float | 咖啡 冰淇淋
+- role: dish
+  recipe: "酱油"
+  entries:
+    - 烧什锦 | braised assorted meats | 猪肚 鸡肉 丸子 笋 ?鱿鱼 ?蛋
+    - 柠檬撒 | rice noodles with beef and lime dip | 米线 牛肉 青柠 辣椒
+- role: dessert
+  entries:
+    - 小米鲊 小米渣 | sweet steamed millet with pork | 小米 五花肉 红糖
+- role: staple
+  entries:
+    - 拆鱼粥 | shredded fish congee | 粥 鱼 ?花生 ?蛋

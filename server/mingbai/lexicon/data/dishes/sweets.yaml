@@ -82,7 +82,7 @@
     - 蛋散 | crisp egg twists in syrup | 面粉 蛋 麦芽糖 ?芝麻
     - 糖不甩 | sticky rice balls with peanuts | 糯米 花生 芝麻
     - 双皮奶 | double-skin milk pudding | 牛奶 蛋清
-    - 姜撞奶 | ginger milk pudding | 牛奶 姜
+    - 姜撞奶 姜汁撞奶 姜埋奶 | ginger milk pudding | 牛奶 姜
     - 炖奶 | steamed milk pudding | 牛奶 蛋清
     - 炸鲜奶 炸牛奶 脆皮鲜奶 | fried milk custard | 牛奶 面包糠 蛋
     - 炒酸奶 | rolled frozen yogurt | 酸奶 水果 ?坚果 ?花生
