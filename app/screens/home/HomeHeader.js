@@ -20,9 +20,11 @@ export function HomeHeader() {
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" marginRight={-8}>
         <XStack alignItems="center" gap="$sm">
           <BrandMark />
-          <AppText variant="subheading">{t('common.appName')}</AppText>
+          <AppText variant="subheading" maxFontSizeMultiplier={1.3}>
+            {t('common.appName')}
+          </AppText>
         </XStack>
-        <XStack alignItems="center">
+        <XStack alignItems="center" marginLeft="auto">
           <Touchable onPress={() => navigation.navigate('Emergency')} justifyContent="center">
             <Badge
               tone="danger"
