@@ -38,9 +38,9 @@ export function createFakeRecorder() {
       clipCount += 1;
       Object.assign(recorder, { isPrepared: true, uri: `file:///cache/clip${clipCount}.m4a` });
     }),
-    record: jest.fn(() => {
+    record: () => {
       recorder.isRecording = recorder.isPrepared;
-    }),
+    },
     stop: async () => void Object.assign(recorder, { isPrepared: false, isRecording: false }),
     getStatus: () => ({ metering: -20, durationMillis: 0 }),
   };

@@ -43,7 +43,7 @@ async function recordClip(recorder, hold, onCaptureStart) {
     // Without options, iOS reuses the previous file and overwrites a clip kept for a retry.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     try {
-      if (hold.hasEnded()) return (await hold.ended) === 'cancelled' ? 'cancelled' : 'tooShort';
+      // A hold that ended during the prepare resolves at once, so record() is followed by stop().
       return await captureUntilReleased(recorder, hold, onCaptureStart);
     } finally {
       // Android refuses the next prepare unless every prepare is followed by a stop.
@@ -59,18 +59,10 @@ async function recordClip(recorder, hold, onCaptureStart) {
  * `result` resolves with the file's uri and a status: 'recorded', 'tooShort' or 'cancelled'.
  */
 export function startClip(recorder, onCaptureStart) {
-  let hasEnded = false;
-  let resolveEnded;
-  const hold = {
-    ended: new Promise((resolve) => {
-      resolveEnded = resolve;
-    }),
-    hasEnded: () => hasEnded,
-    end(reason) {
-      hasEnded = true;
-      resolveEnded(reason);
-    },
-  };
+  const hold = {};
+  hold.ended = new Promise((resolve) => {
+    hold.end = resolve;
+  });
   return {
     release: () => hold.end('released'),
     cancel: () => hold.end('cancelled'),

@@ -33,6 +33,16 @@ test.each([
   expect(await recordClip(durationMs)).toEqual({ status, uri: recorder.uri });
 });
 
+test('capture is reported only once the recorder runs', async () => {
+  startClip(recorder, onCaptureStart);
+  expect(onCaptureStart).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(recorder.isRecording).toBe(true);
+  expect(onCaptureStart).toHaveBeenCalledTimes(1);
+});
+
 test('recording goes on for the tail after the release', async () => {
   const clip = await holdClip(1000);
 
@@ -66,15 +76,17 @@ test('a cancellation stops without a tail', async () => {
 test.each([
   ['release', 'tooShort'],
   ['cancel', 'cancelled'],
-])('a %s before the prepare completes records nothing', async (method, status) => {
-  const clip = startClip(recorder, onCaptureStart);
+])(
+  'a %s before the prepare completes ends as %s with the microphone off',
+  async (method, status) => {
+    const clip = startClip(recorder, onCaptureStart);
 
-  clip[method]();
+    clip[method]();
 
-  expect((await clip.result).status).toBe(status);
-  expect(recorder.record).not.toHaveBeenCalled();
-  expect(onCaptureStart).not.toHaveBeenCalled();
-});
+    expect((await clip.result).status).toBe(status);
+    expect(recorder.isRecording).toBe(false);
+  },
+);
 
 test('a release before the prepare completes leaves the recorder usable', async () => {
   const clip = startClip(recorder, onCaptureStart);
