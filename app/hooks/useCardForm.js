@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -18,8 +17,6 @@ export function useCardForm(card) {
   const { control, handleSubmit, setValue, getValues, trigger, formState } = useForm({
     defaultValues: { category: card.category, en: card.en ?? '', zh: card.zh ?? '' },
   });
-  // A new card gets its id once, so that a second tap on Save cannot create another.
-  const [id] = useState(() => card.id ?? randomUUID());
   // The last pair of texts that is known to match, with how its Chinese was produced.
   const [pair, setPair] = useState({ en: '', zh: '', ...card });
   const [failure, setFailure] = useState(null);
@@ -56,7 +53,7 @@ export function useCardForm(card) {
   function storeCard(onSaved) {
     return runExclusive(async () => {
       await saveCard({
-        id,
+        id: card.id,
         category: getValues('category'),
         en,
         zh,
