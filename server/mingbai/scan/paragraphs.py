@@ -19,6 +19,8 @@ MIN_WRAPPED_LINE_LENGTH = 9
 _SENTENCE_END_PATTERN = re.compile(r"[。!?;]$")
 _OPEN_END_PATTERN = re.compile(
     r"(?:[,、请勿不的和及或至]|禁止|严禁|不得|不要|不准|谢绝|暂停|停止)$"
+    # A prohibition whose verb or object is still to come: 请勿在下方, 严禁携带.
+    r"|(?:勿|禁止|严禁|不得|不要)(?:[在向].{0,6}[此上下内外里中方处前旁]|[将把].{1,4}|携带|随意|擅自)$"
 )
 _ITEM_START_PATTERN = re.compile(
     r"\d{1,2}[.、)](?!\d)|[一二三四五六七八九十]+、|[(【•·*]|[\u3400-\u9fff]{2,6}:"

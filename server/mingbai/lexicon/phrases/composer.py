@@ -29,8 +29,10 @@ _CLAUSE_DELIMITER_PATTERN = re.compile(
     r"((?:[。;!?()|·•]|(?<!\d)[,:]|[,:](?!\d)|(?<=[\u3400-\u9fff])\.)[ ]*)"
 )
 _IGNORED_PATTERN = re.compile(
-    r"[“”\"「」『』《》【】\[\]]|(?<=[\u3400-\u9fff])\s+|\s+(?=[\u3400-\u9fff])"
+    r"[“”\"「」『』《》【\[\]]|(?<=[\u3400-\u9fff])\s+|\s+(?=[\u3400-\u9fff])"
 )
+# The end of a field name, as in 【用法用量】口服.
+_FIELD_END_PATTERN = re.compile("】:?")
 _ENGLISH_DELIMITERS = {"。": ". ", "(": " (", "|": " | ", "·": " · ", "•": " · "}
 
 
@@ -100,6 +102,7 @@ class PhraseComposer(Generic[EntryT]):
         `matches` and `coverage`.
         """
         normalized_text = _IGNORED_PATTERN.sub("", normalize_chinese(text)).strip()
+        normalized_text = _FIELD_END_PATTERN.sub(":", normalized_text.removesuffix("】"))
         parts = _CLAUSE_DELIMITER_PATTERN.split(
             join_prohibited_items(normalized_text, self.terms.values_by_term)
         )

@@ -1,7 +1,7 @@
 """Rendering of parsed clauses as English."""
 
 import re
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
@@ -56,6 +56,7 @@ class EnglishWriter(Generic[EntryT]):
         self._translate_to_english = translate_to_english
         self._clause = ""
         self._sentence_start = 0
+        self._is_prose = False
         self._last_part_of_speech: PartOfSpeech = "statement"
         self.matches: list[PhraseMatch[EntryT]] = []
         self.places: list[str] = []
@@ -65,9 +66,9 @@ class EnglishWriter(Generic[EntryT]):
     def append_clause(self, english: str, clause: str, nodes: Sequence[Node[EntryT]]) -> str:
         """Return `english`, which ends with its delimiter, followed by the clause."""
         self._clause, self._sentence_start = clause, 0
-        first_run_index = len(self.unknown_runs)
+        self._is_prose = _is_prose(clause, nodes)
         clause_english = self._render_nodes(nodes)
-        if self._translate_to_english and _is_prose(clause, self.unknown_runs[first_run_index:]):
+        if self._translate_to_english and self._is_prose:
             clause_english = _convert_to_fragment(clause, self._translate_to_english(clause).target)
         if nodes[0].part_of_speech == "statement" and english.endswith(", "):
             separator = _get_separator(self._last_part_of_speech, "statement", clause_english)
@@ -116,7 +117,7 @@ class EnglishWriter(Generic[EntryT]):
         if node.english is None:
             self.unknown_runs.append(text)
             self.is_word_by_word = True
-            translate = self._translate_to_english
+            translate = None if self._is_prose else self._translate_to_english
             return _convert_to_fragment(text, translate(text).target) if translate else text
         if node.is_place:
             self.places.append(node.english)
@@ -143,12 +144,22 @@ class EnglishWriter(Generic[EntryT]):
         )
 
 
-def _is_prose(clause: str, unknown_runs: Sequence[str]) -> bool:
+def _is_prose(clause: str, nodes: Sequence[Node[EntryT]]) -> bool:
     """Return whether `clause` is so far from the entries that a general gloss reads better."""
     if "、" in clause or PROHIBITION_PATTERN.search(clause):
         return False
-    is_fragmented = len(clause) >= MIN_PROSE_LENGTH and len(unknown_runs) > 1
-    return is_fragmented and sum(map(len, unknown_runs)) / len(clause) > MIN_PROSE_UNKNOWN_SHARE
+    run_lengths = list(_measure_unknown_runs(nodes))
+    is_fragmented = len(clause) >= MIN_PROSE_LENGTH and len(run_lengths) > 1
+    return is_fragmented and sum(run_lengths) / len(clause) > MIN_PROSE_UNKNOWN_SHARE
+
+
+def _measure_unknown_runs(nodes: Sequence[Node[EntryT]]) -> Iterator[int]:
+    """Yield the length of each run of unknown words, inside slots too."""
+    for node in _merge_unknown_nodes(nodes):
+        if node.english is None:
+            yield node.end - node.start
+        for _, slot_nodes in node.slots:
+            yield from _measure_unknown_runs(slot_nodes)
 
 
 def _convert_to_fragment(text: str, english: str) -> str:

@@ -14,6 +14,8 @@ from mingbai.scan.sign.passages import Passage
 MAX_SUMMARY_LENGTH = 200
 MAX_GLOSS_LENGTH = 80
 MAX_QUOTED_PHRASE_COUNT = 3
+MIN_LISTED_RULE_COUNT = 3
+MIN_LISTED_RULE_SIZE_RATIO = 0.75
 MIN_DIRECTORY_FLOOR_COUNT = 2
 MIN_DIRECTORY_PASSAGE_COUNT = 6
 # A gloss is worth a title if entries cover this share of it, or if it is one short word.
@@ -22,6 +24,7 @@ MAX_TITLE_WORD_LENGTH = 3
 
 CONFIRM_STEP = "Check with staff if it matters. Part of this sign is only translated word by word."
 
+_RULE_CATEGORIES = ("danger", "rule")
 _FLOOR_PATTERN = re.compile(r"(?:B\d|\d{1,2}F|F\d{1,2}|[\d一二三四五六七八九十]{1,2}[楼层])")
 
 
@@ -44,16 +47,36 @@ def build_advice(passages: Sequence[Passage], all_findings: Sequence[Finding]) -
             summary="This directory lists what is on each floor.",
             steps=("Find your floor in the list below. 1F is the ground floor.",),
         )
+    rules = _list_rules(main, findings)
     others = [f.topic for f in findings if f.topic.category in URGENT_CATEGORIES and f.topic.title]
     steps = [main.topic.steps[0], *(topic.steps[0] for topic in others), *main.topic.steps[1:]]
     if main.passage.composition.is_word_by_word and main.topic.category != "name":
         steps.append(CONFIRM_STEP)
+    if len(rules) >= MIN_LISTED_RULE_COUNT:
+        title = "Rules and warnings"
+        summary = f"This sign lists rules, including: {'; '.join(rules[:MAX_QUOTED_PHRASE_COUNT])}."
+    else:
+        title = main.topic.title or _shorten_title(main.phrase)
+        summary = _build_summary(main, findings)
     return Advice(
-        title=main.topic.title or _shorten_title(main.phrase),
-        summary=_build_summary(main, findings),
+        title=title,
+        summary=summary,
         steps=tuple(dict.fromkeys(steps)),
         card_id=next((t.card_id for t in (main.topic, *others) if t.card_id), None),
     )
+
+
+def _list_rules(main: Finding, findings: Sequence[Finding]) -> list[str]:
+    """Return one phrase per passage that states a rule or a danger as prominently as `main`."""
+    if main.topic.category not in _RULE_CATEGORIES or main.topic.card_id:
+        return []
+    min_font_size = MIN_LISTED_RULE_SIZE_RATIO * main.passage.block.font_size
+    phrases_by_passage: dict[int, str] = {}
+    for finding in findings:
+        is_prominent = finding.passage.block.font_size >= min_font_size
+        if finding.topic.category in _RULE_CATEGORIES and is_prominent:
+            phrases_by_passage.setdefault(id(finding.passage), _strip_end_mark(finding.phrase))
+    return list(dict.fromkeys(phrases_by_passage.values()))
 
 
 def _is_directory(passages: Sequence[Passage]) -> bool:

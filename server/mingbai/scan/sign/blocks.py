@@ -48,7 +48,8 @@ class Block:
 
 def read_blocks(lines: Sequence[TextLine]) -> list[Block]:
     """Return the blocks of `lines` from top to bottom."""
-    paragraphs = _join_fragments(join_paragraphs(lines))
+    # The second pass joins the pairs that the first made of widely spaced characters.
+    paragraphs = _join_fragments(_join_fragments(join_paragraphs(lines)))
     return _attach_captions([_create_block(paragraph) for paragraph in paragraphs])
 
 

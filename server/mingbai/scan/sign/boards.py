@@ -38,8 +38,9 @@ _CELL_BOUNDARY_PATTERN = re.compile(
     r"|(?<=\d{3})(?=[\u3400-\u9fff]{2})(?!分钟)"
 )
 _STATUS_PATTERNS = {
-    "delayed": re.compile("晚点|延误"),
-    "canceled": re.compile("停运|取消"),
+    "delayed": re.compile("(?<![未不无])(?:晚点|延误)"),
+    "canceled": re.compile("(?<![未不])(?:停运|取消)"),
+    "gate closed": re.compile("停止(?:检票|登机)|(?:检票|登机)结束"),
     "boarding now": re.compile("(?:正在|开始)(?:检票|登机)"),
 }
 

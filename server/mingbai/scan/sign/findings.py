@@ -16,6 +16,8 @@ from mingbai.lexicon.signs import (
 from mingbai.scan.sign.passages import Passage
 
 MAX_PHRASE_LENGTH = 48
+# A name of up to this many characters is quoted whole, however long its English is.
+MAX_LONG_NAME_LENGTH = 20
 # Below this share of known characters, a term may be a coincidence inside other wording.
 MIN_TOPIC_COVERAGE = 0.3
 # A sentence that only mentions a hotel or an elevator is not a sign for one.
@@ -98,7 +100,8 @@ def _create_finding(
         score -= HEADING_PENALTY
     is_small = size_ratio < MAX_BACKGROUND_SIZE_RATIO and len(passage.text) <= MAX_BACKGROUND_LENGTH
     whole = passage.composition.english
-    phrase = capitalize_first(whole if len(whole) <= MAX_PHRASE_LENGTH else english)
+    is_long_name = topic.category == "name" and len(passage.text) <= MAX_LONG_NAME_LENGTH
+    phrase = capitalize_first(whole if is_long_name or len(whole) <= MAX_PHRASE_LENGTH else english)
     # A small "closed" note under a large name is about that place.
     return Finding(topic, passage, phrase, score, is_small and topic.category != "disruption")
 

@@ -14,6 +14,7 @@ from mingbai.scan.sign.correction import correct_text
 from mingbai.translation.schemas import Translation
 
 MAX_NAME_LENGTH = 12
+MAX_SENSE_LENGTH = 20
 # Shorter or less food-like text, such as 小心 or 青山, is more often an ordinary word.
 MIN_UNLISTED_DISH_LENGTH = 4
 MIN_DISH_SCORE = 0.8
@@ -21,6 +22,7 @@ MIN_DISH_SCORE = 0.8
 MIN_NEW_LETTER_COUNT = 4
 
 _PRICE_PATTERN = re.compile(r"[\s.…]*¥?\d+(?:\.\d+)?元?$")
+_FILLER_PATTERN = re.compile("please|caution|warning|notice")
 # Removing this colon lets a pattern see that a place name follows.
 _PLACE_COLON_PATTERN = re.compile(r"(下一?站|开往|终点站|前方到站)\s*:")
 
@@ -57,9 +59,18 @@ def translate_block(block: Block, translate_to_english: Translator) -> Passage:
     if food := _translate_menu_item(block.text):
         return Passage(block, Composition(food, (), (), 1, is_word_by_word=False), is_food=True)
     corrected_text = correct_text(block.text)
-    text = _PLACE_COLON_PATTERN.sub(r"\1", corrected_text or block.text)
+    text = _separate_names(_PLACE_COLON_PATTERN.sub(r"\1", corrected_text or block.text))
     translate = partial(_translate_uncovered_text, translate_to_english, text)
     return Passage(block, lexicon.composer.compose_english(text, translate), corrected_text)
+
+
+def _separate_names(text: str) -> str:
+    """Return 会议室、财务部 for 会议室 财务部. The composer ignores spaces between characters."""
+    words, lexicon = text.split(), load_sign_lexicon()
+    if len(words) == 1 or "".join(words) in lexicon.terms:
+        return text
+    is_list = all(lexicon.find_categories(word) in ({"name"}, {"facility"}) for word in words)
+    return "、".join(words) if is_list else text
 
 
 def _translate_menu_item(text: str) -> str | None:
@@ -89,8 +100,25 @@ def _translate_uncovered_text(
         is_name = "name" in load_sign_lexicon().find_categories(block_text.partition(text)[2])
         english = _translate_business_name(text) if is_name else _translate_dish(text)
     if english is None:
-        return translate_to_english(text)
+        return _add_second_sense(translate_to_english(text))
     return Translation(source=text, target=english, pinyin="", method="gloss")
+
+
+def _add_second_sense(translation: Translation) -> Translation:
+    """Add a word's next sense to its gloss, since a sign gives no context to choose one by."""
+    senses = [
+        sense.removeprefix("to ") for sense in load_dictionary().get_senses(translation.source)
+    ]
+    gloss = translation.target.rstrip(".")
+    if translation.method != "gloss" or len(translation.source) == 1 or len(senses) < 2:
+        return translation
+    if (
+        gloss.lower() != senses[0]
+        or senses[1] in gloss.lower()
+        or len(senses[1]) > MAX_SENSE_LENGTH
+    ):
+        return translation
+    return translation.model_copy(update={"target": f"{gloss} ({senses[1]})"})
 
 
 def _translate_business_name(text: str) -> str | None:
@@ -109,7 +137,7 @@ def _translate_dish(text: str) -> str | None:
 
 def _adds_words(printed_english: str, english: str) -> bool:
     """Compare letters rather than words, since OCR often drops the spaces of `printed_english`."""
-    remainder = printed_english.lower()
+    remainder = _FILLER_PATTERN.sub("", printed_english.lower())
     for word in sorted(re.findall(r"[a-z]{2,}|\d+", english.lower()), key=len, reverse=True):
         remainder = remainder.replace(word, " ")
     has_new_number = any(map(str.isdigit, remainder))

@@ -14,7 +14,7 @@ MAX_UNNUMBERED_ITEM_LENGTH = 12
 _MARKER = f"(?:{PROHIBITION_PATTERN.pattern})"
 _LISTED = "(?:以下|下列|如下)"
 _HEADING_PATTERN = re.compile(
-    rf"{_MARKER}(?:携带|带入|[^,。]{{0,4}}{_LISTED}[^,。]{{0,8}}|事项|行为|物品)?\W*$"
+    rf"{_MARKER}(?:携带|带入|[^,。]{{0,4}}{_LISTED}[^,。]{{0,8}}|事项|行为|物品)?:?$"
     rf"|{_LISTED}[^,。]{{0,8}}{_MARKER}[^,。]{{0,6}}$|(?:违禁|禁带)物?品(?:清单|目录)?\W*$"
 )
 # A field such as 开放时间:9:00, or the office that signs a notice.
@@ -23,16 +23,16 @@ _FOOTER_PATTERN = re.compile(r":|\d{3}|(?:处|局|部|办|室|公司|中心|委�
 
 def extend_prohibitions(blocks: Sequence[Block]) -> Iterator[Block]:
     """Yield `blocks`, with 禁止 before the text of each item of a prohibited list."""
-    is_in_list = False
+    heading: Block | None = None
     for block in blocks:
-        if is_in_list and _is_item(block):
-            yield replace(block, text=f"禁止{block.text}")
-            continue
+        if heading and has_han(block.text):
+            if _ends_list(block, heading):
+                heading = None
+            elif not MODAL_PATTERN.search(block.text):
+                yield replace(block, text=f"禁止{block.text}")
+                continue
+        heading = block if _is_heading(block) else heading
         yield block
-        if _is_heading(block):
-            is_in_list = True
-        elif has_han(block.text) and not (block.bullet or PROHIBITION_PATTERN.search(block.text)):
-            is_in_list = False
 
 
 def _is_heading(block: Block) -> bool:
@@ -41,12 +41,17 @@ def _is_heading(block: Block) -> bool:
     return bool(_HEADING_PATTERN.search(block.text) or first_line in ("禁止", "严禁", "请勿"))
 
 
-def _is_item(block: Block) -> bool:
-    text = block.text
-    if not has_han(text) or MODAL_PATTERN.search(text):
+def _ends_list(block: Block, heading: Block) -> bool:
+    if block.bullet:
+        return _get_bullet_style(block) == _get_bullet_style(heading)
+    text, lexicon = block.text, load_sign_lexicon()
+    if PROHIBITION_PATTERN.search(text) or f"禁止{text}" in lexicon.terms:
         return False
-    if block.bullet or f"禁止{text}" in load_sign_lexicon().terms:
-        return True
-    is_short = len(text) <= MAX_UNNUMBERED_ITEM_LENGTH or "、" in text
-    has_own_topic = bool(load_sign_lexicon().find_categories(text))
-    return is_short and not has_own_topic and not _FOOTER_PATTERN.search(text)
+    is_long = len(text) > MAX_UNNUMBERED_ITEM_LENGTH and "、" not in text
+    has_own_meaning = MODAL_PATTERN.search(text) or lexicon.find_categories(text)
+    return bool(is_long or has_own_meaning or _FOOTER_PATTERN.search(text))
+
+
+def _get_bullet_style(block: Block) -> str:
+    """Return the bullet with its number replaced, so that (1) equals (2) but not 二、."""
+    return re.sub(r"[\u3400-\u9fff]", "一", re.sub(r"\d+", "1", block.bullet)).strip()

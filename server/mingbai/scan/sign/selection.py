@@ -19,6 +19,8 @@ MIN_UNSUPPORTED_CONFIDENCE = 0.8
 # Fewer characters that form no word are usually a logo, an arrow or a texture.
 MIN_UNKNOWN_HAN_COUNT = 3
 MIN_UNKNOWN_LATIN_COUNT = 8
+# Fewer random letters often spell a word of the general dictionary.
+MIN_RARE_WORD_LENGTH = 5
 # A block's priority is its font size times one of these.
 URGENT_WEIGHT = 4.0
 CHINESE_WEIGHT = 1.0
@@ -78,9 +80,14 @@ def _has_known_word(block: Block) -> bool:
     return (
         han_text in _STANDALONE_CHARACTERS
         or (len(set(han_text)) > 1 and load_dictionary().has_word(han_text))
-        or not lexicon.english_words.isdisjoint(english_words)
+        or any(map(_is_english_word, english_words))
         or (bool(han_text) and any(map(str.isdigit, block.text)))
     )
+
+
+def _is_english_word(word: str) -> bool:
+    is_in_dictionary = len(word) >= MIN_RARE_WORD_LENGTH and load_dictionary().get_chinese(word)
+    return bool(is_in_dictionary) or word in load_sign_lexicon().english_words
 
 
 def _is_stray_mark(block: Block) -> bool:

@@ -53,3 +53,9 @@ def test_does_not_read_ticket_availability_as_departures():
     lines = create_table(["剩余票额"], ["G205", "09:40", "12"], ["G207", "09:55", "0"])
 
     assert interpret_lines(lines).title == "Seats available"
+
+
+def test_does_not_count_a_negated_delay():
+    lines = create_table(["G12", "09:20", "晚点"], ["D305", "09:45", "未晚点"])
+
+    assert interpret_lines(lines).summary.endswith("delayed: G12.")

@@ -3,6 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from mingbai.lexicon.signs import load_sign_lexicon
+from mingbai.translation.schemas import Translation
 from tests.scan.sign.builders import (
     create_line,
     create_table,
@@ -97,6 +98,23 @@ def test_says_so_when_the_sign_is_not_understood():
     assert scan.labels[0].is_word_by_word
 
 
+def test_gives_a_second_sense_of_a_glossed_word():
+    def translate_text(text):
+        return Translation(source=text, target="Spinning top.", pinyin="", method="gloss")
+
+    scan = interpret_texts("陀螺", translate_to_english=translate_text)
+
+    assert list_translations(scan) == ["Spinning top (gyroscope)"]
+
+
+def test_reads_a_dish_with_its_price():
+    assert list_translations(interpret_texts("蛋炒饭 12元")) == ["Egg fried rice 12 yuan"]
+
+
+def test_does_not_report_a_closure_that_is_the_object_of_a_prohibition():
+    assert interpret_texts("请勿妨碍闸门关闭").title != "Closed"
+
+
 def test_does_not_read_a_warning_as_a_dish():
     assert list_translations(interpret_texts("小心鱼刺")) == ["Beware of <鱼刺>"]
 
@@ -123,6 +141,26 @@ def test_explains_a_corrected_character():
 
     assert (label.original, label.translation) == ("禁止吸姻", "No smoking")
     assert "禁止吸烟" in label.explanation
+
+
+def test_does_not_title_a_list_of_rules_by_one_of_them():
+    assert interpret_texts("禁止吸烟", "请勿触摸", "小心地滑").title == "Rules and warnings"
+
+
+def test_joins_widely_spaced_characters():
+    lines = [create_line(text, left=index * 150) for index, text in enumerate("安全出口")]
+
+    assert list_translations(interpret_lines(lines)) == ["Emergency exit"]
+
+
+def test_separates_the_names_on_one_line():
+    assert list_translations(interpret_texts("会议室 财务部")) == [
+        "Meeting room, finance department"
+    ]
+
+
+def test_separates_a_bracketed_field_name_from_its_value():
+    assert list_translations(interpret_texts("【产地】云南")) == ["Place of origin: Yunnan"]
 
 
 def test_recognizes_a_floor_directory():

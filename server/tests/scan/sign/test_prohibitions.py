@@ -6,7 +6,12 @@ from hypothesis import strategies as st
 
 from mingbai.lexicon.phrases import expand_alternatives
 from mingbai.lexicon.signs import load_sign_lexicon
-from tests.scan.sign.builders import interpret_texts, list_translations
+from tests.scan.sign.builders import (
+    create_line,
+    interpret_lines,
+    interpret_texts,
+    list_translations,
+)
 
 VERBS = [
     expand_alternatives(entry.zh)[0]
@@ -45,6 +50,18 @@ def test_ends_a_prohibited_list_at_other_text():
     scan = interpret_texts("严禁", "钓鱼", "放风筝", "请走侧门", "休息")
 
     assert list_translations(scan)[-3:] == ["No kites", "Use the side door", "Rest"]
+
+
+def test_ends_a_prohibited_list_at_the_next_section():
+    scan = interpret_texts("三、严禁下列行为：", "（1）露营", "四、免费停车")
+
+    assert list_translations(scan)[1:] == ["1. No camping", "Free parking"]
+
+
+def test_joins_a_prohibition_with_its_verb_on_the_next_line():
+    scan = interpret_lines([create_line("请勿在楼道内"), create_line("充电", top=50)])
+
+    assert list_translations(scan) == ["Do not charge in the hallway"]
 
 
 def test_does_not_negate_the_instruction_after_a_prohibition():

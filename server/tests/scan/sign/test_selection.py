@@ -22,7 +22,7 @@ def test_finds_nothing_in_uncertain_letters():
     assert (scan.confidence, scan.labels) == (0, [])
 
 
-@pytest.mark.parametrize("text", ["推", "女", "出口", "EXIT", "3号", "A出口"])
+@pytest.mark.parametrize("text", ["推", "女", "出口", "EXIT", "Sunrise", "3号", "A出口"])
 def test_reads_a_short_sign(text):
     assert interpret_texts(text).confidence == 1
 

@@ -23,7 +23,8 @@
      奥林匹克公园: Olympic Park, 环球度假区: Universal Resort, 人民广场: "People's Square",
      人民公园: "People's Park", 外滩: the Bund, 豫园: Yu Garden, 世纪大道: Century Avenue,
      莘庄: Xinzhuang, 迪士尼: Disney Resort, 东方明珠: Oriental Pearl Tower, 广州塔: Canton Tower,
-     珠江新城: Zhujiang New Town, 世界之窗: Window of the World, 西湖: West Lake, 钟楼: Bell Tower,
+     珠江新城: Zhujiang New Town, 世界之窗: Window of the World, 西湖: West Lake, 东湖: East Lake,
+     南湖: South Lake, 香山: Fragrant Hills, 黄鹤楼: Yellow Crane Tower, 钟楼: Bell Tower,
      鼓楼: Drum Tower, 大雁塔: Giant Wild Goose Pagoda, 兵马俑: Terracotta Army,
      宽窄巷子: Kuanzhai Alley, 夫子庙: Confucius Temple, 二环: Second Ring, 三环: Third Ring,
      四环: Fourth Ring, 五环: Fifth Ring, 内环: Inner Ring, 外环: Outer Ring}

@@ -32,6 +32,7 @@
     出入口: entrance and exit
     正门|大门|主入口: main entrance
     侧门: side entrance
+    (人行|行人)(入口|出入口): pedestrian entrance
     后门: back entrance
     东门: East Gate
     南门: South Gate
@@ -95,6 +96,10 @@
     来也匆匆: You come in a rush.
     去也冲冲: Flush before you go.
     (感应|自动)(冲水|出水): Automatic water sensor.
+    伸手(出水|即出|即来): Hold out your hands for water.
+    (脚踏|脚踩)(冲水|式): Press the foot pedal to flush.
+    (请|)(踩踏板|按钮|按键)冲水: Press to flush.
+    (请|)(对准|靠近)(便池|小便池): Stand close to the urinal.
     (请勿|禁止)(踩踏|蹲在|站在)(马桶|坐便器)(上|): Do not stand on the toilet.
     文明一大步: Keep it clean.
 
@@ -130,6 +135,12 @@
     无障碍电梯: accessible elevator
     (自动|电动|)扶梯: escalator
     楼梯(间|口|)|步梯|步行梯: stairs
+    防烟楼梯(间|): smoke-proof stairs
+    (扶梯|电梯)(入口|口): elevator or escalator entrance
+    (高|高层)区电梯: elevator to upper floors
+    (低|低层)区电梯: elevator to lower floors
+    (员工|职工)电梯: staff elevator
+    (医用|病床)(电梯|梯): hospital bed elevator
     (乘梯|电梯使用|电梯安全|安全乘梯)(须知|注意事项): elevator safety instructions
     (限载|限乘|载客|准乘){n}人: Maximum {n} people.
     (只|仅)停{noun}: Stops only at {noun}.
@@ -168,7 +179,9 @@
     报箱|奶箱: delivery box
     还书(处|箱|口|机|台): book return
     (借书|借还书|借阅|借还)(处|台|区|机|室): book borrowing (lending)
-    (自助|)(打印|复印)(机|区|处): printing and copying
+    (自助|)(打印|复印)(区|处)|自助(打印|复印)(机|): printing and copying
+    复印机: photocopier
+    茶歇(区|处|): refreshment break area
     (打卡|考勤)机: time clock
     签到(处|台)|报到处: sign-in desk
     报名(处|点): registration desk
@@ -210,6 +223,10 @@
     正在(维修|检修|维护)|(维修|检修|维护)中: Under repair.
     停水: Water supply cut off.
     停电: Power cut.
+    (自动|)扶梯(维修|检修|保养|维保): Escalator under maintenance.
+    电梯(维修|检修|保养|维保): Elevator under maintenance.
+    停气: Gas supply cut off.
+    (机器|电梯|系统)故障: Out of order.
 
 - topic:
     category: name
@@ -340,6 +357,8 @@
     教学楼: teaching building
     教室: classroom
     自习室: study room
+    自修室: self-study room
+    教材(科|中心): textbook office
     图书馆: library
     阅览室: reading room
     (学生|)宿舍(楼|): dormitory
@@ -408,7 +427,8 @@
     "{noun}系": department of {noun}
     清华大学: Tsinghua University
     北京大学: Peking University
-    培训(学校|机构)|驾校: training school
+    培训(学校|机构): training school
+    驾校|驾驶(员|)培训(学校|): driving school
 
 - topic:
     category: name

@@ -142,6 +142,8 @@
     (一|每)次{n}(毫克|mg): "{n} mg each time"
     (一|每)次{n}(克|g): "{n} g each time"
     (一|每)次半片: half a tablet each time
+    早晚各(一|1)次: once in the morning and once in the evening
+    早中晚各(一|1)次: once each in the morning, at noon and in the evening
     每(隔|){n}小时(一|1)次: once every {n} hours
     (一|每)(日|天)(不超过|不得超过|最多){n}次: no more than {n} times a day
     24小时(内|)(不超过|不得超过){n}次: no more than {n} times in 24 hours
@@ -158,7 +160,7 @@
     非处方药: over-the-counter medicine
     适应症|功能主治: used for
     不良反应|副作用: side effects
-    禁忌(症|): do not use if
+    禁忌(症|): contraindications (when not to use it)
     "{noun}禁用": Must not be used by {noun}.
     "{noun}慎用": Use with caution in {noun}.
     (请|)(将本品|将药品|)(放在|置于)儿童不(能|易)(接触|触及)的地方: Keep out of reach of children.
@@ -233,7 +235,7 @@
     (含有|含){x}: contains {x}
     可能含有{x}: may contain {x}
     "{noun}(及其|)制品": "{noun} products"
-    (此|本|该|)生产(线|设备)(也|还|同时)(加工|生产|处理)(含有|){x}: made on equipment that also handles {x}
+    (此|本|该|)生产(线|设备)(也|还|同时)(加工|生产|处理)(含有|含|){x}(的产品|的食品|): made on equipment that also handles {x}
     食品添加剂: food additives
     (食用|食品用|)香精: flavoring
     白砂糖: sugar
@@ -248,7 +250,7 @@
     甲壳(类|纲类)(动物|): crustaceans
     临床: clinical
     专科: specialist
-    检查: examination
+    检查: inspection (check)
     治疗: treatment
     手术: surgery
     护理: nursing

@@ -18,6 +18,7 @@
     (紧急|应急|疏散)集合(点|地点): emergency assembly point
     逃生(窗|口|门): escape hatch
     安全门: safety door
+    (推开|开)门(即|会|将)报警|此门(有|装有|设有)(报警|警报)(器|装置): An alarm sounds if this door is opened.
     (安全|消防|应急|紧急|)疏散(指示|标志|指示灯|方向|路线|线路): evacuation route
     (消防|应急|紧急)门: emergency door
     (避难|疏散)(区|区域|场地): emergency shelter area
@@ -40,6 +41,8 @@
     (用力|)(压下|按下|握紧)(手柄|压把): Squeeze the handle.
     对准(火源|火焰)(根部|)(扫射|喷射|): Aim at the base of the fire.
     消防(水池|水源|水箱|取水口): firefighting water supply
+    消防取水(点|处): firefighting water point
+    应急(物资|救援物资|器材)(存放点|存放处|柜|库|): emergency supplies
     (自动|)喷(淋|水灭火)(系统|): fire sprinklers
     (烟感|烟雾)(报警|探测)器: smoke detector
     (火警|火灾|消防|手动|手动火灾)(报警|警报)(按钮|器|装置|): fire alarm
@@ -62,6 +65,8 @@
     消防(安全|)(须知|常识|知识|提示|宣传栏): fire safety information
     火警(请|)(拨打|打|拨): In a fire, call.
     (排烟|送风)口: smoke vent
+    (正压|加压)送风(口|阀): pressurized air vent
+    (排烟|防火)阀: smoke and fire damper
     应急(照明|灯): emergency lighting
     (安全|应急|逃生)锤: emergency hammer
     (防毒|防烟|消防)面(具|罩): smoke mask
@@ -148,7 +153,6 @@
     (严禁|禁止)(烟火|明火|火种|用火|带火种): No smoking or open flames.
     (当心|小心|注意)(火灾|防火)|防火重点(部位|单位): "Caution: fire hazard."
     (森林|护林)防火: Prevent forest fires.
-    (禁止|严禁)燃放(烟花爆竹|鞭炮): No fireworks.
     (当心|小心)爆炸: "Caution: explosion hazard."
 
 - topic:
@@ -198,6 +202,7 @@
       - Duck as you pass.
   terms:
     (小心|当心|注意)(碰头|撞头|头部): "Caution: watch your head."
+    (小心|当心|注意)头顶: "Caution: watch your head."
 
 - topic:
     category: danger
@@ -207,6 +212,8 @@
       - Stay out of the water and keep children back from the edge.
   terms:
     水深危险|深水区: "Danger: deep water."
+    (湖水|河水|池水|此处水|水)(较|很|)深: Deep water.
+    水流湍急: Strong current.
     (小心|当心|谨防)(落水|溺水): "Caution: risk of drowning."
 
 - topic:
@@ -243,12 +250,14 @@
     (请勿|禁止|严禁)(阻止|阻挡|阻碍)(车门|电梯门|门)(关闭|): Do not block the doors from closing.
     灯亮(时|)(勿入|请勿入内|禁止入内): Do not enter when the light is on.
     (危房|危墙|墙体危险): "Danger: unsafe structure."
+    (路面|道路|前方)积水: Flooded road.
     (放射|辐射)(区|区域)|电离辐射: radiation area
     (已|)(喷洒|喷施)农药: Pesticide has been sprayed.
     (高空|上方|吊装)(作业|施工): Work overhead.
     (禁止|严禁|请勿)(跨越|越过|超越)(黄线|安全线|警戒线): Do not cross the yellow safety line.
     (小心|当心|注意)(落物|坠物|高空坠物): "Caution: falling objects."
     (小心|当心|注意)(坠落|跌落): "Caution: risk of falling."
+    (小心|当心|注意|谨防)高空(落物|抛物|掉物): "Caution: falling objects."
     (小心|当心|注意)(车辆|来车|来往车辆): Watch for vehicles.
     油漆未干: Wet paint.
     内有(恶犬|猛犬)|(小心|当心)(有狗|恶犬): Beware of the dog.
@@ -412,6 +421,7 @@
     (请|)(随手|及时)关(水|水龙头|闭水龙头): Turn off the faucet.
     (请|)(轻拿轻放|小心轻拿): Handle with care.
     偷一罚十: Shoplifters pay ten times the price.
+    (禁止|严禁|请勿)燃放(烟花爆竹|鞭炮|烟花): No fireworks.
     垃圾不落地: No littering.
     (请勿|禁止|严禁)(乱动|动): Do not touch.
     谢绝同行(参观|)|同行(免进|勿入|莫入): No competitors.
@@ -507,6 +517,10 @@
     (祝您|)购物愉快: Enjoy your shopping.
     (祝您|)用餐愉快: Enjoy your meal.
     宾至如归: Make yourself at home.
+    (争|)做文明(市民|人|游客|乘客): Be a considerate citizen.
+    手牵手: Hand in hand.
+    心连心: Heart to heart.
+    (您的满意|顾客满意)(是|就是)我们的(追求|心愿|目标): Your satisfaction is our goal.
     (厉行|勤俭)节约: Be thrifty.
     (反对|杜绝)铺张浪费: Do not waste.
     (举手之劳|从小事做起): Small acts help.

@@ -350,6 +350,16 @@
     上门(服务|): home visits
     上门维修: home repair service
     跆拳道: taekwondo
+    宠物美容: pet grooming
+    婚介(所|)|婚姻介绍(所|): matchmaking agency
+    职介(所|)|职业介绍(所|): employment agency
+    洗衣洗鞋: laundry and shoe cleaning
+    保龄球(馆|): bowling
+    密室逃脱: escape room
+    画室: art studio
+    自助洗衣(房|店|): laundromat
+    加气站: gas filling station
+    4S店: car dealership
     武术: martial arts
 
 - topic:
@@ -584,6 +594,7 @@
     复印: photocopying
     传真: fax
     名片: business cards
+    养生(馆|会所|堂): wellness spa
     养生|保健: health care
     娱乐: entertainment
     休闲: leisure
@@ -601,6 +612,62 @@
     售完|售罄|卖完: Sold out.
     (概不|恕不|不予)退换|不退不换: No returns or exchanges.
     谢绝(还价|议价): Fixed prices.
+    (概不|恕不|谢绝)赊(账|欠): No credit given.
+    小本(经营|生意): small business
+    离(柜|店)概不负责: No claims after you leave the counter.
+    (货|商品)(已|一经)售出|一经售出: once sold
+    以旧换新: trade-in
+    按需(取用|取餐|自取): Take only what you need.
+    内设{noun}: "{noun} inside."
+    雅座: private seating
+    有座: seats available
+    支持{noun}(支付|付款): "{noun} accepted."
+    欢迎使用{noun}: Welcome to use {noun}.
+    水暖: plumbing
+    防盗门: security doors
+    (墙|壁)纸: wallpaper
+    桶装水: bottled water
+    童鞋: children's shoes
+    外贸: export goods
+    雅思: IELTS
+    托福: TOEFL
+    (盛大|)开盘: homes now on sale
+    鲜果: fresh fruit
+    加饭: extra rice
+    续杯: refills
+    钱款: money
+    分期(付款|): installments
+    团购: group deals
+    优惠券|代金券: coupons
+    正品: genuine goods
+    特许(经营|): licensed
+    连锁机构: chain
+    名品|名牌: famous brands
+    家私: furniture
+    床垫: mattresses
+    木业|木材: lumber
+    石材: stone
+    管材|管业: pipes
+    电动工具: power tools
+    劳保(用品|): work safety supplies
+    渔具: fishing tackle
+    花鸟(市场|): flower and bird market
+    水族: aquarium supplies
+    办公(设备|家具): office equipment
+    安防: security systems
+    通讯器材: phone equipment
+    助听器: hearing aids
+    医疗器械: medical devices
+    减肥|瘦身: weight loss
+    隐形眼镜: contact lenses
+    假发: wigs
+    十字绣|刺绣: embroidery
+    毛线: yarn
+    牛仔(裤|): jeans
+    西服|西装: suits
+    羽绒服: down jackets
+    皮草|皮衣: fur and leather
+    袜(子|业): socks
     先(付款|买单|付费)后(用餐|消费|取餐): Pay first.
     取号: to take a number
     结账|买单: to pay the bill

@@ -23,6 +23,9 @@
   terms:
     (公共|收费|)停车(场|库|楼)|车库: parking lot
     地下(停车场|车库|停车库): underground parking garage
+    地库: underground parking garage
+    路(侧|边)停车(位|场|): roadside parking
+    立体(车库|停车场): multilevel parking garage
     停车(位|泊位)|车位: parking space
     (停车|停放)(处|区|点|区域): parking area
     (剩余|空余|空)车位: parking spaces free
@@ -206,6 +209,16 @@
     (向|往|请|)左(转|拐|转弯): to turn left
     (向|往|请|)右(转|拐|转弯): to turn right
     直行|向前|往前|前行: to go straight ahead
+    前方路口: intersection ahead
+    (向|往)(里|内)(走|)|(请|)(往|向)里走: to go further in
+    向后(转|走): to turn back
+    (请|)上楼(即到|): Go upstairs.
+    (请|)下楼(即到|): Go downstairs.
+    向东: east
+    向西: west
+    向南: south
+    向北: north
+    "{n}米(即到|处)": "{n} m away"
     (由此|从此)(去|前往|向前|进入|进): This way.
     (请|)上{n}楼: Go up to floor {n}.
     (您|你)(所在|现在|当前)(的|)位置|(当前|现在|所在)位置|您在(此|这里|此处): You are here.

@@ -405,7 +405,8 @@
     机场(大巴|巴士): airport bus
     (摆渡|接驳|穿梭)(车|巴士)|班车: shuttle bus
     无人售票: "No conductor: pay as you board."
-    (不设|恕不)找(零|赎)|自备零钱: No change given.
+    (不设|恕不)找(零|赎): No change given.
+    (请|)自备零钱: Have exact change ready.
     前门上车: Board at the front door.
     后门下车: Leave by the rear door.
     (快速公交|公交专线)(站|): bus rapid transit
@@ -712,3 +713,7 @@
     车头: front of the train
     车尾: rear of the train
     排队(区|处): waiting line
+    站点: stop
+    (请|)(往|向)(车厢|)(中部|中间|后部|里面)(走|移动): Move down inside the car.
+    以备(查验|检查): for inspection
+    本车: this vehicle

@@ -38,6 +38,8 @@
     (请将|请把){noun}(倒|扔|丢|投|放)(入|进|到){noun2}(内|里|中|): Put {noun} in the {noun2}.
     非{noun}未经(许可|允许|批准|同意)(请勿|禁止|不得|严禁)(入内|进入): No entry without permission, except for {noun}.
     (请勿|请不要|不要|不得|严禁|禁止)在{noun}{verb}: Do not {verb} at the {noun}.
+    请勿在{noun}上{verb}|请不要在{noun}上{verb}|不要在{noun}上{verb}|不得在{noun}上{verb}|严禁在{noun}上{verb}|禁止在{noun}上{verb}: Do not {verb} on the {noun}.
+    (请勿|请不要|不要|不得|严禁|禁止)在{noun}(内|里|中){verb}: Do not {verb} in the {noun}.
     (请勿|请不要|不要|不得|严禁|禁止)在(此|此处){verb}|(此处|此地)(请勿|不得|严禁|禁止){verb}: Do not {verb} here.
     (请勿|请不要|不要|不得|严禁|禁止)向{noun}(内|里|){verb}: Do not {verb} to the {noun}.
     (请勿|请不要|不要|不得|严禁|禁止)(携带|带){noun}(入内|进入|进站|上车|乘车|进站乘车|进站上车|入园|入馆|登机|乘机): Do not bring in {noun}.
@@ -127,11 +129,12 @@
     (需要帮助|有需要)的(人|乘客|人士|旅客): people in need
     "{noun}(下|下方|下面)": under the {noun}
     (下有|下方有|地下有){noun}: "{noun} underground."
-    (请|)(保持|间隔){noun}(距离|间距): Keep {noun} apart.
+    (请|)(保持|间隔){n}米(以上|)(距离|间距): Keep a distance of {n} m.
+    (请|)保持(安全|)距离: Keep a safe distance.
     "{noun}由此(去|进|上|下|前往|进入)": This way to {noun}.
     "{noun}(已|)(搬|迁|移|搬迁)(至|到){noun2}": "{noun} has moved to {noun2}."
     (已|)(搬|迁|移|搬迁)(至|到){noun}: Moved to {noun}.
-    "{verb}(处|点)": place to {verb}
+    "{verb}处": place to {verb}
     "{verb}窗口": window to {verb}
     "{n}月": month {n}
     "{n}周年": "{n}-year anniversary"
@@ -650,6 +653,28 @@
     (呼叫|服务|门)铃: call bell
     线(内|外): behind the line
     不小心: accidentally
+    私拉乱接(电线|): to run wires without permission
+    惊慌: to panic
+    刻字: to carve words
+    占座: to save a seat
+    美化: to beautify
+    开发票|开具发票: to get an invoice
+    存包: to store your bag
+    订座|订位: to reserve a table
+    凭证{verb}: to {verb} with a pass or ID
+    滑轮滑|玩轮滑|玩滑板: to skate
+    骑: to ride
+    (请|)(在|){noun}(上|)(排队|)等候叫号: Wait at the {noun} for your number to be called.
+    (请|)(往|向){noun}走: Go toward the {noun}.
+    入座|就座: to take a seat
+    留下: to leave
+    留给: to leave for
+    查验: to inspect
+    支持: to support
+    经营: to run a business
+    做: to be
+    爱: to love
+    求: to seek
     "{verb}中": "in progress: {verb}"
     "{verb}者": those who {verb}
     (发生|遇|遇到)(火灾|火警)时|(火灾|火警)时: in a fire

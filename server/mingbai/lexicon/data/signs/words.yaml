@@ -647,3 +647,147 @@
     中部: central section
     一期: phase 1
     二期: phase 2
+    董事会: board of directors
+    邮件|信件: mail
+    收发: mail handling
+    市政府: city government
+    人类: humanity
+    老百姓: the people
+    最佳: best
+    高空: overhead
+    雨雪(天气|天|): rain or snow
+    保洁时间: cleaning time
+    已满: full
+    叫号: your number to be called
+    碎纸机: paper shredder
+    咖啡机: coffee machine
+    机: machine
+    卡片: card
+    牌: sign
+    场: ground
+    园: garden
+    院: institute
+    组: group
+    队: team
+    社: agency
+    房: room
+    车: vehicles
+    人: people
+    路: road
+    票: ticket
+    火: fire
+    烟: cigarettes
+    药: medicine
+    左: left
+    右: right
+    总: main
+    副: deputy
+    总监: director
+    工程师: engineer
+    研究员: researcher
+    院士: academician
+    律师: lawyer
+    护士: nurse
+    会计师: accountant
+    党员: Party members
+    干部: officials
+    退休|离退休: retired
+    老年: senior
+    青少年: young people
+    武警: armed police
+    解放军: People's Liberation Army
+    奥运(会|): Olympics
+    世博(会|): World Expo
+    示范(区|点|基地): model site
+    试验: testing
+    监测: monitoring
+    勘察|勘测: surveying
+    评估: assessment
+    认证: certification
+    孵化器: incubator
+    产业: industry
+    高新(技术|)|高科技: high-tech
+    电子商务: e-commerce
+    有线电视: cable TV
+    广电|广播电视: radio and television
+    邮电: post and telecommunications
+    电信: telecom
+    燃料: fuel
+    冶金: metallurgy
+    矿业: mining
+    粮食: grain
+    农产品: farm produce
+    水务: water utility
+    公路: highway
+    港口|港务: port
+    民航: civil aviation
+    天天: every day
+    世纪: century
+    时代: era
+    环球|全球: global
+    科普: popular science
+    宣传: publicity
+    展示: display
+    荣誉: honors
+    先进: advanced
+    优秀: outstanding
+    精神: spirit
+    道德: ethics
+    礼貌: courtesy
+    微笑: smile
+    奉献: dedication
+    效率: efficiency
+    成功: success
+    希望: hope
+    青春: youth
+    温馨: welcoming
+    舒适: comfortable
+    清洁|整洁|干净: clean
+    方便|便捷: convenient
+    畅通: clear
+    安静: quiet
+    运营公司: operating company
+    存放(点|处): storage point
+    销售(处|点): sales counter
+    租赁(点|处): rental point
+    服务点: service point
+    回收点: recycling point
+    集合点: meeting point
+    拍摄点|摄影点|打卡点: photo spot
+    网点: branch
+    茶点|点心: dim sum and snacks
+    粤式|广式: Cantonese
+    宴席|酒席: banquets
+    营养: nutrition
+    值班: on duty
+    年检: annual inspection
+    困梯|电梯困人: trapped in the elevator
+    物资: supplies
+    教工|教职工: faculty and staff
+    外文: foreign-language
+    课表|课程表: class timetable
+    教材: textbooks
+    高性能: high-performance
+    东区: east area
+    西区: west area
+    南区: south area
+    北区: north area
+    休闲食品: snack foods
+    女包: women's bags
+    床品: bedding
+    文体用品: stationery and sporting goods
+    蔬果|果蔬: fruit and vegetables
+    粮油: grain and cooking oil
+    调味: seasonings
+    纪念品: souvenirs
+    古迹: historic sites
+    客车: passenger vehicles
+    全线: whole route
+    路面: road surface
+    积水: standing water
+    芳草: grass
+    中国铁通: China Tietong telecom
+    天翼: China Telecom e-Surfing
+    动感地带: China Mobile M-Zone
+    神州行: China Mobile Easyown
+    国泰君安: Guotai Junan
