@@ -5,6 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, replace
 from functools import cached_property
 
+import cv2
 import numpy as np
 
 from mingbai.inference.ocr.ctc import Character
@@ -64,6 +65,8 @@ class RegionReader:
     """Recognizes one strip a call at its own width, which is faster than padded batches."""
 
     def __init__(self, thread_count: int) -> None:
+        # OpenCV's own threads only compete with these, on images as small as a strip.
+        cv2.setNumThreads(0)
         self._recognizer = TextRecognizer()
         self._executor = ThreadPoolExecutor(thread_count, thread_name_prefix="recognizer")
 

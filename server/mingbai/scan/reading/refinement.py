@@ -13,10 +13,10 @@ from mingbai.scan.reading.plausibility import PairLexicon
 from mingbai.scan.reading.readings import Reading, RegionReader
 
 CAREFUL_STRIP_HEIGHT = 48
-MIN_CERTAIN_CONFIDENCE = 0.9
+MIN_CERTAIN_CONFIDENCE = 0.85
 MIN_RECOVERABLE_CONFIDENCE = 0.3
 # Bounds the time spent on a blurred page, where every line is uncertain.
-MAX_REREAD_CELL_COUNT = 250
+MAX_REREAD_CELL_COUNT = 100
 # In natural logarithms of probability: a known pair outweighs odds of about 5 to 1.
 KNOWN_PAIR_WEIGHT = 1.6
 # Below this, the lexicon would invent a plausible dish from an illegible character.
@@ -74,7 +74,13 @@ def _list_candidates(character: Character) -> list[Character]:
 def _find_lowest_confidence(reading: Reading) -> float:
     if _has_gap_before_leader(reading):
         return 0
-    return min((each.confidence for each in reading.characters if each.is_significant), default=0)
+    # Latin letters are not translated, so a doubtful one is not worth a second reading.
+    confidences = (
+        each.confidence
+        for each in reading.characters
+        if has_han(each.text) or each.text.isdecimal()
+    )
+    return min(confidences, default=1)
 
 
 def _has_gap_before_leader(reading: Reading) -> bool:

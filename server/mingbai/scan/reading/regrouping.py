@@ -7,7 +7,7 @@ columns.
 """
 
 import statistics
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -29,6 +29,7 @@ MAX_STACK_OFFSET = 0.35
 ROW_MARGIN = 0.22
 MIN_HAN_SHARE = 0.8
 MAX_SIZE_RATIO = 1.7
+MIN_ROW_HEIGHT_RATIO = 0.45
 # Rows with more known pairs per character than this are not tried as columns.
 MAX_DOUBTFUL_PAIR_SHARE = 0.4
 MIN_PAIR_ADVANTAGE = 1.3
@@ -58,7 +59,7 @@ class Regrouper:
 
     def regroup_readings(self, readings: Sequence[Reading]) -> list[Reading]:
         bounds = {reading: self._frame.project_region(reading.region) for reading in readings}
-        typical_thickness = statistics.median([each.region.thickness for each in readings] or [0])
+        typical_thickness = _compute_typical_thickness(readings)
         is_vertical_page = has_vertical_layout(readings)
         crossing = {
             reading: box
@@ -101,7 +102,10 @@ class Regrouper:
     def _regroup_block(self, block: Sequence[Reading], bounds: dict[Reading, Bounds]) -> None:
         """Replace `block` in `bounds` by its rows, if those read better."""
         neighbors = {reading: box for reading, box in bounds.items() if reading not in block}
-        rows = _join_neighbors(self._cut_rows([bounds[reading] for reading in block]), neighbors)
+        cuts = self._cut_rows([bounds[reading] for reading in block])
+        # A picture or an ornament is cut into specks, each of which would cost a recognition.
+        min_height = MIN_ROW_HEIGHT_RATIO * _compute_typical_thickness(bounds)
+        rows = _join_neighbors([cut for cut in cuts if cut.height >= min_height], neighbors)
         regions = [self._frame.build_region(row.bounds) for row in rows]
         cell_count = sum(region.cell_count for region in regions)
         if cell_count > self._remaining_cell_count:
@@ -141,6 +145,10 @@ class Regrouper:
                 )
                 rows.append(row.expand(ROW_MARGIN * row.height, ROW_MARGIN * row.height))
         return rows
+
+
+def _compute_typical_thickness(readings: Iterable[Reading]) -> float:
+    return statistics.median([reading.region.thickness for reading in readings] or [0])
 
 
 def _find_stacked_pairs(rows: Sequence[Reading]) -> list[str]:
