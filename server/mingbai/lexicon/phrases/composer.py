@@ -90,6 +90,11 @@ class PhraseComposer(Generic[EntryT]):
                 else:
                     rules_by_term[template].append(rule)
         self.terms = TermIndex(dict(rules_by_term))
+        self._verbs = {
+            term
+            for term, rules in rules_by_term.items()
+            if any(rule.part_of_speech == "verb" for rule in rules)
+        }
         # A pattern is only tried on a clause that contains its longest literal.
         self._anchors = TermIndex(dict(templates_by_anchor))
 
@@ -104,7 +109,7 @@ class PhraseComposer(Generic[EntryT]):
         normalized_text = _IGNORED_PATTERN.sub("", normalize_chinese(text)).strip()
         normalized_text = _FIELD_END_PATTERN.sub(":", normalized_text.removesuffix("】"))
         parts = _CLAUSE_DELIMITER_PATTERN.split(
-            join_prohibited_items(normalized_text, self.terms.values_by_term)
+            join_prohibited_items(normalized_text, self.terms.values_by_term, self._verbs)
         )
         clauses = [
             _Clause(text, self._parse_clause(text) if has_han(text) else (), delimiter.strip())

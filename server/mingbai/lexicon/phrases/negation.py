@@ -17,13 +17,13 @@ MODAL_PATTERN = re.compile(
 MAX_BARE_ITEM_LENGTH = 2
 
 # Instructions that are as short as a bare item.
-_SHORT_INSTRUCTIONS = ("绕行", "绕道", "慢行", "减速", "止步", "危险", "排队", "报警")
+_SHORT_INSTRUCTIONS = ("绕行", "排队", "报警", "靠右", "靠左", "步行")
 _HAN_COMMA_PATTERN = re.compile(r"(?<=[\u3400-\u9fff])[,;](?=[\u3400-\u9fff])")
 _MARKER_COLON_PATTERN = re.compile(f"({PROHIBITION_PATTERN.pattern})(携带|):")
 _CLAUSE_END_PATTERN = re.compile(r"[,;。!?()]|$")
 
 
-def join_prohibited_items(text: str, terms: Container[str]) -> str:
+def join_prohibited_items(text: str, terms: Container[str], verbs: Container[str]) -> str:
     """Return `text` with each prohibited list as one clause: 禁止:吸烟,饮食 gives 禁止吸烟、饮食.
 
     A longer clause after a comma may be an instruction (请勿乘坐电梯,走楼梯). It is an item
@@ -33,7 +33,9 @@ def join_prohibited_items(text: str, terms: Container[str]) -> str:
     for comma in _HAN_COMMA_PATTERN.finditer(text):
         previous = _CLAUSE_END_PATTERN.split(text[: comma.start()])[-2]
         item = _CLAUSE_END_PATTERN.split(text[comma.end() :])[0]
-        is_bare = len(item) <= MAX_BARE_ITEM_LENGTH and item not in _SHORT_INSTRUCTIONS
+        # A noun or a statement gives the reason: 请勿攀爬,水深.
+        is_action = (item in verbs or item not in terms) and item not in _SHORT_INSTRUCTIONS
+        is_bare = is_action and len(item) <= MAX_BARE_ITEM_LENGTH
         is_item = is_bare or "、" in item or f"禁止{item}" in terms
         if is_item and PROHIBITION_PATTERN.search(previous) and not MODAL_PATTERN.search(item):
             text = f"{text[: comma.start()]}、{text[comma.end() :]}"

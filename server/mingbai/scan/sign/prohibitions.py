@@ -29,7 +29,8 @@ def extend_prohibitions(blocks: Sequence[Block]) -> Iterator[Block]:
             if _ends_list(block, heading):
                 heading = None
             elif not MODAL_PATTERN.search(block.text):
-                yield replace(block, text=f"禁止{block.text}")
+                verb = "携带" if "携带" in heading.text else ""
+                yield replace(block, text=f"禁止{verb}{block.text.removeprefix(verb)}")
                 continue
         heading = block if _is_heading(block) else heading
         yield block
@@ -38,7 +39,7 @@ def extend_prohibitions(blocks: Sequence[Block]) -> Iterator[Block]:
 def _is_heading(block: Block) -> bool:
     """Return whether `block` opens a list. A line of only 禁止 is joined with its first item."""
     first_line = block.paragraph.lines[0].normalized_text.strip()
-    return bool(_HEADING_PATTERN.search(block.text) or first_line in ("禁止", "严禁", "请勿"))
+    return bool(_HEADING_PATTERN.search(block.text) or _HEADING_PATTERN.match(first_line))
 
 
 def _ends_list(block: Block, heading: Block) -> bool:

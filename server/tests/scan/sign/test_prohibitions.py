@@ -64,6 +64,17 @@ def test_joins_a_prohibition_with_its_verb_on_the_next_line():
     assert list_translations(scan) == ["Do not charge in the hallway"]
 
 
+def test_carries_the_verb_of_a_heading_to_its_items():
+    lines = [
+        create_line(text, top=top) for text, top in [("禁止携带", 0), ("打火机", 50), ("液体", 100)]
+    ]
+
+    assert list_translations(interpret_lines(lines)) == [
+        "Do not bring lighters",
+        "Do not bring liquids",
+    ]
+
+
 def test_does_not_negate_the_instruction_after_a_prohibition():
     (translation,) = list_translations(interpret_texts("请勿乘坐电梯，走楼梯"))
 
@@ -78,6 +89,8 @@ def test_does_not_negate_the_instruction_after_a_prohibition():
         ("非住店客人勿入", "No entry except for hotel guests"),
         ("非机动车禁止入内", "No entry for bicycles and scooters"),
         ("未经允许不得拍照", "Do not take photos without permission"),
+        ("请勿攀爬，水深", "No climbing. Deep water"),
+        ("请不要忘记关灯", "Do not forget to turn off the lights"),
         ("请匆吸烟", "No smoking"),
         ("不再免费开放", "No longer free"),
     ],

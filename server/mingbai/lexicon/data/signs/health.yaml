@@ -263,3 +263,7 @@
     科: department
     (用量|剂量|)减半: half the amount
     酒|酒精: alcohol
+    (忌|忌食){noun}: Avoid {noun}.
+    辛辣(食物|): spicy food
+    生冷(食物|): raw or cold food
+    油腻(食物|): greasy food

@@ -100,6 +100,7 @@
     消防(车|)(通道|车道): fire lane
     (常闭|常闭式|常开|)防火门: fire door
     (请|)保持(关闭|常闭)(状态|): Keep closed.
+    (此门|本门)常闭: Keep this door closed.
 
 - topic:
     category: rule
@@ -132,6 +133,7 @@
     (禁止|严禁|请勿|请不要|不准|不得)(吸烟|抽烟)|禁烟: No smoking.
     (无烟|禁烟|非吸烟)(区|区域|场所|楼层|餐厅|房|单位|校园): no-smoking area
     吸烟有害健康: Smoking harms your health.
+    无烟{noun}: no-smoking {noun}
 
 - topic:
     category: facility
@@ -314,6 +316,10 @@
     员工(通道|专用|入口|专用通道): Staff only.
     "{noun}重地": "Restricted area: {noun}."
     军事(禁区|管理区): restricted military area
+    非(营业|开放|工作)时间(请勿|禁止|不得|严禁|谢绝)(入内|进入): No entry outside opening hours.
+    非(开放|游览|参观)区(域|): Not open to visitors.
+    "{time}(后|之后|以后)(请勿|禁止|不得|严禁|谢绝)(入内|进入)": No entry after {time}.
+    (无票|未购票)(者|人员|)(请勿|禁止|不得|严禁|谢绝)(入内|进入|进站): No entry without a ticket.
 
 - topic:
     category: rule

@@ -350,6 +350,8 @@
     上门(服务|): home visits
     上门维修: home repair service
     跆拳道: taekwondo
+    发艺|发屋|剪艺: hair salon (barber)
+    网络会所|网城: internet cafe
     宠物美容: pet grooming
     婚介(所|)|婚姻介绍(所|): matchmaking agency
     职介(所|)|职业介绍(所|): employment agency
@@ -483,8 +485,6 @@
       - Check the days and times before you plan your visit. They use the 24-hour clock.
   terms:
     (营业|开放|开馆|开园|服务|办公|工作|参观)时间: opening hours
-    24小时(营业|服务|开放): Open 24 hours.
-    (正在|正常|照常)(营业|开放)|营业中: Open.
     (闭馆|闭园|关门|闭店)时间: closing time
     "{time}停止(入馆|入园|入场|入内|检票入园|检票入馆)": Last entry at {time}.
     "{time}停止售票": Ticket sales stop at {time}.
@@ -492,6 +492,18 @@
     停止售票(时间|): ticket sales stop
     "{time}(闭馆|闭园|关门|清场)": Closes at {time}.
     "{time}(开馆|开园|开门)": Opens at {time}.
+    (停止|结束)营业时间: closing time
+
+- topic:
+    category: facility
+    meaning: "This says that the place is open: {phrase}."
+    steps:
+      - Check any printed days and times before you go in.
+  terms:
+    24小时(营业|服务|开放): Open 24 hours.
+    (正在|正常|照常)(营业|开放)|营业中: Open.
+    (已|现已)恢复(正常|)(营业|开放)|恢复正常(营业|开放): Open again.
+    装修期间(正常|照常)营业: Open during renovation.
 
 - topic:
     category: disruption
@@ -509,6 +521,8 @@
     (不对外|未|不)开放: Not open to the public.
     (尚未|还未|暂未|未)(恢复|开始|正式|)(营业|开业|运营|开通)|(尚未|还未|暂未)(恢复|对外|)开放|未恢复开放: "Closed: not open yet."
     不再(营业|开放|对外开放)|永久(关闭|停业): Permanently closed.
+    不对外营业: Not open to the public.
+    暂不恢复(营业|开放): Still closed.
     (今日|今天|本日)(休息|不营业|不开放|店休|闭店|停业|闭馆): Closed today.
     (周末|双休日|周六日|周六周日)(休息|不营业|不开放|不办公): Closed on weekends.
     "{noun}(不营业|不开放|不办公|店休|休馆|休业)": "{noun}: closed."
@@ -523,6 +537,10 @@
     (恢复|重新)(开放|营业|开馆|开园): reopens
     即将(开业|开放|开幕)|敬请期待: "Not open yet: coming soon."
     不休息|无休|全年无休|不打烊: open every day
+    (暂停|取消|停止)24小时(营业|服务|开放): No longer open 24 hours.
+    (取消|不再|停止)免费停车: Parking is no longer free.
+    不再(暂停|停止)(营业|开放): No longer closed.
+    (未|没有)(停业|歇业): not closed
     (每天|每日)(开放|营业): open daily
     (不再|暂停|停止|取消)免费(开放|参观|入园|入场|): no longer free
     (吸烟区|吸烟室)(已|)(取消|撤销|关闭): There is no longer a smoking area.

@@ -122,6 +122,7 @@
     一停二看三通过|一慢二看三通过: Stop, look, then cross.
     停车(检查|接受检查): Stop for inspection.
     检查站: checkpoint
+    断头路|死胡同: dead end
     严管(路段|街|路): strictly enforced road
     违(法|章)停车: illegal parking
     (一律|)(拖移|拖走|拖离): Vehicles will be towed.

@@ -114,6 +114,18 @@
     (不再|不可再|不能再){verb}: You can no longer {verb}.
     不再(提供|供应|设|设置|设立|有){noun}: There is no longer any {noun}.
     不再{x}: no longer {x}
+    (忘记|忘了){verb}: to forget to {verb}
+    (勿忘|别忘了){verb}: Do not forget to {verb}.
+    (勿忘|别忘了){noun}: Do not forget {noun}.
+    (试图|尝试){verb}: to try to {verb}
+    继续{verb}: to continue to {verb}
+    (阻止|妨碍|影响){noun}{verb}: to make it hard for {noun} to {verb}
+    (未|没有){verb}者: those who did not {verb}
+    (非|不是)出口: Not an exit.
+    (非|不是)入口: Not an entrance.
+    "{verb}期间": while you {verb}
+    违规: illegal
+    将被(锁车|拖走|处罚): Violators will be penalized.
     "{noun}(不再|不可再){verb}": "{noun}: you can no longer {verb}."
     (暂停|停止)(出售|销售|发售){noun}: "{noun} not on sale for now."
     "{noun}(暂停|停止|暂不){verb}": "{noun}: you cannot {verb} for now."

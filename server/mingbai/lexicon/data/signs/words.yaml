@@ -791,3 +791,9 @@
     动感地带: China Mobile M-Zone
     神州行: China Mobile Easyown
     国泰君安: Guotai Junan
+    洗碗工: dishwasher
+    配菜(员|工): kitchen helper
+    送餐员|骑手: delivery rider
+    电工: electrician
+    工人|普工: workers
+    科技查新(站|): research novelty search
