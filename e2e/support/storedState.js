@@ -7,6 +7,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const CHINA_TIME_ZONE = 'Asia/Shanghai';
 
 const PEANUT_ALLERGY = { allergens: ['peanut'], updatedAt: '2025-01-01T00:00:00.000Z' };
+const SPENT_ALLOWANCE = { textUsed: 20, voiceUsed: 50, freeScanUsed: true };
 
 const createTimestamp = (offsetHours = 0) =>
   new Date(Date.now() + offsetHours * HOUR_MS).toISOString();
@@ -106,5 +107,6 @@ module.exports = {
   createTimestamp,
   createUuid,
   PEANUT_ALLERGY,
+  SPENT_ALLOWANCE,
   writeStoredState,
 };

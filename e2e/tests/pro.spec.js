@@ -1,6 +1,5 @@
 const { expect, test } = require('../support/fixtures');
-
-const SPENT_ALLOWANCE = { textUsed: 20, voiceUsed: 50, freeScanUsed: true };
+const { SPENT_ALLOWANCE } = require('../support/storedState');
 
 /** Runs in the browser. The store account is in secure storage, which outlives a reinstall. */
 function eraseAppData() {

@@ -1,4 +1,5 @@
-const { FAILING_API, SLOW_API, SPENT_ALLOWANCE, UNREACHABLE_TEXT } = require('./states');
+const { SPENT_ALLOWANCE } = require('../../support/storedState');
+const { FAILING_API, SLOW_API, UNREACHABLE_TEXT } = require('./states');
 const { scanFixture, selectOption, tapButtons } = require('./steps');
 
 const openCamera = tapButtons('Scan');

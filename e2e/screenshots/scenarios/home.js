@@ -1,5 +1,5 @@
-const { PEANUT_ALLERGY } = require('../../support/storedState');
-const { ALL_PREFERENCES, SPENT_ALLOWANCE, TRIP_SCANS } = require('./states');
+const { PEANUT_ALLERGY, SPENT_ALLOWANCE } = require('../../support/storedState');
+const { ALL_PREFERENCES, TRIP_SCANS } = require('./states');
 const { checkBox, openTab, selectOption, tapButtons } = require('./steps');
 
 const FIRST_USE = { settings: {} };

@@ -1,4 +1,4 @@
-const { SPENT_ALLOWANCE } = require('./states');
+const { SPENT_ALLOWANCE } = require('../../support/storedState');
 const { openTab, scanFixture, tapButtons, translateText } = require('./steps');
 
 const openPaywall = tapButtons(/^Text \d+/);

@@ -1,5 +1,6 @@
 const { TRANSLATIONS } = require('../../../dev/fixtures/translations');
-const { FAILING_API, SLOW_API, SPENT_ALLOWANCE, UNREACHABLE_TEXT } = require('./states');
+const { SPENT_ALLOWANCE } = require('../../support/storedState');
+const { FAILING_API, SLOW_API, UNREACHABLE_TEXT } = require('./states');
 const { fillField, openTab, recordClip, tapButtons, translateText } = require('./steps');
 
 const QUESTION = { ...TRANSLATIONS.toZh, direction: 'toZh' };

@@ -40,7 +40,6 @@ module.exports = {
   LONG_TITLE,
   SIGNED_IN,
   SLOW_API: { delayMs: 60_000 },
-  SPENT_ALLOWANCE: { textUsed: 20, voiceUsed: 50, freeScanUsed: true },
   TRIP_SCANS,
   UNREACHABLE_TEXT: "Couldn't reach the service, try again",
 };
