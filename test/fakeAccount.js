@@ -31,12 +31,13 @@ function combinePreferences(older, newer) {
   return { ...combined, updatedAt: new Date(Date.parse(newer.updatedAt) + 1).toISOString() };
 }
 
-function mergePreferences(stored, received, isFirstSync) {
+function mergePreferences(stored, received, { isFirstSync, baseUpdatedAt }) {
+  const isConcurrent = ![undefined, stored.updatedAt, received.updatedAt].includes(baseUpdatedAt);
   if (received.updatedAt === null) return stored;
   if (stored.updatedAt === null) return clampToNow(received);
   const countAllergens = ({ allergens }) => allergens.length;
   const [older, newer] = sortByAge([stored, clampToNow(received)], countAllergens);
-  return isFirstSync ? combinePreferences(older, newer) : newer;
+  return isFirstSync || isConcurrent ? combinePreferences(older, newer) : newer;
 }
 
 export function createFakeAccount() {
@@ -44,8 +45,8 @@ export function createFakeAccount() {
     preferences: DEFAULT_PREFERENCES,
     cardsById: new Map(),
 
-    syncPreferences(received, isFirstSync) {
-      account.preferences = mergePreferences(account.preferences, received, isFirstSync);
+    syncPreferences(received, query) {
+      account.preferences = mergePreferences(account.preferences, received, query);
       return account.preferences;
     },
 

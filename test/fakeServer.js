@@ -31,7 +31,7 @@ function createHandlers(server) {
     '/translate/text': ({ body }) => buildTranslation(body.direction, { source: body.text }),
     '/translate/voice': ({ body }) => buildTranslation(body.direction),
     '/sync/preferences': withAccount((account, { body, query }) =>
-      account.syncPreferences(body, query.get('isFirstSync') === 'true'),
+      account.syncPreferences(body, Object.fromEntries(query)),
     ),
     '/sync/cards': withAccount((account, { body }) => account.syncCards(body.cards)),
   };

@@ -50,11 +50,14 @@ export function createApiService({ apiUrl, secureStorage, files }) {
 
     deleteAccount: () => sendAccountRequest('delete', '/account'),
 
-    /** @returns {Promise<Schemas['Preferences-Output']>} */
-    syncPreferences: (preferences, isFirstSync, signal) =>
+    /**
+     * `baseUpdatedAt` is the version from this device's last sync, or null if it has none.
+     * @returns {Promise<Schemas['Preferences-Output']>}
+     */
+    syncPreferences: (preferences, baseUpdatedAt, signal) =>
       sendAccountRequest('put', '/sync/preferences', {
         body: preferences,
-        params: { query: { isFirstSync } },
+        params: { query: baseUpdatedAt ? { baseUpdatedAt } : { isFirstSync: true } },
         signal,
       }),
 

@@ -3,13 +3,15 @@ import { eraseAllCards, eraseCards, listCards, storeCards } from './cardStore';
 import { createPersistedStore } from './createPersistedStore';
 import { usePreferencesStore } from './preferencesStore';
 
+// `baseUpdatedAt` is the version of the preferences that the last sync returned.
+const UNSYNCED = { lastSyncedAt: null, baseUpdatedAt: null };
+
 export const useAccountStore = createPersistedStore('account', {
   // Null while signed out.
   email: null,
   // The account that the local cards and preferences came from. It outlives a sign-out.
   userId: null,
-  // Null until the first sync after a sign-in.
-  lastSyncedAt: null,
+  ...UNSYNCED,
   isSessionExpired: false,
 });
 
@@ -35,11 +37,11 @@ export async function startSession(api, { token, userId, email }, keepsLocalData
     await eraseAllCards();
   }
   if (userId !== useAccountStore.getState().userId) await prepareCardsForNewAccount();
-  await useAccountStore.setState({ email, userId, lastSyncedAt: null, isSessionExpired: false });
+  await useAccountStore.setState({ email, userId, ...UNSYNCED, isSessionExpired: false });
 }
 
 export async function endSession(api, { isSessionExpired = false } = {}) {
-  useAccountStore.setState({ email: null, lastSyncedAt: null, isSessionExpired });
+  useAccountStore.setState({ email: null, ...UNSYNCED, isSessionExpired });
   await api.deleteAccountToken();
 }
 

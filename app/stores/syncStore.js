@@ -8,16 +8,15 @@ import { usePreferencesStore } from './preferencesStore';
 /** `status` is 'idle', 'syncing', 'failed' or 'tooManyCards'. */
 export const useSyncStore = create(() => ({ status: 'idle' }));
 
-/** Return false if the preferences were edited during the request, which leaves them unmerged. */
 async function syncPreferences(api, signal) {
-  const sentPreferences = usePreferencesStore.getState();
-  const isFirstSync = useAccountStore.getState().lastSyncedAt === null;
-  const mergedPreferences = await api.syncPreferences(sentPreferences, isFirstSync, signal);
-  if (usePreferencesStore.getState() !== sentPreferences) return false;
-  if (JSON.stringify(mergedPreferences) !== JSON.stringify(sentPreferences)) {
-    await usePreferencesStore.setState(mergedPreferences);
+  const sent = usePreferencesStore.getState();
+  const merged = await api.syncPreferences(sent, useAccountStore.getState().baseUpdatedAt, signal);
+  if (JSON.stringify(merged) !== JSON.stringify(sent)) {
+    // An edit made during the request has not seen `merged`, so the next sync merges them.
+    if (usePreferencesStore.getState() !== sent) return;
+    await usePreferencesStore.setState(merged);
   }
-  return true;
+  useAccountStore.setState({ baseUpdatedAt: merged.updatedAt });
 }
 
 async function syncCards(api, signal) {
@@ -33,10 +32,9 @@ async function syncCards(api, signal) {
 export async function synchronizeAccount(api, signal) {
   useSyncStore.setState({ status: 'syncing' });
   try {
-    if (await syncPreferences(api, signal)) {
-      useAccountStore.setState({ lastSyncedAt: new Date().toISOString() });
-    }
+    await syncPreferences(api, signal);
     await syncCards(api, signal);
+    useAccountStore.setState({ lastSyncedAt: new Date().toISOString() });
     useSyncStore.setState({ status: 'idle' });
   } catch (error) {
     useSyncStore.setState({ status: error.code === 'too_many_cards' ? 'tooManyCards' : 'failed' });

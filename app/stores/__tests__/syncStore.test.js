@@ -102,6 +102,20 @@ test('an allergy that is removed after the first sync stays removed', async () =
   expect(getAccount().preferences.allergens).toEqual([]);
 });
 
+test('an allergy added offline outlives a later edit on another phone', async () => {
+  const otherPhone = await createDevice();
+  await otherPhone.signIn();
+  await otherPhone.synchronize();
+  device.updatePreferences({ allergens: ['peanut', 'sesame'] });
+  jest.advanceTimersByTime(1000);
+  otherPhone.updatePreferences({ spiceLevel: 1 });
+  await otherPhone.synchronize();
+
+  await device.synchronize();
+
+  expect(device.getPreferences()).toMatchObject({ allergens: ['peanut', 'sesame'], spiceLevel: 1 });
+});
+
 test('saving unchanged preferences does not make them newer', () => {
   const { updatedAt } = device.getPreferences();
 

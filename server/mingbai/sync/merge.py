@@ -23,15 +23,25 @@ def serialize_content(record: Card | Preferences) -> str:
 
 
 def merge_preferences(
-    stored: Preferences, received: Preferences, now: datetime, *, is_first_sync: bool
+    stored: Preferences,
+    received: Preferences,
+    now: datetime,
+    *,
+    is_first_sync: bool,
+    base_updated_at: datetime | None = None,
 ) -> Preferences:
+    """`base_updated_at` is the version that the device had from its last sync.
+
+    If both sides have changed since then, neither has seen the other's restrictions.
+    """
     if received.updated_at is None:
         return stored
+    is_concurrent = base_updated_at not in (None, stored.updated_at, received.updated_at)
     received = received.model_copy(update={"updated_at": clamp_timestamp(received.updated_at, now)})
     if stored.updated_at is None:
         return received
     older, newer = sorted([stored, received], key=_rank_preferences)
-    return _combine_preferences(older, newer) if is_first_sync else newer
+    return _combine_preferences(older, newer) if is_first_sync or is_concurrent else newer
 
 
 def _rank_preferences(preferences: Preferences) -> tuple[datetime, int, str]:

@@ -4,6 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 from fastapi.concurrency import run_in_threadpool
+from pydantic import AwareDatetime
 
 from mingbai.auth.dependencies import ActiveSession
 from mingbai.error_responses import BODY_ERROR_STATUSES, describe_errors
@@ -15,6 +16,13 @@ router = APIRouter(prefix="/sync", tags=["sync"], responses=describe_errors(401,
 IsFirstSync = Annotated[
     bool,
     Query(alias="isFirstSync", description="Take the union of allergens and diets."),
+]
+BaseUpdatedAt = Annotated[
+    AwareDatetime | None,
+    Query(
+        alias="baseUpdatedAt",
+        description="`updatedAt` from the last sync. If both sides changed since, take the union.",
+    ),
 ]
 
 
@@ -30,10 +38,15 @@ async def sync_preferences(
     claims: ActiveSession,
     resources: ResourcesDependency,
     is_first_sync: IsFirstSync = False,
+    base_updated_at: BaseUpdatedAt = None,
 ) -> Preferences:
     """Merges the device's preferences into the account's and returns the result."""
     merged, has_changed = await run_in_threadpool(
-        resources.sync.save_preferences, claims.account_id, body, is_first_sync=is_first_sync
+        resources.sync.save_preferences,
+        claims.account_id,
+        body,
+        is_first_sync=is_first_sync,
+        base_updated_at=base_updated_at,
     )
     if has_changed:
         await resources.notifier.publish_change(claims, "preferences")

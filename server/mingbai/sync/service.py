@@ -29,7 +29,12 @@ class SyncService:
             return _read_preferences(database, account_id)
 
     def save_preferences(
-        self, account_id: UUID, received: Preferences, *, is_first_sync: bool
+        self,
+        account_id: UUID,
+        received: Preferences,
+        *,
+        is_first_sync: bool,
+        base_updated_at: datetime | None,
     ) -> tuple[Preferences, bool]:
         """Return the merged preferences, and whether their content changed."""
         check_text("note", received.note, self.settings.max_note_characters)
@@ -37,7 +42,9 @@ class SyncService:
             _lock_account(database, account_id)
             stored = _read_preferences(database, account_id)
             now = datetime.now(UTC)
-            merged = merge_preferences(stored, received, now, is_first_sync=is_first_sync)
+            merged = merge_preferences(
+                stored, received, now, is_first_sync=is_first_sync, base_updated_at=base_updated_at
+            )
             if merged != stored:
                 database.merge(PreferencesRow(account_id=account_id, **merged.model_dump()))
         return merged, serialize_content(merged) != serialize_content(stored)

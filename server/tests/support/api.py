@@ -123,8 +123,10 @@ class Device:
     def get_preferences(self):
         return self.send_request("GET", "/sync/preferences").raise_for_status().json()
 
-    def put_preferences(self, *, is_first_sync=False, **fields):
+    def put_preferences(self, *, is_first_sync=False, base_updated_at=None, **fields):
         path = "/sync/preferences?isFirstSync=true" if is_first_sync else "/sync/preferences"
+        if base_updated_at:
+            path += f"?baseUpdatedAt={base_updated_at}"
         return self.send_json("PUT", path, {"updatedAt": DEFAULT_TIMESTAMP, **fields})
 
     @contextmanager

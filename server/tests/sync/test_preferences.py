@@ -93,6 +93,32 @@ def test_union_beats_the_copies_that_it_was_made_from(device):
     assert device.put_preferences(allergens=["egg"], updatedAt=LATER).json() == merged
 
 
+def test_edit_keeps_an_allergy_that_its_device_has_not_seen(device):
+    device.put_preferences(allergens=["peanut"])
+
+    merged = device.put_preferences(base_updated_at=EARLIER, spiceLevel=1, updatedAt=LATER).json()
+
+    assert (merged["allergens"], merged["spiceLevel"]) == (["peanut"], 1)
+
+
+def test_edit_of_the_current_version_can_remove_an_allergy(device):
+    device.put_preferences(allergens=["peanut"])
+
+    merged = device.put_preferences(base_updated_at=DEFAULT_TIMESTAMP, updatedAt=LATER).json()
+
+    assert merged["allergens"] == []
+
+
+def test_unedited_device_does_not_restore_a_removed_allergy(device):
+    device.put_preferences(allergens=[])
+
+    response = device.put_preferences(
+        base_updated_at=EARLIER, allergens=["peanut"], updatedAt=EARLIER
+    )
+
+    assert response.json()["allergens"] == []
+
+
 def test_retried_first_sync_changes_nothing(device):
     device.put_preferences(allergens=["peanut"])
 
