@@ -30,9 +30,9 @@ export function LargeTextScreen({ route }) {
 
   const renderForStaff = (isEnglishShown) => (
     <>
-      {isWordByWord && (
+      {(isWordByWord || phrase.isMachineTranslated) && (
         <ChineseText size={20} color="$warning">
-          {t('speak.wordByWordInChinese')}
+          {t(isWordByWord ? 'speak.wordByWordInChinese' : 'cards.machineTranslatedInChinese')}
         </ChineseText>
       )}
       <ChineseText size={selectChineseSize(phrase.zh, width - 2 * spaceScale.md)} isBold>
