@@ -28,7 +28,12 @@ def group_by_heading(
 ) -> list[tuple[Segment | None, list[Segment]]]:
     """Return the runs of consecutive names in each column, with the heading of each run."""
     name_index, heading_index = SegmentIndex(names), SegmentIndex(headings)
-    originals = {_move_over_block(h, name_index, heading_index): h for h in headings}
+    moved: dict[Segment, Segment] = {}
+    for original in heading_index.segments:
+        previous = heading_index.find_above(original, MAX_HEADING_DISTANCE)
+        previous_end = _estimate_block_end(previous, moved[previous]) if previous else None
+        moved[original] = _move_over_block(original, name_index, previous, previous_end)
+    originals = {copy: original for original, copy in moved.items()}
     index = SegmentIndex(originals)
     runs: list[tuple[Segment | None, list[Segment]]] = []
     for column in group_into_columns(names, MAX_ROW_DISTANCE):
@@ -77,7 +82,15 @@ def _find_heading_between(
     )
 
 
-def _move_over_block(heading: Segment, names: SegmentIndex, headings: SegmentIndex) -> Segment:
+def _estimate_block_end(heading: Segment, moved: Segment) -> float | None:
+    """Return the y at which the block ends if `heading` is centered beside it, or else None."""
+    is_centered = heading.center_y > moved.bottom + heading.font_size / 2
+    return 2 * heading.center_y - moved.bottom if is_centered else None
+
+
+def _move_over_block(
+    heading: Segment, names: SegmentIndex, previous: Segment | None, previous_end: float | None
+) -> Segment:
     """Return `heading`, or a copy that spans the top of the block that it stands beside."""
     reach = (heading.bottom - heading.top) / heading.font_size / 2 + HEADING_MARGIN
     row = names.find_in_band(heading, reach, reach)
@@ -88,8 +101,9 @@ def _move_over_block(heading: Segment, names: SegmentIndex, headings: SegmentInd
     if not row or not is_at_side:
         return heading
     top = first = min(row, key=lambda name: compute_horizontal_gap(name, heading) + name.top)
-    previous = headings.find_above(heading, MAX_HEADING_DISTANCE)
     while above := names.find_above(top, MAX_BLOCK_ROW_DISTANCE):
+        if previous_end and above.center_y < previous_end:
+            break
         top = above
         if previous and top.top < previous.center_y:
             top = first  # No gap separates the blocks, so each starts at its heading.

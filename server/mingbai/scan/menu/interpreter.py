@@ -95,7 +95,7 @@ def _group_by_section(items: list[Item], sections: dict[Segment | None, _Section
     """Return `items` with sections of one English name together, and a repeated dish once."""
     groups: dict[str | None, dict[tuple[str, ...], Item]] = defaultdict(dict)
     for item in items:
-        key = (item.name.text, *(price.text for price in item.price_segments))
+        key = tuple(part.text for part in item.parts)
         groups[sections[item.heading].en].setdefault(key, item)
     return [item for group in groups.values() for item in group.values()]
 
@@ -136,10 +136,11 @@ def _build_dish(item: Item, number: int, section: _Section, lexicon: DishLexicon
 
 
 def _build_label(item: Item, dish: Dish, page: Page) -> Label:
-    parts = (item.name, *item.price_segments)
     return Label(
         n=dish.label_number,
-        box=page.compute_box(TextLine(p.text, p.left, p.top, p.right, p.bottom) for p in parts),
+        box=page.compute_box(
+            TextLine(p.text, p.left, p.top, p.right, p.bottom) for p in item.parts
+        ),
         original=dish.zh,
         pinyin=dish.pinyin,
         translation=dish.en,

@@ -5,11 +5,18 @@ from dataclasses import dataclass, field
 from mingbai.scan.menu.price_labels import ColumnHeaders, find_column_headers, label_prices
 from mingbai.scan.menu.prices import UNCLEAR_NOTE, Price
 from mingbai.scan.menu.roles import TextInfo
-from mingbai.scan.menu.segments import Segment, SegmentIndex, compute_horizontal_gap
+from mingbai.scan.menu.segments import (
+    Segment,
+    SegmentIndex,
+    compute_horizontal_gap,
+    group_into_columns,
+)
 
 MAX_VARIANT_GAP = 4.0
 MAX_LABELED_VARIANT_GAP = 10.0
 MAX_STACKED_VARIANT_DISTANCE = 2.0
+MAX_COLUMN_ROW_DISTANCE = 3.0
+MIN_COLUMN_LENGTH = 4
 MAX_BADGE_DISTANCE = 4.0
 # Sorts stacked prices downward despite an indent, and a row rightward despite a slope.
 ROW_ORDER_WEIGHT = 4
@@ -28,6 +35,14 @@ class Item:
     badges: list[Segment] = field(default_factory=list)
     heading: Segment | None = None
 
+    @property
+    def name_lines(self) -> list[Segment]:
+        return [self.name, self.continuation] if self.continuation else [self.name]
+
+    @property
+    def parts(self) -> list[Segment]:
+        return [*self.name_lines, *self.price_segments]
+
 
 def collect_prices(
     items: list[Item], unpaired: set[Segment], texts: dict[Segment, TextInfo]
@@ -36,6 +51,8 @@ def collect_prices(
     prices = [*unpaired, *(price for item in items for price in item.price_segments)]
     index = SegmentIndex([*prices, *(text for text in texts if texts[text].role == "name")])
     headers = find_column_headers(prices, texts)
+    if unpaired:
+        _collect_price_columns(items, unpaired, index)
     finders = (_find_adjacent_prices, _find_stacked_prices, _find_distant_prices)
     for find_variants in finders if unpaired else ():
         for item in items:
@@ -54,6 +71,23 @@ def collect_prices(
             segments, key=lambda price: price.left + ROW_ORDER_WEIGHT * price.center_y
         )
         item.prices = label_prices(item.price_segments, headers)
+
+
+def _collect_price_columns(items: list[Item], unpaired: set[Segment], index: SegmentIndex) -> None:
+    """Move to the items each column of `unpaired` prices that follows their own, however far."""
+    items_by_price = {price: item for item in items for price in item.price_segments}
+    columns = group_into_columns(unpaired, MAX_COLUMN_ROW_DISTANCE)
+    for column in sorted(columns, key=lambda column: column[0].left):
+        for price in column if len(column) >= MIN_COLUMN_LENGTH else ():
+            previous = index.find_previous_in_row(price)
+            if (
+                previous
+                and previous in items_by_price
+                and not _repeats_size(price, items_by_price[previous])
+            ):
+                items_by_price[price] = items_by_price[previous]
+                items_by_price[price].price_segments.append(price)
+                unpaired.remove(price)
 
 
 def _repeats_size(segment: Segment, item: Item) -> bool:
@@ -109,7 +143,7 @@ def _drop_quantities(prices: list[Segment], headers: ColumnHeaders) -> list[Segm
 
 def attach_badges(items: list[Item], texts: dict[Segment, TextInfo]) -> None:
     """Give each badge, such as a sold-out mark, to the item in its row or directly over it."""
-    owners = {part: item for item in items for part in (item.name, *item.price_segments)}
+    owners = {part: item for item in items for part in item.parts}
     index = SegmentIndex(owners)
     for badge, info in texts.items():
         if info.role != "badge" and not (info.role == "price_label" and "/" in badge.text):

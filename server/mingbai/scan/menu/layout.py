@@ -8,7 +8,7 @@ from mingbai.scan.menu.items import Item, attach_badges, collect_prices, withhol
 from mingbai.scan.menu.joining import join_segments
 from mingbai.scan.menu.misreadings import find_misread_prices
 from mingbai.scan.menu.name_lists import split_name_list
-from mingbai.scan.menu.neighborhood import Neighborhood
+from mingbai.scan.menu.neighborhood import Neighborhood, Owners
 from mingbai.scan.menu.pairing import pair_prices
 from mingbai.scan.menu.perspective import smooth_slopes
 from mingbai.scan.menu.price_selection import select_prices
@@ -29,11 +29,11 @@ class MenuLayout:
 
 
 def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
-    segments = join_segments(
-        [segment for line in smooth_slopes(page.lines) for segment in split_line(line)]
-    )
+    lines = smooth_slopes(page.lines)
+    segments = join_segments([segment for line in lines for segment in split_line(line)])
     texts = classify_texts(segments, lexicon)
     prices = select_prices(segments, texts)
+
     neighborhood = Neighborhood(texts, prices)
     owners = find_descriptions(neighborhood)
     first_lines = find_continuations(neighborhood, owners, lexicon)
@@ -42,21 +42,12 @@ def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
     price_by_name = pair_prices(texts, owners, prices)
 
     names = select_dish_names(texts, owners, set(price_by_name), name_lists)
-    dishes = {name: Item(name) for name in names}
-    fees = {text: Item(text) for text, info in texts.items() if info.role == "fee"}
-    items = dishes | fees
-    for name in items.keys() & price_by_name.keys():
-        items[name].price_segments.append(price_by_name[name])
-    for text, name in owners.items():
-        if name not in dishes or text in dishes:
-            continue
-        if text in first_lines:
-            dishes[name].continuation = text
-        elif texts[text].role in ("name", "description"):
-            dishes[name].descriptions.append(text)
+    dishes = _build_items(names, price_by_name)
+    fees = _build_items([text for text in texts if texts[text].role == "fee"], price_by_name)
+    _attach_lines(dishes, owners, first_lines, texts)
 
     unpaired = set(prices) - set(price_by_name.values())
-    collect_prices(list(items.values()), unpaired, texts)
+    collect_prices([*dishes.values(), *fees.values()], unpaired, texts)
     withhold_prices(list(dishes.values()), find_misread_prices(prices))
     attach_badges(list(dishes.values()), texts)
     share_list_prices(dishes, name_lists)
@@ -65,8 +56,30 @@ def analyze_layout(page: Page, lexicon: DishLexicon) -> MenuLayout:
     return MenuLayout(sorted_dishes, list(fees.values()))
 
 
+def _build_items(
+    names: list[Segment], price_by_name: dict[Segment, Segment]
+) -> dict[Segment, Item]:
+    return {
+        name: Item(name, price_segments=[price_by_name[name]] if name in price_by_name else [])
+        for name in names
+    }
+
+
+def _attach_lines(
+    dishes: dict[Segment, Item], owners: Owners, first_lines: Owners, texts: dict[Segment, TextInfo]
+) -> None:
+    """Give each dish the second line of its name and its descriptions."""
+    for text, name in owners.items():
+        if name not in dishes or text in dishes:
+            continue
+        if text in first_lines:
+            dishes[name].continuation = text
+        elif texts[text].role in ("name", "description"):
+            dishes[name].descriptions.append(text)
+
+
 def _expand_name_lists(
-    texts: dict[Segment, TextInfo], owners: dict[Segment, Segment], lexicon: DishLexicon
+    texts: dict[Segment, TextInfo], owners: Owners, lexicon: DishLexicon
 ) -> list[list[Segment]]:
     """Replace in `texts` each list that describes no dish by its names, and return the lists."""
     name_lists = []

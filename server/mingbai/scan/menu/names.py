@@ -51,7 +51,7 @@ class DishName:
 
 def parse_name(item: Item) -> DishName:
     """Return the parts of the name of `item`. A unit or sizes can also be among its badges."""
-    segment = merge_segments([item.name, item.continuation]) if item.continuation else item.name
+    segment = merge_segments(item.name_lines)
     badge, unit, size_list, remark = (
         pattern.search(segment.text, 1)
         for pattern in (BADGE_PATTERN, _UNIT_PATTERN, _SIZE_LIST_PATTERN, _REMARK_PATTERN)

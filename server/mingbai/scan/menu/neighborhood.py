@@ -2,7 +2,7 @@
 
 import math
 
-from mingbai.scan.menu.roles import TextInfo
+from mingbai.scan.menu.roles import Role, TextInfo
 from mingbai.scan.menu.segments import (
     Segment,
     SegmentIndex,
@@ -13,6 +13,11 @@ from mingbai.scan.menu.segments import (
 MAX_LINE_DISTANCE = 3.2
 MAX_MISALIGNMENT = 1.5
 MAX_INLINE_GAP = 2.0
+# The lines of one dish are this much nearer to each other than to the next dish.
+MAX_STEP_RATIO = 0.8
+
+# The name that each description, translation or second line belongs to.
+Owners = dict[Segment, Segment]
 
 
 def is_inline(previous: Segment, segment: Segment) -> bool:
@@ -32,6 +37,9 @@ class Neighborhood:
     def __init__(self, texts: dict[Segment, TextInfo], prices: list[Segment]) -> None:
         self.texts = {text: info for text, info in texts.items() if not text.is_vertical}
         self.index = SegmentIndex([*self.texts, *prices])
+
+    def has_role(self, segment: Segment, role: Role) -> bool:
+        return not segment.prices and self.texts[segment].role == role
 
     def find_line_above(self, segment: Segment) -> Segment | None:
         return self.index.find_above(segment, MAX_LINE_DISTANCE)

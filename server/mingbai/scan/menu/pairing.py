@@ -12,6 +12,7 @@ from mingbai.scan.menu.arrangements import (
     find_stacked_prices,
 )
 from mingbai.scan.menu.list_prices import find_names_with_list_price
+from mingbai.scan.menu.neighborhood import Owners
 from mingbai.scan.menu.roles import TextInfo
 from mingbai.scan.menu.row_alignment import Pair, align_rows
 from mingbai.scan.menu.segments import (
@@ -26,7 +27,7 @@ MIN_CERTAIN_SCORE = 0.8
 ROLE_COSTS = {
     "name": 0.0,
     "fee": 0.0,
-    "heading": 0.25,
+    "heading": 0.15,
     "description": 0.25,
     "translation": 0.3,
     "price_label": 0.3,
@@ -39,11 +40,13 @@ MIN_TITLE_FONT_RATIO = 1.9
 DESCRIPTION_COST = 0.15
 MINORITY_ARRANGEMENT_COST = 0.25
 OPPOSITE_ARRANGEMENT_COST = 0.3
+MIN_HEADED_PRICE_COUNT = 2
+MAX_HEADED_ROW_DISTANCE = 3.0
 MAX_SPARSE_PRICE_SHARE = 0.35
 
 
 def pair_prices(
-    texts: dict[Segment, TextInfo], owners: dict[Segment, Segment], prices: list[Segment]
+    texts: dict[Segment, TextInfo], owners: Owners, prices: list[Segment]
 ) -> dict[Segment, Segment]:
     """Return the price of each name. `owners` maps a description line to its name."""
     costs = _compute_name_costs(texts, owners)
@@ -54,12 +57,12 @@ def pair_prices(
         _find_vertical_pairs(vertical, prices),
         MINORITY_ARRANGEMENT_COST,
     )
-    selected = _select_pairs(pairs)
+    selected = _drop_column_headers(_select_pairs(pairs), prices)
     price_by_name = {pair.name: pair.price for pair in selected}
     doubtful = {pair.name for pair in selected if pair.is_doubtful}
 
     names = [name for name in costs if texts[name].role == "name" and name not in owners]
-    foods = [name for name in names if texts[name].is_food and not texts[name].is_heading]
+    foods = [name for name in names if texts[name].is_food]
     price_by_name = _pair_distant_prices(foods, prices, price_by_name, texts)
     is_sparse = len(prices) < MAX_SPARSE_PRICE_SHARE * len(foods)
     list_names = find_names_with_list_price(names, price_by_name, is_sparse)
@@ -67,9 +70,7 @@ def pair_prices(
     return {name: price for name, price in price_by_name.items() if name not in withheld}
 
 
-def _compute_name_costs(
-    texts: dict[Segment, TextInfo], owners: dict[Segment, Segment]
-) -> dict[Segment, float]:
+def _compute_name_costs(texts: dict[Segment, TextInfo], owners: Owners) -> dict[Segment, float]:
     """Return how unlikely each text is to be what a price is for. Other texts are left out."""
     names = [text for text, info in texts.items() if info.role in ROLE_COSTS and text not in owners]
     # A size in a row is joined to its price. In a vertical list it has a price of its own.
@@ -87,9 +88,7 @@ def _compute_name_costs(
     return costs | {description: costs[owner] for description, owner in owners.items()}
 
 
-def _find_pairs(
-    costs: dict[Segment, float], owners: dict[Segment, Segment], prices: list[Segment]
-) -> list[Pair]:
+def _find_pairs(costs: dict[Segment, float], owners: Owners, prices: list[Segment]) -> list[Pair]:
     """Return the candidates of all four arrangements. A description stands in for its owner."""
     index = SegmentIndex([*costs, *prices])
     detail_costs = {
@@ -122,7 +121,7 @@ def _find_pairs(
     ]
 
 
-def _is_complete(pairs: list[Pair], prices: list[Segment], owners: dict[Segment, Segment]) -> bool:
+def _is_complete(pairs: list[Pair], prices: list[Segment], owners: Owners) -> bool:
     """Return whether each price has a name of its own, so that no other arrangement can win."""
     names = {p.name for p in pairs if p.score > MIN_CERTAIN_SCORE and p.name not in owners}
     return len(names) == len(prices)
@@ -146,6 +145,28 @@ def _select_pairs(pairs: Iterable[Pair]) -> list[Pair]:
             used.update((pair.name, pair.price))
             selected.append(pair)
     return selected
+
+
+def _drop_column_headers(pairs: list[Pair], prices: list[Segment]) -> list[Pair]:
+    """Return `pairs` without the texts over a further price column, such as 米粉 beside 面."""
+    paired = {pair.price for pair in pairs}
+    index = SegmentIndex(prices)
+    return [
+        pair
+        for pair in pairs
+        if pair.name.is_vertical
+        or pair.name.bottom > pair.price.center_y
+        or not _heads_unpaired_column(pair.price, index, paired)
+    ]
+
+
+def _heads_unpaired_column(price: Segment, prices: SegmentIndex, paired: set[Segment]) -> bool:
+    for _ in range(MIN_HEADED_PRICE_COUNT):
+        below = prices.find_below(price, MAX_HEADED_ROW_DISTANCE)
+        if below is None or below in paired or below.is_labeled_price:
+            return False
+        price = below
+    return True
 
 
 def _prefer_majority(first: list[Pair], second: list[Pair], cost: float) -> list[Pair]:
@@ -176,10 +197,12 @@ def _pair_distant_prices(
         (find(card_names, card_prices) for find in (find_repeated_offset, find_alternating_pairs)),
         key=len,
     )
-    if len(cards) > len(stacked) + 1:
+    is_complete = len(stacked) < len(cards) == len(card_names) == len(card_prices)
+    if is_complete or len(cards) > len(stacked) + 1:
         return in_row | cards
     marked_prices = [p for p in _list_unpaired(prices, price_by_name) if not p.is_bare_number]
-    return find_isolated_pairs(names, marked_prices) | price_by_name
+    dish_names = [name for name in names if not texts[name].is_heading]
+    return find_isolated_pairs(dish_names, marked_prices) | price_by_name
 
 
 def _list_unpaired(prices: list[Segment], price_by_name: dict[Segment, Segment]) -> list[Segment]:

@@ -8,6 +8,7 @@ top-to-bottom sequence of pairs with the highest total score.
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
+from mingbai.scan.menu.neighborhood import Owners
 from mingbai.scan.menu.segments import (
     MIN_ROW_DISTANCE,
     Segment,
@@ -18,7 +19,7 @@ from mingbai.scan.menu.segments import (
 )
 
 MAX_PRICE_ROW_DISTANCE = 4.5
-SEARCH_DISTANCE = 3.0
+SEARCH_DISTANCE = 2.6
 MAX_OFFSET = 2.2
 # The offset that costs OFFSET_COST grows with the distance from the name to the price.
 BASE_TOLERANCE = 0.7
@@ -42,8 +43,8 @@ MAX_OFFSET_CHANGE = 0.5
 LONE_OFFSET_COST = 0.3
 LONE_GAP_COST = 0.02
 MAX_LONE_GAP_COST = 0.25
-# The most that the offset of a drifting column changes, as a share of the step between two rows.
-MAX_DRIFT = 0.3
+# The most that the offset of a drifting column changes from one row to the next.
+MAX_DRIFT = 0.4
 COMPLETENESS_BONUS = 2.0
 MIN_ALIGNMENT_MARGIN = 0.2
 MIN_CANDIDATE_SCORE = 0.15
@@ -74,7 +75,7 @@ class _Path:
 
 
 def align_rows(
-    name_costs: dict[Segment, float], owners: dict[Segment, Segment], prices: list[Segment]
+    name_costs: dict[Segment, float], owners: Owners, prices: list[Segment]
 ) -> list[Pair]:
     """Return at most one pair for each price. Two columns may claim the same name."""
     index = SegmentIndex([*name_costs, *prices])
@@ -91,9 +92,7 @@ def discount_adjacent_cost(name_cost: float, distance: float) -> float:
     return name_cost * ADJACENT_COST_FACTOR if distance < MAX_ADJACENT_DISTANCE else name_cost
 
 
-def _align_column(
-    candidates_by_price: list[list[Pair]], owners: dict[Segment, Segment]
-) -> list[Pair]:
+def _align_column(candidates_by_price: list[list[Pair]], owners: Owners) -> list[Pair]:
     """Return the best alignment, without the pairs that an almost equal alignment contradicts."""
     total, pairs = _find_best_path(candidates_by_price)
     if len(candidates_by_price) < MIN_DRIFTING_COLUMN_LENGTH:
@@ -124,8 +123,7 @@ def _align_column(
 def _is_steady_drift(pairs: list[Pair]) -> bool:
     """Return whether the prices leave the rows of their names gradually, and never by a jump."""
     return any(pair.offset < MAX_CERTAIN_OFFSET for pair in pairs) and all(
-        _compute_offset_change(upper, lower)
-        < MAX_DRIFT * (lower.name.center_y - upper.name.center_y)
+        _compute_offset_change(upper, lower) < MAX_DRIFT * lower.name.font_size
         for upper, lower in pairwise(pairs)
     )
 
@@ -162,7 +160,7 @@ def _is_on_line(other: Segment, name: Segment, price: Segment) -> bool:
 def _find_candidates(
     price: Segment, index: SegmentIndex, name_costs: dict[Segment, float]
 ) -> list[Pair]:
-    band = index.find_in_band(price, SEARCH_DISTANCE, SEARCH_DISTANCE)
+    band = index.find_near_row(price, SEARCH_DISTANCE)
     neighbors = [other for other in band if other.right < price.center_x + price.font_size / 4]
     obstacles = [other for other in neighbors if other.right < price.left + price.font_size / 2]
     candidates = []

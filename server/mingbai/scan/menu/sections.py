@@ -58,7 +58,7 @@ def _find_headings(items: list[Item], texts: dict[Segment, TextInfo]) -> list[Se
     """Return the known headings, and the short texts in a larger font directly over dishes."""
     if not items:
         return []
-    used = {part for item in items for part in (item.name, *item.descriptions)}
+    used = {part for item in items for part in (*item.name_lines, *item.descriptions)}
     index = SegmentIndex(item.name for item in items)
     font_size = statistics.median(item.name.font_size for item in items)
     unused = [text for text in texts if text not in used]

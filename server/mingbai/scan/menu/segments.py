@@ -11,6 +11,7 @@ ROW_SEARCH_DISTANCE = 1.5
 # A segment less than this far up or down is beside another, not over or under it.
 MIN_ROW_DISTANCE = 0.4
 MAX_LIST_ROW_DISTANCE = 4.0
+MIN_LARGER_FONT_RATIO = 1.17
 MAX_FONT_SIZE_RATIO = 1.45
 
 
@@ -84,6 +85,8 @@ def compute_misalignment(first: Segment, second: Segment) -> float:
 
 def merge_segments(segments: Sequence[Segment]) -> Segment:
     """Return one segment with the concatenated text and the enclosing box of `segments`."""
+    if len(segments) == 1:
+        return segments[0]
     return replace(
         segments[0],
         printed="".join(segment.printed for segment in segments),
@@ -102,6 +105,8 @@ class SegmentIndex:
     def __init__(self, segments: Iterable[Segment]) -> None:
         self.segments = sorted(segments, key=attrgetter("center_y"))
         self._centers = [segment.center_y for segment in self.segments]
+        centers_x = [segment.center_x for segment in self.segments]
+        self._width = max(centers_x, default=0) - min(centers_x, default=0)
         self._rows: dict[Segment, list[Segment]] = {}
 
     def find_in_band(self, segment: Segment, above: float, below: float) -> list[Segment]:
@@ -110,10 +115,15 @@ class SegmentIndex:
         end = bisect_right(self._centers, segment.center_y + below * segment.font_size)
         return [other for other in self.segments[start:end] if other is not segment]
 
+    def find_near_row(self, segment: Segment, distance: float) -> list[Segment]:
+        """Return the band that holds all within `distance` font sizes of the sloped row."""
+        distance += abs(segment.slope) * self._width / segment.font_size
+        return self.find_in_band(segment, distance, distance)
+
     def find_in_row(self, segment: Segment) -> list[Segment]:
         """Return the others in the row of `segment`, from left to right."""
         if segment not in self._rows:
-            others = self.find_in_band(segment, ROW_SEARCH_DISTANCE, ROW_SEARCH_DISTANCE)
+            others = self.find_near_row(segment, ROW_SEARCH_DISTANCE)
             row = [other for other in others if is_same_row(segment, other)]
             self._rows[segment] = sorted(row, key=attrgetter("left"))
         return self._rows[segment]
@@ -157,6 +167,10 @@ def group_into_columns(segments: Iterable[Segment], max_distance: float) -> list
 
 def is_similar_size(first_size: float, second_size: float) -> bool:
     return max(first_size, second_size) < MAX_FONT_SIZE_RATIO * min(first_size, second_size)
+
+
+def is_larger(segment: Segment, other: Segment) -> bool:
+    return segment.font_size > MIN_LARGER_FONT_RATIO * other.font_size
 
 
 def is_same_list(upper: Segment, lower: Segment) -> bool:

@@ -86,3 +86,8 @@ def test_any_page_gives_a_consistent_result(lines):
     assert len({dish.id for dish in scan.dishes}) == len(scan.labels)
     assert all(has_han(dish.zh) and dish.en and not has_han(dish.en) for dish in scan.dishes)
     assert all(dish.price_cny is None or dish.price_cny > 0 for dish in scan.dishes)
+
+
+def test_title_names_the_largest_sections():
+    scan = scan_texts("热菜", *ROWS[:2], "主食", ROWS[2])
+    assert scan.title == f"{scan.dishes[0].section} and {scan.dishes[2].section}"

@@ -54,3 +54,24 @@ def test_unit_column_gives_the_unit():
     lines = build_column(["清蒸鲈鱼", "宫保鸡丁"], 50) + build_column(["斤", "份"], 300)
     dishes = scan_lines(lines + build_column(["68", "28"], 400)).dishes
     assert [(dish.price_cny, dish.price_unit) for dish in dishes] == [(68, "jin"), (28, "portion")]
+
+
+def test_menu_of_poetic_names_lists_its_dishes():
+    names = ["花开富贵", "步步高升", "一帆风顺", "锦上添花", "竹报平安", "落日余晖"]
+    lines = build_column([f"{name} 38元" for name in names], 50)
+    assert read_prices(lines) == [(name, 38) for name in names]
+
+
+def test_sizes_of_an_unread_name_do_not_join_the_dish_over_them():
+    lines = build_column(["珍珠奶茶"], 50)
+    lines += build_column(["中杯12 大杯15", "中杯8 大杯11"], 300)
+    (dish,) = scan_lines(lines).dishes
+    assert get_variants(dish) == [("Medium cup", 12), ("Large cup", 15)]
+
+
+def test_distant_price_columns_under_unknown_headers_are_variants():
+    lines = build_column(["", *NAMES[:4]], 50)
+    lines += build_column(["面", "12", "14", "16", "11"], 300)
+    lines += build_column(["米粉", "13", "15", "17", "12"], 550)
+    amounts = [[amount for _, amount in get_variants(dish)] for dish in scan_lines(lines).dishes]
+    assert amounts == [[12, 13], [14, 15], [16, 17], [11, 12]]

@@ -1,6 +1,6 @@
 from mingbai.scan.menu.joining import join_segments
 from mingbai.scan.menu.splitting import split_line
-from tests.scan.menu.builders import build_line
+from tests.scan.menu.builders import build_column, build_line, build_vertical_line, read_prices
 
 
 def join_texts(*placements):
@@ -47,3 +47,15 @@ def test_joins_the_digits_of_a_spaced_price():
 def test_unit_column_is_not_joined_to_the_name():
     texts = join_texts(("金沙焗玉米虾", 0, 0), ("鲈鱼", 0, 50), ("斤", 110, 50))
     assert set(texts) == {"金沙焗玉米虾", "鲈鱼", "斤"}
+
+
+def test_decimals_in_small_print_join_their_price():
+    lines = [build_line("宫保鸡丁", 50, 100), build_line("¥28", 300, 100)]
+    assert read_prices([*lines, build_line("80", 338, 100, font_size=16)]) == [("宫保鸡丁", 28.8)]
+
+
+def test_stacked_digits_under_vertical_names_are_one_price():
+    lines = [build_vertical_line("宫保鸡丁", 200, 50), build_vertical_line("麻婆豆腐", 100, 50)]
+    lines += build_column(["2", "8", "元"], 205, top=250, row_height=34)
+    lines += build_column(["2", "0", "元"], 105, top=250, row_height=34)
+    assert read_prices(lines) == [("宫保鸡丁", 28), ("麻婆豆腐", 20)]

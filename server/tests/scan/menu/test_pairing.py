@@ -100,3 +100,23 @@ def test_prices_halfway_between_the_rows_are_doubtful():
 
 def test_price_under_a_banquet_is_not_the_price_of_its_last_course():
     assert read_prices(build_column([*NAMES, "888元"], 50)) == [(name, None) for name in NAMES]
+
+
+def test_price_column_with_a_wider_pitch_does_not_slip_by_a_row():
+    lines = build_column(NAMES, 50, row_height=40) + build_column(PRICES, 400, row_height=45)
+    assert read_prices(lines) == EXPECTED
+
+
+def test_row_of_cards_over_a_list():
+    lines = []
+    for index, (name, price) in enumerate(zip(NAMES[:3], PRICES, strict=False)):
+        lines += [build_line(name, 50 + 250 * index, 100), build_line(price, 70 + 250 * index, 138)]
+    lines += build_column(NAMES[3:], 50, top=260) + build_column(PRICES[3:], 320, top=260)
+    assert sorted(read_prices(lines)) == sorted(EXPECTED)
+
+
+def test_cards_of_unequal_height_with_the_price_under_the_picture():
+    name_tops, price_tops = [100, 360, 700, 1100], [300, 640, 1040, 1340]
+    lines = [build_line(name, 50, top) for name, top in zip(NAMES, name_tops, strict=False)]
+    lines += [build_line(price, 50, top) for price, top in zip(PRICES, price_tops, strict=False)]
+    assert read_prices(lines) == EXPECTED[:4]

@@ -45,3 +45,23 @@ def test_large_price_beside_a_block_applies_to_the_block():
 @pytest.mark.parametrize("text", ["可乐、雪碧、芬达 5元", "可乐 雪碧 芬达 各5元"])
 def test_names_on_one_line_share_its_price(text):
     assert read_prices(build_column([text], 50)) == [("可乐", 5), ("雪碧", 5), ("芬达", 5)]
+
+
+@pytest.mark.parametrize("template", ["{} {}元", "{} {}"])
+def test_price_of_an_unknown_heading_applies_to_its_dishes(template):
+    texts = [
+        template.format("妈妈的味道", 10),
+        *NAMES[:4],
+        template.format("人间烟火", 15),
+        *NAMES[4:],
+    ]
+    assert read_prices(build_column(texts, 50)) == EXPECTED
+
+
+def test_prices_centered_in_merged_table_cells_apply_to_their_rows():
+    lines = build_column(NAMES, 50)
+    lines += [
+        build_line("10元", 400, 175, font_size=40),
+        build_line("15元", 400, 375, font_size=40),
+    ]
+    assert read_prices(lines) == EXPECTED
