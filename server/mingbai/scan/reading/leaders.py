@@ -24,7 +24,6 @@ MAX_MARK_WIDTH = 0.4
 MAX_MARK_GAP = 0.55
 MAX_MARK_OFFSET = 0.08
 MIN_LEADER_LENGTH = 0.5
-MIN_STRIP_LENGTH = 2
 # Ink this near to the top or the bottom belongs to another line.
 EDGE_MARGIN = 0.12
 BLANK_LENGTH = 0.4
@@ -56,8 +55,6 @@ def recognize_around_leaders(
 def find_leaders(strip: RgbImage) -> list[Span]:
     """Return the horizontal span of each row of small, level marks that lies between characters."""
     height, width = strip.shape[:2]
-    if width < MIN_STRIP_LENGTH * height:
-        return []
     marks, is_text = _find_marks(strip)
     is_mark = np.zeros(width, np.bool_)
     for left, right, _ in marks:
