@@ -15,8 +15,7 @@ from pydantic import Field
 
 from mingbai.chinese import HAN_PATTERN
 from mingbai.lexicon.loading import LexiconEntry, load_entries
-from mingbai.lexicon.phrase_patterns import expand_alternatives
-from mingbai.lexicon.phrases import PhraseComposer, PhraseEntry
+from mingbai.lexicon.phrases import PhraseComposer, PhraseEntry, expand_alternatives
 from mingbai.lexicon.signs import load_sign_lexicon
 from mingbai.lexicon.term_index import TermIndex, TermMatch
 from mingbai.scan.schemas import LabelRole

@@ -7,6 +7,7 @@ from statistics import median
 
 from mingbai.chinese import has_han
 from mingbai.scan.page import TextLine
+from mingbai.scan.rows import chain_lines
 
 # Distances are in multiples of the font size.
 MAX_LINE_GAP = 1.0
@@ -69,20 +70,10 @@ def join_paragraphs(lines: Iterable[TextLine]) -> list[Paragraph]:
 
 def _join_characters(characters: list[TextLine]) -> list[list[TextLine]]:
     """Return the rows of two or more `characters`, then the columns among the remainder."""
-    rows = _chain_characters(characters, is_vertical=False)
+    rows = chain_lines(characters, _is_next_character, is_vertical=False)
     remainder = [row[0] for row in rows if len(row) == 1]
-    return [word for word in rows + _chain_characters(remainder, is_vertical=True) if len(word) > 1]
-
-
-def _chain_characters(characters: list[TextLine], is_vertical: bool) -> list[list[TextLine]]:
-    chains: list[list[TextLine]] = []
-    for character in sorted(characters, key=lambda line: line.top if is_vertical else line.left):
-        chain = next((c for c in chains if _is_next_character(c[-1], character, is_vertical)), None)
-        if chain is None:
-            chains.append([character])
-        else:
-            chain.append(character)
-    return chains
+    columns = chain_lines(remainder, _is_next_character, is_vertical=True)
+    return [word for word in rows + columns if len(word) > 1]
 
 
 def _is_next_character(previous: TextLine, line: TextLine, is_vertical: bool) -> bool:

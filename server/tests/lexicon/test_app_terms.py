@@ -4,7 +4,7 @@ from mingbai.chinese import has_han, normalize_chinese
 from mingbai.lexicon.app_screens import find_screen, load_screens
 from mingbai.lexicon.app_terms import load_app_lexicon, load_term_groups
 from mingbai.lexicon.payment_messages import load_payment_options
-from mingbai.lexicon.phrase_patterns import expand_alternatives
+from mingbai.lexicon.phrases import expand_alternatives
 
 MAX_STEP_HEADING_LENGTH = 44
 ENTRIES = [entry for group in load_term_groups() for entry in group.terms]

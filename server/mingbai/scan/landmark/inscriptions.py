@@ -1,11 +1,11 @@
 """Regrouping of OCR lines into inscriptions, which are widely spaced and run in any direction."""
 
 import re
-from collections.abc import Sequence
 from dataclasses import dataclass
 
 from mingbai.chinese import has_han
 from mingbai.scan.page import Page, TextLine
+from mingbai.scan.rows import chain_lines, compute_gaps
 
 # Grouping is quadratic, and a name is always among the largest lines.
 MAX_LINE_COUNT = 30
@@ -40,7 +40,7 @@ class Inscription:
 
     def compute_gap(self, other: TextLine) -> float:
         """Return the distance in pixels from the nearest line to `other`."""
-        return min(max(_compute_gaps(line, other)) for line in self.lines)
+        return min(max(compute_gaps(line, other)) for line in self.lines)
 
 
 def find_inscriptions(page: Page) -> list[Inscription]:
@@ -50,26 +50,15 @@ def find_inscriptions(page: Page) -> list[Inscription]:
     return [
         Inscription(tuple(group))
         for is_vertical in (False, True)
-        for group in _group_lines(lines, is_vertical)
+        for group in chain_lines(lines, _is_next, is_vertical)
         if len(group) > 1 or group[0].is_vertical == is_vertical
     ]
-
-
-def _group_lines(lines: Sequence[TextLine], is_vertical: bool) -> list[list[TextLine]]:
-    groups: list[list[TextLine]] = []
-    for line in sorted(lines, key=lambda line: line.top if is_vertical else line.left):
-        group = next((group for group in groups if _is_next(group[-1], line, is_vertical)), None)
-        if group is None:
-            groups.append([line])
-        else:
-            group.append(line)
-    return groups
 
 
 def _is_next(previous: TextLine, line: TextLine, is_vertical: bool) -> bool:
     """Return whether `line` continues the row or column that ends with `previous`."""
     smaller_size, larger_size = sorted((previous.font_size, line.font_size))
-    gap_x, gap_y = _compute_gaps(previous, line)
+    gap_x, gap_y = compute_gaps(previous, line)
     gap_along, gap_across = (gap_y, gap_x) if is_vertical else (gap_x, gap_y)
     has_single_character = min(len(previous.text), len(line.text)) == 1
     max_gap = MAX_CHARACTER_GAP if has_single_character else MAX_LINE_GAP
@@ -79,12 +68,4 @@ def _is_next(previous: TextLine, line: TextLine, is_vertical: bool) -> bool:
         and smaller_size >= MIN_FONT_SIZE_RATIO * larger_size
         and gap_across < -smaller_size / 2
         and -smaller_size / 2 < gap_along <= max_gap * larger_size
-    )
-
-
-def _compute_gaps(first: TextLine, second: TextLine) -> tuple[float, float]:
-    """Return the horizontal and the vertical gap. A negative gap is an overlap."""
-    return (
-        max(first.left, second.left) - min(first.right, second.right),
-        max(first.top, second.top) - min(first.bottom, second.bottom),
     )

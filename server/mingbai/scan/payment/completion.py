@@ -11,7 +11,7 @@ from mingbai.scan.page import Page, TextLine
 from mingbai.scan.paragraphs import Paragraph
 from mingbai.scan.payment.clauses import compact_text
 from mingbai.scan.payment.roles import find_row_texts
-from mingbai.scan.screenshot.layout import is_same_row
+from mingbai.scan.rows import is_same_row
 
 MIN_CONFIDENCE = 0.8
 # In line heights: lines this close may be one sentence, however short they are.

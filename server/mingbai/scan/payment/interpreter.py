@@ -8,12 +8,12 @@ from mingbai.scan.payment.evidence import Evidence, find_evidence
 from mingbai.scan.payment.fields import find_facts
 from mingbai.scan.payment.own_code import OWN_CODE_WARNING, shows_own_payment_code
 from mingbai.scan.payment.verdict import STATUS_BY_OUTCOME, decide_message
+from mingbai.scan.rows import group_rows
 from mingbai.scan.schemas import Label, Payment, ScanResponse
 from mingbai.scan.screenshot.controls import Control, find_controls
 from mingbai.scan.screenshot.labeling import label_control
 from mingbai.scan.screenshot.layout import find_content_lines
 from mingbai.scan.screenshot.ranking import select_controls
-from mingbai.scan.sign.rows import group_rows
 
 
 def interpret_payment(page: Page, context: ScanContext) -> ScanResponse:

@@ -5,7 +5,8 @@ import re
 from mingbai.scan.page import Page, TextLine
 from mingbai.scan.paragraphs import Paragraph
 from mingbai.scan.payment.clauses import compact_text
-from mingbai.scan.screenshot.layout import find_content_lines, is_centered, is_same_row
+from mingbai.scan.rows import is_same_row
+from mingbai.scan.screenshot.layout import find_content_lines, is_centered
 
 # A fraction of the page width. Text farther right in the title bar is a link.
 MAX_TITLE_CENTER = 0.7

@@ -7,9 +7,9 @@ from mingbai.chinese import has_han
 from mingbai.lexicon.app_terms import TermReading, WarningEntry, load_app_lexicon
 from mingbai.scan.page import Page, TextLine
 from mingbai.scan.paragraphs import Paragraph, join_paragraphs
+from mingbai.scan.rows import group_rows
 from mingbai.scan.screenshot.layout import find_content_lines
 from mingbai.scan.screenshot.splitting import split_controls
-from mingbai.scan.sign.rows import group_rows
 
 # In Han characters. Longer text is a sentence or a name rather than a control.
 MAX_CONTROL_LENGTH = 10

@@ -1,9 +1,10 @@
-"""The geometry of a phone screenshot: its status bar and its rows."""
+"""The geometry of a phone screenshot: its status bar and its center."""
 
 import re
 
 from mingbai.lexicon.app_terms import extract_han
 from mingbai.scan.page import Page, TextLine
+from mingbai.scan.rows import is_same_row
 
 # A fraction of the page width, which unlike the height does not grow in a long screenshot.
 STATUS_BAR_HEIGHT = 0.14
@@ -32,10 +33,6 @@ def find_status_bar(page: Page) -> list[TextLine]:
 def find_content_lines(page: Page) -> list[TextLine]:
     status_bar = find_status_bar(page)
     return [line for line in page.lines if line not in status_bar]
-
-
-def is_same_row(first: TextLine, second: TextLine) -> bool:
-    return abs(first.center_y - second.center_y) < max(first.height, second.height) / 2
 
 
 def is_centered(page: Page, line: TextLine) -> bool:

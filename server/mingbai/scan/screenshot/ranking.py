@@ -6,8 +6,9 @@ from statistics import median
 
 from mingbai.lexicon.places import translate_place
 from mingbai.scan.page import Page
+from mingbai.scan.rows import is_same_row
 from mingbai.scan.screenshot.controls import Control
-from mingbai.scan.screenshot.layout import MIN_HEADING_SIZE_RATIO, is_centered, is_same_row
+from mingbai.scan.screenshot.layout import MIN_HEADING_SIZE_RATIO, is_centered
 
 MAX_LABEL_COUNT = 20
 # Text with no sign of being a control, such as a name on a map, only fills a sparse screen.

@@ -9,6 +9,7 @@ from mingbai.chinese import has_han
 from mingbai.lexicon.signs import load_sign_lexicon
 from mingbai.scan.page import TextLine
 from mingbai.scan.paragraphs import Paragraph, join_paragraphs
+from mingbai.scan.rows import compute_gaps
 
 # Distances are in multiples of the font size.
 MAX_FRAGMENT_GAP = 3.0
@@ -115,10 +116,4 @@ def _compute_caption_gap(paragraph: Paragraph, line: TextLine) -> float:
 
 
 def _compute_gap(first: TextLine, second: TextLine) -> float:
-    return max(
-        first.left - second.right,
-        second.left - first.right,
-        first.top - second.bottom,
-        second.top - first.bottom,
-        0,
-    )
+    return max(*compute_gaps(first, second), 0)

@@ -8,8 +8,8 @@ from mingbai.lexicon.phrases import Translator
 from mingbai.lexicon.places import romanize_place
 from mingbai.lexicon.signs import load_sign_lexicon
 from mingbai.scan.page import TextLine
+from mingbai.scan.rows import group_rows
 from mingbai.scan.sign.advice import Advice
-from mingbai.scan.sign.rows import group_rows
 from mingbai.scan.sign.tickets import FLIGHT_NUMBER, TRAIN_NUMBER
 
 MIN_ROW_COUNT = 2

@@ -7,9 +7,9 @@ from mingbai.lexicon.phrases.notation import VALUE_EXPRESSIONS
 from mingbai.lexicon.places import translate_place
 from mingbai.lexicon.signs import load_sign_lexicon
 from mingbai.scan.page import TextLine
+from mingbai.scan.rows import group_rows
 from mingbai.scan.schemas import Fact
 from mingbai.scan.sign.advice import Advice
-from mingbai.scan.sign.rows import group_rows
 
 TRAIN_NUMBER = r"(?<![A-Za-z0-9])[GDCZTKSYL]\d{1,4}(?![A-Za-z0-9])(?!\s*(?:号|航站楼|出口|口))"
 FLIGHT_NUMBER = r"(?<![A-Za-z0-9])(?:[A-Z]{2}|[A-Z]\d(?=\d{4})|\d[A-Z])\d{3,4}(?![A-Za-z0-9])"

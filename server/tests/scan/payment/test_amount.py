@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from mingbai.scan.payment.amount import find_amount
-from mingbai.scan.sign.rows import group_rows
+from mingbai.scan.rows import group_rows
 from tests.support.screens import build_line, build_rows
 
 
