@@ -29,5 +29,23 @@ def test_convert_to_pinyin(text, expected):
     assert convert_to_pinyin(text) == expected
 
 
-def test_romanize_name_has_no_tones():
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("不辣", "bú là"),
+        ("我不吃", "wǒ bù chī"),
+        ("对不起", "duìbuqǐ"),
+        ("一个", "yígè"),
+        ("一杯水", "yìbēi shuǐ"),
+        ("一只鸡，只要半份", "yìzhī jī, zhǐyào bànfèn"),
+        ("第一次", "dìyīcì"),
+        ("一号线", "yīhàoxiàn"),
+        ("我得去银行", "wǒ děi qù yínháng"),
+    ],
+)
+def test_pinyin_follows_the_neighboring_syllables(text, expected):
+    assert convert_to_pinyin(text) == expected
+
+
+def test_spell_name_has_no_tones():
     assert romanize_name("延安") == "Yan'an"

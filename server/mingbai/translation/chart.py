@@ -6,11 +6,12 @@ its base ("went" as "~ed go"), with the odd position between them, so that the p
 """
 
 import heapq
+import itertools
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 
-from mingbai.translation.grammar import Grammar, TrieNode
+from mingbai.translation.grammar import Grammar, Rule, TrieNode
 from mingbai.translation.inflection import find_base_forms
 from mingbai.translation.tokens import Token
 
@@ -52,6 +53,42 @@ def create_leaf(
     return Phrase(category, start, end, text, cost)
 
 
+class _Agenda:
+    """A priority queue of the cheapest phrase at `start` for each category and end."""
+
+    def __init__(self, start: int, boundary_cost: float) -> None:
+        self.start = start
+        self._boundary_cost = boundary_cost
+        self._heap: list[tuple[float, int, Phrase]] = []
+        self._best: dict[tuple[str, int], Phrase] = {}
+        self._counter = itertools.count()
+
+    def add_leaf(self, leaf: Phrase) -> None:
+        if self._is_cheapest(leaf.category, leaf.end, leaf.cost):
+            self._push_phrase(leaf)
+
+    def add_match(self, rule: Rule, end: int, children: tuple[Phrase, ...], cost: float) -> None:
+        cost += rule.cost + self._boundary_cost
+        if self._is_cheapest(rule.category, end, cost):
+            slots = dict(zip(rule.slots, children, strict=True))
+            self._push_phrase(Phrase(rule.category, self.start, end, rule.template, cost, slots))
+
+    def pop_phrases(self) -> Iterator[Phrase]:
+        """Yield the phrases in order of cost, including those that are added meanwhile."""
+        while self._heap:
+            phrase = heapq.heappop(self._heap)[-1]
+            if self._best[phrase.category, phrase.end] is phrase:
+                yield phrase
+
+    def _is_cheapest(self, category: str, end: int, cost: float) -> bool:
+        best = self._best.get((category, end))
+        return best is None or cost < best.cost
+
+    def _push_phrase(self, phrase: Phrase) -> None:
+        self._best[phrase.category, phrase.end] = phrase
+        heapq.heappush(self._heap, (phrase.cost, next(self._counter), phrase))
+
+
 class Chart:
     """Every phrase of `tokens`, built from `grammar` and the `leaves` that it does not list.
 
@@ -87,46 +124,39 @@ class Chart:
 
     def _parse_from(self, start: int, leaves: list[Phrase]) -> None:
         """Add the phrases at `start`, cheapest first. Those at later positions are complete."""
-        candidates = [*leaves, *self._extend_match(self._root, start, start, (), 0)]
-        agenda = [(phrase.cost, order, phrase) for order, phrase in enumerate(candidates)]
-        heapq.heapify(agenda)
-        order = len(agenda)
-        completed = set()
-        while agenda:
-            phrase = heapq.heappop(agenda)[-1]
-            if (phrase.category, phrase.end) in completed:
-                continue
-            completed.add((phrase.category, phrase.end))
+        agenda = _Agenda(start, self._boundary_costs.get(start, 0))
+        for leaf in leaves:
+            agenda.add_leaf(leaf)
+        self._extend_match(agenda, self._root, start, (), 0)
+        for phrase in agenda.pop_phrases():
             self._phrases[start].setdefault(phrase.category, []).append(phrase)
             if node := self._root.by_category.get(phrase.category):
-                for parent in self._extend_match(node, start, phrase.end, (phrase,), phrase.cost):
-                    order += 1
-                    heapq.heappush(agenda, (parent.cost, order, parent))
+                self._extend_match(agenda, node, phrase.end, (phrase,), phrase.cost)
 
     def _extend_match(
-        self, node: TrieNode, start: int, position: int, children: tuple[Phrase, ...], cost: float
-    ) -> Iterator[Phrase]:
-        """Yield a phrase for each rule at or below `node` that matches from `position` on."""
-        if position - start > self._max_span:
+        self,
+        agenda: _Agenda,
+        node: TrieNode,
+        position: int,
+        children: tuple[Phrase, ...],
+        cost: float,
+    ) -> None:
+        """Add to `agenda` each rule at or below `node` that matches from `position` on."""
+        max_end = agenda.start + self._max_span
+        if position > max_end:
             return
         for rule in node.rules:
             if rule.is_exact or not self._is_exact:
-                yield Phrase(
-                    rule.category,
-                    start,
-                    position,
-                    rule.template,
-                    cost + rule.cost + self._boundary_costs.get(start, 0),
-                    dict(zip(rule.slots, children, strict=True)),
-                )
+                agenda.add_match(rule, position, children, cost)
         for edge in self._edges[position]:
             if child := node.by_symbol.get(edge.symbol):
-                yield from self._extend_match(child, start, edge.end, children, cost + edge.cost)
-        for category, phrases in self._phrases[position].items():
-            if child := node.by_category.get(category):
-                for phrase in phrases:
-                    yield from self._extend_match(
-                        child, start, phrase.end, (*children, phrase), cost + phrase.cost
+                self._extend_match(agenda, child, edge.end, children, cost + edge.cost)
+        phrases_by_category = self._phrases[position]
+        for category, child in node.by_category.items():
+            for phrase in phrases_by_category.get(category, ()):
+                if phrase.end <= max_end:
+                    self._extend_match(
+                        agenda, child, phrase.end, (*children, phrase), cost + phrase.cost
                     )
 
 

@@ -3,9 +3,11 @@
 import re
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from mingbai.lexicon.dictionary import load_dictionary
 from mingbai.translation.chart import POSITIONS_PER_TOKEN, Chart, Phrase, create_leaf
+from mingbai.translation.clause_boundaries import takes_complement
 from mingbai.translation.dictionary_phrases import find_chinese_phrases, find_english_phrases
 from mingbai.translation.grammar import BOUND_CATEGORIES, CLAUSE_CATEGORIES, load_grammar
 from mingbai.translation.phrasebook import TERM_CATEGORY, find_exact_leaves, render_with_courtesy
@@ -112,7 +114,9 @@ def _can_stand_alone(phrase: Phrase, chart: Chart) -> bool:
     is_clause_end = phrase.end == chart.end or chart.tokens[end].text == COMMA
     if is_clause_start and is_clause_end:
         return True
-    if phrase.category == "question" and not is_clause_end:
+    # English marks a question at its start and Chinese at its end.
+    is_english = chart.tokens[start].text.isascii()
+    if phrase.category == "question" and not (is_clause_start if is_english else is_clause_end):
         return False
     return "<subject>" in phrase.children or end - start >= MIN_EMBEDDED_CLAUSE_TOKENS
 
@@ -121,6 +125,10 @@ def _join_fragments(phrases: list[Phrase], tokens: Sequence[Token], language: La
     texts = [render_with_courtesy(phrase, tokens, language) for phrase in phrases]
     is_question = any(text.endswith(QUESTION_MARKS) for text in texts)
     texts = [text.rstrip("".join(QUESTION_MARKS)) for text in texts]
+    for index, (phrase, following) in enumerate(pairwise(phrases)):
+        are_clauses = {phrase.category, following.category} <= CLAUSE_CATEGORIES
+        if are_clauses and not takes_complement(phrase, tokens):
+            texts[index] += COMMA if language == "en" else _CHINESE_PUNCTUATION[COMMA]
     if language == "en":
         texts = [remove_article(text).removeprefix("be ") for text in texts]
     else:

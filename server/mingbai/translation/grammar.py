@@ -5,12 +5,13 @@ docs/translation.md describes the entry syntax.
 
 import itertools
 import re
+import unicodedata
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from functools import cache
 
 from mingbai.lexicon.loading import LexiconEntry, load_entries
-from mingbai.translation.tokens import COMMA, Language, tokenize_text
+from mingbai.translation.tokens import COMMA, Language, tokenize_pattern
 
 SLOT_PATTERN = re.compile(r"<([a-z_]+)[0-9]?>")
 # These markers shape the output and match nothing in the input.
@@ -19,6 +20,7 @@ CLAUSE_CATEGORIES = frozenset({"statement", "question"})
 # These mean something only inside a pattern: the "can" in "two cans", the minutes of a time.
 BOUND_CATEGORIES = frozenset(
     {"hour", "minute", "spoken_clock", "unit", "pill", "guest", "stop", "food_form"}
+    | {"declarative", "condition_clause", "fee"}
 )
 
 # The cheapest parse wins, so an entry that spells a sentence out beats one with slots.
@@ -101,7 +103,8 @@ class Grammar:
 
     def _get_symbol_sequences(self, wording: str) -> list[list[str]]:
         """Return the symbols of `wording`, and the same without commas if it has other words."""
-        tokens = tokenize_text(_LEADING_ARTICLE_PATTERN.sub("", wording), self.language)
+        pattern = unicodedata.normalize("NFKC", _LEADING_ARTICLE_PATTERN.sub("", wording))
+        tokens = tokenize_pattern(pattern, self.language)
         symbols = [token.text for token in tokens if token.text not in OUTPUT_MARKERS]
         words = [symbol for symbol in symbols if symbol != COMMA]
         if len(words) < len(symbols) and not all(word.startswith("<") for word in words):

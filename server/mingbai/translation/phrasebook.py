@@ -4,6 +4,7 @@ from collections.abc import Iterator, Sequence
 
 from mingbai.chinese import has_han
 from mingbai.translation.chart import POSITIONS_PER_TOKEN, Chart, Phrase, create_leaf
+from mingbai.translation.clause_boundaries import can_end_without_comma
 from mingbai.translation.grammar import CLAUSE_CATEGORIES, Grammar, load_grammar
 from mingbai.translation.quantities import find_quantities
 from mingbai.translation.rendering import remove_article, render_phrase
@@ -16,18 +17,13 @@ TERM_CATEGORY = "term"
 CLAUSE_COST = 5
 DISH_COST = 1.5
 NAME_COST = 2
-
-# Speech has no commas, but a clause may end without one only where that is unambiguous:
-# "no peanuts are in it" is not "no" and then "peanuts are in it".
-_CLAUSE_OPENERS = frozenset({"i", "we", "thank", "thanks", "sorry", "我", "谢"})
-_CLAUSE_CLOSERS = frozenset({"吗", "了"})
-_NEGATIONS = frozenset({"no", "not", "不", "没", "有", "要", "用", "能", "以"})
-# These take the next clause as their object.
-_EMBEDDING_WORDS = frozenset({"know", "think", "sure", "understand", "道", "定", "是", "楚", "得"})
+MAX_SENTENCE_TOKENS = 100
 
 
 def match_phrasebook(tokens: Sequence[Token], language: Language, mark: str) -> str | None:
     """Return the translation from `language` of the sentence `tokens`, which `mark` ends."""
+    if len(tokens) > MAX_SENTENCE_TOKENS:
+        return None
     grammar = load_grammar(language)
     chart = Chart(grammar, tokens, find_exact_leaves(tokens, grammar), is_exact=True)
     target_language = TARGET_LANGUAGES[language]
@@ -105,18 +101,10 @@ def _find_clauses(chart: Chart, *, is_punctuated: bool) -> list[Phrase]:
 
 def _find_next_clause_start(chart: Chart, clause: Phrase, is_punctuated: bool) -> int | None:
     """Return the position after `clause` and its comma, or None if it cannot end there."""
-    start_index, end_index = (p // POSITIONS_PER_TOKEN for p in (clause.start, clause.end))
     if clause.end == chart.end:
         return clause.end
     if clause.end % POSITIONS_PER_TOKEN:
         return None
-    following = chart.tokens[end_index]
-    if following.text == COMMA:
+    if chart.tokens[clause.end // POSITIONS_PER_TOKEN].text == COMMA:
         return clause.end + POSITIONS_PER_TOKEN
-    words = [token.text for token in chart.tokens[start_index:end_index]]
-    if is_punctuated or words[-1] in _EMBEDDING_WORDS:
-        return None
-    is_fixed_phrase = not clause.children and clause.category == "statement"
-    is_fixed_phrase &= len(words) > 1 and words[-1] not in _NEGATIONS
-    is_opener = following.text in _CLAUSE_OPENERS or following.follows_please
-    return clause.end if is_opener or is_fixed_phrase or words[-1] in _CLAUSE_CLOSERS else None
+    return clause.end if not is_punctuated and can_end_without_comma(clause, chart.tokens) else None

@@ -32,13 +32,7 @@ _ORDINAL_WORDS = (
     "thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth "
     "thirtieth"
 )
-ENGLISH_ORDINALS = dict(
-    zip(
-        _ORDINAL_WORDS.split(),
-        [*range(1, 21), 30],
-        strict=True,
-    )
-)
+ENGLISH_ORDINALS = dict(zip(_ORDINAL_WORDS.split(), [*range(1, 21), 30], strict=True))
 # A train class or an airline.
 _CODE_PREFIX_PATTERN = re.compile(
     "[GDCKZTgdckzt]|CA|CZ|MU|HU|FM|ZH|MF|SC|HO|CX|UA|AA|DL|BA|LH|AF|QF"
@@ -161,11 +155,13 @@ def _find_english_discount(
     words: list[str], start: int, end: int, percent: float
 ) -> Iterator[Quantity]:
     suffix = words[end : end + 2]
-    if suffix[:1] in (["%"], ["percent"]) and suffix[1:] in (["off"], ["discount"]):
-        tenths = (100 - percent) / 10
-        if tenths > 0:
-            text = f"{format_number(tenths)}折"
-            yield Quantity("discount", start, end + 2, text, (-percent,))
+    if suffix[:1] not in (["%"], ["percent"]) or percent >= 100:
+        return
+    text = f"{format_number((100 - percent) / 10)}折"
+    if suffix[1:] in (["off"], ["discount"]):
+        yield Quantity("discount", start, end + 2, text, (-percent,))
+    elif words[:start][-2:] == ["discount", "of"]:
+        yield Quantity("discount", start - 2, end + 1, text, (-percent,))
 
 
 class _ChineseText:
@@ -211,6 +207,8 @@ def _find_number_end(text: _ChineseText, start: int, end: int) -> int:
         and not (run == "一两" and following in tuple(_COUNTERS))
     ):
         return end - 1  # The weight in 三两.
+    if liang := re.match(rf"{_DIGIT}(?=两{_DIGIT}[十百]|两#)", run):
+        return start + liang.end()  # The weight before the price in 一两二十块.
     if re.search(rf"(?:[百千万][{CHINESE_DIGITS[2:]}]|十[{CHINESE_DIGITS}]|#)一$", run):
         return end - 1  # The "per" in 两百五一晚.
     return end

@@ -32,10 +32,6 @@ class Sentence:
     """One of ".", "?" and "!", or empty."""
     suffix: str
 
-    @property
-    def is_question(self) -> bool:
-        return self.mark == "?"
-
     def format_translation(self, translated_body: str, language: Language) -> str:
         """Return `translated_body` with this sentence's punctuation and symbols."""
         mark = "?" if translated_body.endswith(QUESTION_MARKS) else self.mark

@@ -23,7 +23,11 @@ from mingbai.translation.validation import find_translation_fault
 
 SOURCE_LANGUAGES: dict[Direction, Language] = {"toZh": "en", "toUser": "zh"}
 
-_WARM_UP_TEXTS: dict[Direction, str] = {"toZh": "Warm up.", "toUser": "预热。"}
+# They reach the phrasebook, the dictionary, the dish lexicon and the number parsers.
+_WARM_UP_TEXTS: dict[Direction, str] = {
+    "toZh": "The two volcanoes did not erupt.",
+    "toUser": "王大明不吃三斤蒜蓉西兰花。",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -131,5 +135,6 @@ def load_translation_service(model_directory: Path) -> TranslationService:
     }
     service = TranslationService({key: model for key, model in candidates.items() if model})
     for direction, text in _WARM_UP_TEXTS.items():
-        service.translate_text(text, direction)
+        translation = service.translate_text(text, direction)
+        find_translation_fault(text, translation.target, SOURCE_LANGUAGES[direction])
     return service

@@ -16,6 +16,7 @@ Language = Literal["en", "zh"]
 TARGET_LANGUAGES: dict[Language, Language] = {"en": "zh", "zh": "en"}
 COMMA = ","
 
+_HAN = r"[\u3400-\u9fff]"
 _SHARED_TOKENS = (
     r"<[a-z_]+[0-9]?>|~[a-z]+"  # A pattern's slots and markers.
     r"|https?://[!-~]+|[A-Za-z0-9._+-]+@[A-Za-z0-9.-]+[a-z]"
@@ -32,6 +33,7 @@ _ENGLISH_TOKEN_PATTERN = re.compile(
 )
 _CHINESE_TOKEN_PATTERN = re.compile(rf"{_SHARED_TOKENS}|{_LATIN_WORD}|{_OTHER_TOKEN}")
 
+_PATTERN_SYNTAX_PATTERN = re.compile("[<~](?=[a-z_])")
 _COLON_MARKER = "~colon"
 _PLEASE_MARKER = "~please"
 _CONFIRMATION_MARKER = "~ba"
@@ -68,10 +70,20 @@ _ENGLISH_REWRITES = [
     (r"\b(?:um+|uh+|erm?|hmm+|kindly|actually)\b|^\s*(?:oh|well,|so,|hey,)(?![a-z])", " "),
 ]
 _CHINESE_REWRITES = [
-    # People type a space for a comma, but print also spaces out single characters.
-    (r"(?<=[\u3400-\u9fff]{3}) +(?=[\u3400-\u9fff]{3})", COMMA),
+    # People type a space for a comma, but print also spaces out characters and words. A space
+    # after a negation or a verb is a comma only if a predicate follows it: not in 不要 放花生.
+    (rf"(?<={_HAN}{{2}})(?<![不没别有含放加吃要能]) +(?={_HAN}{{3}})", COMMA),
+    (rf"(?<={_HAN}{{3}})(?<![不没别有含放加吃要能]) +(?={_HAN}{{2}})", COMMA),
+    (
+        rf"(?:(?<={_HAN}[有含放加吃要能])|(?<=^[有对好行是])) +(?={_HAN}*?(?:[有没不是但]|可以))",
+        COMMA,
+    ),
+    (rf"(?<={_HAN}{{2}}[有含放加吃要能])(?<!不[要能])(?<!没有) +(?={_HAN}{{3}})", COMMA),
+    (rf"(?<={_HAN}{{2}})(?=但是|而是)|(?<=[有的行以了])(?=不过(?![敏期夜]))", COMMA),
+    (r"(?<=^不) +(?=[里这那我它])", COMMA),
     (r"(?<=[哪这那])儿", "里"),
     (r"(?<=[点玩事])儿(?![童子科])", ""),
+    (r"这?里[面边头](?![疼痛发])", "里面"),
     (r"您", "你"),
     (r"咱们", "我们"),
     (r"啥", "什么"),
@@ -88,7 +100,8 @@ _CHINESE_REWRITES = [
 _ALTERNATIVE_QUESTION_PATTERN = re.compile(
     r"(?<![不没])(?![不没])([\u3400-\u9fff]{1,2})[不没]\1(.*?)[吗呢]?\s*$"
 )
-_EMBEDDING_PATTERN = re.compile("知道|确定|清楚|确认|问|看看|不管|无论|记得")
+_EMBEDDING_PATTERN = re.compile("知道|确定|清楚|确认|不好说|保证|问|看看|不管|无论|记得")
+_TRAILING_DOUBT_PATTERN = re.compile("不太?(?:知道|确定|清楚)$")
 _CONFIRMATION_PATTERN = re.compile("[是有不没会能]|可以")
 _PLEASE_PATTERNS = {
     "en": re.compile(r"\b(?:please|pls|plz)\b", re.IGNORECASE),
@@ -140,6 +153,11 @@ _REWRITES = {
 def tokenize_text(text: str, language: Language) -> list[Token]:
     """Return the words (English) or characters (Chinese) of one sentence, and its commas."""
     text = normalize_chinese(text) if language == "zh" else unicodedata.normalize("NFKC", text)
+    return tokenize_pattern(_PATTERN_SYNTAX_PATTERN.sub(r"\g<0> ", text), language)
+
+
+def tokenize_pattern(text: str, language: Language) -> list[Token]:
+    """Like `tokenize_text` for normalized `text`, with each slot or marker as one token."""
     for pattern, replacement in _REWRITES[language]:
         text = pattern.sub(replacement, text)
     text = _PLEASE_PATTERNS[language].sub(f" {_PLEASE_MARKER} ", text)
@@ -158,6 +176,8 @@ def _rewrite_question(clause: str) -> str:
         )
     match = _ALTERNATIVE_QUESTION_PATTERN.search(clause)
     if match is None or _EMBEDDING_PATTERN.search(clause, 0, match.start()):
+        return clause
+    if _TRAILING_DOUBT_PATTERN.search(clause):
         return clause
     return f"{clause[: match.start()]}{match[1]}{match[2]}吗"
 

@@ -1,7 +1,9 @@
 """Chinese words and dish names over a sentence's character tokens."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 import rjieba
 
@@ -10,6 +12,10 @@ from mingbai.lexicon.dishes import load_dish_lexicon
 from mingbai.translation.tokens import COMMA, Token
 
 MAX_DISH_WORDS = 3
+DISH_CACHE_SIZE = 4096
+
+# The dish lexicon skips what it cannot read: it would compose 猪肉是牛肉 as "beef with pork".
+_GRAMMAR_WORD_PATTERN = re.compile("[是不没有无别只除但或的了吗]")
 
 
 @dataclass(frozen=True)
@@ -39,16 +45,23 @@ def find_dishes(words: Sequence[Word], *, is_exact: bool) -> Iterator[tuple[Word
 
     Unless `is_exact`, that includes names that the dish lexicon composes from their parts.
     """
-    lexicon = load_dish_lexicon()
     for index, first in enumerate(words):
         name = ""
         for word in words[index : index + MAX_DISH_WORDS]:
             if word.start != first.start + len(name):
                 break
             name += word.text
-            if len(name) < 2 or (is_exact and not lexicon.is_known_dish(name)):
-                continue
-            english = lexicon.translate_food(name)
-            # A note in parentheses is a quantity or a request, which the grammar reads itself.
-            if english and "(" not in english:
+            if english := _translate_dish(name, is_exact):
                 yield Word(first.start, word.end, name), english
+
+
+@lru_cache(maxsize=DISH_CACHE_SIZE)
+def _translate_dish(name: str, is_exact: bool) -> str | None:
+    lexicon = load_dish_lexicon()
+    if len(name) < 2 or _GRAMMAR_WORD_PATTERN.search(name):
+        return None
+    if is_exact and not lexicon.is_known_dish(name):
+        return None
+    english = lexicon.translate_food(name)
+    # A note in parentheses is a quantity or a request, which the grammar reads itself.
+    return english if english and "(" not in english else None

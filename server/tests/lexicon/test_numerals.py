@@ -1,6 +1,8 @@
+import math
+
 import cn2an
 import pytest
-from hypothesis import given, settings
+from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
 from mingbai.lexicon.numerals import (
@@ -79,3 +81,13 @@ def test_any_numeral_sequence_is_a_number_or_none(text):
     value = parse_chinese_number(text)
 
     assert value is None or value >= 0
+
+
+@settings(derandomize=True, max_examples=500)
+@given(st.text(max_size=12) | st.text(CHINESE_NUMERALS + "点.,05", max_size=8))
+@example("八十零")
+@example("十十八")
+def test_arbitrary_text_is_a_finite_number_or_none(text):
+    value = parse_chinese_number(text)
+
+    assert value is None or math.isfinite(value)

@@ -2,6 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from mingbai.lexicon.numerals import CHINESE_NUMERALS
 from mingbai.translation.service import TranslationService
 from mingbai.translation.validation import find_translation_fault
 
@@ -68,6 +69,50 @@ def test_phrasebook_translates_chinese(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("有，不过可以不放", "Yes, but we can leave it out"),
+        ("不辣的没有", "There is nothing mild"),
+        ("花生没有 虾有", "There are no peanuts, but there is shrimp"),
+        ("不是猪肉是牛肉", "It is not pork, it is beef"),
+        ("除了这个都有花生", "Everything except this contains peanuts"),
+        ("除了花生还有核桃", "Besides peanuts, there are also walnuts"),
+        ("我不能保证完全没有花生", "We cannot guarantee that it contains no peanuts at all"),
+        ("放花生了", "It contains peanuts"),
+        ("不要 放花生", "Do not add peanuts"),
+        ("不 里面有鸡蛋", "No, it contains eggs"),
+    ],
+)
+def test_unpunctuated_chinese_keeps_the_scope_of_a_negation(text, expected):
+    translation = SERVICE.translate_text(text, "toUser")
+
+    assert (translation.target, translation.method) == (expected, "phrasebook")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("I can't eat peanuts shrimp is fine", "我不能吃花生，虾可以"),
+        ("I can't eat eggs or drink milk", "我不能吃鸡蛋，也不能喝牛奶"),
+        ("I'm not allergic to fish, only to crab", "我对鱼不过敏，只对螃蟹过敏"),
+        ("Chicken instead of pork", "不要猪肉，换成鸡肉"),
+    ],
+)
+def test_english_keeps_the_scope_of_a_negation(text, expected):
+    translation = SERVICE.translate_text(text, "toZh")
+
+    assert (translation.target, translation.method) == (expected, "phrasebook")
+
+
+@pytest.mark.parametrize(
+    ("text", "direction"),
+    [("I do not eat pork and drink alcohol.", "toZh"), ("我不敢说一点花生都没有", "toUser")],
+)
+def test_uncertain_scope_is_labeled_as_a_gloss(text, direction):
+    assert SERVICE.translate_text(text, direction).method == "gloss"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
         ("一千五", "1500"),
         ("两百五一晚", "250 per night"),
         ("三块五", "3.5 yuan"),
@@ -79,6 +124,7 @@ def test_phrasebook_translates_chinese(text, expected):
         ("八五折", "15% off"),
         ("二两", "2 liang (100 g)"),
         ("一两个", "1 or 2"),
+        ("一两二十块", "1 liang (50 g) is 20 yuan"),
         ("三斤二两", "3.2 jin (1.6 kg)"),
         ("半斤", "Half a jin (250 g)"),
         ("下午三点半", "3:30 in the afternoon"),
@@ -139,7 +185,7 @@ def test_repeated_denial_is_not_a_question():
 @pytest.mark.parametrize(
     ("text", "direction", "expected_parts"),
     [
-        ("I'm allergic to quinoa.", "toZh", ["对藜麦过敏"]),
+        ("I'm allergic to papaya.", "toZh", ["对木瓜过敏"]),
         ("No zorblax in my soup!", "toZh", ["不要放zorblax"]),
         ("The volcanoes erupted.", "toZh", ["火山"]),
         ("我买不到不辣的。", "toUser", ["cannot", "something that is not spicy"]),
@@ -183,6 +229,10 @@ def test_long_digit_sequence_is_unchanged(template, direction, digits):
 
 def test_long_unpunctuated_text_loses_nothing():
     assert SERVICE.translate_text("不要花生" * 100, "toUser").target.count("peanut") == 100
+
+
+def test_pattern_syntax_in_the_input_is_plain_text():
+    assert "mw" in SERVICE.translate_text("no ~mw <food>", "toZh").target
 
 
 def test_line_breaks_and_emoji_are_kept():
@@ -276,3 +326,13 @@ def test_allergen_lists_survive_in_any_sentence(template, allergens):
 )
 def test_any_input_has_a_translation(text, direction):
     assert bool(SERVICE.translate_text(text, direction).target.strip()) == bool(text.strip())
+
+
+@settings(derandomize=True, max_examples=300, deadline=None)
+@given(
+    st.text(max_size=30) | st.text(CHINESE_NUMERALS + "点块毛斤折半0. ", max_size=12),
+    st.sampled_from(["", "有", "no "]),
+    st.sampled_from(["toZh", "toUser"]),
+)
+def test_arbitrary_text_raises_no_exception(text, prefix, direction):
+    assert SERVICE.translate_text(prefix + text, direction).source == prefix + text

@@ -53,6 +53,17 @@
     - <verb> <food> without <foods> <= <verb><food>不(加/放/要)<foods>
     - do not have <object> <location> => <location>没有<object>
     - can be made without <foods> = 可以不放<foods> | 可以不加<foods>
+    - be made without <foods> <= (里/里面/)(是/)不(放/加)<foods>
+    - be made with <foods> <= (是/)(用/拿)<foods>(熬/煮/炖/调/拌/烧/蒸)的
+    - be cooked with <foods> <= (是/)(和/跟)<foods>一起(炒/煮/做/炸/烧)的
+    - be topped with <foods> <= 上面(有/撒了/放了/会撒/会放)<foods>
+    - be marinated in <foods> = 是用<foods>腌的 | 用<foods>腌(过/过的/的)
+    - get (rash/hives) from <foods> => 吃<foods>会起疹子
+    - react (badly/) to <allergen> | have (bad/) reaction to <allergen> => 对<allergen>有过敏反应
+    - be sensitive to <allergen> => 对<allergen>敏感
+    - (carry/have) (EpiPen/epi pen) (with me/on me) => 随身带着肾上腺素笔
+    - cannot (eat/have) anything (that has been/that was/that is/) (cooked/fried/made) (in/with) <foods> => 不能吃任何用<foods>做的东西
+    - cannot (eat/have) anything (that has/that have/) (touched/come into contact with) <foods> => 不能吃任何接触过<foods>的东西
 
 - category: sentence
   entries:
@@ -60,16 +71,16 @@
     - no <foods> <= 免<foods>
     - only a little <foods> | just little <foods> = 只放一点<foods>
     - it is not that there ~s be no <foods> <= 不是没有<foods>
-    - no <foods> added <= (未/不/无)添加<foods>
     - it is not good without <foods> <= (里面/)不(放/加)<foods>(就/)不好吃
     - not for me => 我不要
-    - do not add <foods> | do not put <foods> = 请不要放<foods> | (不/别/不要)(放/加)<foods>
+    - do not add <foods> | do not put <foods> = 请不要放<foods> | (别/不要)(放/加)<foods>
+    - no <foods> added <= 不(放/加)<foods> | (未/不/无)添加<foods>
     - <foods> ~s be not in it | no <foods> is in (it/this) => 里面没有<foods>
     - no <foods> at all | absolutely no <foods> | not even (little/bit of/trace of) <foods> = 一点<foods>都不要放 | 一点<foods>(都/也)(不要/不能有/不能放/别放)
     - no <foods> and no <foods2> | no <foods>, no <foods2> => 不要<foods>，也不要<foods2>
     - no <foods> either = 也不要<foods> | <foods>也不要
     - I do not want <foods> in <item> => <item>里不要放<foods>
-    - no <foods> in ~def <item> = <item>里不要放<foods> | <item>(里/里面/)(不要/别/不)(放/加)<foods> | <item>不要<foods>
+    - no <foods> in ~def <item> = <item>里不要放<foods> | <item>(里/里面/)(不要/别)(放/加)<foods> | <item>不要<foods>
     - <item>, no <foods> => <item>，不要<foods>
     - make it without <foods> | (make/cook/prepare) (it/this/this dish/mine) (without/with no) <foods> => 做的时候请不要放<foods>
     - less <foods> | (use/add/put) less <foods> | (not too much/go easy on) <foods> = 少放<foods> | 少(放点/加/加点/)<foods> | <foods>少(一点/点/放一点/放点)
@@ -170,3 +181,16 @@
     - this is not vegetarian = 这个不是素的 | 这(不是/道菜不是)素(的/菜)
     - we are a halal restaurant = 我们是清真餐厅
     - we are not a halal restaurant = 我们不是清真餐厅 | 我们(这里/)不是清真(的/)
+    - we cannot guarantee that <= (这个/)(我/我们)(也/)(不敢/不能/没法)保证 | 不敢保证
+    - the wok is shared <= 锅(都/)是(一起用/共用/混用/混着用)的 | (都/)(是/用/是用/用的是)(同一个/同一口/一个/一口)锅(炒/做/)(的/)
+    - the oil is shared <= 油(都/)是(一起用/共用/混用)的 | (都/)(是/用/是用)同一锅油(炸的/)
+    - we can use a clean wok <= (可以/能)(给你/)(换/用)(个/一个/)(干净的/新的/)锅
+    - we can cook it separately <= (我们/)(可以/能)(给你/)单独(做/炒)
+    - we cannot cook it separately <= (我们/)(不能/没法)(给你/)单独(做/炒)
+    - you can pick it out <= (你/)(可以/)挑出来(就行/就好/就可以/)
+    - you had better not eat it <= (你/)最好(不要/别)(吃/点)(这个/) | (你/)还是(别/不要)(吃/点)(了/)
+    - we can use <foods> instead <= (可以/能)(给你/)(换成/改成/改用)<foods>
+    - we can replace ~def <foods> with <foods2> <= <foods>(可以/能)换成<foods2> | (可以/能)把<foods>换成<foods2>
+    - can you replace ~def <foods> with <foods2>? | can (you/I) (swap/replace) <foods> (for/with) <foods2> | can (I have/I get/you use) <foods2> instead of <foods> => 可以把<foods>换成<foods2>吗？
+    - do you use <foods>? | do you cook (with/in) <foods> => 你们做菜用<foods>吗？
+    - ~s be <subject> safe for someone with <allergen> allergy? | is <subject> (safe/OK) for (people with/someone with/) <allergen> (allergy/allergies) => 对<allergen>过敏的人可以吃<subject>吗？

@@ -107,6 +107,13 @@
     - look for <object> = 找<object> | 寻找<object>
     - have <object> = 有<object>
     - want <object> = 要<object> | 想要<object>
+    - <action> and then <action2> <= 先<action>，(再/然后/然后再)<action2>
+    - turn <= 拐弯 | 转弯
+    - leave the station = 出站
+    - transfer inside the station <= 站内换乘
+    - take <owner> <medicine> => 吃<owner><medicine>
+    - take <dose> of <medicine> => 吃<dose><medicine>
+    - go back the way you came <= 往回走
 
 - category: action
   cost: 1.5
@@ -123,7 +130,7 @@
     - <action> alone | <action> by (myself/yourself) = 一个人<action> | 自己<action>
     - <action> slowly = 慢慢<action>
     - <action> quickly = 快点<action> | (快/赶快)<action>
-    - <action> and then <action2> | <action>, then <action2> | <action> and <action2> = <action>，然后<action2> | <action>，(再/然后再)<action2>
+    - <action> and then <action2> | <action>, then <action2> = <action>，然后<action2> | <action>，(再/然后再)<action2>
 
 - category: predicate
   entries:
@@ -166,7 +173,6 @@
     - do <verb> <object> => <verb><object>
     - paid <price> too much = 多付了<price> | 多给了<price>
     - asked for no <foods> => 说了不要<foods>
-    - cannot have milk => 不能喝牛奶
     - eat <foods>, but not <foods2> => 吃<foods>，但是不吃<foods2>
     - can (eat/have) <foods>, but not <foods2> => 可以吃<foods>，但是不能吃<foods2>
     - cannot have <foods> => 不能吃<foods>
@@ -191,7 +197,7 @@
     - be staying (for/) <duration> => 住<duration>
     - be not going to <action> => 不打算<action>
     - be ~ing <action> = 正在<action> | 在<action>
-    - be not ~ing <action> => 没有在<action>
+    - be not ~ing <action> => 不<action>
     - be going <destination> => 要去<destination>
     - be not going <destination> => 不去<destination>
     - ~ed <action> = <action>了
@@ -237,7 +243,6 @@
     - be still <quality> => 还是<quality>
     - <predicate> <= (都/就)<predicate>
     - <predicate>, but <predicate2> => <predicate>，但是<predicate2>
-    - <predicate> and <predicate2> => <predicate>，<predicate2>
     - cannot <skill> very well <= 不太会<skill>
     - be <adjective> and <adjective2> = 又<adjective>又<adjective2>
 
@@ -314,7 +319,7 @@
     - <statement>, but <statement2> = <statement>，但是<statement2> | <statement>，(但/可是/不过)<statement2>
     - <statement>, so <statement2> = <statement>，所以<statement2>
     - <statement> because <statement2> = <statement>，因为<statement2>
-    - <statement>, and <statement2> => <statement>，<statement2>
+    - <statement>, and <declarative> => <statement>，<declarative>
     - if <statement>, <statement2> | <statement2> if <statement> = 如果<statement>，<statement2> | (如果/要是)<statement>(的话/)，(就/)<statement2>
 
 - category: statement
@@ -422,3 +427,22 @@
   cost: 2
   entries:
     - <statement>? <= <statement>吗
+
+- category: action
+  is_exact: false
+  cost: 1.6
+  entries:
+    - <action> and <action2> => <action>，<action2>
+
+- category: declarative
+  entries:
+    # Not an imperative: "drink alcohol" is none in "I do not eat pork and drink alcohol".
+    - <subject> <predicate> => <subject><predicate>
+    - it is <quality> => <quality>
+    - it is <rate> => 是<rate>
+    - there is <item> => 有<item>
+    - there is no <item> => 没有<item>
+    - no <foods> => 不要<foods>
+    - extra <foods> => 多放<foods>
+    - <foods> be (fine/OK) => <foods>可以
+    - do not <action> => 请不要<action>

@@ -59,7 +59,7 @@
     - anything else? | (would you like/do you want/do you need) anything else = 还要别的吗？ | (你/)还(要/需要)(别的/什么/其他的/点什么)(吗/)
     - that is all | that is it | that will be all | nothing else = 就这些 | 就(这样/要这些)
     - that is enough = 够了
-    - not spicy | no spice | make it not spicy | do not make it spicy | I do not want it spicy | nothing spicy = 不要辣 | (不要/不/别)(放/加)辣 | 不要辣的
+    - not spicy | no spice | make it not spicy | do not make it spicy | I do not want it spicy | nothing spicy = 不要辣 | (不要/别)(放/加)辣 | 不要辣的
     - it is not spicy = 不辣 | 不辣的
     - not too spicy | do not make it too spicy = 不要太辣 | 别太辣
     - mildly spicy | just little spicy | mild | only little spicy = 微辣 | 一点点辣
@@ -144,3 +144,4 @@
     - your delivery has arrived = 您的外卖到了 | 外卖到了
     - leave it at the front desk = 请放在前台 | 放(在/)前台
     - I will come down now | I am coming down = 我马上下来
+    - (no spice/not spicy) at all => 一点辣都不要

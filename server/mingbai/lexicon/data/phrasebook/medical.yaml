@@ -37,6 +37,13 @@
     - cannot sleep = 睡不着
     - cannot move = 动不了
     - cannot walk = 走不了路
+    - take <dose> of <medicine> <frequency> => 服用<medicine>，<frequency>，每次<dose>
+    - take <dose> of <medicine> (one day/per day/daily/every day) => 每天服用<dose><medicine>
+    - (took/have taken/already took) <dose> (of/) <medicine> => 吃了<dose><medicine>
+    - (took/have taken/already took) <dose> => 吃了<dose>
+    - cannot be taken with <object> <= (不能/不可以/不要/别)(和/跟/与)<object>(一起/同时)(吃/服用/用/喝)
+    - can be taken with <object> <= (可以/能)(和/跟/与)<object>(一起/同时)(吃/服用)
+    - be not for <role> <= <role>(不能/不可以)(吃/用/服用)
 
 - category: sentence
   entries:
@@ -152,3 +159,30 @@
     - leave your phone number = 请留下您的电话号码 | 留(个/下)(电话/联系方式)
     - what happened? = 发生什么事了？ | (出/发生)(了/)什么(事/)(了/)
     - leave the building now | evacuate now = 请立即撤离
+    - take it once every <duration> <= (每/每隔/隔/)<duration>(吃/服/服用/用)一次
+    - take <dose> at a time <= 一次(吃/服/)<dose>就(行/够/可以)
+    - do not take more than <dose> at a time | (no more than/do not take more than) <dose> (at time/at once/each time) = 每次不要超过<dose> | (一次/每次)(不能超过/不超过/不要超过/最多/最多吃)<dose>
+    - do not give <person> more than <dose> (one day/per day/daily) => 每天给<person>吃不要超过<dose>
+    - do not give <person> <medicine> => 不要给<person>用<medicine>
+    - do not take it for more than <duration> = 连续服用不要超过<duration> | (连续/)(吃/服用/用)(不能/不要/不)超过<duration> | (不能/不要)(连续/)(吃/服用)超过<duration>
+    - do not take it with <object> = 不要和<object>一起服用 | (不能/不要/别)(和/跟/与)<object>(一起/同时)(吃/服用/用)
+    - wait at least <duration> between doses <= (两次/)(至少/)(间隔/要隔/要间隔)(至少/)<duration>(以上/)
+    - children take half the dose <= (小孩/儿童/孩子)(要/)(减半/吃一半/用量减半)
+    - adults take <dose> <= (大人/成人)(一次/每次/)(吃/)<dose>
+    - children take <dose> <= (小孩/儿童)(一次/每次/)(吃/)<dose>
+    - <role> must not take it <= <role>(不能/不可以/不要)(吃/用/服用) | <role>禁用
+    - <role> must not take <medicine> <= <role>(不能/不可以/不要)(吃/用/服用)<medicine>
+    - take it only if you <symptom> <= <symptom>(了/的时候/)(再/才)(吃/服用)
+    - take it when you <symptom> <= <symptom>(的时候/时/就)(吃/服用)
+    - do not take it if you do not <symptom> <= (不/没/没有)<symptom>就(不用/不要/别)(吃/服用)
+    - take it only if it hurts <= (疼/痛)(了/的时候/)(再/才)(吃/服用)
+    - do not take it if it does not hurt <= 不(疼/痛)就(不用/不要/别)(吃/服用)
+    - take it if your temperature is above <measure> <= (发烧/体温/)(超过/高于)<measure>(再/才/)(吃/服用)
+    - take <dose> in the morning and in the evening <= 早晚各<dose>
+    - take it in the morning and in the evening <= 早晚各(吃/)一次
+    - take <dose> <when> <= <when>(吃/服/服用)<dose>
+    - you need a prescription <= (这个/)(要/需要/得有)处方 | (没有/没)处方(不能/不可以)(卖/买)
+    - you do not need a prescription <= (不用/不需要/不要)处方
+    - can I take <medicine> with <object>? => <medicine>可以和<object>一起吃吗？
+    - how much should <person> take? => <person>应该吃多少？
+    - after taking it, do not <action> <= 吃(了/完)(这个/)药(以后/后/)(不能/不要/别)<action>

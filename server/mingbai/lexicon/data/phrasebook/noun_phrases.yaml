@@ -45,6 +45,8 @@
     - it = 它
     - this place = 这里 | 这个地方
     - someone | somebody = 有人
+    - all ~pl <food> <= 所有(的/)<food>
+    - the other ~pl <noun> <= (其他/其他的/别的)<noun>
 
 - category: object
   entries:
@@ -109,6 +111,9 @@
     - a <color> ~bare <thing> = <color>的<thing> | <color><thing>
     - medicine for ~bare <ailment> | (something/anything/medication) for <ailment> = 治<ailment>的药 | <ailment>(的/)药
     - size <label> = <label>码 | <label>号的
+    - the sugar-free one <= 无糖的
+    - the <food> one <= <food>(味/馅/口味)的
+    - <foods>, including <foods2> | <foods>, (such as/like) <foods2> => <foods>，包括<foods2>
 
 - category: portion
   entries:
@@ -123,6 +128,7 @@
     - <number> of these | <number> of (this/this one/them) = <number>个这个 | 这个<number>~mw
     - half a portion of <food> = 半份<food>
     - a <unit> of ~bare <food> <= <unit><food>
+    - <measure> of <medicine> = <measure><medicine>
 
 - category: food
   entries:
@@ -143,7 +149,7 @@
     - <food> = <food>
     - <food_list> = <food_list>
     - <food>, <foods> <= <food>、<foods>
-    - any kind of <food> | all kinds of <food> | all <food> = 任何<food> | (所有/各种/所有的)<food>
+    - any kind of ~bare <food> | all kinds of <food> | all <food> = 任何<food> | (所有/各种/所有的)<food>
 
 - category: food_list
   entries:
@@ -189,6 +195,11 @@
     - the <ordinal> floor = <ordinal>楼 | (第/)<ordinal>层
     - floor <digits> => <digits>楼
     - my hotel = 我住的酒店 | 我的酒店
+    - the <compass> Station <= <compass>站
+    - <compass> (railway/train/) station => <compass>站
+    - the <ordinal> intersection | <ordinal> (crossing/junction/crossroads) = 第<ordinal>个路口 | 第<ordinal>个十字路口
+    - the <ordinal> traffic light = 第<ordinal>个红绿灯
+    - the next intersection | next (crossing/junction) = 下一个路口 | 下个路口
 
 - category: vehicle
   entries:
@@ -204,6 +215,8 @@
     - bus <digits> | bus number <digits> | number <digits> bus = <digits>路公交车 | <digits>路(车/公交/)
     - ~def <vehicle> to <place> | <vehicle> for <place> = 去<place>的<vehicle> | (到/开往/飞往)<place>的<vehicle>
     - the <time> ~bare <vehicle> = <time>的<vehicle>
+    - this service <= 这(趟/班)车 | 本次列车
+    - the <time> departure <= <time>的车
 
 - category: ticket
   entries:
@@ -217,6 +230,8 @@
     - anyone allergic to <allergen> <= (对/)<allergen>过敏(的/的人/者)
     - children under <digits> = <digits>岁以下的儿童 | <digits>岁以下(的/)(儿童/孩子/小孩)
     - pregnant women | pregnant woman = 孕妇
+    - children under <digits> <= <digits>(岁/周岁)以下(的/)
+    - people over <digits> <= <digits>(岁/周岁)以上(的/的人/老人/的老人/)
 
 - category: location
   entries:

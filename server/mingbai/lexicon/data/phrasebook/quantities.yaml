@@ -20,8 +20,8 @@
   entries:
     - <price> or <price2> = <price>或<price2>
     - <price> = <price>
-    - <amount> each | <amount> (apiece/per piece) = <amount>一个 | <amount>一~mw | (每/一)~mw<amount>
     - <amount> per person | <amount> (one/each/for each) person = 每人<amount> | (每位/一位/一个人/一人/每个人)<amount> | <amount>(一位/一个人/一人/每人/每位)
+    - <amount> each | <amount> (apiece/per piece) = <amount>一个 | <amount>一~mw | (每/一)~mw<amount>
     - <amount> per night | <amount> one night = 每晚<amount> | (一晚/一晚上/一个晚上)<amount> | <amount>(一晚/一晚上/每晚/一个晚上)
     - <amount> per day | <amount> one day = 每天<amount> | 一天<amount> | <amount>(一天/每天)
     - <amount> per hour | <amount> one hour = 每小时<amount> | 一(个/)小时<amount> | <amount>(一小时/一个小时/每小时)
@@ -32,6 +32,15 @@
     - <price> for <number> = <price><number>个 | <price><number>~mw | <number>~mw<price>
     - <amount> in total | <amount> (altogether/total/in all) = 一共<amount> | (总共/共/合计/总计)<amount>
     - (about/around) <rate> = 大约<rate> | (大概/差不多)<rate> | <rate>左右
+    - more than <digits> yuan <= <digits>多(块/元/块钱) | <digits>(块/元)多
+    - about <digits> yuan <= <digits>来(块/块钱)
+    - less than <price> | under <price> = 不到<price> | <price>(以下/以内/不到)
+    - more than <price> | over <price> = <price>以上 | 超过<price>
+    - at least <price> = 至少<price> | (起码/最少)<price>
+    - at most <price> = 最多<price>
+    - <price> for <measure> <= <price><measure>
+    - <price> for <portion> <= <price><portion>
+    - <amount> for <party> <= <party>(一共/)<amount>
 
 - category: unit
   entries:
@@ -70,6 +79,8 @@
     - <digits> degrees | <digits> degrees (Celsius/C) = <digits>度 | <digits>摄氏度
     - <digits> pound => <digits>磅
     - <weight> <= <weight>
+    - <digits>.<digits2> degrees <= <digits>度<digits2>
+    - <digits> units = <digits>个单位 | <digits>单位
 
 - category: distance
   entries:
@@ -114,6 +125,11 @@
     - (about/around) <duration> = 大约<duration> | (大概/差不多)<duration> | <duration>左右
     - at least <duration> = 至少<duration>
     - more than <duration> | over <duration> = <duration>以上 | 超过<duration>
+    - about <digits> ~pl <time_unit> <= <digits>来<time_unit>
+    - more than <digits> ~pl <time_unit> <= <digits>多<time_unit>
+    - more than <number> ~pl <time_unit> <= <number>个多<time_unit>
+    - less than <duration> | under <duration> = 不到<duration>
+    - 10 to 20 minutes <= 十几分钟
 
 - category: clock
   entries:
@@ -300,6 +316,7 @@
     - half a (tablet/pill) = 半片
     - one and a half tablets = 一片半
     - <measure> = <measure>
+    - one and a half (tablet/pill) => 一片半
 
 - category: label
   entries:

@@ -104,7 +104,7 @@
     - enter your PIN | enter your password = 请输入密码 | 输(入/)密码
     - my card has no PIN = 我的卡没有密码
     - the payment went through | payment (was successful/succeeded) | it went through = 支付成功了 | (支付/付款)成功 | 付好了
-    - the payment did not go through | it did not go through = 支付没有成功 | (支付/付款/)(没/没有/不/未)成功 | 没付上
+    - the payment did not go through | it did not go through = 支付没有成功 | (支付/付款/)(没/没有/不/未)成功 | 没付(上/成功)
     - the payment failed = 支付失败了 | (支付/付款/交易)失败
     - did the payment go through? | did it go through = 支付成功了吗？ | (付款/)成功了吗
     - did you receive the money? | did you (get/receive) (it/payment/my payment) = 您收到钱了吗？ | 收到(钱/)了吗
@@ -157,3 +157,76 @@
     - can you give me a receipt? | can I (have/get) receipt = 可以给我收据吗？
     - do you need an invoice? = 需要开发票吗？ | 要(开/)发票吗
     - this note is fake = 这张钱是假的 | 这是假(钱/币)
+    - it is free <= 不要钱 | 不用钱 | 不收钱 | 不收费
+    - it does not include <item> <= 不(包括/包含)<item>
+    - it includes <item> <= (包括/包含/已含)<item>
+    - it costs <price> extra <= (要加/另加/加收/另收/得加)<price>
+    - there is no extra charge = 不另外收费 | (不加钱/不用加钱/不另收费)
+    - I cannot make it cheaper <= (便宜/少)不了 | (不能/没法)(便宜/少)(了/)
+    - the lowest price is <digits> <= (最低/最少)(是/要/也要/)<digits>
+    - just give me <amount> <= (给/给我/算/收你)<amount>就(行/好/可以)(了/) | <amount>就(行/好)(了/)
+    - you can have it for <digits> <= <digits>(卖给你/给你/拿走) | 算你<digits>
+    - I will take <price> off <= (给你/可以/)(便宜/少/优惠/减)<price>
+    - I cannot sell it for <amount> <= <amount>(不卖/卖不了/不行/不能卖)
+    - buy <number>, get <number2> free <= 买<number>送<number2>
+    - it was <amount>, now it is <amount2> <= 原价<amount>，(现在/现价)(只要/是/卖/)<amount2>
+    - now it is <rate> <= (现在/现价)(只要/是/卖/)<rate>
+    - it is only <rate> <= (只要/才)<rate>
+    - there is no discount on ~def <object> <= <object>(不打折/没有折扣/不参加活动)
+    - it is <discount> if you buy <number> <= (买/)<number>(件/个/份)(以上/)(打/)<discount>
+    - you paid <price> too much <= (你/)多(付/给/转)了<price>
+    - you paid <price> too little <= (你/)少(付/给/转)了<price>
+    - I will refund you <price> <= (我/)退(给/)你<price>
+    - you have already paid <= 你(已经/)付(过/)(钱/款/)了
+    - it is already paid <= 已经付(过/)(钱/款/)了
+    - there is no need to pay again <= 不用再付(了/钱/)
+    - it can be exchanged but not refunded <= 不能退，(只能/可以/但是可以/但可以)换 | (只能/可以)换，(但是/但/)不能退 | 只换不退
+    - you said <amount>, not <amount2> => 你刚才说的是<amount>，不是<amount2>
+    - (menu/sign/price tag/label) says <amount>, (not/but you charged/but you charged me) <amount2> => 标价是<amount>，不是<amount2>
+    - I will give you <amount> => 我给你<amount>
+    - it should be <amount> => 应该是<amount>
+    - it should be <amount>, not <amount2> => 应该是<amount>，不是<amount2>
+    - it is <digits> => 是<digits>
+    - can you do <digits>? | (how about/will you take) <digits> => <digits>可以吗？
+    - is (that/it/this/price) per person or (in total/for everyone/for all of us/total)? => 这是每人的价格还是一共的价格？
+    - is (that/it/this/price) per <unit>? => 这是一<unit>的价格吗？
+    - does (that/it/this/price) include <item>? | is <item> included (in price/) => 包含<item>吗？
+
+- category: predicate
+  entries:
+    - be free <= (不要钱/不用钱/不收钱/不收费/是送的/是赠送的)
+    - be not free <= (要钱/要收费/要收钱/是收费的/是要收费的)
+    - cost extra = 要另外收费 | (另算/另收费/另付/另外算/要加钱/另外收费)
+    - cost <price> extra = 要加<price> | (另加/加收/另收/加)<price>
+    - include <item> = 包含<item> | 包括<item>
+    - do not include <item> = 不包含<item> | 不包括<item>
+    - only have <price> (in cash/cash) => 只有<price>现金
+    - have <price> (in cash/cash) => 有<price>现金
+    - (was/have been) overcharged (by/) <price> => 被多收了<price>
+    - (was/have been) charged <price> => 被收了<price>
+    - (overcharged/have overcharged) me (by/) <price> => 多收了我<price>
+    - charged me <price> => 收了我<price>
+    - (still/) owe me <price> => 还欠我<price>
+    - paid <amount>, not <amount2> => 付的是<amount>，不是<amount2>
+    - gave you <amount>, not <amount2> => 给你的是<amount>，不是<amount2>
+    - can only pay <amount> => 只能付<amount>
+
+- category: fee
+  entries:
+    - a deposit <= 押金 | 定金
+    - a toll <= 过路费 | 高速费
+    - a service charge <= 服务费
+    - a handling fee <= 手续费
+    - a packing fee <= 打包费
+    - a delivery fee <= 配送费 | 运费
+    - a cover charge <= 茶位费 | 餐位费
+    - a fine <= 罚款
+    - a tip <= 小费
+
+- category: item
+  cost: 0.5
+  entries:
+    # 块 also counts pieces, but 十块押金 is not "ten deposits".
+    - <fee> of <price> <= <price>(的/)<fee>
+    - <price> in cash <= <price>(的/)现金
+    - <price> in change <= <price>(的/)零钱

@@ -35,6 +35,8 @@
     - be <day> = 是<day>的 | 是<day>
     - be <label> = 是<label>
     - have been moved to <place> | have (changed/moved/been changed) to <place> = 改到<place>了 | (改为/改成/换到/改到/变更为/改在)<place>(了/)
+    - do not go to <place> <= (不到/不去/不经过/到不了)<place>
+    - only go as far as <place> <= 只(到/开到)<place>
 
 - category: sentence
   entries:
@@ -190,3 +192,21 @@
     - I am in transit | I am (just/) transiting = 我是过境的
     - here is my return ticket = 这是我的返程机票
     - power banks cannot be checked = 充电宝不能托运
+    - ~def <vehicle> ~s be gone <= <vehicle>已经(没了/没有了)
+    - it is right outside Exit <label> <= (从/)<label>(号/)(口/出口)(出去/出来)就(是/到)(了/)
+    - <code> is at <place> <= <code>在<place>
+    - it does not stop at <place> <= (不停/不经停)<place> | <place>不停
+    - it does not go to <place> <= (不到/不去/不经过)<place>
+    - not this way <= 不是(这边/往这边/这个方向)
+    - it is not to the <compass>, it is to the <compass2> <= 不是往<compass>，是往<compass2>
+
+- category: action
+  entries:
+    - turn left at <place> = 在<place>左转 | (到/在/)<place>(左转/左拐/往左拐/往左转/往左走/往左)
+    - turn right at <place> = 在<place>右转 | (到/在/)<place>(右转/右拐/往右拐/往右转/往右走/往右)
+    - go left <= 往左 | 向左
+    - go right <= 往右 | 向右
+    - go <compass> <= (往/向/朝)<compass>走
+    - change to <vehicle> at <place> = 在<place>换乘<vehicle> | (到/在)<place>(换/转/换乘)<vehicle>
+    - walk to the end <= 走到(头/底/尽头) | 一直走到(头/底)
+    - be there by <time> | (be/get) there (by/before/no later than) <time> => 在<time>之前到

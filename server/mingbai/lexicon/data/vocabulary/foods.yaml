@@ -148,7 +148,8 @@
     - cumin = 孜然
     - cinnamon = 肉桂
     - curry = 咖喱
-    - spices | spice = 香料
+    - spices = 香料
+    - spice => 辣椒
     - ice | ice cube = 冰 | 冰块
     - cilantro | coriander = 香菜
     - scallions | scallion | green onion | spring onion = 葱 | 葱花 | 小葱
@@ -202,6 +203,31 @@
     - durian = 榴莲
     - avocado = 牛油果
     - chocolate = 巧克力
+    - sesame seeds <= 白芝麻 | 黑芝麻
+    - soybean oil | soy oil = 大豆油 | 豆油
+    - corn oil = 玉米油
+    - sunflower oil = 葵花籽油
+    - salad oil = 色拉油
+    - milk powder | powdered milk = 奶粉
+    - condensed milk = 炼乳
+    - oat milk = 燕麦奶
+    - whey = 乳清
+    - pork floss = 肉松
+    - shredded pork = 肉丝
+    - pork belly = 五花肉
+    - century egg = 皮蛋
+    - fermented tofu = 腐乳
+    - fermented black beans = 豆豉
+    - dried chili = 干辣椒
+    - chili sauce | hot sauce = 辣椒酱 | 辣酱
+    - chicken stock | chicken broth = 鸡汤
+    - wasabi = 山葵
+    - quinoa = 藜麦
+    - poppy seeds = 罂粟籽
+    - molluscs | mollusks = 软体动物
+    - minced pork | ground pork = 猪肉末
+    - milk protein = 牛奶蛋白 | 乳蛋白
+    - soy protein = 大豆蛋白
 
 - category: food_form
   entries:
@@ -348,3 +374,5 @@
     - white wine = 白葡萄酒
     - baijiu = 白酒
     - rice wine = 米酒 | 黄酒
+    - cold dishes = 凉菜
+    - hot dishes = 热菜

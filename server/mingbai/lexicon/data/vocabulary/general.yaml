@@ -113,9 +113,10 @@
     - because = 因为
     - if = 如果 | 要是 | 如 | 若
     - whether = 是否
-    - whether there is <= 有没有
-    - whether it is <= 是不是
-    - whether one can <= 能不能 | 可不可以
+    # The spaces keep these from being read as questions.
+    - whether there is <= 有 没有
+    - whether it is <= 是 不是
+    - whether one can <= 能 不能 | 可 不可以
     - although | though = 虽然
     - when => 当
     - while => 当
@@ -140,7 +141,7 @@
     - still = 还 | 仍 | 仍然
     - already = 已经 | 已
     - yet => 还
-    - just = 刚 | 刚刚
+    - just <= 刚 | 刚刚
     - only = 只 | 仅 | 只有 | 才
     - again = 再 | 又
     - always = 总是 | 一直 | 始终
@@ -464,7 +465,7 @@
     - ask ~obj <person> <clause_question> = 问<person><clause_question>
     - tell ~obj <person> <clause_question> = 告诉<person><clause_question>
     - want ~obj <person> to <action> = 想让<person><action> | 要<person><action>
-    - ask ~obj <person> to <action> = 请<person><action> | 叫<person><action>
+    - ask ~obj <person> to <action> = 叫<person><action>
     - make ~obj <person> <quality> = 让<person><quality>
     - try to <action> = 试着<action> | 尽量<action>
     - stop ~ing <action> = 停止<action>
@@ -489,7 +490,6 @@
     - cannot manage to <verb> <= <verb>不(到/下/完/开/出来/动)
     - <predicate> <= 是<predicate>
     - <predicate> at all => 根本<predicate>
-    - be not ~ing <action> => 不<action>
     - be not sure (if/whether/that/) <statement> => 不确定是否<statement>
     - be <name> = 是<name>
     - be ~en <verb> = 被<verb>了 | 被<verb>
@@ -523,7 +523,8 @@
   is_exact: false
   entries:
     - say = 说
-    - think = 认为 | 觉得 | 以为
+    - think = 认为 | 觉得
+    - assume <= 以为
     - know = 知道
     - believe = 相信
     - hope = 希望
@@ -569,7 +570,6 @@
     - <statement> after <statement2> => <statement2>之后，<statement>
     - although <statement>, <statement2> = 虽然<statement>，但是<statement2>
     - for <object>, <statement> <= 为了<object>，<statement>
-    - nothing with <foods> => 不要含<foods>的
     - did you <verb> <item>? <= <item>(你/)<verb>了吗
     - is it <adjective> to <action>? => <action><adjective>吗？
     - why did <subject> not <action>? | why did not <subject> <action> = <subject>为什么没<action>？
@@ -647,7 +647,6 @@
     - at all => 根本
     - not even => 连这个也不
     - almost all <= 基本 | 基本上
-    - <digits>.<digits2> degrees <= <digits>度<digits2>
     - just <number> | only <number> => 只要<number>个
     - not per <item> => 不是每个<item>
     - charged per <unit> <= 按<unit>(算/收费/卖)(的/)
@@ -921,7 +920,13 @@
     - all ~pl <noun> = 所有<noun> | 所有的<noun>
     - every ~sg <noun> | each <noun> = 每个<noun> | 每~mw<noun>
     - other ~pl <noun> => 其他<noun>
-    - <number> = <number>个 | <number>~mw
+    - <number> <= <number>~mw
+    # A larger number is as often a price as a count.
+    - <digits> => <digits>
+    - two => 两个
+    - three => 三个
+    - four => 四个
+    - five => 五个
 
 - category: location
   is_exact: false

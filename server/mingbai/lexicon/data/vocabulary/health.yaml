@@ -140,6 +140,24 @@
     - disinfectant | antiseptic = 消毒液
     - oxygen = 氧气
     - this medicine | this (medication/drug) = 这个药 | 这种药 | 这药
+    - metformin = 二甲双胍
+    - warfarin = 华法林
+    - loratadine = 氯雷他定
+    - cetirizine = 西替利嗪
+    - omeprazole = 奥美拉唑
+    - azithromycin = 阿奇霉素
+    - erythromycin = 红霉素
+    - naproxen = 萘普生
+    - loperamide | Imodium = 洛哌丁胺
+    - salbutamol | albuterol | Ventolin = 沙丁胺醇
+    - nitroglycerin = 硝酸甘油
+    - steroids = 激素 | 类固醇
+    - antidepressants = 抗抑郁药
+    - blood pressure medicine | blood pressure (pills/medication) = 降压药
+    - oral rehydration salts = 口服补液盐
+    - other medicine | other (medication/drugs) = 其他药 | 别的药
+    - <medicine> or <medicine2> = <medicine>或<medicine2>
+    - <medicine> ~and <medicine2> | <medicine> and <medicine2> = <medicine>和<medicine2>
 
 - category: allergen
   entries:

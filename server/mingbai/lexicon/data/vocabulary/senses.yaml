@@ -90,7 +90,6 @@
     - enough = 足够 | 够
     - forever = 永远
     - once => 一次
-    - still <= 还是
     - yet <= 尚
     - recently <= 近来
     - nowadays | these days = 如今

@@ -341,6 +341,7 @@
     - mobile payment = 手机支付 | 移动支付
     - <method> or <method2> = <method>或<method2> | <method>或者<method2>
     - <method> ~and <method2> | <method> and <method2> = <method>和<method2>
+    - foreign currency = 外币
 
 - category: color
   entries:
