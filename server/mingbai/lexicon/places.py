@@ -5,8 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
 
-from pypinyin import lazy_pinyin
-
+from mingbai import chinese
 from mingbai.lexicon.loading import LexiconEntry, load_entries
 from mingbai.lexicon.term_index import TermIndex
 
@@ -76,7 +75,7 @@ def load_place_index() -> TermIndex[str]:
     """Return the English of every listed name, by its simplified Chinese."""
     names: dict[str, str] = {}
     for entry in load_entries("places/*.yaml", PlaceEntry):
-        names |= {name: _spell_name(name) for name in entry.pinyin_names.split()}
+        names |= {name: chinese.romanize_name(name) for name in entry.pinyin_names.split()}
         names |= entry.english_names
     return TermIndex(names)
 
@@ -103,7 +102,7 @@ def find_places(text: str) -> Iterator[PlaceMatch]:
 def romanize_name(text: str) -> str | None:
     """Return `text` as one capitalized pinyin word, or None if it cannot be a proper name."""
     is_name = MIN_NAME_LENGTH <= len(text) <= MAX_NAME_LENGTH and _NAME_PATTERN.fullmatch(text)
-    return _spell_name(text) if is_name else None
+    return chinese.romanize_name(text) if is_name else None
 
 
 def romanize_place(text: str) -> str | None:
@@ -133,9 +132,3 @@ def _find_suffixes(text: str, start: int) -> Iterator[tuple[int, str, bool]]:
     if direction := _DIRECTIONS.get(text[start : start + 1]):
         for suffix in _SUFFIXES.find_matches_at(text, start + 1):
             yield suffix.end, f"{direction} {suffix.value}", suffix.term in _ROAD_SUFFIXES
-
-
-def _spell_name(text: str) -> str:
-    first, *rest = lazy_pinyin(text, v_to_u=True)
-    syllables = (f"'{syllable}" if syllable[0] in "aeo" else syllable for syllable in rest)
-    return (first + "".join(syllables)).capitalize()

@@ -4,9 +4,7 @@ import re
 from collections.abc import Iterator
 from itertools import groupby
 
-from pypinyin import lazy_pinyin
-
-from mingbai.chinese import romanize_name
+from mingbai.chinese import romanize_name, romanize_syllables
 from mingbai.lexicon.dictionary import Dictionary
 from mingbai.lexicon.dishes.cues import merge_cues
 from mingbai.lexicon.dishes.terms import NOUN_ROLES, UNLISTED_ROLES, Term
@@ -71,7 +69,7 @@ def _needs_pinyin(term: Term) -> bool:
 
 def _romanize_terms(terms: list[Term]) -> Term:
     text = _join_text(terms)
-    syllables = [syllable for syllable in lazy_pinyin(text, errors="ignore") if syllable.isascii()]
+    syllables = romanize_syllables(text)
     return Term(
         text,
         "unknown" if any(term.role == "unknown" for term in terms) else "ornament",
