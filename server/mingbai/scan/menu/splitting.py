@@ -13,6 +13,7 @@ from mingbai.scan.page import TextLine
 
 # A text box is about this much taller than its characters are wide.
 BOX_HEIGHT_PER_PITCH = 1.35
+SINGLE_STEP_MARGIN = 1.1
 # Characters this many times farther apart than the others of a line belong to different names.
 MIN_NAME_GAP_IN_PITCHES = 1.9
 # In font sizes. Character centers are too coarse for a smaller gap to be real.
@@ -21,6 +22,7 @@ MIN_NAME_GAP = 1.35
 _ITEM_NUMBER_PATTERN = re.compile(
     r"\W*(?:[a-z]?\d{1,3}[.、)]|(?:[a-z]|no\.?|top) ?\d{1,3}|0\d+)\s*(?=[\u3400-\u9fff])"
 )
+_HAN_PAIR_PATTERN = re.compile(rf"{HAN_PATTERN.pattern}(?={HAN_PATTERN.pattern})")
 _PRICE_LIST_SEPARATOR_PATTERN = re.compile(r"\s*[-/~|]\s*")
 # From the first letter, digit or bracket to the last: drops bullets and dot leaders.
 _CONTENT_PATTERN = re.compile(r"(?:[^\W_]|\()(?:.*(?:[^\W_]|[)%°]))?")
@@ -108,9 +110,14 @@ def _is_meaningful(text: str) -> bool:
 def _estimate_font_size(characters: Characters, start: int, end: int) -> float:
     """Return the box height, limited by the character pitch, which tilt does not inflate."""
     font_size = characters.line.font_size
-    if end - start >= 3 and len(HAN_PATTERN.findall(characters.text, start, end)) == end - start:
-        pitch = (characters.centers[end - 1] - characters.centers[start]) / (end - start - 1)
-        font_size = min(font_size, pitch * BOX_HEIGHT_PER_PITCH)
+    steps = [
+        characters.centers[match.start() + 1] - characters.centers[match.start()]
+        for match in _HAN_PAIR_PATTERN.finditer(characters.text, start, end)
+    ]
+    if steps:
+        # Character centers are coarse, so one step alone only caps a box that is far too tall.
+        margin = SINGLE_STEP_MARGIN if len(steps) == 1 else 1
+        font_size = min(font_size, margin * BOX_HEIGHT_PER_PITCH * sum(steps) / len(steps))
     return max(font_size, 1.0)
 
 
