@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 const VARIANTS = {
   primary: { background: '$primary', foreground: '$onSolid' },
   danger: { background: '$danger', foreground: '$onSolid' },
+  warning: { background: '$warning', foreground: '$onSolid' },
   neutral: { background: '$neutral', foreground: '$onSolid' },
   tinted: { background: '$primaryTint', foreground: '$primary' },
 };

@@ -4,8 +4,7 @@ const schemeIndependentColors = {
   onAccent: '#111827',
   heroStart: '#046A34',
   heroEnd: '#058240',
-  labelFill: '#058240',
-  flaggedLabelFill: '#C62828',
+
   night: '#000000',
   nightPanel: '#1A1A1A',
   nightControl: '#2B2B2B',

@@ -1,4 +1,9 @@
-import { computeLabelBounds, computeStackHeight, findNearestLabel } from '../labelGeometry';
+import {
+  computeLabelBounds,
+  computeStackHeight,
+  findNearestLabel,
+  placeNumberMarkers,
+} from '../labelGeometry';
 
 const TOP_LABEL = { n: 1, box: { x: 0.25, y: 0.125, w: 0.25, h: 0.125 } };
 const BOTTOM_LABEL = { n: 2, box: { x: 0.125, y: 0.5, w: 0.75, h: 0.25 } };
@@ -28,4 +33,24 @@ test('stacked tiles keep their aspect ratios', () => {
   ];
 
   expect(computeStackHeight(tiles, 400)).toBe(1000);
+});
+
+describe('number markers', () => {
+  test('the marker of a row is to its left', () => {
+    const [marker] = placeNumberMarkers([{ x: 100, y: 50, width: 200, height: 40 }]);
+
+    expect(marker).toEqual({ x: 89, y: 70, radius: 11 });
+  });
+
+  test('the marker of a column is above it', () => {
+    const [marker] = placeNumberMarkers([{ x: 100, y: 50, width: 40, height: 200 }]);
+
+    expect(marker).toEqual({ x: 120, y: 39, radius: 11 });
+  });
+
+  test('the markers of overlapping rows do not overlap', () => {
+    const rects = [50, 60].map((y) => ({ x: 100, y, width: 200, height: 40 }));
+
+    expect(placeNumberMarkers(rects).map(({ radius }) => radius)).toEqual([5, 5]);
+  });
 });

@@ -20,14 +20,10 @@ import { ItemPrice, OrderItemRow } from './OrderItemRow';
 // Below this width, the price and the stepper wrap under the name.
 const MIN_NAME_WIDTH = 108;
 
-export function DishNumber({ dish }) {
-  const unflaggedVariant = dish.isRecognized ? 'primary' : 'neutral';
-  return (
-    <NumberBadge
-      number={dish.labelNumber}
-      variant={dish.flags.some(isConflict) ? 'danger' : unflaggedVariant}
-    />
-  );
+export function getDishTone(dish) {
+  if (dish.flags.some(isConflict)) return 'danger';
+  if (dish.flags.length > 0) return 'warning';
+  return dish.isRecognized ? 'primary' : 'neutral';
 }
 
 function DishContent({ scanId, dish, onOpen }) {
@@ -92,7 +88,7 @@ export const DishRow = memo(function DishRow({ scanId, row, isSelected, onOpen }
       >
         <YStack gap="$sm" paddingVertical="$ms">
           <XStack gap={10}>
-            <DishNumber dish={dish} />
+            <NumberBadge number={dish.labelNumber} variant={getDishTone(dish)} />
             <DishContent scanId={scanId} dish={dish} onOpen={onOpen} />
           </XStack>
           <FlagBadges flags={dish.flags} isRecognized={dish.isRecognized} />

@@ -6,6 +6,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ChineseText } from '../../components/ChineseText';
 import { FlagBadges } from '../../components/FlagBadges';
 import { MessagesSquare } from '../../components/icons';
+import { NumberBadge } from '../../components/NumberBadge';
 import { PillButton } from '../../components/PillButton';
 import { PlayButton } from '../../components/PlayButton';
 import { PriceNotes } from '../../components/PriceNotes';
@@ -15,7 +16,7 @@ import { composeIngredientQuestion, composePriceQuestion } from '../../models/st
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { formatIngredients } from '../../utils/menuText';
 import { CueGroups } from './CueGroups';
-import { DishNumber } from './DishRow';
+import { getDishTone } from './DishRow';
 import { OrderItemRow } from './OrderItemRow';
 import { PhotoCrop } from './PhotoCrop';
 
@@ -55,7 +56,7 @@ export function DishSheet({ scanId, dish, label, tiles, onAsk, onClose }) {
   const { t } = useTranslation();
   const header = (
     <XStack flex={1} gap="$sm" paddingVertical="$sm">
-      <DishNumber dish={dish} />
+      <NumberBadge number={dish.labelNumber} variant={getDishTone(dish)} />
       <AppText role="heading" variant="heading" flex={1}>
         {dish.en}
       </AppText>

@@ -14,9 +14,9 @@ import { IngredientPanel, LandmarkPanels, NextStepsPanel, SummaryPanel } from '.
 
 const PHOTO_LAYOUTS = {
   sign: { heightRatio: 0.26 },
-  app: { heightRatio: 0.44, overviewScale: 0.7 },
-  landmark: { heightRatio: 0.28, overviewScale: 1 },
-  payment: { heightRatio: 0.2, overviewScale: 0.7 },
+  app: { heightRatio: 0.44, overviewScales: { lowestScale: 0.7 } },
+  landmark: { heightRatio: 0.28, overviewScales: { lowestScale: 1 } },
+  payment: { heightRatio: 0.2, overviewScales: { lowestScale: 0.7 } },
 };
 
 function LabelList({ labels, onSelect }) {

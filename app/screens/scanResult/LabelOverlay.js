@@ -7,12 +7,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Circle, G, Rect, Svg, Text } from 'react-native-svg';
-import { useTheme } from 'tamagui';
 
+import { placeNumberMarkers } from '../../models/labelGeometry';
+import { palettes } from '../../theme/palettes';
 import { systemFontFamily } from '../../theme/textStyles';
 
-const MIN_BADGE_RADIUS = 4.5;
-const MAX_BADGE_RADIUS = 11;
+// A photo looks the same in both color schemes, so its labels do too.
+const PHOTO_COLORS = palettes.light;
 
 const SIDE_MARGIN = 2;
 
@@ -25,38 +26,34 @@ function scaleBox({ x, y, w, h }, width, height) {
   };
 }
 
-/** The numbered boxes. Labels whose number is in the set `flaggedNumbers` are red. */
-export const LabelOverlay = memo(function LabelOverlay({ labels, flaggedNumbers, width, height }) {
-  const theme = useTheme();
+/** The numbered boxes. `tonesByNumber` gives a label another tone than 'primary'. */
+export const LabelOverlay = memo(function LabelOverlay({ labels, tonesByNumber, width, height }) {
+  const rects = labels.map(({ box }) => scaleBox(box, width, height));
+  const markers = placeNumberMarkers(rects);
   return (
     <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-      {labels.map(({ n, box }) => {
-        const rect = scaleBox(box, width, height);
-        const isFlagged = flaggedNumbers?.has(n);
-        const fill = isFlagged ? theme.flaggedLabelFill.val : theme.labelFill.val;
-        const lineSize = Math.min(rect.width, rect.height);
-        const radius = Math.min(Math.max(lineSize * 0.46, MIN_BADGE_RADIUS), MAX_BADGE_RADIUS);
-        const centerX = Math.max(rect.x - radius, radius);
-        const centerY = rect.y + lineSize / 2;
+      {labels.map(({ n }, index) => {
+        const { x, y, radius } = markers[index];
+        const tone = tonesByNumber?.get(n) ?? 'primary';
         const fontSize = radius * (n < 100 ? 1.15 : 0.85);
         return (
           <G key={n}>
             <Rect
-              {...rect}
+              {...rects[index]}
               rx={radius / 3}
               fill="none"
-              stroke={isFlagged ? fill : theme.accent.val}
+              stroke={tone === 'primary' ? PHOTO_COLORS.accent : PHOTO_COLORS[tone]}
               strokeWidth={radius / 6}
             />
-            <Circle cx={centerX} cy={centerY} r={radius} fill={fill} />
+            <Circle cx={x} cy={y} r={radius} fill={PHOTO_COLORS[tone]} />
             <Text
-              x={centerX}
-              y={centerY + fontSize * 0.36}
+              x={x}
+              y={y + fontSize * 0.36}
               textAnchor="middle"
               fontFamily={systemFontFamily}
               fontSize={fontSize}
               fontWeight="700"
-              fill={theme.onNight.val}
+              fill={PHOTO_COLORS.onSolid}
             >
               {String(n)}
             </Text>
@@ -69,7 +66,6 @@ export const LabelOverlay = memo(function LabelOverlay({ labels, flaggedNumbers,
 
 /** A highlight on the selected label, which pulses once when the selection changes. */
 export function SelectionHighlight({ label, width, height }) {
-  const theme = useTheme();
   const opacity = useSharedValue(0);
   useEffect(() => {
     opacity.set(withSequence(withTiming(0.65), withTiming(0.28)));
@@ -82,7 +78,7 @@ export function SelectionHighlight({ label, width, height }) {
     top: y,
     ...size,
     borderRadius: 3,
-    backgroundColor: theme.accent.val,
+    backgroundColor: PHOTO_COLORS.accent,
   };
   return <Animated.View style={[style, pulseStyle]} />;
 }

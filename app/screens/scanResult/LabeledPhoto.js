@@ -23,16 +23,16 @@ const includeNumber = (box) => ({ ...box, x: box.x - NUMBER_WIDTH, w: box.w + NU
 
 /**
  * The zoomable photo with its numbered labels, in a viewport of `height`. It moves to
- * `selectedLabel`; without one it shows all labels, at `overviewScale` or larger.
+ * `selectedLabel`; without one it shows all labels, within `overviewScales`.
  */
 export function LabeledPhoto({
   tiles,
   labels,
-  flaggedNumbers,
+  tonesByNumber,
   selectedLabel,
   onSelect,
   height,
-  overviewScale = 0,
+  overviewScales,
 }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
@@ -50,7 +50,8 @@ export function LabeledPhoto({
 
   const showSelection = useEffectEvent(() => {
     if (selectedLabel) showBox(includeNumber(selectedLabel.box), SELECTED_SCALES);
-    else showBox(computeLabelBounds(labels), { lowestScale: overviewScale, highestScale: 1 });
+    else
+      showBox(computeLabelBounds(labels), { lowestScale: 0, highestScale: 1, ...overviewScales });
   });
   useEffect(() => {
     showSelection();
@@ -72,7 +73,7 @@ export function LabeledPhoto({
         >
           <TileStack tiles={tiles} width={width} />
           {selectedLabel && <SelectionHighlight label={selectedLabel} {...size} />}
-          <LabelOverlay labels={labels} flaggedNumbers={flaggedNumbers} {...size} />
+          <LabelOverlay labels={labels} tonesByNumber={tonesByNumber} {...size} />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -8,9 +8,8 @@ import { OrderFooter } from '../../components/OrderFooter';
 import { PillButton } from '../../components/PillButton';
 import { StateMessage } from '../../components/StateMessage';
 import { useOrder } from '../../hooks/useOrder';
-import { isConflict } from '../../models/dishFlags';
 import { buildMenuRows } from '../../models/menuList';
-import { DishRow } from './DishRow';
+import { DishRow, getDishTone } from './DishRow';
 import { DishSheet } from './DishSheet';
 import { MenuToolbar, SearchBar } from './MenuToolbar';
 import { PhotoPane } from './PhotoPane';
@@ -40,9 +39,8 @@ export function MenuBody({ scanId, detail, actions }) {
   const [query, setQuery] = useState(null);
   const [selection, setSelection] = useState(null);
   const rows = useMemo(() => buildMenuRows(dishes, filter, query ?? ''), [dishes, filter, query]);
-  const flaggedNumbers = useMemo(
-    () =>
-      new Set(dishes.filter((dish) => dish.flags.some(isConflict)).map((dish) => dish.labelNumber)),
+  const tonesByNumber = useMemo(
+    () => new Map(dishes.map((dish) => [dish.labelNumber, getDishTone(dish)])),
     [dishes],
   );
   const selectedLabel = labels.find((label) => label.n === selection?.number);
@@ -81,11 +79,11 @@ export function MenuBody({ scanId, detail, actions }) {
         <PhotoPane
           tiles={detail.tiles}
           labels={labels}
-          flaggedNumbers={flaggedNumbers}
+          tonesByNumber={tonesByNumber}
           selectedLabel={selectedLabel}
           onSelect={selectFromPhoto}
           heightRatio={0.21}
-          overviewScale={1}
+          overviewScales={{ lowestScale: 1, highestScale: 1.6 }}
         />
       ) : (
         <SearchBar query={query} onChange={setQuery} />

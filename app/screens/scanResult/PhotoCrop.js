@@ -7,6 +7,7 @@ import { spaceScale } from '../../theme/metrics';
 
 const MAX_BOX_HEIGHT = 110;
 const PADDING = 14;
+const OUTLINE_GAP = 4;
 
 /** The part of the photo around `box`, so that the user can check the reading against the menu. */
 export function PhotoCrop({ tiles, box }) {
@@ -17,6 +18,7 @@ export function PhotoCrop({ tiles, box }) {
     MAX_BOX_HEIGHT / (box.h * aspectRatio),
   );
   const photoHeight = photoWidth * aspectRatio;
+  const sideMargin = (frameWidth - box.w * photoWidth) / 2 - OUTLINE_GAP;
   return (
     <View
       height={box.h * photoHeight + 2 * PADDING}
@@ -32,6 +34,16 @@ export function PhotoCrop({ tiles, box }) {
       >
         <TileStack tiles={tiles} width={photoWidth} />
       </View>
+      <View
+        position="absolute"
+        top={PADDING - OUTLINE_GAP}
+        bottom={PADDING - OUTLINE_GAP}
+        left={sideMargin}
+        right={sideMargin}
+        borderWidth={2}
+        borderRadius="$input"
+        borderColor="$accent"
+      />
     </View>
   );
 }

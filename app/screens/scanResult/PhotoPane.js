@@ -45,7 +45,7 @@ export function PhotoPane({ heightRatio, onSelect, ...photoProps }) {
             <LabeledPhoto
               {...photoProps}
               selectedLabel={null}
-              overviewScale={1}
+              overviewScales={{ lowestScale: 1 }}
               height={height}
               onSelect={selectFromFullScreen}
             />

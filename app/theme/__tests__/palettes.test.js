@@ -21,7 +21,7 @@ const TEXT_BACKGROUNDS = {
   onSolid: TONES,
   onAccent: ['accent'],
   onGold: ['gold'],
-  onNight: [...NIGHT_SURFACES, 'heroStart', 'heroEnd', 'labelFill', 'flaggedLabelFill'],
+  onNight: [...NIGHT_SURFACES, 'heroStart', 'heroEnd'],
   onNightSecondary: NIGHT_SURFACES,
   gold: ['nightPanel'],
   accent: ['nightControl'],
