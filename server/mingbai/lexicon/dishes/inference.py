@@ -34,7 +34,7 @@ def find_overlapping_cues(terms: Sequence[Term], index: TermIndex[Term]) -> CueM
     """Return, as possible, the cues of each word that crosses a boundary between `terms`.
 
     The segmentation can be wrong: 猪红汤 is 猪红 (blood) 汤, but also reads as 猪 红汤. A word
-    inside one term is no rival reading, so 牛油果 (avocado) gets nothing from 牛油 (tallow).
+    inside one term is no alternative reading, so 牛油果 (avocado) gets nothing from 牛油 (tallow).
     """
     text = "".join(term.text for term in terms)
     cue_maps = []
@@ -46,7 +46,7 @@ def find_overlapping_cues(terms: Sequence[Term], index: TermIndex[Term]) -> CueM
             cue_maps += [
                 match.value.cues
                 for match in matches
-                if match.end > term_end and _is_rival(match.value)
+                if match.end > term_end and _is_food_name(match.value)
             ]
         term_start = term_end
     return cap_cues(merge_cues(cue_maps), "possible")
@@ -76,7 +76,7 @@ def _infer_seasoning_cues(terms: Sequence[Term]) -> CueMap:
     return cap_cues(cues, "possible") if is_plain else cues
 
 
-def _is_rival(term: Term) -> bool:
+def _is_food_name(term: Term) -> bool:
     return term.is_named_dish or term.role in ("animal", "protein", "ingredient")
 
 

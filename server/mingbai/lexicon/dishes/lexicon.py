@@ -24,9 +24,10 @@ from mingbai.lexicon.dishes.recognition import is_understood, score_terms
 from mingbai.lexicon.dishes.sections import SectionTranslator
 from mingbai.lexicon.dishes.segmentation import segment_text
 from mingbai.lexicon.dishes.statements import (
-    SENTENCE_END_PATTERN,
     apply_cautions,
     apply_negations,
+    remove_powder_cues,
+    split_statements,
     weaken_chance_matches,
 )
 from mingbai.lexicon.dishes.terms import CONTENT_ROLES, Term
@@ -120,7 +121,8 @@ class DishLexicon:
 
     def find_ingredient_cues(self, text: str) -> list[Cue]:
         """Return the cues of an ingredient list or an allergen statement."""
-        return convert_to_cue_list(merge_cues(term.cues for term in self._read_statement(text)))
+        terms = map(remove_powder_cues, self._read_statement(text))
+        return convert_to_cue_list(merge_cues(term.cues for term in terms))
 
     def _segment_name(self, name: str) -> list[Term]:
         if name in self._vocabulary.dishes:
@@ -141,7 +143,7 @@ class DishLexicon:
 
     def _read_statement(self, text: str) -> list[Term]:
         terms: list[Term] = []
-        for sentence in SENTENCE_END_PATTERN.split(_normalize_text(text)):
+        for sentence in split_statements(_normalize_text(text)):
             terms += _resolve_terms(segment_text(sentence, self._vocabulary.index))
         return weaken_chance_matches(terms)
 

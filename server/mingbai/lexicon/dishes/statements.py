@@ -7,10 +7,18 @@ from mingbai.lexicon.dishes.cues import cap_cues, select_named_cues
 from mingbai.lexicon.dishes.inflection import remove_slot
 from mingbai.lexicon.dishes.terms import NOUN_ROLES, Term
 
-SENTENCE_END_PATTERN = re.compile(r"[。;!]")
-
+# A caution also ends where a clause affirms an ingredient: 可能含有花生,含有牛奶.
+_STATEMENT_END_PATTERN = re.compile(r"[。;!]|,(?=(?:本产?品)?含|配料)")
+# In 芝麻和牛奶, 和 is "and" rather than the start of 和牛 (Wagyu).
+_CONJUNCTION_PATTERN = re.compile("和(?=牛[奶乳油])")
+_POWDER = "粉"
 _LIST_SEPARATORS = frozenset({"、", "/", "和", "及", "以及", "与", "或"})
 _NEGATABLE_ROLES = NOUN_ROLES | {"flavor"}
+
+
+def split_statements(text: str) -> list[str]:
+    """Return the parts of the normalized `text` that a negation or a caution cannot cross."""
+    return _STATEMENT_END_PATTERN.split(_CONJUNCTION_PATTERN.sub("、", text))
 
 
 def apply_negations(terms: list[Term]) -> list[Term]:
@@ -41,9 +49,26 @@ def apply_negations(terms: list[Term]) -> list[Term]:
 
 
 def apply_cautions(terms: list[Term]) -> list[Term]:
-    """Return the `terms` of one sentence with only possible cues after a caution (可能含有)."""
-    start = next((i for i, term in enumerate(terms) if term.role == "caution"), len(terms))
-    return terms[:start] + [_make_uncertain(term) for term in terms[start:]]
+    """Return the `terms` of one sentence with only possible cues after a caution (可能含有).
+
+    A caution in parentheses ends with them.
+    """
+    result = []
+    depth = 0
+    caution_depth: int | None = None
+    for term in terms:
+        depth = max(depth + (term.text == "(") - (term.text == ")"), 0)
+        if caution_depth is None and term.role == "caution":
+            caution_depth = depth
+        elif caution_depth is not None and depth < caution_depth:
+            caution_depth = None
+        result.append(term if caution_depth is None else _make_uncertain(term))
+    return result
+
+
+def remove_powder_cues(term: Term) -> Term:
+    """Return `term` as an ingredient: the 粉 of 豆奶粉 is powder, not noodles with toppings."""
+    return replace(term, cues={}) if term.text == _POWDER else term
 
 
 def weaken_chance_matches(terms: list[Term]) -> list[Term]:
