@@ -20,3 +20,5 @@ class ScanContext:
     translate_to_english: Callable[[str], Translation]
     preferences: ScanPreferences = field(default_factory=ScanPreferences)
     position: Position | None = None
+    # If false, `translate_to_english` glosses whatever the phrasebook does not cover.
+    has_translation_model: bool = True

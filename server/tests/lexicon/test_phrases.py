@@ -1,4 +1,5 @@
 import re
+from unittest.mock import Mock
 
 import pytest
 from hypothesis import given
@@ -117,6 +118,23 @@ def test_embeds_a_gloss_without_its_sentence_capital():
         return Translation(source=text, target="Sing.", pinyin="", method="gloss")
 
     assert COMPOSER.compose_english("请勿唱歌", translate_text).english == "Do not sing"
+
+
+def test_translates_only_the_uncovered_part_without_a_model():
+    translate_text = Mock(wraps=gloss_text)
+
+    COMPOSER.compose_english("请勿唱歌喧闹", translate_text, has_model=False)
+
+    translate_text.assert_called_once_with("唱歌喧闹")
+
+
+def test_prefers_a_phrasebook_sentence_without_a_model():
+    def translate_text(text):
+        return Translation(source=text, target="Where is it?", pinyin="", method="phrasebook")
+
+    composition = COMPOSER.compose_english("出口在哪里?", translate_text, has_model=False)
+
+    assert (composition.english, composition.is_word_by_word) == ("Where is it?", False)
 
 
 def test_prefers_a_model_translation_of_a_partly_covered_line():

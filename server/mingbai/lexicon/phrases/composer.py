@@ -24,6 +24,9 @@ from mingbai.lexicon.phrases.notation import (
 from mingbai.lexicon.phrases.parser import ClauseParser, Node, Rule
 from mingbai.lexicon.phrases.writer import EnglishWriter, PhraseMatch, Translator, capitalize_first
 from mingbai.lexicon.term_index import TermIndex
+from mingbai.translation.phrasebook import match_phrasebook
+from mingbai.translation.sentences import split_sentences
+from mingbai.translation.tokens import tokenize_text
 
 _CLAUSE_DELIMITER_PATTERN = re.compile(
     r"((?:[。;!?()|·•]|(?<!\d)[,:]|[,:](?!\d)|(?<=[\u3400-\u9fff])\.)[ ]*)"
@@ -99,12 +102,13 @@ class PhraseComposer(Generic[EntryT]):
         self._anchors = TermIndex(dict(templates_by_anchor))
 
     def compose_english(
-        self, text: str, translate_to_english: Translator | None = None
+        self, text: str, translate_to_english: Translator | None = None, has_model: bool = True
     ) -> Composition[EntryT]:
         """Translate `text`, handing what the entries do not cover to `translate_to_english`.
 
         Without `translate_to_english`, uncovered words stay in Chinese, which is enough to read
-        `matches` and `coverage`.
+        `matches` and `coverage`. Unless `has_model`, only the phrasebook can give a
+        fluent translation of the whole text, so no other is requested.
         """
         normalized_text = _IGNORED_PATTERN.sub("", normalize_chinese(text)).strip()
         normalized_text = _FIELD_END_PATTERN.sub(":", normalized_text.removesuffix("】"))
@@ -120,10 +124,11 @@ class PhraseComposer(Generic[EntryT]):
             return composition
         # An uncovered part is often the whole text again.
         translate_once = cache(translate_to_english)
-        translation = translate_once(normalized_text)
-        if translation.method == "gloss":
-            return _compose_clauses(clauses, translate_once)
-        return replace(composition, english=translation.target, is_word_by_word=False)
+        if has_model or _is_in_phrasebook(normalized_text):
+            translation = translate_once(normalized_text)
+            if translation.method != "gloss":
+                return replace(composition, english=translation.target, is_word_by_word=False)
+        return _compose_clauses(clauses, translate_once)
 
     def _parse_clause(self, clause: str) -> tuple[Node[EntryT], ...]:
         candidates = {
@@ -138,6 +143,14 @@ class PhraseComposer(Generic[EntryT]):
         )
         patterns = [pattern for pattern in expressions if pattern[0].search(clause)]
         return ClauseParser(clause, self.terms, patterns).parse_nodes()
+
+
+def _is_in_phrasebook(text: str) -> bool:
+    return all(
+        match_phrasebook(tokenize_text(sentence.body, "zh"), "zh", sentence.mark)
+        for sentence in split_sentences(text)
+        if has_han(sentence.body)
+    )
 
 
 def _compose_clauses(

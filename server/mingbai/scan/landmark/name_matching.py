@@ -20,9 +20,9 @@ _SUFFIX_PATTERN = re.compile(
     r"((国家级?)?风景名胜区|(文化)?(旅游|风)?景区|旅游区|欢迎[您你]|简介|介绍|(导[览游]|全景|游览)图"
     r"|御笔|留念|scenic(area|spot)|welcomesyou)+$"
 )
-# Fractions of the largest font size: of the page, and of a name of the site that wins.
+# Fractions of the largest font size: of the page, and of the selected site's name.
 MIN_NAME_FONT_SIZE = 0.25
-MAX_RIVAL_FONT_SIZE = 0.6
+MAX_OTHER_SITE_FONT_SIZE = 0.6
 MAX_SHARED_NAME_DISTANCE_METERS = 1_000
 # Farther from a site than this, its name or its look belongs to a namesake or a replica.
 MAX_SITE_DISTANCE_METERS = 60_000
@@ -101,12 +101,12 @@ def _select_dominant_match(matches: list[NameMatch]) -> NameMatch | None:
     if not matches:
         return None
     largest = max(matches, key=lambda match: match.inscription.font_size)
-    has_rival = any(
+    is_ambiguous = any(
         match.site is not largest.site
-        and match.inscription.font_size > MAX_RIVAL_FONT_SIZE * largest.inscription.font_size
+        and match.inscription.font_size > MAX_OTHER_SITE_FONT_SIZE * largest.inscription.font_size
         for match in matches
     )
-    return None if has_rival else largest
+    return None if is_ambiguous else largest
 
 
 def _is_caption_of_other_name(match: NameMatch, matches: list[NameMatch], page: Page) -> bool:

@@ -53,9 +53,12 @@ def _translate_control(control: Control, context: ScanContext) -> tuple[str, boo
         composition = lexicon.control_composer.compose_english(text)
         if not composition.is_word_by_word:
             return composition.english, False
-    composition = lexicon.text_composer.compose_english(text, context.translate_to_english)
-    if composition.coverage < 1 and (food := load_dish_lexicon().translate_food(text)):
+    food = load_dish_lexicon().translate_food(text)
+    if food and lexicon.text_composer.compose_english(text).coverage < 1:
         return food, False
+    composition = lexicon.text_composer.compose_english(
+        text, context.translate_to_english, context.has_translation_model
+    )
     return composition.english, composition.is_word_by_word
 
 

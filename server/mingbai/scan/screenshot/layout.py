@@ -9,7 +9,7 @@ from mingbai.scan.rows import is_same_row
 # A fraction of the page width, which unlike the height does not grow in a long screenshot.
 STATUS_BAR_HEIGHT = 0.14
 # An icon beside the clock is often read as a character.
-MAX_STRAY_CHARACTER_COUNT = 1
+MAX_SPURIOUS_CHARACTER_COUNT = 1
 # A fraction of the page width.
 MAX_CENTER_OFFSET = 0.08
 MIN_HEADING_SIZE_RATIO = 1.25
@@ -40,5 +40,7 @@ def is_centered(page: Page, line: TextLine) -> bool:
 
 
 def _is_status_item(text: str) -> bool:
-    stray_count = len(extract_han(_STATUS_WORD_PATTERN.sub("", text)))
-    return stray_count <= MAX_STRAY_CHARACTER_COUNT and bool(_STATUS_ITEM_PATTERN.search(text))
+    spurious_count = len(extract_han(_STATUS_WORD_PATTERN.sub("", text)))
+    return spurious_count <= MAX_SPURIOUS_CHARACTER_COUNT and bool(
+        _STATUS_ITEM_PATTERN.search(text)
+    )

@@ -46,7 +46,7 @@ def select_controls(
     page: Page, controls: Sequence[Control], required: Sequence[Control] = ()
 ) -> list[Control]:
     """Return `required` and the most important other `controls`, in their original order."""
-    scores = _compute_scores(page, list(filter(_is_worth_labeling, controls)))
+    scores = _compute_scores(page, list(filter(_is_label_candidate, controls)))
     # A list repeats its controls in every row; the best one of each text stands for the others.
     controls_by_text = {control.reading.han_text: control for control in reversed(required)}
     for control in sorted(scores, key=lambda control: -scores[control]):
@@ -57,7 +57,7 @@ def select_controls(
     return [control for control in controls if control in selected]
 
 
-def _is_worth_labeling(control: Control) -> bool:
+def _is_label_candidate(control: Control) -> bool:
     if control.reading.exact_term or control.recurring_charge_warning or control.is_license_plate:
         return True
     # A single unknown character is usually an icon that was read as text.

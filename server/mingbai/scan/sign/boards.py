@@ -58,36 +58,26 @@ def read_board_rows(lines: Sequence[TextLine], translate_to_english: Translator)
     headings = [line for line in lines if line.normalized_text.startswith(tuple(_CELL_TEMPLATES))]
     board_rows = []
     for row in group_rows(lines):
-        cells = [
-            (text, line)
-            for line in row
-            for text in _CELL_BOUNDARY_PATTERN.split(line.normalized_text)
-            if text
-        ]
-        numbers = [text for text, _ in cells if _SERVICE_PATTERN.fullmatch(text)]
-        # A terminal or a gate such as T2 looks like a train number, so the longest code is taken.
-        number = max(numbers, key=len, default=None)
-        if number and any(_CLOCK_PATTERN.fullmatch(text) for text, _ in cells):
+        if number := _find_service_number(row):
             details = (
                 _get_template(text, line, headings).format(
                     _translate_cell(text, translate_to_english)
                 )
-                for text, line in cells
+                for text, line in _split_cells(row)
                 if text != number
             )
             board_rows.append(BoardRow(tuple(row), number.removesuffix("次"), " · ".join(details)))
     return board_rows
 
 
-def is_board(lines: Sequence[TextLine], rows: Sequence[BoardRow]) -> bool:
-    """Return whether `lines` are a board: by its `rows`, or by its headings if none is legible."""
+def is_board(lines: Sequence[TextLine]) -> bool:
+    """Return whether `lines` are a board: by its rows, or by its headings if none is legible."""
     texts = [text for line in lines for text in line.normalized_text.split()]
     if any(map(_OTHER_TABLE_PATTERN.search, texts)):
         return False
-    return (
-        len(rows) >= MIN_ROW_COUNT
-        or len(set(filter(_HEADING_PATTERN.fullmatch, texts))) >= MIN_HEADING_COUNT
-    )
+    row_count = sum(_find_service_number(row) is not None for row in group_rows(lines))
+    heading_count = len(set(filter(_HEADING_PATTERN.fullmatch, texts)))
+    return row_count >= MIN_ROW_COUNT or heading_count >= MIN_HEADING_COUNT
 
 
 def build_board_advice(lines: Sequence[TextLine], rows: Sequence[BoardRow]) -> Advice:
@@ -116,6 +106,25 @@ def build_board_advice(lines: Sequence[TextLine], rows: Sequence[BoardRow]) -> A
     )
 
 
+def _split_cells(row: Sequence[TextLine]) -> list[tuple[str, TextLine]]:
+    """Return the text of each cell of `row`, with the line that holds it."""
+    return [
+        (text, line)
+        for line in row
+        for text in _CELL_BOUNDARY_PATTERN.split(line.normalized_text)
+        if text
+    ]
+
+
+def _find_service_number(row: Sequence[TextLine]) -> str | None:
+    """Return the train or flight number of `row`, or None unless it also has a time."""
+    texts = [text for text, _ in _split_cells(row)]
+    if not any(map(_CLOCK_PATTERN.fullmatch, texts)):
+        return None
+    # A terminal or a gate such as T2 looks like a train number, so the longest code is taken.
+    return max(filter(_SERVICE_PATTERN.fullmatch, texts), key=len, default=None)
+
+
 def _get_template(text: str, line: TextLine, headings: Sequence[TextLine]) -> str:
     """Return the template of the column that `line` is in, if `text` is its only cell."""
     if text != line.normalized_text:
@@ -133,8 +142,7 @@ def _get_template(text: str, line: TextLine, headings: Sequence[TextLine]) -> st
 def _translate_cell(text: str, translate_to_english: Translator) -> str:
     """Translate one cell. Text that no term matches is the name of an unlisted station."""
     composer = load_sign_lexicon().composer
-    composition = composer.compose_english(text, translate_to_english)
-    is_name = composition.coverage < 1 and not any(
-        p.search(text) for p in _STATUS_PATTERNS.values()
-    )
-    return (romanize_place(text) if is_name else None) or composition.english
+    is_status = any(pattern.search(text) for pattern in _STATUS_PATTERNS.values())
+    is_name = not is_status and composer.compose_english(text).coverage < 1
+    name = romanize_place(text) if is_name else None
+    return name or composer.compose_english(text, translate_to_english).english

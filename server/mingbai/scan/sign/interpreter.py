@@ -10,12 +10,12 @@ from mingbai.scan.page import Page
 from mingbai.scan.schemas import Fact, Label, ScanResponse
 from mingbai.scan.sign.advice import Advice, build_advice
 from mingbai.scan.sign.blocks import Block, read_blocks
-from mingbai.scan.sign.boards import BoardRow, build_board_advice, is_board, read_board_rows
+from mingbai.scan.sign.boards import build_board_advice, is_board, read_board_rows
 from mingbai.scan.sign.findings import Finding, list_findings
 from mingbai.scan.sign.ingredients import build_ingredient_advice, find_label_cues
 from mingbai.scan.sign.passages import Passage, translate_block
 from mingbai.scan.sign.prohibitions import extend_prohibitions
-from mingbai.scan.sign.selection import has_readable_text, remove_clutter, select_main_blocks
+from mingbai.scan.sign.selection import has_readable_text, remove_noise, select_main_blocks
 from mingbai.scan.sign.tickets import read_ticket
 from mingbai.schemas import Cue
 
@@ -27,13 +27,12 @@ OMISSION_STEP = "Scan the small print from closer up. Only the main text is labe
 def interpret_sign(page: Page, context: ScanContext) -> ScanResponse:
     """Return the meaning of `page`, with confidence 0 and no labels if it is only OCR noise."""
     ticket = read_ticket(page.lines)
-    rows = read_board_rows(page.lines, context.translate_to_english)
-    if is_board(page.lines, rows) and not ticket:
-        return _interpret_board(page, rows, context)
+    if not ticket and is_board(page.lines):
+        return _interpret_board(page, context)
     blocks = read_blocks(page.lines)
     if not has_readable_text(blocks):
         return _build_empty_response()
-    blocks = remove_clutter(blocks)
+    blocks = remove_noise(blocks)
     passages = _translate_blocks(blocks, context)
     findings = list_findings(passages)
     labels = _build_labels(page, passages, findings)
@@ -48,14 +47,15 @@ def interpret_sign(page: Page, context: ScanContext) -> ScanResponse:
     return _build_response(page, advice, labels, cues=cues or [])
 
 
-def _interpret_board(page: Page, rows: Sequence[BoardRow], context: ScanContext) -> ScanResponse:
+def _interpret_board(page: Page, context: ScanContext) -> ScanResponse:
+    rows = read_board_rows(page.lines, context.translate_to_english)
     labels = [
         build_label(page, row.lines, number, f"{row.service_number} · {row.details}")
         for number, row in enumerate(rows, 1)
     ]
     row_lines = {line for row in rows for line in row.lines}
     blocks = read_blocks([line for line in page.lines if line not in row_lines])
-    if passages := _translate_blocks(remove_clutter(blocks), context):
+    if passages := _translate_blocks(remove_noise(blocks), context):
         labels += _build_labels(page, passages, list_findings(passages), len(rows) + 1)
     facts = [Fact(name=row.service_number, value=row.details) for row in rows]
     return _build_response(page, build_board_advice(page.lines, rows), labels, facts=facts)
@@ -64,7 +64,10 @@ def _interpret_board(page: Page, rows: Sequence[BoardRow], context: ScanContext)
 def _translate_blocks(blocks: Sequence[Block], context: ScanContext) -> list[Passage]:
     main_blocks = select_main_blocks(list(extend_prohibitions(blocks)))
     translate_once = cache(context.translate_to_english)
-    return [translate_block(block, translate_once) for block in main_blocks]
+    return [
+        translate_block(block, translate_once, context.has_translation_model)
+        for block in main_blocks
+    ]
 
 
 def _build_labels(

@@ -54,14 +54,15 @@ class Passage:
         )
 
 
-def translate_block(block: Block, translate_to_english: Translator) -> Passage:
+def translate_block(block: Block, translate_to_english: Translator, has_model: bool) -> Passage:
     lexicon = load_sign_lexicon()
     if food := _translate_menu_item(block.text):
         return Passage(block, Composition(food, (), (), 1, is_word_by_word=False), is_food=True)
     corrected_text = correct_text(block.text)
     text = _separate_names(_PLACE_COLON_PATTERN.sub(r"\1", corrected_text or block.text))
     translate = partial(_translate_uncovered_text, translate_to_english, text)
-    return Passage(block, lexicon.composer.compose_english(text, translate), corrected_text)
+    composition = lexicon.composer.compose_english(text, translate, has_model)
+    return Passage(block, composition, corrected_text)
 
 
 def _separate_names(text: str) -> str:

@@ -31,7 +31,7 @@ _STANDALONE_CHARACTERS = frozenset("推拉男女停慢让茶药面酒")
 
 
 def has_readable_text(blocks: Sequence[Block]) -> bool:
-    """Return whether `blocks` hold more than the stray characters that OCR finds in any photo."""
+    """Return whether `blocks` hold more than the spurious characters in any OCR result."""
     confident_text = "".join(
         block.text + block.printed_english
         for block in blocks
@@ -44,12 +44,12 @@ def has_readable_text(blocks: Sequence[Block]) -> bool:
     )
 
 
-def remove_clutter(blocks: Sequence[Block]) -> list[Block]:
-    """Return `blocks` without stray marks and the bare values of a table, unless that is all."""
-    legible = [block for block in blocks if not _is_stray_mark(block)]
-    worded = [b for b in legible if has_han(b.text) or ENGLISH_WORD_PATTERN.search(b.text)]
-    is_table = len(legible) - len(worded) > MAX_BARE_VALUE_COUNT
-    return (worded if is_table else legible) or list(blocks)
+def remove_noise(blocks: Sequence[Block]) -> list[Block]:
+    """Return `blocks` without OCR artifacts and the bare values of a table, unless that is all."""
+    legible = [block for block in blocks if not _is_ocr_artifact(block)]
+    with_words = [b for b in legible if has_han(b.text) or ENGLISH_WORD_PATTERN.search(b.text)]
+    is_table = len(legible) - len(with_words) > MAX_BARE_VALUE_COUNT
+    return (with_words if is_table else legible) or list(blocks)
 
 
 def select_main_blocks(blocks: Sequence[Block]) -> list[Block]:
@@ -90,7 +90,7 @@ def _is_english_word(word: str) -> bool:
     return bool(is_in_dictionary) or word in load_sign_lexicon().english_words
 
 
-def _is_stray_mark(block: Block) -> bool:
+def _is_ocr_artifact(block: Block) -> bool:
     characters = re.findall(r"\w", block.text)
     is_uncertain = block.confidence < MIN_UNSUPPORTED_CONFIDENCE
     if has_han(block.text):

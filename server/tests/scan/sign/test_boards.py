@@ -1,4 +1,12 @@
-from tests.scan.sign.builders import create_table, get_facts, interpret_lines, interpret_texts
+from unittest.mock import Mock
+
+from tests.scan.sign.builders import (
+    create_table,
+    get_facts,
+    gloss_text,
+    interpret_lines,
+    interpret_texts,
+)
 
 BOARD = create_table(
     ["车次", "终到站", "开点", "检票口", "状态"],
@@ -59,3 +67,11 @@ def test_does_not_count_a_negated_delay():
     lines = create_table(["G12", "09:20", "晚点"], ["D305", "09:45", "未晚点"])
 
     assert interpret_lines(lines).summary.endswith("delayed: G12.")
+
+
+def test_does_not_translate_a_station_that_it_romanizes():
+    translate_text = Mock(wraps=gloss_text)
+
+    interpret_lines(create_table(["G1", "麻尾", "09:40"], ["G3", "麻尾", "10:40"]), translate_text)
+
+    translate_text.assert_not_called()
