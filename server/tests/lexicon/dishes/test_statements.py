@@ -30,6 +30,8 @@ import pytest
         ("配料：豆奶粉", {"soy": "named"}),
         ("配料：鸡蛋白粉", {"egg": "named"}),
         ("配料：大豆分离蛋白", {"soy": "named"}),
+        ("配料：微量元素、牛奶", {"dairy": "named"}),
+        ("配料：动物油脂", {"meat": "named", "pork": "possible", "beef": "possible"}),
         ("不能保证不含花生", {"peanut": "possible"}),
     ],
 )

@@ -6,6 +6,7 @@
     - 牛磺酸 甜蜜素 安赛蜜 焦糖色 蓖麻 蓖麻油 海藻酸 海藻糖 醋酸酯 乳酸链球菌素 乳酰 乳酸酯 | additive
     - 肉桂酸 月桂酸 琥珀酸 鸟苷酸 亚麻酸 花生四烯酸 酒石酸氢钾 | additive
     - 蛋白酶 乳化香精 乳浊剂 麦芽酚 麦芽糖醇 | additive
+    - 微量元素 | trace elements
 - role: ingredient
   entries:
     - 鸡蛋白 鸡蛋白粉 鸡蛋清 蛋清粉 蛋白液 卵白蛋白 卵清蛋白 | egg white | egg
@@ -18,4 +19,10 @@
     - 胶原蛋白 | collagen | ~meat ?fish ?pork ?beef
     - 甲壳素 壳聚糖 | chitosan | ~shellfish
     - 蜂蜡 蜂胶 | beeswax | ~honey
+    - 动物油 动物油脂 动物脂肪 | animal fat | meat ?pork ?beef
+    - 磷虾油 | krill oil | shellfish
+    - 豆粕 | soybean meal | soy
+    - 杜兰小麦 杜兰粉 杜伦小麦 | durum wheat | gluten
+    - 斯佩耳特 斯佩尔特 | spelt | gluten
+    - 麦芽糖浆 | maltose syrup | ?gluten
     - 夏威夷果仁 | macadamia nut(s) | tree_nut
