@@ -1,27 +1,16 @@
 """Pages and translators for tests that need no OCR or translation model."""
 
 from mingbai.scan.context import ScanContext
-from mingbai.scan.page import Page, TextLine
+from mingbai.scan.page import Page
 from mingbai.scan.schemas import ScanPreferences
 from mingbai.scan.sign.interpreter import interpret_sign
 from mingbai.translation.schemas import Translation
-
-FONT_SIZE = 40
-
-
-def create_line(text, left=0, top=0, font_size=FONT_SIZE, **fields):
-    width = sum(font_size / 2 if character.isascii() else font_size for character in text)
-    return TextLine(text, left, top, left + width, top + font_size, **fields)
+from tests.support.lines import build_line
 
 
-def create_column(text, left, top=0):
-    bottom = top + FONT_SIZE * len(text)
-    return TextLine(text, left, top, left + FONT_SIZE, bottom, is_vertical=True)
-
-
-def create_table(*rows):
+def build_table(*rows):
     return [
-        create_line(text, left=column_index * 300, top=row_index * 100)
+        build_line(text, left=column_index * 300, top=row_index * 100)
         for row_index, row in enumerate(rows)
         for column_index, text in enumerate(row)
     ]
@@ -39,7 +28,7 @@ def interpret_lines(lines, translate_to_english=gloss_text, **preferences):
 
 def interpret_texts(*texts, **options):
     """Interpret `texts` as separate lines, one below the other."""
-    return interpret_lines(create_table(*([text] for text in texts)), **options)
+    return interpret_lines(build_table(*([text] for text in texts)), **options)
 
 
 def list_translations(scan):

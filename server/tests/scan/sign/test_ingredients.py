@@ -1,6 +1,7 @@
 import pytest
 
-from tests.scan.sign.builders import create_line, interpret_lines, interpret_texts
+from tests.scan.sign.builders import interpret_lines, interpret_texts
+from tests.support.lines import build_line
 
 
 def get_likelihoods(scan):
@@ -21,7 +22,7 @@ def test_checks_diets():
 
 
 def test_finds_an_allergen_that_wraps_between_lines():
-    lines = [create_line("配料：大米、白砂糖、食用盐、花"), create_line("生、水", top=50)]
+    lines = [build_line("配料：大米、白砂糖、食用盐、花"), build_line("生、水", top=50)]
 
     assert get_likelihoods(interpret_lines(lines))["peanut"] == "named"
 

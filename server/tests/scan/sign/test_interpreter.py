@@ -5,12 +5,12 @@ from hypothesis import strategies as st
 from mingbai.lexicon.signs import load_sign_lexicon
 from mingbai.translation.schemas import Translation
 from tests.scan.sign.builders import (
-    create_line,
-    create_table,
+    build_table,
     interpret_lines,
     interpret_texts,
     list_translations,
 )
+from tests.support.lines import build_line
 
 
 @pytest.mark.parametrize(
@@ -54,13 +54,13 @@ def test_does_not_point_to_a_facility_that_is_absent():
 
 
 def test_takes_the_topic_from_the_body_rather_than_the_heading():
-    lines = [create_line("闭园通知", font_size=80), create_line("每周一闭园", top=200)]
+    lines = [build_line("闭园通知", font_size=80), build_line("每周一闭园", top=200)]
 
     assert interpret_lines(lines).title == "Closed on Mondays"
 
 
 def test_leads_with_the_largest_text_and_still_mentions_a_rule():
-    lines = [create_line("中国银行", font_size=200), create_line("禁止吸烟", top=600, font_size=60)]
+    lines = [build_line("中国银行", font_size=200), build_line("禁止吸烟", top=600, font_size=60)]
 
     scan = interpret_lines(lines)
 
@@ -69,7 +69,7 @@ def test_leads_with_the_largest_text_and_still_mentions_a_rule():
 
 
 def test_gives_no_advice_from_background_text():
-    lines = [create_line("中国银行", font_size=200), create_line("当心触电", top=600, font_size=20)]
+    lines = [build_line("中国银行", font_size=200), build_line("当心触电", top=600, font_size=20)]
 
     scan = interpret_lines(lines)
 
@@ -79,7 +79,7 @@ def test_gives_no_advice_from_background_text():
 
 
 def test_reports_a_small_closure_note_under_a_large_name():
-    lines = [create_line("中国银行", font_size=200), create_line("暂停营业", top=600, font_size=40)]
+    lines = [build_line("中国银行", font_size=200), build_line("暂停营业", top=600, font_size=40)]
 
     assert interpret_lines(lines).title == "Closed"
 
@@ -120,13 +120,13 @@ def test_does_not_read_a_warning_as_a_dish():
 
 
 def test_joins_a_term_that_an_icon_divides():
-    scan = interpret_lines([create_line("安全"), create_line("出口", left=170)])
+    scan = interpret_lines([build_line("安全"), build_line("出口", left=170)])
 
     assert list_translations(scan) == ["Emergency exit"]
 
 
 def test_attaches_printed_english_to_its_chinese():
-    scan = interpret_lines([create_line("厚德载物"), create_line("Keep Your Virtue", top=50)])
+    scan = interpret_lines([build_line("厚德载物"), build_line("Keep Your Virtue", top=50)])
 
     assert list_translations(scan) == ["<厚德载物> (Keep Your Virtue)"]
     assert "Keep Your Virtue" in scan.summary
@@ -148,7 +148,7 @@ def test_does_not_title_a_list_of_rules_by_one_of_them():
 
 
 def test_joins_widely_spaced_characters():
-    lines = [create_line(text, left=index * 150) for index, text in enumerate("安全出口")]
+    lines = [build_line(text, left=index * 150) for index, text in enumerate("安全出口")]
 
     assert list_translations(interpret_lines(lines)) == ["Emergency exit"]
 
@@ -164,7 +164,7 @@ def test_separates_a_bracketed_field_name_from_its_value():
 
 
 def test_recognizes_a_floor_directory():
-    lines = create_table(["3F", "眼科"], ["2F", "儿科"], ["1F", "挂号处"])
+    lines = build_table(["3F", "眼科"], ["2F", "儿科"], ["1F", "挂号处"])
 
     assert interpret_lines(lines).title == "Floor directory"
 

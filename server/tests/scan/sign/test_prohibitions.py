@@ -6,12 +6,8 @@ from hypothesis import strategies as st
 
 from mingbai.lexicon.phrases import expand_alternatives
 from mingbai.lexicon.signs import load_sign_lexicon
-from tests.scan.sign.builders import (
-    create_line,
-    interpret_lines,
-    interpret_texts,
-    list_translations,
-)
+from tests.scan.sign.builders import interpret_lines, interpret_texts, list_translations
+from tests.support.lines import build_line
 
 VERBS = [
     expand_alternatives(entry.zh)[0]
@@ -59,14 +55,14 @@ def test_ends_a_prohibited_list_at_the_next_section():
 
 
 def test_joins_a_prohibition_with_its_verb_on_the_next_line():
-    scan = interpret_lines([create_line("请勿在楼道内"), create_line("充电", top=50)])
+    scan = interpret_lines([build_line("请勿在楼道内"), build_line("充电", top=50)])
 
     assert list_translations(scan) == ["Do not charge in the hallway"]
 
 
 def test_carries_the_verb_of_a_heading_to_its_items():
     lines = [
-        create_line(text, top=top) for text, top in [("禁止携带", 0), ("打火机", 50), ("液体", 100)]
+        build_line(text, top=top) for text, top in [("禁止携带", 0), ("打火机", 50), ("液体", 100)]
     ]
 
     assert list_translations(interpret_lines(lines)) == [

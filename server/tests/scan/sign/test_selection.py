@@ -1,12 +1,8 @@
 import pytest
 
 from mingbai.scan.sign.selection import MAX_BLOCK_COUNT
-from tests.scan.sign.builders import (
-    create_line,
-    interpret_lines,
-    interpret_texts,
-    list_translations,
-)
+from tests.scan.sign.builders import interpret_lines, interpret_texts, list_translations
+from tests.support.lines import build_line
 
 
 @pytest.mark.parametrize("texts", [["'qwv"], ["口"], ["川", "IlI"], ["卜丫"], ["7", "xe", "一"]])
@@ -17,7 +13,7 @@ def test_finds_nothing_in_ocr_noise(texts):
 
 
 def test_finds_nothing_in_uncertain_letters():
-    scan = interpret_lines([create_line("rnwvlil aeo", confidence=0.6)])
+    scan = interpret_lines([build_line("rnwvlil aeo", confidence=0.6)])
 
     assert (scan.confidence, scan.labels) == (0, [])
 
@@ -29,14 +25,14 @@ def test_reads_a_short_sign(text):
 
 def create_small_print():
     return [
-        create_line("普通会员", top=200 + index * 60, font_size=20)
+        build_line("普通会员", top=200 + index * 60, font_size=20)
         for index in range(MAX_BLOCK_COUNT + 10)
     ]
 
 
 def test_labels_large_text_and_warnings_on_a_crowded_sign():
-    warning = create_line("请勿唱歌", top=9000, font_size=12)
-    name = create_line("厚德载物", top=9500, font_size=60)
+    warning = build_line("请勿唱歌", top=9000, font_size=12)
+    name = build_line("厚德载物", top=9500, font_size=60)
 
     translations = list_translations(interpret_lines([*create_small_print(), warning, name]))
 
@@ -49,7 +45,7 @@ def test_says_when_small_print_is_left_out():
 
 
 def test_checks_allergens_in_text_that_has_no_label():
-    statement = create_line("配料：花生", top=9000, font_size=10)
+    statement = build_line("配料：花生", top=9000, font_size=10)
 
     scan = interpret_lines([*create_small_print(), statement], allergens=["peanut"])
 

@@ -1,8 +1,8 @@
-from tests.scan.sign.builders import create_table, get_facts, interpret_lines, interpret_texts
+from tests.scan.sign.builders import build_table, get_facts, interpret_lines, interpret_texts
 
 
 def test_reads_a_train_ticket():
-    lines = create_table(
+    lines = build_table(
         ["R038214", "检票:16A"],
         ["成都东站", "G8517", "柳沟站"],
         ["2031年05月02日 08:05开 03车09F号"],
@@ -27,7 +27,7 @@ def test_reads_a_train_ticket():
 
 
 def test_reads_a_boarding_pass_with_values_below_their_names():
-    lines = create_table(
+    lines = build_table(
         ["登机牌", "CZ3104"], ["登机口 GATE", "登机时间", "座位号"], ["B27", "13:20", "41K"]
     )
 
