@@ -18,7 +18,7 @@ from mingbai.translation.tokens import Token
 POSITIONS_PER_TOKEN = 2
 # Parsing takes time in the square of the phrase length, so a longer sentence gets shorter phrases:
 # the limit is PHRASE_TOKEN_BUDGET divided by its token count, within these bounds.
-PHRASE_TOKEN_BUDGET = 1600
+PHRASE_TOKEN_BUDGET = 900
 MIN_PHRASE_TOKEN_LIMIT = 8
 MAX_PHRASE_TOKEN_LIMIT = 36
 BASE_FORM_COST = 0.05

@@ -18,7 +18,7 @@ from mingbai.translation.words import Word, segment_words
 
 FRAGMENT_COST = 4
 UNKNOWN_TOKEN_COST = 12
-IGNORED_INFLECTION_COST = 1
+IGNORED_INFLECTION_COST = 3
 # For a phrase that starts inside a Chinese word: 开心 is "happy", not "open heart".
 SPLIT_WORD_COST = 3
 SPLIT_NUMBER_COST = 20

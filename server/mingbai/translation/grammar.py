@@ -20,7 +20,7 @@ CLAUSE_CATEGORIES = frozenset({"statement", "question"})
 # These mean something only inside a pattern: the "can" in "two cans", the minutes of a time.
 BOUND_CATEGORIES = frozenset(
     {"hour", "minute", "spoken_clock", "unit", "pill", "guest", "stop", "food_form"}
-    | {"declarative", "condition_clause", "fee"}
+    | {"declarative", "condition_clause", "fee", "plain_noun"}
 )
 
 # The cheapest parse wins, so an entry that spells a sentence out beats one with slots.

@@ -17,7 +17,7 @@ TERM_CATEGORY = "term"
 CLAUSE_COST = 5
 DISH_COST = 1.5
 NAME_COST = 2
-MAX_SENTENCE_TOKENS = 100
+MAX_SENTENCE_TOKENS = 60
 
 
 def match_phrasebook(tokens: Sequence[Token], language: Language, mark: str) -> str | None:

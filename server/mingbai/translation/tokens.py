@@ -67,7 +67,7 @@ _ENGLISH_REWRITES = [
     (r"\bwi fi\b", "wifi"),
     (r"\bokay\b", "OK"),
     (rf"([0-9]|\b(?:{'|'.join(ENGLISH_VALUES)})\b) ?([ap])\.? ?m\b", r"\1 \2.m"),
-    (r"\b(?:um+|uh+|erm?|hmm+|kindly|actually)\b|^\s*(?:oh|well,|so,|hey,)(?![a-z])", " "),
+    (r"(?<!~)\b(?:um+|uh+|erm?|hmm+|kindly|actually)\b|^\s*(?:oh|well,|so,|hey,)(?![a-z])", " "),
 ]
 _CHINESE_REWRITES = [
     # People type a space for a comma, but print also spaces out characters and words. A space

@@ -114,6 +114,9 @@
     - take <owner> <medicine> => 吃<owner><medicine>
     - take <dose> of <medicine> => 吃<dose><medicine>
     - go back the way you came <= 往回走
+    - call me a taxi | (get/order) me (taxi/cab) | call me cab => 帮我叫出租车
+    - buy <item> for <person> => 给<person>买<item>
+    - turn up the heating => 调高暖气
 
 - category: action
   cost: 1.5
@@ -446,3 +449,43 @@
     - extra <foods> => 多放<foods>
     - <foods> be (fine/OK) => <foods>可以
     - do not <action> => 请不要<action>
+
+- category: clause_question
+  entries:
+    - where <subject> ~s be = <subject>在哪里
+    - where <subject> ~s <action> = <subject>在哪里<action>
+    - what <subject> ~s be = <subject>是什么
+    - what <subject> ~s <verb> = <subject><verb>什么
+    - what <subject> ~ed <verb> = <subject><verb>了什么
+    - what to <verb> = 该<verb>什么
+    - who <subject> ~s be = <subject>是谁
+    - why <subject> ~s <predicate> = <subject>为什么<predicate>
+    - when <subject> ~s <action> = <subject>什么时候<action>
+    - how to <action> = 怎么<action>
+    - where to <action> = 在哪里<action>
+    - how much <subject> ~s be = <subject>多少钱
+    - whether <subject> ~s <predicate> = <subject>是否<predicate>
+
+- category: sentence
+  entries:
+    - it is time to <action> = 该<action>了
+    - is it <adjective> to <action>? => <action><adjective>吗？
+    - how often ~s do <subject> <action>? = <subject>多久<action>一次？
+    - whose ~bare <noun> is this? = 这是谁的<noun>？
+    - how many ~pl <noun> are there? = 有多少<noun>？ | 有几~mw<noun>
+    - why did <subject> not <action>? | why did not <subject> <action> = <subject>为什么没<action>？
+    - do you know <clause_question>? = 你知道<clause_question>吗？
+    - <person> ~s do not know <clause_question> = <person>不知道<clause_question>
+    - <person> ~s know <clause_question> = <person>知道<clause_question>
+    - can you tell me <clause_question>? = 你能告诉我<clause_question>吗？
+    - can you show me how to <action>? => 你可以教我怎么<action>吗？
+    - which ~bare <vehicle> (should/do) I take? => 我应该坐哪趟<vehicle>？
+    - which ~bare <place> do you want to go to? <= 你(想/要)去哪(个/家)<place>
+    - how many days (will/do) it take? => 需要几天？
+    - whose is this? = 这是谁的？ | 这个是谁的
+    - is it <discount>? => 是打<discount>吗？
+    - I am sorry, <statement> => 对不起，<statement>
+    - there ~s be <item> ahead <= 前面(就/)有<item>
+    - you cannot <action> here <= 我们这里(不能/不可以)<action>
+    - show me <item> <= 把<item>给我看(看/)
+    - do not wake me (up/) before <time> => <time>之前请不要叫醒我

@@ -82,11 +82,6 @@
     - cannot arrive <when> <= <when>到不了
     - cannot <action> after taking <medicine> <= 吃(了/完)<medicine>(以后/后/)(不能/不可以)<action>
     - have been moved to <code> <= (改到/改成/换到/改为)<code>(了/)
-    - (had/have had) <foods> => 吃了<foods>
-    - (just had/have just had) <foods> => 刚吃了<foods>
-    - (have never had/never had) <foods> | have not had <foods> before => 从来没吃过<foods>
-    - have had <foods> before => 吃过<foods>
-    - (have not had/did not have) <foods> => 没有吃<foods>
     - (must/have to/need to) be <foods>-free => 必须不含<foods>
     - (must/have to/need to) be <state> => 必须<state>
     - used to be allergic to <allergen> => 以前对<allergen>过敏
@@ -390,6 +385,22 @@
     - stop taking it at once if you have an allergic reaction <= (如果/)过敏(了/的话/)(就/)(马上/立即/立刻/)停(药/用)
     - you will not make ~def <vehicle> <= <vehicle>赶不上了 | 赶不上<vehicle>了
     - I will change it for you <= (我/)(给/帮)你换(一个/一份/)
+    - we can make it without <foods> <= (我们/)(可以/能)(给你/)做(成/)不(放/加/含)<foods>的
+    - we cannot leave out ~def <foods> <= (这个/)(不能/没法)去掉<foods>
+    - <person> (had/have had) <foods> => <person>吃了<foods>
+    - <person> (had/have had) <foods> <when> => <person><when>吃了<foods>
+    - <person> (just had/have just had) <foods> => <person>刚吃了<foods>
+    - <person> (have never had/never had) <foods> | <person> have not had <foods> before => <person>从来没吃过<foods>
+    - <person> have had <foods> before => <person>吃过<foods>
+    - <person> (have not had/did not have) <foods> => <person>没有吃<foods>
+    - (it/this/that) had <foods> (in it/) => 里面有<foods>
+    - <food> had <foods> (in it/) => <food>里有<foods>
+    - (it/this) (cannot/must not/should not) have <foods> (in it/) => 里面不能有<foods>
+    - <food> (cannot/must not/should not) have <foods> (in it/) => <food>里不能有<foods>
+    - I did not know (that/) <statement> => 我不知道<statement>
+    - can you do <discount>? => 可以打<discount>吗？
+    - do not take (it/this) with <medicine> => 不要和<medicine>一起服用
+    - is there no <foods> in <subject>? => <subject>里没有<foods>，对吗？
 
 - category: condition_clause
   entries:

@@ -273,3 +273,21 @@
     - to <owner> ~bare <room> = <owner><room>
     - there = 那里 | 那边
     - here = 这里 | 这边
+
+- category: plain_noun
+  entries:
+    # Not a food, whose adjective is often part of its name: "hot pot", "sour cream".
+    - <thing> = <thing>
+    - <place> = <place>
+    - <role> = <role>
+    - <room> = <room>
+    - <vehicle> = <vehicle>
+    - <ticket> = <ticket>
+
+- category: noun
+  cost: 1.2
+  entries:
+    - a <adjective> ~bare <plain_noun> = <adjective>的<plain_noun>
+    - a very <adjective> ~bare <plain_noun> = 很<adjective>的<plain_noun> | 非常<adjective>的<plain_noun>
+    - a ~er <adjective> ~bare <plain_noun> = <adjective>一点的<plain_noun> | (更<adjective>/<adjective>点)的<plain_noun>
+    - the ~est <adjective> ~bare <plain_noun> | most <adjective> <plain_noun> = 最<adjective>的<plain_noun>

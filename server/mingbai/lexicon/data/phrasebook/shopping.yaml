@@ -210,6 +210,7 @@
     - paid <amount>, not <amount2> => 付的是<amount>，不是<amount2>
     - gave you <amount>, not <amount2> => 给你的是<amount>，不是<amount2>
     - can only pay <amount> => 只能付<amount>
+    - be not refundable <= 不能(退款/退钱)
 
 - category: fee
   entries:

@@ -376,3 +376,6 @@
     - rice wine = 米酒 | 黄酒
     - cold dishes = 凉菜
     - hot dishes = 热菜
+    - a large cup = 大杯
+    - a medium cup = 中杯
+    - a small cup = 小杯

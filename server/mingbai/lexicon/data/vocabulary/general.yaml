@@ -540,28 +540,11 @@
     - confirm = 确认
     - make sure = 确保
 
-- category: clause_question
-  is_exact: false
-  entries:
-    - where <subject> ~s be = <subject>在哪里
-    - where <subject> ~s <predicate> = <subject>在哪里<predicate>
-    - what <subject> ~s be = <subject>是什么
-    - what <subject> ~s <verb> | what <subject> ~ed <verb> = <subject><verb>什么
-    - what to <verb> = 该<verb>什么
-    - who <subject> ~s be = <subject>是谁
-    - why <subject> ~s <predicate> = <subject>为什么<predicate>
-    - when <subject> ~s <predicate> = <subject>什么时候<predicate>
-    - how to <action> = 怎么<action>
-    - where to <action> = 在哪里<action>
-    - how much <subject> ~s be = <subject>多少钱
-    - whether <subject> ~s <predicate> | if <subject> <predicate> = <subject>是否<predicate>
-
 - category: sentence
   is_exact: false
   cost: 1.6
   entries:
     - it is <quality> to <action> => <action><quality>
-    - it is time to <action> = 该<action>了
     - <action> ~s be <quality> <= <action><quality>
     - ~ing <action> is <quality> => <action><quality>
     - it is not that <statement> = 不是说<statement> | 并不是<statement>
@@ -571,8 +554,6 @@
     - although <statement>, <statement2> = 虽然<statement>，但是<statement2>
     - for <object>, <statement> <= 为了<object>，<statement>
     - did you <verb> <item>? <= <item>(你/)<verb>了吗
-    - is it <adjective> to <action>? => <action><adjective>吗？
-    - why did <subject> not <action>? | why did not <subject> <action> = <subject>为什么没<action>？
     - do not <subject> have <object>? => <subject>没有<object>吗？
     - do not <subject> <action>? | do <subject> not <action> => <subject>不<action>吗？
     - did not <subject> <action>? => <subject>没有<action>吗？
@@ -583,17 +564,14 @@
     - is <subject> <thing>? => <subject><thing>吗？
     - who ~s <predicate>? = 谁<predicate>？
     - how many ~pl <noun> <predicate>? = 有多少<noun><predicate>？
-    - how many ~pl <noun> are there? = 有多少<noun>？ | 有几~mw<noun>
     - which ~bare <noun> ~s <predicate>? = 哪个<noun><predicate>？ | 哪~mw<noun><predicate>
     - which ~bare <noun> ~s do <person> <verb>? = <person><verb>哪个<noun>？ | <person><verb>哪~mw<noun>
     - how long ~s do <subject> <action>? | how long will <subject> <action> = <subject><action>多久？
     - how long ~s have <subject> been ~ing <action>? | how long have <subject> ~en <action> = <subject><action>多久了？
-    - how often ~s do <subject> <action>? = <subject>多久<action>一次？
     - how <adjective> ~s be <subject>? = <subject>有多<adjective>？ | <subject>多<adjective>
     - how did <subject> <action>? = <subject>是怎么<action>的？ | <subject>怎么<action>的
     - how ~s do <subject> <action>? = <subject>怎么<action>？
     - what ~s be <item>? => <item>是什么？
-    - whose ~bare <noun> is this? = 这是谁的<noun>？
     - what <adjective> <noun> => 多么<adjective>的<noun>啊
     - how <adjective> => 真<adjective>啊
     - would <subject> <action>? => <subject>会<action>吗？
