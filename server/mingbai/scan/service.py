@@ -45,6 +45,7 @@ class ScanService:
         self._page_reader = page_reader
         self._landmark_classifier = landmark_classifier
         self._translate_to_english = partial(translation_service.translate_text, direction="toUser")
+        self._has_translation_model = translation_service.model_name is not None
         self._max_pixel_count = max_pixel_count
         self.landmark_model_name = landmark_classifier.model_name if landmark_classifier else None
 
@@ -59,7 +60,10 @@ class ScanService:
         image = decode_tiles(tiles, self._max_pixel_count)
         page = self._page_reader.read_page(image)
         context = ScanContext(
-            self._translate_to_english, preferences, position if mode == "landmark" else None
+            self._translate_to_english,
+            preferences,
+            position if mode == "landmark" else None,
+            self._has_translation_model,
         )
         kind = _choose_kind(page) if mode == "auto" else mode
         if kind != "landmark":

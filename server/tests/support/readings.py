@@ -7,11 +7,11 @@ from mingbai.scan.reading.readings import Reading
 LINE_HEIGHT = 40
 
 
-def build_reading(text, confidence=1.0, doubts=None, positions=None):
-    """Return a row. `doubts` maps an index of `text` to (confidence, {runner-up: probability})."""
+def build_reading(text, confidence=1.0, overrides=None, positions=None):
+    """Return a row. `overrides` maps an index of `text` to (confidence, {runner-up: probability})."""
     positions = positions or [(index + 0.5) / len(text) for index in range(len(text))]
     characters = []
     for index, (character, position) in enumerate(zip(text, positions, strict=True)):
-        value, alternatives = (doubts or {}).get(index, (confidence, {}))
+        value, alternatives = (overrides or {}).get(index, (confidence, {}))
         characters.append(Character(character, value, position, tuple(alternatives.items())))
     return Reading(Region(200, 100, LINE_HEIGHT * len(text), LINE_HEIGHT), tuple(characters))

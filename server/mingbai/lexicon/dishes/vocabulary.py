@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass, replace
+from functools import cache
 
 from mingbai.lexicon.dishes.cues import (
     CueMap,
@@ -32,6 +33,7 @@ class Vocabulary:
     index: TermIndex[Term]
 
 
+@cache
 def load_vocabulary() -> Vocabulary:
     components = {
         term.text: term

@@ -7,6 +7,7 @@ import numpy as np
 from mingbai.inference.ocr.detector import TextDetector
 from mingbai.inference.ocr.sessions import RgbImage, count_usable_processors
 from mingbai.scan.page import Page
+from mingbai.scan.reading.column_numbers import reread_column_numbers
 from mingbai.scan.reading.deskew import build_page, estimate_skew
 from mingbai.scan.reading.detection import detect_text
 from mingbai.scan.reading.fragments import join_fragments
@@ -19,6 +20,7 @@ from mingbai.scan.reading.readings import Reading, RegionReader
 from mingbai.scan.reading.refinement import refine_readings
 from mingbai.scan.reading.regrouping import Regrouper
 from mingbai.scan.reading.script import unify_script
+from mingbai.scan.reading.small_decimals import restore_decimal_point
 
 
 class PageReader:
@@ -58,4 +60,6 @@ class PageReader:
             readings = join_fragments(reader, lexicon, image, readings, frame)
         readings = split_price_rows(reader, image, readings, rows)
         readings = restore_currency_signs(refine_readings(reader, lexicon, image, readings))
+        readings = reread_column_numbers(reader, image, readings)
+        readings = [restore_decimal_point(image, reading) for reading in readings]
         return unify_script([separate_numbers(reading) for reading in readings])

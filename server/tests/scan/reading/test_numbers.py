@@ -14,12 +14,12 @@ def test_evenly_spaced_number_stays_whole():
 
 
 def test_runner_up_sign_is_chosen_among_signed_prices():
-    reading = build_reading("132", doubts={0: (0.6, {"¥": 0.2})})
+    reading = build_reading("132", overrides={0: (0.6, {"¥": 0.2})})
     assert restore_currency_signs([*SIGNED_PRICES, reading])[-1].text == "¥32"
 
 
 def test_runner_up_sign_is_ignored_among_unsigned_prices():
-    reading = build_reading("132", doubts={0: (0.6, {"¥": 0.2})})
+    reading = build_reading("132", overrides={0: (0.6, {"¥": 0.2})})
     assert restore_currency_signs([build_reading("28"), reading])[-1].text == "132"
 
 

@@ -1,5 +1,6 @@
 """Runs the real models on rendered images."""
 
+import re
 from concurrent.futures import ThreadPoolExecutor
 
 import numpy as np
@@ -11,6 +12,7 @@ from tests.support.rendering import (
     MENU,
     arrange_columns,
     arrange_grid,
+    load_font,
     render_menu,
     render_texts,
 )
@@ -99,10 +101,32 @@ def test_vertical_board_is_read_as_columns_with_their_prices(read_image, x_pitch
     assert get_texts(page) - set(NAMES) == {price for _, _, price in prices}
 
 
+def test_digits_side_by_side_in_a_column_are_all_read(read_image):
+    prices = ["44", "91", "82", "67", "59", "74", "36", "58"]
+    texts = arrange_columns([f"{name} 元" for name in NAMES], 76, 44)
+    texts += [
+        (38 + 76 * index, 50 + 44 * len(name), prices[index]) for index, name in enumerate(NAMES)
+    ]
+    page = read_image(render_texts((700, 380), texts, font_size=40))
+    numbers = [number for line in page.lines for number in re.findall(r"\d+", line.text)]
+    assert sorted(numbers) == sorted(prices)
+
+
 def test_vertical_plaque_is_not_taken_for_a_turned_photo(read_image):
     texts = arrange_columns(["黃鶴樓"], 0, 110, left=160, top=90)
     page = read_image(render_texts((400, 400), texts, 80, color="gold", background="navy"))
     assert [(line.text, line.is_vertical) for line in page.lines] == [("黃鶴樓", True)]
+
+
+def test_small_raised_decimals_get_their_point(read_image):
+    image = render_texts((420, 140), [(40, 70, "红烧肉"), (260, 70, "28")], font_size=40)
+    ImageDraw.Draw(image).text((306, 64), "80", "black", load_font(20), anchor="lm")
+    assert get_texts(read_image(image)) == {"红烧肉", "28.80"}
+
+
+def test_full_size_digits_get_no_point(read_image):
+    image = render_texts((420, 140), [(40, 70, "佛跳墙"), (260, 70, "2880")], font_size=40)
+    assert get_texts(read_image(image)) == {"佛跳墙", "2880"}
 
 
 def test_close_single_digit_prices_are_separate_lines(read_image):

@@ -5,8 +5,8 @@ from tests.support.readings import build_reading
 LEXICON = PairLexicon(["蜂蜜茶", "西红柿", "虾仁"], is_word={"出口"}.__contains__)
 
 
-def refine_text(text, doubts):
-    return apply_alternatives(build_reading(text, doubts=doubts), LEXICON).text
+def refine_text(text, overrides):
+    return apply_alternatives(build_reading(text, overrides=overrides), LEXICON).text
 
 
 def test_runner_up_that_forms_a_food_name_is_chosen():

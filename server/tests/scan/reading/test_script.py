@@ -2,8 +2,10 @@ from mingbai.scan.reading.script import unify_script
 from tests.support.readings import build_reading
 
 
-def unify_text(page_text, text, doubts=None):
-    return unify_script([build_reading(page_text), build_reading(text, doubts=doubts)])[1].text
+def unify_text(page_text, text, overrides=None):
+    return unify_script([build_reading(page_text), build_reading(text, overrides=overrides)])[
+        1
+    ].text
 
 
 def test_doubtful_traditional_character_is_simplified_on_a_simplified_page():
