@@ -17,6 +17,16 @@ const test = baseTest.extend({
   apiPort: ({}, provide) => runServer(createStubServer(), provide),
 });
 
+/** Enlarge the text, and replace react-native-web's constant `fontScale`, which layouts read. */
+async function simulateTextScale(page, textScale) {
+  await page.addInitScript(scaleText, textScale);
+  await page.route('**/*.js', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/fontScale:1\b/g, `fontScale:${textScale}`);
+    await route.fulfill({ response, body });
+  });
+}
+
 /** Runs in the browser. */
 function scrollAllToEnd() {
   for (const element of document.querySelectorAll('div')) {
@@ -41,7 +51,7 @@ for (const [name, scenario] of Object.entries(SCENARIOS)) {
     }
 
     await request.put(`http://127.0.0.1:${apiPort}/switches`, { data: scenario.switches ?? {} });
-    if (textScale !== 1) await page.addInitScript(scaleText, textScale);
+    if (textScale !== 1) await simulateTextScale(page, textScale);
     await app.runScenario(scenario);
 
     await captureSchemes(name);

@@ -20,7 +20,7 @@ export function HomeHeader() {
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" marginRight={-8}>
         <XStack alignItems="center" gap="$sm">
           <BrandMark />
-          <AppText variant="subheading" maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="subheading" maxFontSizeMultiplier={1.3}>
             {t('common.appName')}
           </AppText>
         </XStack>

@@ -3,7 +3,7 @@ const { PEANUT_ALLERGY } = require('../../support/storedState');
 const { ALL_PREFERENCES, FAILING_API, SIGNED_IN, SLOW_API, UNREACHABLE_TEXT } = require('./states');
 const { checkBox, tapButtons } = require('./steps');
 
-const LONG_EMAIL = 'alexandria.montgomery-whitfield@international-travel.example.com';
+const LONG_EMAIL = 'a.very.long.address.for.bookings@international-travel.example.com';
 
 const openSettings = tapButtons('Settings');
 const openPreferences = tapButtons('Settings', /^Preferences/);

@@ -1,7 +1,7 @@
 """The buttons, tabs, fields and messages of Chinese apps.
 
 A file in data/apps/terms is a list of groups. A group gives the `role` and the `importance` (1 to
-3, where 3 is a main action) of its `terms`. A term has `zh` and `en` as in lexicon/phrases.py, an
+3, where 3 is a main action) of its `terms`. A term has `zh` and `en` as in lexicon/phrases/, an
 `explanation` of what tapping does, and optionally the id of a `warning` in warnings.yaml.
 `is_also_printed` marks a term that is as common on signs and menus, so is no evidence of an app.
 """

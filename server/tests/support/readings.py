@@ -8,7 +8,7 @@ LINE_HEIGHT = 40
 
 
 def build_reading(text, confidence=1.0, overrides=None, positions=None):
-    """Return a row. `overrides` maps an index of `text` to (confidence, {runner-up: probability})."""
+    """Return a row. `overrides` maps a `text` index to (confidence, {runner-up: probability})."""
     positions = positions or [(index + 0.5) / len(text) for index in range(len(text))]
     characters = []
     for index, (character, position) in enumerate(zip(text, positions, strict=True)):

@@ -1,5 +1,5 @@
 # Words and patterns that are not controls themselves, but compose the English of longer lines.
-# Model-written. The format is described in lexicon/phrases.py.
+# Model-written. The format is described in lexicon/phrases/.
 
 # Sentences and patterns
 - {zh: "请(先|){verb}", en: "please {verb}."}
