@@ -29,7 +29,7 @@ _CATEGORY_DISCOUNTS = {"word": 0.2, "statement": 0.3, "question": 0.3}
 _PARTICLES = frozenset("的了着呢之得地")
 _SPACE_PATTERNS = {
     "en": re.compile(r" (?=[,:)\]/%])|(?<=[(\[/]) |(?<=[0-9]) (?=-)|(?<=[0-9] -) "),
-    "zh": re.compile(r"(?<![A-Za-z0-9]) | (?![A-Za-z0-9])"),
+    "zh": re.compile(r"(?<![A-Za-z0-9\u00c0-\u024f]) | (?![A-Za-z0-9\u00c0-\u024f])"),
 }
 _CHINESE_PUNCTUATION = {",": "，", ":": "："}
 

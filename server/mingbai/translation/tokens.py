@@ -38,6 +38,11 @@ _COLON_MARKER = "~colon"
 _PLEASE_MARKER = "~please"
 _CONFIRMATION_MARKER = "~ba"
 
+# "Room No. 5" and "bus no 12" are not negations. This runs while the period is still there.
+_NUMBER_SIGN_REWRITES = [
+    (r"(?<=\w )no\. ?(?=[0-9])", "number "),
+    (r"\b(room|bus|line|gate|exit|seat|table|platform|car|dish) no (?=[0-9])", r"\1 number "),
+]
 _PUNCTUATION_REWRITES = [
     (r"[‘’`]", "'"),
     (r"(?<![0-9>]):(?!//)|:(?![0-9/<])", f", {_COLON_MARKER} "),
@@ -145,13 +150,14 @@ def _compile_rewrites(rewrites: list[tuple[str, str]]) -> list[tuple[re.Pattern[
 
 
 _REWRITES = {
-    "en": _compile_rewrites(_PUNCTUATION_REWRITES + _ENGLISH_REWRITES),
+    "en": _compile_rewrites(_NUMBER_SIGN_REWRITES + _PUNCTUATION_REWRITES + _ENGLISH_REWRITES),
     "zh": _compile_rewrites(_PUNCTUATION_REWRITES + _CHINESE_REWRITES),
 }
 
 
 def tokenize_text(text: str, language: Language) -> list[Token]:
     """Return the words (English) or characters (Chinese) of one sentence, and its commas."""
+    text = text.replace("№", "No.")
     text = normalize_chinese(text) if language == "zh" else unicodedata.normalize("NFKC", text)
     return tokenize_pattern(_PATTERN_SYNTAX_PATTERN.sub(r"\g<0> ", text), language)
 
