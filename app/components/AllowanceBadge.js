@@ -18,5 +18,5 @@ export function AllowanceBadge({ kinds, ...props }) {
       limit: FREE_LIMITS[kind],
     }),
   );
-  return <Badge text={parts.join(' · ')} {...props} />;
+  return <Badge text={parts.join(' · ')} maxTextScale={1.4} {...props} />;
 }

@@ -2,7 +2,7 @@ import { XStack } from 'tamagui';
 
 import { AppText } from './AppText';
 
-export function Badge({ text, icon: Icon, tone = 'primary', ...props }) {
+export function Badge({ text, icon: Icon, tone = 'primary', maxTextScale, ...props }) {
   return (
     <XStack
       alignItems="center"
@@ -16,7 +16,12 @@ export function Badge({ text, icon: Icon, tone = 'primary', ...props }) {
       {...props}
     >
       {Icon && <Icon size={15} color={`$${tone}`} flexShrink={0} />}
-      <AppText variant="captionStrong" color={`$${tone}`} flexShrink={1}>
+      <AppText
+        variant="captionStrong"
+        color={`$${tone}`}
+        flexShrink={1}
+        maxFontSizeMultiplier={maxTextScale}
+      >
         {text}
       </AppText>
     </XStack>

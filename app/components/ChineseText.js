@@ -1,7 +1,7 @@
 import { Text } from 'tamagui';
 
 const LINE_HEIGHT_RATIO = 1.32;
-const MAX_SCALED_FONT_SIZE = 64;
+const MAX_SCALED_FONT_SIZE = 44;
 
 /** Chinese text in a Simplified Chinese font. Large sizes follow the system text size only so far. */
 export function ChineseText({ size = 16, isBold = false, ...props }) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { formatFen } from '../models/order';
@@ -9,10 +10,11 @@ import { ScreenFooter } from './ScreenFrame';
 /** The estimated total of `order` beside its next action. */
 export function OrderFooter({ order, actionTitle, onPress }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <ScreenFooter>
       <XStack flexWrap="wrap" alignItems="center" gap="$sm">
-        <YStack flexGrow={100} flexBasis={130}>
+        <YStack flexGrow={100} flexBasis={130 * fontScale}>
           <XStack flexWrap="wrap" alignItems="baseline" columnGap={6}>
             <AppText variant="heading" fontWeight="700">
               {formatFen(order.totalFen)}

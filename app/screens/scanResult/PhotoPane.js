@@ -14,9 +14,11 @@ import { LabeledPhoto } from './LabeledPhoto';
 export function PhotoPane({ heightRatio, onSelect, ...photoProps }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
-  const paneHeight = Math.min(height * heightRatio, computeStackHeight(photoProps.tiles, width));
+  // Large text needs the room more than the photo does.
+  const maxHeight = (height * heightRatio) / Math.max(fontScale, 1);
+  const paneHeight = Math.min(maxHeight, computeStackHeight(photoProps.tiles, width));
 
   function selectFromFullScreen(label) {
     setIsExpanded(false);

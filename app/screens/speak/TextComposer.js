@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Caption } from '../../components/AppText';
@@ -16,8 +17,11 @@ const MAX_ROW_COUNT = 4;
 /** `draft` is {text, direction}. Text over the limit is kept and cannot be sent. */
 export function TextComposer({ draft, onChange, onSend, isBusy, ...inputProps }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const text = draft.text.trim();
   const direction = resolveDirection(text, draft.direction);
+  const placeholder = t(`speak.placeholders.${direction}`);
+  const rowCount = Math.ceil(((text || placeholder).length * fontScale) / CHARACTERS_PER_ROW);
   const isTooLong = text.length > MAX_TEXT_LENGTH;
   const canSend = text !== '' && !isTooLong && !isBusy;
   const sendDraft = () => canSend && onSend(text, direction);
@@ -34,15 +38,15 @@ export function TextComposer({ draft, onChange, onSend, isBusy, ...inputProps })
         {text === '' && <Keyboard size={20} color="$textSecondary" flexShrink={0} />}
         <PlainInput
           label={t('speak.typeLabel')}
-          placeholder={t(`speak.placeholders.${direction}`)}
+          placeholder={placeholder}
           value={draft.text}
           onChangeText={(nextText) => onChange({ ...draft, text: nextText })}
           onSubmitEditing={sendDraft}
           multiline
-          rows={Math.min(Math.floor(text.length / CHARACTERS_PER_ROW) + 1, MAX_ROW_COUNT)}
+          rows={Math.min(rowCount, MAX_ROW_COUNT)}
           submitBehavior="blurAndSubmit"
           returnKeyType="send"
-          style={{ flex: 1, minWidth: 0, maxHeight: 120 }}
+          style={{ flex: 1, minWidth: 0, maxHeight: 120 * fontScale }}
           {...inputProps}
         />
         <Touchable
@@ -53,6 +57,7 @@ export function TextComposer({ draft, onChange, onSend, isBusy, ...inputProps })
           <Badge
             tone={direction === 'toZh' ? 'primary' : 'secondary'}
             text={t(`speak.directions.${direction}`)}
+            maxTextScale={1.2}
           />
         </Touchable>
         {text !== '' && (
