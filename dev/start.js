@@ -45,7 +45,7 @@ function runCommand(command, stdio = 'inherit') {
 function prepareServer() {
   if (!runCommand(`${POETRY_RUN} python -c "import alembic, celery, uvicorn"`, 'ignore')) {
     console.error(
-      "The server's packages are missing. Install Poetry 2, then run `poetry -C server install`.",
+      "The server's packages are missing. Install Poetry 2, then run `poetry -C server install --compile`.",
     );
     process.exit(1);
   }
